@@ -1,0 +1,23 @@
+import { eq } from 'drizzle-orm';
+
+import type { ServerContext } from '../../src/context.ts';
+import { users } from '../../src/db/tables/users.ts';
+import { runTransaction } from '../../src/db/transaction.ts';
+import { seedChats } from './chats.ts';
+import demo from './demo.json' with { type: 'json' };
+import { seedEvents } from './events.ts';
+import { seedExpenses } from './expenses.ts';
+import { seedUsers } from './users.ts';
+
+/** Adds the demo data, unless the database already has it. */
+export function seedDemoData(context: ServerContext): Promise<void> {
+  return runTransaction(context, async (context) => {
+    const isSeeded = (await context.db.$count(users, eq(users.id, demo.users.mira.id))) > 0;
+    if (isSeeded) return;
+
+    await seedUsers(context);
+    await seedEvents(context);
+    await seedExpenses(context);
+    await seedChats(context);
+  });
+}

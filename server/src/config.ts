@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+const positiveIntegerSchema = z.coerce.number().int().positive();
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
+  REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
+  RATE_LIMIT_REQUESTS_PER_MINUTE: positiveIntegerSchema.default(600),
+  SIGN_IN_REQUESTS_PER_IP_PER_HOUR: positiveIntegerSchema.default(600),
+  SMS_DAILY_LIMIT: positiveIntegerSchema.default(1000),
+});
+
+const productionConfigSchema = configSchema.extend({
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  EMAIL_FROM: z.string().min(3),
+  SMS_GATEWAY_URL: z.url().optional(),
+  SMS_GATEWAY_TOKEN: z.string().optional(),
+  PUSH_GATEWAY_URL: z.url().optional(),
+  IOS_BUNDLE_ID: z.string().default('app.wayfolk'),
+  MEDIA_DIRECTORY: z.string().default('storage/media'),
+});
+
+/** The settings that `createServer` reads. */
+export type Config = z.infer<typeof configSchema>;
+/** `Config` plus the settings of the production adapters. */
+export type ProductionConfig = z.infer<typeof productionConfigSchema>;
+
+type Environment = Record<string, string | undefined>;
+
+/** A start-up failure whose message is complete without a stack trace. */
+export class ConfigError extends Error {}
+
+function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables);
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map((issue) => {
+    const name = String(issue.path[0]);
+    return name in variables ? `${name} is invalid (${issue.message})` : `${name} is not set`;
+  });
+  throw new ConfigError(`Invalid configuration: ${problems.join('; ')}`);
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(configSchema, environment);
+}
+
+export function parseProductionConfig(environment: Environment): ProductionConfig {
+  return parseEnvironment(productionConfigSchema, environment);
+}

@@ -1,0 +1,41 @@
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+
+import {
+  ApiError,
+  PayloadTooLargeError,
+  RateLimitError,
+  UnavailableError,
+  ValidationError,
+} from './errors.ts';
+
+/** The fields that Express, its body parsers and Node's file system set on an error. */
+interface LibraryError extends Error {
+  status?: number;
+  limit?: number;
+  code?: string;
+}
+
+function convertToApiError(error: LibraryError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.status === 413 && error.limit) return new PayloadTooLargeError(error.limit);
+  if (error.status && error.status < 500) {
+    return new ValidationError('malformed_request', error.message);
+  }
+  if (error.code === 'ENOSPC') {
+    return new UnavailableError('storage_full', 'the server has no disk space left');
+  }
+  return new ApiError(500, 'internal_error', 'the request failed on the server');
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: LibraryError, request, response, next) => {
+    if (response.headersSent) return next(error);
+
+    const apiError = convertToApiError(error);
+    const { status, code, message, details } = apiError;
+    if (status >= 500) logger.error({ error, route: request.route?.path }, 'request failed');
+    if (apiError instanceof RateLimitError) response.set('Retry-After', `${apiError.retryAfterS}`);
+    response.status(status).type('json').json({ code, message, details });
+  };
+}

@@ -1,0 +1,48 @@
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Database } from '../../db/connection.ts';
+import { definePreparedQuery } from '../../db/queries.ts';
+import {
+  events,
+  participants,
+  type EventRow,
+  type ParticipantRow,
+} from '../../db/tables/events.ts';
+
+export interface Membership {
+  event: EventRow;
+  participant: ParticipantRow;
+}
+
+const getMembershipQuery = definePreparedQuery((db) =>
+  db
+    .select({ event: events, participant: participants })
+    .from(participants)
+    .innerJoin(events, eq(events.id, participants.eventId))
+    .where(
+      and(
+        eq(participants.eventId, sql.placeholder('eventId')),
+        eq(participants.userId, sql.placeholder('userId')),
+      ),
+    )
+    .prepare('find_membership'),
+);
+
+/** Also finds a removed participant. */
+export async function findMembership(
+  db: Database,
+  eventId: string,
+  userId: string,
+): Promise<Membership | undefined> {
+  const [membership] = await getMembershipQuery(db).execute({ eventId, userId });
+  return membership;
+}
+
+export async function listActiveUserIds(db: Database, eventId: string): Promise<string[]> {
+  const rows = await db
+    .select({ userId: participants.userId })
+    .from(participants)
+    .where(and(eq(participants.eventId, eventId), eq(participants.status, 'active')))
+    .orderBy(participants.joinIndex);
+  return rows.map((row) => row.userId);
+}
