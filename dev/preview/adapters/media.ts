@@ -1,0 +1,3 @@
+import type { MediaAdapters } from '@/shared/device';
+
+export const previewMediaAdapters: MediaAdapters = {};

@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/app';
+
+import { previewAdapters } from './adapters';
+
+registerRootComponent(createApp(previewAdapters));

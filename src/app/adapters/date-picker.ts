@@ -1,0 +1,3 @@
+import type { DatePickerAdapters } from '@/shared/device';
+
+export const nativeDatePickerAdapters: DatePickerAdapters = {};

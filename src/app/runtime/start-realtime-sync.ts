@@ -1,0 +1,34 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import {
+  connectSocket,
+  queryClient,
+  reconnectSocket,
+  subscribeToSocket,
+  suspendSocket,
+} from '@/shared/api';
+import { combineSubscriptions, type Unsubscribe } from '@/shared/lib/subscriptions';
+import { outbox } from '@/shared/outbox';
+
+import { appModules } from '../modules';
+
+/** Sends what is queued, and refetches what may have changed while no socket events arrived. */
+function synchronize(): void {
+  void outbox.flush();
+  void queryClient.invalidateQueries();
+}
+
+/** Keeps the cache current while the user is signed in. */
+export function startRealtimeSync(): Unsubscribe {
+  return combineSubscriptions(
+    ...appModules.flatMap((appModule) => appModule.subscribe?.() ?? []),
+    subscribeToSocket('connect', synchronize),
+    onlineManager.subscribe((isOnline) => (isOnline ? reconnectSocket() : suspendSocket())),
+    focusManager.subscribe((isFocused) => {
+      if (!isFocused || !onlineManager.isOnline()) return;
+      reconnectSocket();
+      synchronize();
+    }),
+    connectSocket(),
+  );
+}

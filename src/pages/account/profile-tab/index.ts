@@ -1,0 +1,1 @@
+export { ProfileTabPage } from './ui/ProfileTabPage';

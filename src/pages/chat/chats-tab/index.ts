@@ -1,0 +1,1 @@
+export { ChatsTabPage } from './ui/ChatsTabPage';

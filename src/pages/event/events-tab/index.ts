@@ -1,0 +1,1 @@
+export { EventsTabPage } from './ui/EventsTabPage';

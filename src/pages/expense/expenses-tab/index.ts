@@ -1,0 +1,1 @@
+export { ExpensesTabPage } from './ui/ExpensesTabPage';

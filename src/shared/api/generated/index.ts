@@ -1,0 +1,2 @@
+export * from './endpoints/health';
+export * from './endpoints/api.schemas';

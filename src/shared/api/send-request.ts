@@ -1,0 +1,53 @@
+import axios, { AxiosError, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+
+import { getDevice } from '../device';
+import { getSession, removeSession } from '../session';
+import {
+  createOfflineError,
+  createResponseError,
+  createTimeoutError,
+  type ApiError,
+} from './api-error';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+/** The error type of the generated hooks. */
+export type ErrorType<Body> = ApiError & Body;
+
+function convertToApiError({ response, code }: AxiosError): ApiError {
+  if (response && response.status >= 400)
+    return createResponseError(response.status, response.data);
+  return code === AxiosError.ETIMEDOUT ? createTimeoutError() : createOfflineError();
+}
+
+/** For requests that do not go through `sendRequest`, such as images and streamed uploads. */
+export function getAuthorizationHeaders(): Record<string, string> {
+  const session = getSession();
+  return session ? { Authorization: `Bearer ${session.token}` } : {};
+}
+
+/** Sends every generated API call. Resolves to the response body, or throws an `ApiError`. */
+export async function sendRequest<Result>(
+  request: AxiosRequestConfig,
+  overrides?: AxiosRequestConfig,
+): Promise<Result> {
+  const token = getSession()?.token;
+  try {
+    const response = await axios.request<Result>({
+      baseURL: getDevice().apiUrl,
+      timeout: REQUEST_TIMEOUT_MS,
+      transitional: { clarifyTimeoutError: true },
+      ...request,
+      ...overrides,
+      headers: { ...getAuthorizationHeaders(), ...request.headers, ...overrides?.headers },
+    });
+    return response.data;
+  } catch (error) {
+    if (isCancel(error) || !isAxiosError(error)) throw error;
+
+    const apiError = convertToApiError(error);
+    const isSessionRevoked = apiError.code === 'not_signed_in' && token === getSession()?.token;
+    if (isSessionRevoked) await removeSession();
+    throw apiError;
+  }
+}

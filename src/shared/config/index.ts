@@ -1,0 +1,1 @@
+export { THEME_COLORS, type ColorToken, type ThemeColors } from './tokens';

@@ -1,0 +1,3 @@
+export const expense = {
+  errors: {},
+} as const;

@@ -1,0 +1,2 @@
+export { getErrorMessage } from './error-message';
+export { i18n } from './i18n';

@@ -1,0 +1,1 @@
+export type ChatRoutes = Record<never, never>;

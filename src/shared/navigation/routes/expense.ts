@@ -1,0 +1,1 @@
+export type ExpenseRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PlaceRoutes = Record<never, never>;

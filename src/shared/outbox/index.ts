@@ -1,0 +1,2 @@
+export { outbox, useOutboxEntries, useOutboxEntryCount } from './app-outbox';
+export type { OutboxEntry, OutboxOperation, OutboxStatus } from './types';

@@ -1,0 +1,11 @@
+export {
+  getCurrentUserId,
+  getSession,
+  getSessionStatus,
+  removeSession,
+  restoreSession,
+  saveSession,
+  useCurrentUserId,
+  useSessionStatus,
+  type SessionStatus,
+} from './session-store';

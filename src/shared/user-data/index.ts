@@ -1,0 +1,6 @@
+export {
+  clearUserData,
+  DEVICE_STORAGE_KEY_PREFIX,
+  registerUserDataCleanup,
+  setUserDataOwner,
+} from './user-data';
