@@ -1,0 +1,8 @@
+export { expect } from '@playwright/test';
+
+export { demo, getDemoUser } from './demo';
+export { getApiUrl } from './environment';
+export { test } from './fixtures';
+export type { Phone } from './phone';
+export { createTestEvent, createTestInvite } from './test-event';
+export { createEmailAddress, createTestUser, getSignInCode, type TestUser } from './test-user';

@@ -1,0 +1,3 @@
+import { createPlaywrightConfig } from './e2e/support/playwright-config';
+
+export default createPlaywrightConfig({ testDir: 'e2e/flows', hasDemoData: false });
