@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+
+import pg from 'pg';
+
+import type { ServerContext } from '../../context.ts';
+import type { EventRow } from '../../db/tables/events.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import type { Caller } from '../../http/authentication.ts';
+import { IdConflictError } from '../../http/errors.ts';
+import { emitToEvent } from '../../realtime/rooms.ts';
+import { requireChatAccess } from './chat-access.ts';
+import { sendMessagePush } from './message-push.ts';
+import { findMessage, insertMessage, type NewMessage } from './message-repository.ts';
+import type { Message, MessageInput } from './schemas.ts';
+import { newMessageSocketEvent } from './socket-events.ts';
+import type { SystemPayload } from './system-payload.ts';
+
+function isDuplicateIdError(error: unknown): boolean {
+  const cause = error instanceof Error ? error.cause : undefined;
+  return cause instanceof pg.DatabaseError && cause.constraint === 'messages_pkey';
+}
+
+async function appendMessage(
+  context: ServerContext,
+  eventId: string,
+  newMessage: NewMessage,
+): Promise<Message> {
+  const message = await insertMessage(context.db, newMessage);
+  emitToEvent(context, eventId, newMessageSocketEvent, message);
+  return message;
+}
+
+/** A replay of `input.id` returns the stored message, with no second socket event or push. */
+export async function postMessage(
+  context: ServerContext,
+  caller: Caller,
+  chatId: string,
+  input: MessageInput,
+): Promise<Message> {
+  const senderId = caller.userId;
+  const access = await requireChatAccess(context, chatId, senderId);
+  try {
+    return await runTransaction(context, async (context) => {
+      await sendMessagePush(context, caller, access, input);
+      // The insert locks the chat until the commit, so it is the transaction's last statement.
+      return appendMessage(context, access.chat.eventId, { ...input, chatId, senderId });
+    });
+  } catch (error) {
+    if (!isDuplicateIdError(error)) throw error;
+  }
+
+  const storedMessage = await findMessage(context.db, input.id);
+  const isReplay = storedMessage?.senderId === senderId && storedMessage.chatId === chatId;
+  if (!isReplay) throw new IdConflictError(input.id);
+  return storedMessage;
+}
+
+/**
+ * Reports an action of `senderId` in the event's main chat. It sends no push and is never counted
+ * as unread. It locks the chat until the commit, so call it late in the transaction.
+ */
+export function postSystemMessage(
+  context: ServerContext,
+  event: Pick<EventRow, 'id' | 'chatId'>,
+  senderId: string,
+  payload: SystemPayload,
+  { isPinned }: { isPinned?: boolean } = {},
+): Promise<Message> {
+  return appendMessage(context, event.id, {
+    id: randomUUID(),
+    chatId: event.chatId,
+    senderId,
+    kind: 'system',
+    body: '',
+    payload,
+    isPinned,
+  });
+}
