@@ -3,15 +3,18 @@ import { AppState } from 'react-native';
 
 import { queryClient, startQueryPersistence } from '@/shared/api';
 import { getDevice } from '@/shared/device';
-import { combineSubscriptions, type Unsubscribe } from '@/shared/lib/subscriptions';
 import { outbox } from '@/shared/outbox';
 import { restoreSession } from '@/shared/session';
 
 import { appModules } from '../modules';
 
-let runtime: Promise<Unsubscribe> | undefined;
+interface Runtime {
+  stop(): Promise<void>;
+}
 
-async function loadRuntime(): Promise<Unsubscribe> {
+let runtime: Promise<Runtime> | undefined;
+
+async function loadRuntime(): Promise<Runtime> {
   onlineManager.setEventListener((setOnline) => getDevice().network.subscribe(setOnline));
   focusManager.setEventListener((setFocused) => {
     const listener = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
@@ -23,11 +26,16 @@ async function loadRuntime(): Promise<Unsubscribe> {
     restoreSession(),
   ]);
   await outbox.start(appModules.flatMap((appModule) => appModule.outboxOperations ?? []));
-  return combineSubscriptions(
-    stopPersistence,
-    outbox.stop,
-    onlineManager.subscribe(() => void outbox.flush()),
-  );
+  const unsubscribeFromNetwork = onlineManager.subscribe(() => void outbox.flush());
+
+  return {
+    async stop() {
+      unsubscribeFromNetwork();
+      outbox.stop();
+      await stopPersistence();
+      queryClient.clear();
+    },
+  };
 }
 
 /**
@@ -46,8 +54,6 @@ export async function startRuntime(): Promise<void> {
 
 /** Stops the runtime and drops its in-memory state. Stored data remains. */
 export async function stopRuntime(): Promise<void> {
-  const stop = await runtime;
+  await (await runtime)?.stop();
   runtime = undefined;
-  stop?.();
-  queryClient.clear();
 }

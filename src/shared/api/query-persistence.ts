@@ -28,9 +28,11 @@ interface StoredQuery {
 
 /**
  * Restores the stored queries into `queryClient`, then stores each query under its own key when
- * it changes. Resolves to the function that stops storing.
+ * it changes. Resolves to a function that completes the pending writes and stops storing.
  */
-export async function startQueryPersistence(queryClient: QueryClient): Promise<() => void> {
+export async function startQueryPersistence(
+  queryClient: QueryClient,
+): Promise<() => Promise<void>> {
   /** In write order, so that the first key is the least recently written. */
   const lengthsByStorageKey = new Map<string, number>();
   const writeTimers = new Map<Query, ReturnType<typeof setTimeout>>();
@@ -53,11 +55,13 @@ export async function startQueryPersistence(queryClient: QueryClient): Promise<(
 
   async function evictOldestItems(): Promise<void> {
     let totalLength = [...lengthsByStorageKey.values()].reduce((sum, length) => sum + length, 0);
+    const evictedKeys: string[] = [];
     for (const [storageKey, length] of lengthsByStorageKey) {
-      if (totalLength <= MAX_TOTAL_LENGTH) return;
+      if (totalLength <= MAX_TOTAL_LENGTH) break;
       totalLength -= length;
-      await removeItem(storageKey);
+      evictedKeys.push(storageKey);
     }
+    await Promise.all(evictedKeys.map(removeItem));
   }
 
   async function writeQuery(query: Query): Promise<void> {
@@ -95,8 +99,9 @@ export async function startQueryPersistence(queryClient: QueryClient): Promise<(
     if (isSettled || event.type === 'removed') scheduleWrite(event.query);
   });
 
-  return () => {
+  return async () => {
     unsubscribe();
     writeTimers.forEach(clearTimeout);
+    await Promise.all([...writeTimers.keys()].map(writeQuery));
   };
 }

@@ -31,7 +31,7 @@ export async function sendRequest<Result>(
   request: AxiosRequestConfig,
   overrides?: AxiosRequestConfig,
 ): Promise<Result> {
-  const token = getSession()?.token;
+  const headers = { ...getAuthorizationHeaders(), ...request.headers, ...overrides?.headers };
   try {
     const response = await axios.request<Result>({
       baseURL: getDevice().apiUrl,
@@ -39,15 +39,15 @@ export async function sendRequest<Result>(
       transitional: { clarifyTimeoutError: true },
       ...request,
       ...overrides,
-      headers: { ...getAuthorizationHeaders(), ...request.headers, ...overrides?.headers },
+      headers,
     });
     return response.data;
   } catch (error) {
     if (isCancel(error) || !isAxiosError(error)) throw error;
 
     const apiError = convertToApiError(error);
-    const isSessionRevoked = apiError.code === 'not_signed_in' && token === getSession()?.token;
-    if (isSessionRevoked) await removeSession();
+    const isCurrentSession = headers.Authorization === getAuthorizationHeaders().Authorization;
+    if (apiError.code === 'not_signed_in' && isCurrentSession) await removeSession();
     throw apiError;
   }
 }

@@ -1,0 +1,2 @@
+// Metro resolves an asset to its numeric id.
+module.exports = 1;

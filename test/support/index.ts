@@ -1,0 +1,9 @@
+export { createFakeDevice } from '../fakes';
+export { renderApp } from './render-app';
+export {
+  createTestEvent,
+  createTestUser,
+  getSignInCode,
+  joinTestEvent,
+  listPushes,
+} from './test-api';
