@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 
-import { THEME_COLORS, type ThemeColors } from './src/shared/config/tokens';
+import { RADII, THEME_COLORS, type ThemeColors } from './src/shared/config/tokens';
 
 /** Converts `#0B7A6E` to `11 122 110`, the form that Tailwind's opacity modifiers need. */
 function convertToRgbChannels(hexColor: string): string {
@@ -28,6 +28,11 @@ export default {
           token,
           `rgb(var(--${token}) / <alpha-value>)`,
         ]),
+      ),
+    },
+    extend: {
+      borderRadius: Object.fromEntries(
+        Object.entries(RADII).map(([token, radius]) => [token, `${radius}px`]),
       ),
     },
   },

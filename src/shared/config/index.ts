@@ -1,1 +1,15 @@
-export { THEME_COLORS, type ColorToken, type ThemeColors } from './tokens';
+export { SCENE_PALETTES, type ScenePalette } from './scene-palettes';
+export {
+  FONT_FAMILIES,
+  MEMBER_COLORS,
+  RADII,
+  SCREEN_MARGIN,
+  SHADOWS,
+  TEXT_VARIANTS,
+  THEME_COLORS,
+  type ColorScheme,
+  type ColorToken,
+  type FontWeight,
+  type TextVariant,
+  type ThemeColors,
+} from './tokens';

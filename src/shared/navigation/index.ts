@@ -1,2 +1,3 @@
+export { useDiscardGuard } from './discard-guard';
 export { navigationRef } from './navigation-ref';
 export type { PageProps, RootStackParamList, TabParamList } from './param-lists';

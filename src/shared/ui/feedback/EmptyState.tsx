@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Illustration, type IllustrationName } from '../artwork/Illustration';
+import { Button, type ButtonAction } from '../controls/Button';
+import { Text } from '../primitives/Text';
+
+const MAX_ILLUSTRATION_SIZE = 200;
+const COMPACT_ILLUSTRATION_SIZE = 120;
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+  secondaryAction?: ButtonAction;
+  /** A smaller form, for a sheet or one section of a screen. */
+  isCompact?: boolean;
+}
+
+/** Centres itself in the free space. It does not scroll: put it in a scrollable Screen or a list. */
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  secondaryAction,
+  isCompact,
+}: EmptyStateProps): ReactNode {
+  const { height: windowHeight } = useWindowDimensions();
+  const regularSize = Math.min(MAX_ILLUSTRATION_SIZE, Math.round(windowHeight / 4));
+
+  return (
+    <View className="grow items-center justify-center px-4 py-6">
+      <Illustration
+        name={illustration}
+        size={isCompact ? COMPACT_ILLUSTRATION_SIZE : regularSize}
+      />
+      <View className={`w-full max-w-[300px] gap-2 ${isCompact ? 'mt-4' : 'mt-6'}`}>
+        <Text role="heading" variant={isCompact ? 'section' : 'title'} className="text-center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="foreground-muted" className="text-center">
+            {message}
+          </Text>
+        ) : null}
+        {(action ?? secondaryAction) && (
+          <View className="mt-4 gap-2.5">
+            {action && <Button {...action} />}
+            {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
