@@ -1,3 +1,7 @@
 import type { ServerModule } from '../../server-module.ts';
+import { eventRoutes } from './routes.ts';
 
-export const eventsModule: ServerModule = { routes: [] };
+export { getEventStatus } from './rules.ts';
+export { eventSchema } from './schemas.ts';
+
+export const eventsModule: ServerModule = { routes: eventRoutes };

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module.ts';
+import { inviteRoutes } from './routes.ts';
 
-export const invitesModule: ServerModule = { routes: [] };
+export const invitesModule: ServerModule = { routes: inviteRoutes };

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+
+import { eventStatus, eventType } from '../../db/tables/events.ts';
+import { createPageSchema } from '../../http/pagination.ts';
+import {
+  amountMinorSchema,
+  createTextSchema,
+  currencySchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+  placeSchema,
+  timezoneSchema,
+} from '../../http/schemas.ts';
+import { PERMISSIONS } from '../access/index.ts';
+import { currencyBalanceSchema } from '../expenses/index.ts';
+import {
+  MAX_PARTICIPANT_COUNT,
+  participantPreviewSchema,
+  roleSchema,
+} from '../participants/index.ts';
+
+const eventTypeSchema = z.enum(eventType.enumValues).meta({ id: 'EventType' });
+
+const editableFieldsSchema = z.object({
+  title: createTextSchema(1, 80),
+  type: eventTypeSchema,
+  startAt: instantInputSchema,
+  endAt: instantInputSchema,
+  timezone: timezoneSchema,
+  origin: placeSchema,
+  meetup: placeSchema.nullish(),
+  isPaid: z.boolean(),
+  priceMinor: amountMinorSchema,
+  currency: currencySchema,
+  capacity: z.int().min(1).max(MAX_PARTICIPANT_COUNT).nullish(),
+  status: z.enum(['draft', 'published']),
+});
+
+export const eventInputSchema = editableFieldsSchema
+  .extend({ id: idSchema })
+  .meta({ id: 'EventInput' });
+export type EventInput = z.infer<typeof eventInputSchema>;
+
+export const eventChangesSchema = editableFieldsSchema.partial().meta({ id: 'EventChanges' });
+export type EventChanges = z.infer<typeof eventChangesSchema>;
+
+export const eventSchema = z
+  .object({
+    id: idSchema,
+    ownerId: idSchema,
+    chatId: idSchema,
+    title: z.string(),
+    type: eventTypeSchema,
+    startAt: instantSchema,
+    endAt: instantSchema,
+    timezone: z.string(),
+    origin: placeSchema,
+    meetup: placeSchema.nullable(),
+    isPaid: z.boolean(),
+    priceMinor: amountMinorSchema,
+    currency: z.string(),
+    capacity: z.int().nullable(),
+    status: z.enum(eventStatus.enumValues).meta({ id: 'EventStatus' }),
+    // The caller's own role and permissions.
+    role: roleSchema,
+    permissions: z.array(z.enum(PERMISSIONS).meta({ id: 'Permission' })),
+  })
+  .meta({ id: 'Event' });
+export type Event = z.infer<typeof eventSchema>;
+
+const eventListItemSchema = z
+  .object({
+    ...eventSchema.shape,
+    participantCount: z.int(),
+    participantPreviews: z.array(participantPreviewSchema),
+    balances: z.array(currencyBalanceSchema).describe("The caller's balance in each currency"),
+  })
+  .meta({ id: 'EventListItem' });
+export type EventListItem = z.infer<typeof eventListItemSchema>;
+
+export const eventPageSchema = createPageSchema(eventListItemSchema, 'EventPage');
+
+export const eventCursorSchema = z.object({ endAt: instantInputSchema, id: idSchema });
+export type EventCursor = z.infer<typeof eventCursorSchema>;
