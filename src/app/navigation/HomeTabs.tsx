@@ -5,6 +5,7 @@ import type { TabParamList } from '@/shared/navigation';
 
 import { tabs } from '../modules';
 import { useDeferredLink } from './deferred-link';
+import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -12,7 +13,7 @@ export function HomeTabs(): ReactNode {
   useDeferredLink();
 
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }}>
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {tabs.map(({ name, getComponent }) => (
         <Tab.Screen key={name} name={name} getComponent={getComponent} />
       ))}

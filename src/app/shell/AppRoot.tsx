@@ -1,44 +1,41 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { queryClient } from '@/shared/api';
-import { i18n } from '@/shared/i18n';
-import { navigationRef } from '@/shared/navigation';
-
-import { createLinkingOptions } from '../navigation/linking';
-import { RootStack } from '../navigation/RootStack';
 import { startRuntime } from '../runtime/start-runtime';
-import { SignedInShell } from './SignedInShell';
+import { loadFonts } from '../styles/load-fonts';
+import { AppNavigation } from './AppNavigation';
+import { AppProviders } from './AppProviders';
+import { ErrorBoundary } from './ErrorBoundary';
+import { FailureScreen } from './FailureScreen';
+
+type StartStatus = 'starting' | 'started' | 'failed';
+
+// This runs at module scope, because the splash screen can hide before the first effect.
+void SplashScreen.preventAutoHideAsync();
+
+/** A font failure does not stop the app: text then uses the system font. */
+async function startApp(): Promise<StartStatus> {
+  const [runtimeResult] = await Promise.allSettled([startRuntime(), loadFonts()]);
+  if (runtimeResult.status === 'fulfilled') return 'started';
+  console.error('startRuntime rejected', runtimeResult.reason);
+  return 'failed';
+}
 
 export function AppRoot(): ReactNode {
-  const [linkingOptions] = useState(createLinkingOptions);
-  const [isStarted, setIsStarted] = useState(false);
+  const [status, setStatus] = useState<StartStatus>('starting');
 
   useEffect(() => {
-    void startRuntime().then(() => setIsStarted(true));
-  }, []);
+    if (status === 'starting') void startApp().then(setStatus);
+  }, [status]);
 
-  if (!isStarted) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
-            <QueryClientProvider client={queryClient}>
-              <NavigationContainer ref={navigationRef} linking={linkingOptions}>
-                <SignedInShell>
-                  <RootStack />
-                </SignedInShell>
-              </NavigationContainer>
-            </QueryClientProvider>
-          </I18nextProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <AppProviders>
+      <ErrorBoundary>
+        {status === 'started' && <AppNavigation onReady={SplashScreen.hide} />}
+        {status === 'failed' && (
+          <FailureScreen reason="startFailure" onRetry={() => setStatus('starting')} />
+        )}
+      </ErrorBoundary>
+    </AppProviders>
   );
 }

@@ -1,10 +1,10 @@
-import dayjs from 'dayjs';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDevice, type DatePickerProps } from '../../device';
+import { formatTimeOfDay, formatWeekdayDate, getToday } from '../../lib/dates';
 import type { FieldProps } from './Field';
 import { SelectField } from './SelectField';
 
@@ -19,6 +19,11 @@ interface DateTimeFieldProps
   isDisabled?: boolean;
 }
 
+function clampDate(date: string, minimumDate?: string, maximumDate?: string): string {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
+
 export function DateTimeField({
   mode,
   value,
@@ -31,14 +36,17 @@ export function DateTimeField({
   const [isOpen, setIsOpen] = useState(false);
   const { DatePicker } = getDevice();
   const isDate = mode === 'date';
-  const defaultValue = isDate ? (minimumDate ?? dayjs().format('YYYY-MM-DD')) : DEFAULT_TIME;
+  const initialValue = isDate
+    ? clampDate(value || getToday(), minimumDate, maximumDate)
+    : value || DEFAULT_TIME;
+  const formatValue = isDate ? formatWeekdayDate : formatTimeOfDay;
 
   return (
     <>
       <SelectField
         {...fieldProps}
         icon={isDate ? Calendar : Clock}
-        value={value && isDate ? dayjs(value).format('ddd D MMM YYYY') : value}
+        value={value && formatValue(value)}
         placeholder={t(`dateTime.${mode}`)}
         onPress={() => setIsOpen(true)}
       />
@@ -46,7 +54,7 @@ export function DateTimeField({
         <DatePicker
           mode={mode}
           title={fieldProps.label}
-          initialValue={value || defaultValue}
+          initialValue={initialValue}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onCancel={() => setIsOpen(false)}

@@ -51,8 +51,7 @@ export function TextInput({
         style,
       ]}
       onFocus={(event) => {
-        const target = event?.nativeEvent.target;
-        sheetKeyboardState?.set((state) => ({ ...state, target }));
+        sheetKeyboardState?.set((state) => ({ ...state, target: event.nativeEvent.target }));
         onFocus?.(event);
       }}
     />

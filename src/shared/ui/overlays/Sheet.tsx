@@ -25,6 +25,8 @@ export interface SheetProps {
    * the screen and neither pads nor scrolls: put a SheetList in it.
    */
   isTall?: boolean;
+  /** False leaves vertical drags to the content, such as a picker wheel. The default is true. */
+  isContentDraggable?: boolean;
   /**
    * Rendered through a portal, one commit after the parent and without the page's own contexts.
    * Keep an input's state in a component inside the sheet, or its caret jumps while typing.
@@ -48,7 +50,13 @@ function useCloseOnNavigation(onClose: () => void): void {
   }, []);
 }
 
-function OpenSheet({ onClose, title, isTall = false, children }: SheetProps): ReactNode {
+function OpenSheet({
+  onClose,
+  title,
+  isTall = false,
+  isContentDraggable = true,
+  children,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -92,6 +100,7 @@ function OpenSheet({ onClose, title, isTall = false, children }: SheetProps): Re
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + SCREEN_MARGIN}
+      enableContentPanningGesture={isContentDraggable}
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       animationConfigs={ANIMATION_CONFIG}

@@ -1,3 +1,0 @@
-import type { DatePickerAdapters } from '@/shared/device';
-
-export const nativeDatePickerAdapters: DatePickerAdapters = {};
