@@ -1,27 +1,37 @@
-import { randomUUID } from 'node:crypto';
 import { createWriteStream, mkdirSync } from 'node:fs';
-import { open, rename, rm } from 'node:fs/promises';
+import { open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import type { MediaStore } from './media-store.ts';
 
+const OWNER_ONLY_MODE = 0o600;
+
 export function createDirectoryMediaStore(directory: string): MediaStore {
   mkdirSync(directory, { recursive: true });
+  const deleteObject = (key: string): Promise<void> => rm(join(directory, key), { force: true });
+
   return {
+    deleteObject,
     async writeObject(key, content) {
-      const partialPath = join(directory, `${key}.${randomUUID()}.partial`);
+      const file = createWriteStream(join(directory, key), { mode: OWNER_ONLY_MODE, flush: true });
       try {
-        await pipeline(content, createWriteStream(partialPath));
-        await rename(partialPath, join(directory, key));
-      } finally {
-        await rm(partialPath, { force: true });
+        await pipeline(content, file);
+      } catch (error) {
+        // `pipeline` can reject while the file is still being created.
+        await new Promise((resolve) => file.close(resolve));
+        await deleteObject(key);
+        throw error;
       }
     },
     async readObject(key, range) {
-      const file = await open(join(directory, key));
-      return file.createReadStream(range);
+      try {
+        const file = await open(join(directory, key));
+        return file.createReadStream(range);
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
+        throw error;
+      }
     },
-    deleteObject: (key) => rm(join(directory, key), { force: true }),
   };
 }

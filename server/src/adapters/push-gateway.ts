@@ -1,5 +1,7 @@
 import { postJson } from './post-json.ts';
 
+/** gorush hands a notification's tokens to FCM as one batch, which has this limit. */
+const MAX_TOKENS_PER_NOTIFICATION = 500;
 const GORUSH_PLATFORM_CODES = { ios: 1, android: 2 };
 
 export interface PushDevice {
@@ -14,28 +16,55 @@ export interface PushDelivery {
   title: string;
   body: string;
   data: Record<string, string>;
+  /** An urgent push breaks through a Focus on iOS, and has its own channel on Android. */
+  isUrgent: boolean;
 }
 
 export interface PushGateway {
   deliverPush(delivery: PushDelivery): Promise<void>;
 }
 
+function listTokenBatches(devices: PushDevice[], platform: PushDevice['platform']): string[][] {
+  const tokens = devices.filter((device) => device.platform === platform).map(({ token }) => token);
+  const batches = [];
+  while (tokens.length > 0) batches.push(tokens.splice(0, MAX_TOKENS_PER_NOTIFICATION));
+  return batches;
+}
+
+function buildNotifications(delivery: PushDelivery, iosBundleId: string): object[] {
+  const { devices, title, body, data, isUrgent } = delivery;
+  // expo-notifications reads `content.data` from the payload's `body` key on both platforms.
+  const commonFields = {
+    title,
+    message: body,
+    data: { body: data },
+    priority: 'high',
+    sound: 'default',
+  };
+  const iosFields = {
+    ...commonFields,
+    platform: GORUSH_PLATFORM_CODES.ios,
+    topic: iosBundleId,
+    push_type: 'alert',
+    'thread-id': data.path,
+    interruption_level: isUrgent ? 'time-sensitive' : 'active',
+  };
+  const androidFields = {
+    ...commonFields,
+    platform: GORUSH_PLATFORM_CODES.android,
+    android: { priority: 'high', notification: { channel_id: isUrgent ? 'sos' : 'default' } },
+  };
+  return [
+    ...listTokenBatches(devices, 'ios').map((tokens) => ({ ...iosFields, tokens })),
+    ...listTokenBatches(devices, 'android').map((tokens) => ({ ...androidFields, tokens })),
+  ];
+}
+
 /** Posts to a self-hosted relay that accepts the body of gorush's `POST /api/push`. */
 export function createHttpPushGateway(gatewayUrl: string, iosBundleId: string): PushGateway {
   return {
-    async deliverPush({ devices, title, body, data }) {
-      const notifications = Object.entries(GORUSH_PLATFORM_CODES)
-        .map(([platform, platformCode]) => ({
-          tokens: devices
-            .filter((device) => device.platform === platform)
-            .map(({ token }) => token),
-          platform: platformCode,
-          topic: platform === 'ios' ? iosBundleId : undefined,
-          title,
-          message: body,
-          data,
-        }))
-        .filter(({ tokens }) => tokens.length > 0);
+    async deliverPush(delivery) {
+      const notifications = buildNotifications(delivery, iosBundleId);
       if (notifications.length > 0) await postJson(gatewayUrl, { notifications });
     },
   };

@@ -1,3 +1,10 @@
 import type { ServerModule } from '../../server-module.ts';
+import { deliverPushJob } from './jobs.ts';
+import { notificationRoutes } from './routes.ts';
 
-export const notificationsModule: ServerModule = { routes: [] };
+export { createPushService, type PushService } from './service.ts';
+
+export const notificationsModule: ServerModule = {
+  routes: notificationRoutes,
+  jobs: [deliverPushJob],
+};
