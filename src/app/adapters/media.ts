@@ -1,3 +1,0 @@
-import type { MediaAdapters } from '@/shared/device';
-
-export const nativeMediaAdapters: MediaAdapters = {};
