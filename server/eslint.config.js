@@ -6,11 +6,13 @@ import typescriptEslint from 'typescript-eslint';
 
 // A module imports only the modules of earlier layers, and only through their index.ts.
 const MODULE_LAYERS = [
-  ['users', 'geo', 'access', 'health'],
+  ['access', 'health'],
+  ['users', 'geo'],
   ['auth', 'groups', 'media', 'assistant', 'notifications'],
   ['chats', 'verification', 'receipts'],
   ['expenses', 'locations', 'sos', 'calls', 'moderation'],
-  ['events', 'participants', 'expense-files', 'trip-history'],
+  ['participants'],
+  ['events', 'expense-files', 'trip-history'],
   ['invites', 'accounts', 'guests'],
 ];
 

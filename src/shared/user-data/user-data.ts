@@ -18,7 +18,8 @@ export function registerUserDataCleanup(callback: () => unknown): void {
 export async function clearUserData(): Promise<void> {
   await outbox.discardEntries(outbox.state.getState().entries.map((entry) => entry.id));
   await Promise.all([...cleanupCallbacks].map((callback) => callback()));
-  queryClient.clear();
+  // A transient query is removed when its screen unmounts, and the Sign-in screen has one running.
+  queryClient.removeQueries({ predicate: (query) => !query.meta?.isTransient });
 
   const keys = await AsyncStorage.getAllKeys();
   const userKeys = keys.filter((key) => !key.startsWith(DEVICE_STORAGE_KEY_PREFIX));
