@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{src,dev,test}/**/*.test.ts'],
+    include: ['{src,dev,test,scripts}/**/*.test.ts'],
     testTimeout: 30_000,
     hookTimeout: 180_000,
     // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.

@@ -22,6 +22,7 @@ export function useOutboxEntries<Payload>(
   );
 }
 
+/** The number of the user's unsent changes. */
 export function useOutboxEntryCount(): number {
-  return useStore(outbox.state, (state) => state.entries.length);
+  return useStore(outbox.state, (state) => state.entries.filter((entry) => !entry.isSilent).length);
 }

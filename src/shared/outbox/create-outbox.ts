@@ -46,7 +46,8 @@ export function createOutbox({ storage, canSend }: OutboxDependencies): Outbox {
       sender.start(operations);
     },
     async enqueue(operation, payload) {
-      await store.addEntry({ kind: operation.kind, queue: operation.getQueue(payload), payload });
+      const { kind, isSilent } = operation;
+      await store.addEntry({ kind, queue: operation.getQueue(payload), payload, isSilent });
       sender.sendDueEntries();
     },
     async retryEntry(entryId) {

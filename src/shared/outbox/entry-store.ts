@@ -10,7 +10,7 @@ export interface EntryStore {
   state: StoreApi<{ entries: OutboxEntry[] }>;
   getEntries(): OutboxEntry[];
   loadEntries(): Promise<void>;
-  addEntry(fields: Pick<OutboxEntry, 'kind' | 'queue' | 'payload'>): Promise<void>;
+  addEntry(fields: Pick<OutboxEntry, 'kind' | 'queue' | 'payload' | 'isSilent'>): Promise<void>;
   updateEntries(entryIds: number[], changes: Partial<OutboxEntry>): Promise<void>;
   removeEntries(entryIds: number[]): Promise<void>;
 }

@@ -14,6 +14,7 @@ export interface OutboxEntry<Payload = unknown> {
   kind: string;
   queue: string;
   payload: Payload;
+  isSilent?: boolean;
   createdAt: string;
   status: OutboxStatus;
   failureCount: number;
@@ -27,6 +28,8 @@ interface BaseOperation<Payload> {
   getQueue(payload: Payload): string;
   /** Sent before every other queue, and retried quickly without limit. */
   isUrgent?: boolean;
+  /** Bookkeeping, such as a read marker, that is not counted as an unsent change. */
+  isSilent?: boolean;
 }
 
 interface SingleOperation<Payload> extends BaseOperation<Payload> {

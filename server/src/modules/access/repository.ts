@@ -38,11 +38,18 @@ export async function findMembership(
   return membership;
 }
 
-export async function listActiveUserIds(db: Database, eventId: string): Promise<string[]> {
-  const rows = await db
+const getActiveUserIdsQuery = definePreparedQuery((db) =>
+  db
     .select({ userId: participants.userId })
     .from(participants)
-    .where(and(eq(participants.eventId, eventId), eq(participants.status, 'active')))
-    .orderBy(participants.joinIndex);
+    .where(
+      and(eq(participants.eventId, sql.placeholder('eventId')), eq(participants.status, 'active')),
+    )
+    .orderBy(participants.joinIndex)
+    .prepare('list_active_user_ids'),
+);
+
+export async function listActiveUserIds(db: Database, eventId: string): Promise<string[]> {
+  const rows = await getActiveUserIdsQuery(db).execute({ eventId });
   return rows.map((row) => row.userId);
 }
