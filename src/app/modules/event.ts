@@ -1,4 +1,32 @@
+import {
+  getGetEventQueryKey,
+  getListEventsQueryKey,
+  getListInvitesQueryKey,
+  getListParticipantsQueryKey,
+  invalidateQueries,
+  subscribeToEventUpdates,
+} from '@/shared/api';
+import { combineSubscriptions, type Unsubscribe } from '@/shared/lib/subscriptions';
+
 import type { AppModule } from './app-module';
+
+function subscribeToEvents(): Unsubscribe {
+  return combineSubscriptions(
+    subscribeToEventUpdates('event', (eventId) =>
+      invalidateQueries(
+        getListEventsQueryKey(),
+        getGetEventQueryKey(eventId),
+        getListInvitesQueryKey(eventId),
+      ),
+    ),
+    subscribeToEventUpdates('participants', (eventId) =>
+      invalidateQueries(getListEventsQueryKey(), getListParticipantsQueryKey(eventId)),
+    ),
+    subscribeToEventUpdates('invites', (eventId) =>
+      invalidateQueries(getListInvitesQueryKey(eventId)),
+    ),
+  );
+}
 
 export const eventModule: AppModule = {
   tab: {
@@ -6,5 +34,33 @@ export const eventModule: AppModule = {
     path: '',
     getComponent: () => require('@/pages/event/events-tab').EventsTabPage,
   },
-  screens: [],
+  screens: [
+    {
+      name: 'EventForm',
+      path: 'event-form/:eventId?',
+      options: { animation: 'slide_from_bottom' },
+      getComponent: () => require('@/pages/event/event-form').EventFormPage,
+    },
+    {
+      name: 'EventDetail',
+      path: 'events/:eventId',
+      getComponent: () => require('@/pages/event/event-detail').EventDetailPage,
+    },
+    {
+      name: 'Participants',
+      path: 'events/:eventId/participants',
+      getComponent: () => require('@/pages/event/participants').ParticipantsPage,
+    },
+    {
+      name: 'Invite',
+      path: 'events/:eventId/invite',
+      getComponent: () => require('@/pages/event/invite').InvitePage,
+    },
+    {
+      name: 'JoinEvent',
+      path: 'join/:token',
+      getComponent: () => require('@/pages/event/join-event').JoinEventPage,
+    },
+  ],
+  subscribe: subscribeToEvents,
 };

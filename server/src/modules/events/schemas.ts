@@ -21,6 +21,8 @@ import {
 } from '../participants/index.ts';
 
 const eventTypeSchema = z.enum(eventType.enumValues).meta({ id: 'EventType' });
+// `nullable()` on a named schema generates a client type that excludes null.
+const meetupSchema = z.union([placeSchema, z.null()]);
 
 const editableFieldsSchema = z.object({
   title: createTextSchema(1, 80),
@@ -29,7 +31,7 @@ const editableFieldsSchema = z.object({
   endAt: instantInputSchema,
   timezone: timezoneSchema,
   origin: placeSchema,
-  meetup: placeSchema.nullish(),
+  meetup: meetupSchema.optional(),
   isPaid: z.boolean(),
   priceMinor: amountMinorSchema,
   currency: currencySchema,
@@ -56,7 +58,7 @@ export const eventSchema = z
     endAt: instantSchema,
     timezone: z.string(),
     origin: placeSchema,
-    meetup: placeSchema.nullable(),
+    meetup: meetupSchema,
     isPaid: z.boolean(),
     priceMinor: amountMinorSchema,
     currency: z.string(),

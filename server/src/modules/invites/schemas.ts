@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { createPageSchema } from '../../http/pagination.ts';
-import { idSchema, instantInputSchema, instantSchema } from '../../http/schemas.ts';
+import {
+  createTextSchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+} from '../../http/schemas.ts';
 import { eventSchema } from '../events/index.ts';
 
 export const inviteInputSchema = z.object({ id: idSchema }).meta({ id: 'InviteInput' });
@@ -46,7 +51,7 @@ export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
 export const inviteParamsSchema = z.object({ id: idSchema, inviteId: idSchema });
 
-export const tokenParamsSchema = z.object({ token: z.string().regex(/^[\w-]{1,100}$/) });
+export const tokenParamsSchema = z.object({ token: createTextSchema(1, 200) });
 
 export const inviteCursorSchema = z.object({ createdAt: instantInputSchema, id: idSchema });
 export type InviteCursor = z.infer<typeof inviteCursorSchema>;

@@ -1,0 +1,1 @@
+export { EventDetailPage } from './ui/EventDetailPage';

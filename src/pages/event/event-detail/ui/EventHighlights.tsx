@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatEventTime } from '@/entities/event';
+import { listActiveParticipants, useParticipants } from '@/entities/participant';
+import type { Event } from '@/shared/api';
+import { AvatarStack, ListRow } from '@/shared/ui';
+
+export function EventHighlights({ event }: { event: Event }): ReactNode {
+  const { t } = useTranslation('event');
+  const navigation = useNavigation();
+  const participants = listActiveParticipants(useParticipants(event.id).data ?? []);
+  const organiser = participants.find((participant) => participant.role === 'organiser');
+  const { meetup, origin, capacity } = event;
+  const count = participants.length;
+  const time = formatEventTime(event.startAt, event.timezone);
+
+  return (
+    <View className="-my-2">
+      <ListRow
+        icon={Flag}
+        title={t(meetup ? 'detail.meetAt' : 'detail.startsAt', { time })}
+        subtitle={(meetup ?? origin).label}
+      />
+      {organiser && (
+        <ListRow
+          icon={Users}
+          title={
+            capacity ? t('detail.goingWithCapacity', { count, capacity }) : t('going', { count })
+          }
+          subtitle={
+            event.role === 'organiser'
+              ? t('detail.ownEvent')
+              : t('detail.organiser', { name: organiser.displayName })
+          }
+          trailing={<AvatarStack people={participants} />}
+          onPress={() => navigation.navigate('Participants', { eventId: event.id })}
+        />
+      )}
+    </View>
+  );
+}

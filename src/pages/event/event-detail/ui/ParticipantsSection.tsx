@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { listActiveParticipants, ParticipantRow, useParticipants } from '@/entities/participant';
+import type { Event } from '@/shared/api';
+import { ListSkeleton, QueryState, SectionHeader } from '@/shared/ui';
+
+const MAX_ROW_COUNT = 6;
+
+export function ParticipantsSection({ event }: { event: Event }): ReactNode {
+  const { t } = useTranslation('event');
+  const navigation = useNavigation();
+  const query = useParticipants(event.id);
+  const canManage = event.permissions.includes('manageParticipants');
+
+  return (
+    <View className="mt-2 gap-1">
+      <SectionHeader
+        title={t('participants.title')}
+        action={{
+          label: t(canManage ? 'detail.manage' : 'detail.seeAll'),
+          onPress: () => navigation.navigate('Participants', { eventId: event.id }),
+        }}
+      />
+      <QueryState
+        isCompact
+        query={query}
+        skeleton={<ListSkeleton rowCount={3} leadingShape="circle" />}
+      >
+        {(participants) => (
+          <View>
+            {listActiveParticipants(participants)
+              .slice(0, MAX_ROW_COUNT)
+              .map((participant) => (
+                <ParticipantRow key={participant.userId} participant={participant} />
+              ))}
+          </View>
+        )}
+      </QueryState>
+    </View>
+  );
+}

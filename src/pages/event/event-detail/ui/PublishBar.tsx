@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { cacheSavedEvent } from '@/entities/event';
+import { useUpdateEvent, type Event } from '@/shared/api';
+import { getErrorMessage } from '@/shared/i18n';
+import { Banner, BottomBar, Button, showToast } from '@/shared/ui';
+
+export function PublishBar({ event }: { event: Event }): ReactNode {
+  const { t } = useTranslation('event');
+  const { mutate, isPending, error } = useUpdateEvent({
+    mutation: {
+      onSuccess(publishedEvent) {
+        cacheSavedEvent(publishedEvent);
+        showToast(t('detail.published'), { tone: 'success' });
+      },
+    },
+  });
+
+  return (
+    <BottomBar>
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      <Button
+        label={t('form.publish')}
+        isLoading={isPending}
+        onPress={() => mutate({ id: event.id, data: { status: 'published' } })}
+      />
+    </BottomBar>
+  );
+}

@@ -1,0 +1,94 @@
+import Globe from 'lucide-react-native/icons/globe';
+import { useState, type ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { addDays, countDaysBetween } from '@/shared/lib/dates';
+import { DateTimeField, OptionSheet, SelectField } from '@/shared/ui';
+
+import type { EventFormValues } from '../model/form-schema';
+import { formatTimezone, TIMEZONE_OPTIONS } from '../model/timezone-options';
+import { FormSection } from './FormSection';
+
+const ROW_CLASS_NAME = 'flex-row flex-wrap gap-2.5';
+const DATE_CLASS_NAME = 'grow-[3] basis-48';
+const TIME_CLASS_NAME = 'grow';
+
+export function ScheduleFields({ onTimezoneChosen }: { onTimezoneChosen(): void }): ReactNode {
+  const { t } = useTranslation('event');
+  const { control } = useFormContext<EventFormValues>();
+  // The error of `endDate` depends on both times.
+  const rules = { deps: 'endDate' } as const;
+  const startDate = useController({ control, name: 'startDate' });
+  const startTime = useController({ control, name: 'startTime', rules });
+  const endDate = useController({ control, name: 'endDate' });
+  const endTime = useController({ control, name: 'endTime', rules });
+  const timezone = useController({ control, name: 'timezone' });
+  const [isTimezoneSheetOpen, setIsTimezoneSheetOpen] = useState(false);
+
+  /** Moves the end by the same number of days, so that the event keeps its length. */
+  function moveStartDate(date: string): void {
+    const dayOffset = countDaysBetween(startDate.field.value, date);
+    startDate.field.onChange(date);
+    endDate.field.onChange(addDays(endDate.field.value, dayOffset));
+  }
+
+  return (
+    <FormSection title={t('form.when')}>
+      <View className={ROW_CLASS_NAME}>
+        <DateTimeField
+          mode="date"
+          label={t('form.startDate')}
+          value={startDate.field.value}
+          onChange={moveStartDate}
+          className={DATE_CLASS_NAME}
+        />
+        <DateTimeField
+          mode="time"
+          label={t('form.startTime')}
+          value={startTime.field.value}
+          onChange={startTime.field.onChange}
+          className={TIME_CLASS_NAME}
+        />
+      </View>
+      <View className={ROW_CLASS_NAME}>
+        <DateTimeField
+          mode="date"
+          label={t('form.endDate')}
+          value={endDate.field.value}
+          minimumDate={startDate.field.value}
+          onChange={endDate.field.onChange}
+          error={endDate.fieldState.error?.message}
+          className={DATE_CLASS_NAME}
+        />
+        <DateTimeField
+          mode="time"
+          label={t('form.endTime')}
+          value={endTime.field.value}
+          onChange={endTime.field.onChange}
+          className={TIME_CLASS_NAME}
+        />
+      </View>
+      <SelectField
+        icon={Globe}
+        label={t('form.timezone')}
+        value={formatTimezone(timezone.field.value)}
+        error={timezone.fieldState.error?.message}
+        onPress={() => setIsTimezoneSheetOpen(true)}
+      />
+      <OptionSheet
+        title={t('form.timezone')}
+        searchLabel={t('form.timezoneSearch')}
+        options={TIMEZONE_OPTIONS}
+        value={timezone.field.value}
+        isOpen={isTimezoneSheetOpen}
+        onClose={() => setIsTimezoneSheetOpen(false)}
+        onChange={(value) => {
+          timezone.field.onChange(value);
+          onTimezoneChosen();
+        }}
+      />
+    </FormSection>
+  );
+}

@@ -1,0 +1,39 @@
+import { getEventPhase, type EventPhase } from '@/entities/event';
+import type { EventListItem } from '@/shared/api';
+
+type SectionName = 'live' | 'upcoming' | 'ongoing' | 'draft' | 'past';
+
+export type EventListRow =
+  | { kind: 'heading'; key: SectionName }
+  | { kind: 'hero'; key: string; event: EventListItem }
+  | { kind: 'event'; key: string; event: EventListItem; isPast: boolean };
+
+function compareByStart(first: EventListItem, second: EventListItem): number {
+  return Date.parse(first.startAt) - Date.parse(second.startAt);
+}
+
+/** Arranges `events`, which are ordered by descending end, into a hero card and sections. */
+export function buildListRows(events: EventListItem[], nowMs: number): EventListRow[] {
+  const filterByPhase = (...phases: EventPhase[]): EventListItem[] =>
+    events.filter((event) => phases.includes(getEventPhase(event, nowMs)));
+
+  const sections: Record<SectionName, EventListItem[]> = {
+    live: filterByPhase('live').sort(compareByStart).reverse(),
+    upcoming: filterByPhase('upcoming').sort(compareByStart),
+    ongoing: filterByPhase('ongoing'),
+    draft: filterByPhase('draft').sort(compareByStart),
+    past: filterByPhase('ended', 'cancelled'),
+  };
+  const heroEvent = sections.live[0] ?? sections.upcoming[0] ?? sections.ongoing[0];
+
+  const rows: EventListRow[] = [];
+  if (heroEvent) rows.push({ kind: 'hero', key: heroEvent.id, event: heroEvent });
+  for (const name of Object.keys(sections) as SectionName[]) {
+    const sectionEvents = sections[name].filter((event) => event !== heroEvent);
+    if (sectionEvents.length > 0) rows.push({ kind: 'heading', key: name });
+    for (const event of sectionEvents) {
+      rows.push({ kind: 'event', key: event.id, event, isPast: name === 'past' });
+    }
+  }
+  return rows;
+}

@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { useEvents } from '@/entities/event';
+import type { EventListItem } from '@/shared/api';
+import { useNow } from '@/shared/lib/use-now';
+import { SectionHeader, Spinner, useBottomClearance, useRefreshControl } from '@/shared/ui';
+
+import { buildListRows, type EventListRow } from '../model/list-rows';
+import { AssistantPrompt } from './AssistantPrompt';
+import { EventCard } from './EventCard';
+import { EventsEmptyState } from './EventsEmptyState';
+import { HeroCard } from './HeroCard';
+
+interface EventListProps {
+  events: EventListItem[];
+  query: ReturnType<typeof useEvents>;
+}
+
+function Row({ row }: { row: EventListRow }): ReactNode {
+  const { t } = useTranslation('event');
+
+  return (
+    <View className="px-4 pb-2.5">
+      {row.kind === 'hero' && <HeroCard event={row.event} />}
+      {row.kind === 'event' && <EventCard event={row.event} isPast={row.isPast} />}
+      {row.kind === 'heading' && (
+        <SectionHeader title={t(`list.sections.${row.key}`)} className="pt-2.5" />
+      )}
+    </View>
+  );
+}
+
+export function EventList({ events, query }: EventListProps): ReactNode {
+  const nowMs = useNow();
+  const paddingBottom = useBottomClearance();
+  const refreshControl = useRefreshControl(query.refetch);
+  const { fetchNextPage } = query;
+  const canFetchNextPage = query.hasNextPage && query.fetchStatus === 'idle' && !query.isError;
+  const hasPastEvent = events.some((event) => Date.parse(event.endAt) <= nowMs);
+
+  // Pages are ordered by descending end, so the next event is unknown until a past one has loaded.
+  useEffect(() => {
+    if (canFetchNextPage && !hasPastEvent) void fetchNextPage();
+  }, [canFetchNextPage, hasPastEvent, fetchNextPage]);
+
+  if (events.length === 0) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+      >
+        <EventsEmptyState />
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={buildListRows(events, nowMs)}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      renderItem={({ item }) => <Row row={item} />}
+      ListHeaderComponent={AssistantPrompt}
+      ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+      onEndReached={() => canFetchNextPage && void fetchNextPage()}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}

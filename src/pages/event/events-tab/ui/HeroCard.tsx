@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { EventCover, EventPhaseBadge } from '@/entities/event';
+import type { EventListItem } from '@/shared/api';
+import { AvatarStack, Card, Text } from '@/shared/ui';
+
+import { formatCardSubtitle } from '../model/card-text';
+import { EventBadges } from './EventBadges';
+
+export function HeroCard({ event }: { event: EventListItem }): ReactNode {
+  const navigation = useNavigation();
+
+  return (
+    <Card padding="none" onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
+      <EventCover event={event} className="h-[178px] p-3">
+        <EventPhaseBadge event={event} />
+      </EventCover>
+      <View className="gap-3 px-4 py-3.5">
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1 gap-0.5">
+            <Text variant="section">{event.title}</Text>
+            <Text variant="label" color="foreground-muted">
+              {formatCardSubtitle(event)}
+            </Text>
+          </View>
+          <AvatarStack people={event.participantPreviews} totalCount={event.participantCount} />
+        </View>
+        <EventBadges event={event} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestEvent, renderApp } from '@test/support';
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function listInvites(user, event) {
+  const { items } = await user.api.get(`/events/${event.id}/invites`);
+  return items;
+}
+
+it('creates a link and shares it', async () => {
+  const { event, organiser } = await createTestEvent({ memberNames: [] });
+  const { device } = await renderApp({ user: organiser, path: `/events/${event.id}/invite` });
+
+  await pressButton('Create link');
+  await pressButton('Share link');
+
+  const [invite] = await listInvites(organiser, event);
+  expect(device.sharing.shareText).toHaveBeenCalledWith(
+    `Join “Alps road trip” on Wayfolk: ${invite.url}`,
+  );
+});
+
+it('lets a member copy the link but not revoke it', async () => {
+  const { event, members } = await createTestEvent();
+  const { device } = await renderApp({ user: members[0], path: `/events/${event.id}/invite` });
+
+  await pressButton('Copy link');
+
+  const [invite] = await listInvites(members[0], event);
+  expect(await device.clipboard.readText()).toBe(invite.url);
+  expect(screen.queryByText('Revoke link')).not.toBeOnTheScreen();
+});
+
+it('revokes the link after a confirmation', async () => {
+  const { event, organiser } = await createTestEvent();
+  await renderApp({ user: organiser, path: `/events/${event.id}/invite` });
+
+  await pressButton('Revoke link');
+  await pressButton('Revoke');
+
+  await screen.findByText('Create link');
+  expect(await listInvites(organiser, event)).toEqual([]);
+});

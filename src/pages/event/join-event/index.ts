@@ -1,0 +1,1 @@
+export { JoinEventPage } from './ui/JoinEventPage';
