@@ -1,1 +1,5 @@
-export type ExpenseRoutes = Record<never, never>;
+export type ExpenseRoutes = {
+  Expenses: { eventId: string };
+  ExpenseForm: { eventId: string };
+  SettleUp: { eventId: string };
+};

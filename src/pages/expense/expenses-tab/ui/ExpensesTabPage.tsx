@@ -1,6 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  getListMyBalancesQueryKey,
+  listMyBalances,
+  useGetMyBalanceTotals,
+  usePagedQuery,
+} from '@/shared/api';
+import { SCREEN_MARGIN } from '@/shared/config';
+import { combineQueries } from '@/shared/lib/combine-queries';
+import {
+  EmptyState,
+  Header,
+  ListSkeleton,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  SectionHeader,
+  Skeleton,
+  useBottomClearance,
+  useRefreshControl,
+} from '@/shared/ui';
+
+import { EventBalanceCard } from './EventBalanceCard';
+import { RejectedExpenses } from './RejectedExpenses';
+import { TotalsCard } from './TotalsCard';
+
+function TabSkeleton(): ReactNode {
+  return (
+    <View className="gap-2 px-4">
+      <Skeleton shape="card" height={120} />
+      <Skeleton width={96} height={18} className="mt-4" />
+      <ListSkeleton rowCount={4} leadingSize={64} />
+    </View>
+  );
+}
 
 export function ExpensesTabPage(): ReactNode {
-  return <Text className="p-4 text-primary">ExpensesTabPage</Text>;
+  const { t } = useTranslation('expense');
+  const navigation = useNavigation();
+  const eventsQuery = usePagedQuery({
+    queryKey: getListMyBalancesQueryKey(),
+    fetchPage: (cursor, signal) => listMyBalances({ cursor }, undefined, signal),
+  });
+  const totalsQuery = useGetMyBalanceTotals();
+  const query = combineQueries({ events: eventsQuery, summary: totalsQuery });
+  const refreshControl = useRefreshControl(query.refetch);
+  const paddingBottom = useBottomClearance();
+
+  return (
+    <Screen header={<Header variant="large" title={t('title')} />}>
+      <OfflineBanner className="mx-4 mb-2" />
+      <QueryState query={query} skeleton={<TabSkeleton />}>
+        {({ events, summary }) => (
+          <FlashList
+            data={events}
+            renderItem={({ item }) => <EventBalanceCard item={item} />}
+            keyExtractor={(item) => item.eventId}
+            maintainVisibleContentPosition={{ disabled: true }}
+            refreshControl={refreshControl}
+            onEndReached={() => {
+              if (eventsQuery.hasNextPage) void eventsQuery.fetchNextPage({ cancelRefetch: false });
+            }}
+            contentContainerStyle={{ flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
+            ListHeaderComponent={
+              <View className="gap-5 pb-2.5">
+                {events.length > 0 && <TotalsCard totals={summary.totals} />}
+                <RejectedExpenses />
+                {events.length > 0 && <SectionHeader title={t('tab.byEvent')} />}
+              </View>
+            }
+            ListEmptyComponent={
+              <EmptyState
+                illustration="expenses"
+                title={t('tab.emptyTitle')}
+                message={t('tab.emptyMessage')}
+                action={{
+                  label: t('tab.emptyAction'),
+                  onPress: () => navigation.navigate('EventForm', {}),
+                }}
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

@@ -1,0 +1,1 @@
+export { CurrencySheet } from './ui/CurrencySheet';

@@ -1,0 +1,1 @@
+export { ExpenseFormPage } from './ui/ExpenseFormPage';

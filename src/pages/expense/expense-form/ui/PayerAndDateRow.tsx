@@ -1,0 +1,92 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { MemberLookup } from '@/entities/expense';
+import { getDevice } from '@/shared/device';
+import { formatRelativeDay } from '@/shared/lib/dates';
+import { Avatar, Chip, Icon, OptionSheet, Text, Touchable } from '@/shared/ui';
+
+import { useExpenseField, useExpenseForm } from '../model/form-context';
+
+const MAX_OPTION_COUNT_WITHOUT_SEARCH = 10;
+
+function PayerButton({ getMember }: { getMember: MemberLookup }): ReactNode {
+  const { t } = useTranslation('expense');
+  const { getValues } = useExpenseForm();
+  const payerId = useExpenseField('payerId');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const payer = getMember(payerId.value);
+  const options = getValues('splitInputs').map(({ userId }) => {
+    const { name, avatar } = getMember(userId);
+    return { value: userId, label: name, leading: <Avatar {...avatar} /> };
+  });
+
+  return (
+    <>
+      <Touchable
+        onPress={() => setIsSheetOpen(true)}
+        className="min-h-11 flex-1 flex-row items-center"
+      >
+        <Avatar {...payer.avatar} />
+        <Text weight="semibold" className="ml-3 mr-1 shrink">
+          {payer.isCurrentUser ? t('form.paidByYou') : t('form.paidBy', { name: payer.name })}
+        </Text>
+        <Icon icon={ChevronDown} size={16} color="foreground-subtle" />
+      </Touchable>
+      <OptionSheet
+        isOpen={isSheetOpen}
+        title={t('form.payer')}
+        searchLabel={
+          options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH ? t('form.payerSearch') : undefined
+        }
+        options={options}
+        value={payerId.value}
+        onChange={payerId.onChange}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
+
+function DateChip(): ReactNode {
+  const { t } = useTranslation('expense');
+  const date = useExpenseField('date');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { DatePicker } = getDevice();
+  const dateText = formatRelativeDay(date.value);
+
+  return (
+    <>
+      <Chip
+        icon={Calendar}
+        label={dateText}
+        aria-label={t('form.dateValue', { date: dateText })}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <DatePicker
+          mode="date"
+          title={t('form.date')}
+          initialValue={date.value}
+          onCancel={() => setIsPickerOpen(false)}
+          onConfirm={(pickedDate) => {
+            setIsPickerOpen(false);
+            date.onChange(pickedDate);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+export function PayerAndDateRow({ getMember }: { getMember: MemberLookup }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2 py-2">
+      <PayerButton getMember={getMember} />
+      <DateChip />
+    </View>
+  );
+}

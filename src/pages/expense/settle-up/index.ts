@@ -1,0 +1,1 @@
+export { SettleUpPage } from './ui/SettleUpPage';
