@@ -1,1 +1,8 @@
-export type AccountRoutes = { SignIn: undefined };
+import type { CodeRecipient } from '../../api';
+
+export type AccountRoutes = {
+  SignIn: undefined;
+  VerifyCode: CodeRecipient;
+  ProfileSetup: undefined;
+  EditProfile: undefined;
+};

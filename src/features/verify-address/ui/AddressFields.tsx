@@ -1,0 +1,80 @@
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/shared/i18n';
+import { Banner, TextField } from '@/shared/ui';
+
+import { parsePhoneInput } from '../model/address-input';
+import type { AddressForm } from '../model/use-address-form';
+import { CountryPicker } from './CountryPicker';
+import { RequestErrorBanner } from './RequestErrorBanner';
+
+const INPUT_PROPS = {
+  email: { icon: Mail, inputMode: 'email', autoComplete: 'email' },
+  phone: { inputMode: 'tel', autoComplete: 'tel' },
+} as const;
+
+function AddressField({ form }: { form: AddressForm }): ReactNode {
+  const { channel, control } = form;
+  const { t } = useTranslation('account');
+  const { field: countryField } = useController({ control, name: 'countryCode' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({
+    control,
+    name: channel,
+    rules: { required: t(`address.${channel}.required`) },
+  });
+
+  /** Autofill and paste enter a number with its own calling code, which moves to the picker. */
+  function changePhone(text: string): void {
+    const phoneNumber = text.includes('+') ? parsePhoneInput(text, countryField.value) : undefined;
+    const countryCode = phoneNumber?.getPossibleCountries()[0];
+    if (countryCode) countryField.onChange(countryCode);
+    onChange(countryCode ? phoneNumber.nationalNumber : text);
+  }
+
+  return (
+    <TextField
+      {...INPUT_PROPS[channel]}
+      ref={ref}
+      label={t(`address.${channel}.label`)}
+      hint={t(`address.${channel}.hint`)}
+      error={fieldState.error?.message}
+      leading={
+        channel === 'phone' && (
+          <CountryPicker value={countryField.value} onChange={countryField.onChange} />
+        )
+      }
+      value={value}
+      onChangeText={channel === 'phone' ? changePhone : onChange}
+      onSubmitEditing={form.submitForm}
+      autoCapitalize="none"
+      autoCorrect={false}
+    />
+  );
+}
+
+/** The field of the form's channel, and the error of the last request. */
+export function AddressFields({ form }: { form: AddressForm }): ReactNode {
+  const { t } = useTranslation('account');
+  const { requestError } = form;
+
+  return (
+    <>
+      {requestError?.code === 'too_many_codes' ? (
+        <Banner
+          tone="warning"
+          message={getErrorMessage(requestError)}
+          action={{ label: t('address.enterCode'), onPress: form.skipRequest }}
+        />
+      ) : (
+        <RequestErrorBanner error={requestError} onRetry={form.submitForm} />
+      )}
+      <AddressField key={form.channel} form={form} />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { EditProfilePage } from './ui/EditProfilePage';
+export { ProfileSetupPage } from './ui/ProfileSetupPage';

@@ -1,0 +1,131 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import axios, { AxiosError } from 'axios';
+
+import { createFakeDevice, renderApp } from '@test/support';
+import { createEmailAddress, submitEmail } from '@test/support/sign-in-steps';
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getLocales: () => [{ languageTag: 'en-GB', regionCode: 'GB' }],
+}));
+
+afterEach(() => axios.request.mockRestore?.());
+
+async function submitPhone(text) {
+  fireEvent.changeText(await screen.findByLabelText('Phone number'), text);
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+}
+
+describe('phone', () => {
+  it("reads a national number with the country of the phone's locale", async () => {
+    await renderApp();
+
+    await submitPhone('07700 900101');
+
+    expect(await screen.findByText('+44 7700 900101')).toBeOnTheScreen();
+  });
+
+  it('reads a national number with the picked country', async () => {
+    await renderApp();
+    fireEvent.press(await screen.findByRole('button', { name: /^Country code/ }));
+    fireEvent.changeText(screen.getByLabelText('Search countries'), 'canad');
+    fireEvent.press(await screen.findByRole('radio', { name: /Canada/ }));
+
+    await submitPhone('(416) 555-0102');
+
+    expect(await screen.findByText('+1 416 555 0102')).toBeOnTheScreen();
+  });
+
+  it('moves the calling code of an autofilled number to the picker', async () => {
+    await renderApp();
+
+    fireEvent.changeText(await screen.findByLabelText('Phone number'), '+1 (416) 555-0103');
+
+    expect(
+      await screen.findByRole('button', { name: 'Country code, Canada +1' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('4165550103');
+  });
+
+  it.each([
+    ['', 'Enter your phone number.'],
+    ['0770', "That number doesn't look right. Check it and the country code."],
+  ])('shows a field error for %j', async (text, expectedMessage) => {
+    await renderApp();
+
+    await submitPhone(text);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+});
+
+describe('email', () => {
+  it('shows a field error and keeps the text of an invalid address', async () => {
+    await renderApp();
+
+    await submitEmail('mira@example');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/like name@example.com/);
+    expect(screen.getByLabelText('Email address')).toHaveDisplayValue('mira@example');
+  });
+
+  it('is the only field when the server has no SMS gateway', async () => {
+    jest.spyOn(axios, 'request').mockResolvedValueOnce({ data: { channels: ['email'] } });
+
+    await renderApp();
+
+    expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Phone' })).not.toBeOnTheScreen();
+  });
+
+  it('offers the code entry when the address has had 5 codes', async () => {
+    const recipient = { channel: 'email', address: createEmailAddress() };
+    const { device } = await renderApp();
+    await Promise.all(
+      Array.from({ length: 5 }, () => axios.post(`${device.apiUrl}/auth/request-code`, recipient)),
+    );
+
+    await submitEmail(recipient.address);
+    fireEvent.press(await screen.findByRole('button', { name: 'Enter code' }));
+
+    expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+  });
+});
+
+describe('connection', () => {
+  it('shows the offline message, then the form after a reconnect', async () => {
+    const device = createFakeDevice();
+    device.network.setOnline(false);
+    const app = await renderApp({ device });
+    await screen.findByText(/You're offline/);
+
+    await app.setOnline(true);
+
+    expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+  });
+
+  it('stores nothing when the server is unreachable', async () => {
+    const app = await renderApp();
+    await screen.findByLabelText('Phone number');
+    await app.setOnline(false);
+
+    await submitEmail(createEmailAddress());
+
+    expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('retries a request that timed out', async () => {
+    await renderApp();
+    await screen.findByLabelText('Phone number');
+    jest
+      .spyOn(axios, 'request')
+      .mockRejectedValueOnce(new AxiosError('timeout', AxiosError.ETIMEDOUT));
+    await submitEmail(createEmailAddress());
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('Check your email')).toBeOnTheScreen();
+  });
+});

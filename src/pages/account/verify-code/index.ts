@@ -1,0 +1,1 @@
+export { VerifyCodePage } from './ui/VerifyCodePage';
