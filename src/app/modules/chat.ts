@@ -1,3 +1,7 @@
+import { readMarkerOperation, useUnreadCount } from '@/entities/message';
+import { sendMessageOperation } from '@/features/send-message';
+import { startChatSync } from '@/features/sync-chats';
+
 import type { AppModule } from './app-module';
 
 export const chatModule: AppModule = {
@@ -5,6 +9,15 @@ export const chatModule: AppModule = {
     name: 'ChatsTab',
     path: 'chats',
     getComponent: () => require('@/pages/chat/chats-tab').ChatsTabPage,
+    useBadgeCount: useUnreadCount,
   },
-  screens: [],
+  screens: [
+    {
+      name: 'Chat',
+      path: 'chats/:chatId',
+      getComponent: () => require('@/pages/chat/conversation').ChatPage,
+    },
+  ],
+  outboxOperations: [sendMessageOperation, readMarkerOperation],
+  subscribe: startChatSync,
 };

@@ -1,1 +1,1 @@
-export type ChatRoutes = Record<never, never>;
+export type ChatRoutes = { Chat: { chatId: string } };

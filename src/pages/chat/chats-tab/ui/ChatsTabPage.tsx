@@ -1,6 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { useChats } from '@/entities/message';
+import type { Chat } from '@/shared/api';
+import {
+  EmptyState,
+  Header,
+  ListSkeleton,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  useBottomClearance,
+  useRefreshControl,
+} from '@/shared/ui';
+
+import { ChatRow } from './ChatRow';
+import { RejectedMessagesBanner } from './RejectedMessagesBanner';
+
+const renderChat: ListRenderItem<Chat> = ({ item }) => <ChatRow chat={item} />;
+const getChatKey = (chat: Chat): string => chat.id;
 
 export function ChatsTabPage(): ReactNode {
-  return <Text className="p-4 text-primary">ChatsTabPage</Text>;
+  const { t } = useTranslation('chat');
+  const navigation = useNavigation();
+  const { chats, query } = useChats();
+  const paddingBottom = useBottomClearance();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <Screen header={<Header variant="large" title={t('title')} />}>
+      <OfflineBanner className="mx-4 mb-2" />
+      <RejectedMessagesBanner />
+      <QueryState query={query} skeleton={<ListSkeleton leadingSize={60} className="px-4" />}>
+        {() => (
+          <FlashList
+            data={chats}
+            renderItem={renderChat}
+            keyExtractor={getChatKey}
+            onEndReached={loadNextPage}
+            refreshControl={refreshControl}
+            // Anchoring would hide a chat that moves to the top.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+            ListEmptyComponent={
+              <EmptyState
+                illustration="chat"
+                title={t('list.emptyTitle')}
+                message={t('list.emptyMessage')}
+                action={{
+                  label: t('list.createEvent'),
+                  onPress: () => navigation.navigate('EventForm'),
+                }}
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+
+import { createTestEvent, createTestUser, demo, expect, getDemoUser, test } from '../support';
+
+const ROAD_TRIP_PATH = `/chats/${demo.events.roadTrip.chatId}`;
+
+/** Read markers are held, so that the demo's unread counts stay the same for the other specs. */
+async function createDemoPhone(createPhone, userName = 'mira') {
+  const phone = await createPhone({ user: getDemoUser(userName) });
+  await phone.holdRequests('PUT /chats/*/read-marker');
+  return phone;
+}
+
+async function sendMessage(page, body) {
+  await page.getByRole('textbox', { name: 'Message' }).fill(body);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+test('chat list', async ({ createPhone }) => {
+  const phone = await createDemoPhone(createPhone);
+  const restoreRequests = await phone.holdRequests('GET /chats');
+  await phone.openApp('/chats');
+  await expect(phone.page.getByRole('progressbar')).toBeVisible();
+  await phone.capture('chat-list-loading');
+
+  await restoreRequests();
+  await expect(phone.page.getByText('Leo: Chiemsee gets my vote')).toBeVisible();
+  await phone.capture('chat-list');
+});
+
+test('chat list empty', async ({ openPhone }) => {
+  const phone = await openPhone({ user: getDemoUser('noor'), path: '/chats' });
+  await expect(phone.page.getByText('No chats yet')).toBeVisible();
+  await phone.capture('chat-list-empty');
+});
+
+test('chat list error', async ({ createPhone }) => {
+  const phone = await createDemoPhone(createPhone);
+  await phone.failRequests('GET /chats');
+  await phone.openApp('/chats');
+  await expect(phone.page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await phone.capture('chat-list-error');
+});
+
+test('chat conversation', async ({ createPhone }) => {
+  const phone = await createDemoPhone(createPhone);
+  const restoreRequests = await phone.holdRequests('GET /chats/*/messages');
+  await phone.openApp(ROAD_TRIP_PATH);
+  await expect(phone.page.getByText('Mira, Jonas, Priya, Leo')).toBeVisible();
+  await phone.capture('chat-loading');
+
+  await restoreRequests();
+  await expect(phone.page.getByText('Chiemsee gets my vote')).toBeInViewport();
+  await phone.capture('chat-conversation');
+});
+
+test('chat offline', async ({ createPhone }) => {
+  const phone = await createDemoPhone(createPhone);
+  const { page } = phone;
+  await phone.openApp('/chats');
+  await page.getByRole('button', { name: /^Over the Alps/ }).click();
+  await expect(page.getByText('New messages')).toBeVisible();
+  await phone.goOffline();
+  await sendMessage(page, 'Chiemsee it is');
+  await sendMessage(page, 'No signal in this tunnel');
+  await expect(page.getByRole('img', { name: 'Waiting to send' }).nth(1)).toBeInViewport({
+    ratio: 1,
+  });
+  await phone.capture('chat-offline');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('You: No signal in this tunnel')).toBeVisible();
+  await phone.capture('chat-list-offline');
+});
+
+test('chat empty', async ({ openPhone }) => {
+  const path = `/chats/${demo.events.workshop.chatId}`;
+  const phone = await openPhone({ user: getDemoUser('mira'), path });
+  await expect(phone.page.getByText('Say hello')).toBeVisible();
+  await phone.capture('chat-empty');
+
+  await phone.page.getByRole('textbox', { name: 'Message' }).fill('Bring an apron. '.repeat(260));
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await phone.capture('chat-too-long');
+});
+
+test('chat error', async ({ createPhone }) => {
+  const phone = await createDemoPhone(createPhone);
+  await phone.failRequests('GET /chats/*/messages');
+  await phone.openApp(ROAD_TRIP_PATH);
+  await expect(phone.page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await phone.capture('chat-error');
+});
+
+test('chat unavailable', async ({ openPhone }) => {
+  const phone = await openPhone({ user: getDemoUser('noor'), path: ROAD_TRIP_PATH });
+  await expect(phone.page.getByText("This chat isn't available")).toBeVisible();
+  await phone.capture('chat-unavailable');
+});
+
+test('chat send failures', async ({ openPhone }) => {
+  const [mira, jonas] = [await createTestUser('Mira'), await createTestUser('Jonas')];
+  const { chatId } = await createTestEvent(mira, { members: [jonas] });
+  await jonas.api.post(`/chats/${chatId}/messages`, {
+    id: randomUUID(),
+    kind: 'text',
+    body: 'Where are you?',
+  });
+  const phone = await openPhone({ user: mira, path: `/chats/${chatId}` });
+
+  const restoreRequests = await phone.failRequests('POST /chats/*/messages', {
+    status: 409,
+    code: 'id_conflict',
+  });
+  await sendMessage(phone.page, 'At the petrol station');
+  await expect(phone.page.getByRole('button', { name: 'Discard' })).toBeVisible();
+  await restoreRequests();
+  await phone.failRequests('POST /chats/*/messages');
+  await sendMessage(phone.page, 'Five more minutes');
+  await expect(phone.page.getByText('Tap to retry')).toBeVisible({ timeout: 30_000 });
+  await phone.capture('chat-send-failures');
+});
+
+test('chat extremes', async ({ createPhone }) => {
+  const phone = await createDemoPhone(createPhone, 'leo');
+  const { page } = phone;
+  await phone.openApp('/chats');
+  const chatRow = page.getByRole('button', { name: /^The twenty-fifth/ });
+  await expect(chatRow).toBeVisible();
+  await phone.capture('chat-list-extremes');
+
+  await chatRow.click();
+  await expect(async () => {
+    await page.getByTestId('message-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(page.getByText(/^The programme so far/)).toBeInViewport({
+      ratio: 1,
+      timeout: 500,
+    });
+  }).toPass();
+  await phone.capture('chat-extremes');
+});

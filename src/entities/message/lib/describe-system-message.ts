@@ -1,0 +1,54 @@
+import type { SystemMessage } from '@/shared/api';
+import { i18n } from '@/shared/i18n';
+import { formatMoney } from '@/shared/lib/money';
+
+type EventTopic = 'title' | 'dates' | 'origin' | 'meetup' | 'price' | 'capacity';
+
+const TOPICS_BY_EVENT_FIELD: Record<string, EventTopic> = {
+  title: 'title',
+  startAt: 'dates',
+  endAt: 'dates',
+  timezone: 'dates',
+  origin: 'origin',
+  meetup: 'meetup',
+  isPaid: 'price',
+  priceMinor: 'price',
+  capacity: 'capacity',
+};
+
+function describeEventUpdate(name: string, fields: string[]): string {
+  const [topic, ...otherTopics] = new Set(fields.map((field) => TOPICS_BY_EVENT_FIELD[field]));
+  return topic && otherTopics.length === 0
+    ? i18n.t(`chat:system.eventTopicUpdated.${topic}`, { name })
+    : i18n.t('chat:system.eventUpdated', { name });
+}
+
+/** Words a system message. `getName` returns the name to show for a user id. */
+export function describeSystemMessage(
+  { senderId, payload }: SystemMessage,
+  getName: (userId: string) => string,
+): string {
+  const name = getName(senderId);
+  switch (payload.type) {
+    case 'participantJoined':
+      return i18n.t('chat:system.participantJoined', { name });
+    case 'participantRemoved':
+      return payload.userId === senderId
+        ? i18n.t('chat:system.participantLeft', { name })
+        : i18n.t('chat:system.participantRemoved', { name, subject: getName(payload.userId) });
+    case 'eventUpdated':
+      return describeEventUpdate(name, payload.fields);
+    case 'expenseAdded':
+    case 'expenseUpdated':
+    case 'expenseDeleted':
+      return i18n.t(`chat:system.${payload.type}`, {
+        name,
+        title: payload.title,
+        amount: formatMoney(payload.amountMinor, payload.currency),
+      });
+    default:
+      // The server can be newer than the installed app.
+      payload satisfies never;
+      return i18n.t('chat:system.unsupported');
+  }
+}

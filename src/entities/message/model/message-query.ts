@@ -1,0 +1,89 @@
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+
+import { listMessages, queryClient, type ApiError, type Message } from '@/shared/api';
+
+import {
+  createMessageCache,
+  mergeChanges,
+  mergeMessage,
+  mergeOlderPage,
+  trimMessageCache,
+  type MessageCache,
+} from './message-cache';
+
+const QUERY_KEY_PREFIX = 'messages';
+const HISTORY_PAGE_SIZE = 60;
+/** A cache that is further behind is replaced with the newest page of the history. */
+const MAX_CHANGE_COUNT = 200;
+
+// Set as defaults, so that they also apply to a restored query that no screen has mounted.
+queryClient.setQueryDefaults([QUERY_KEY_PREFIX], {
+  queryFn: ({ queryKey: [, chatId] }) => fetchMessageCache(String(chatId)),
+  staleTime: 0,
+  // The merge functions already keep the identity of unchanged messages.
+  structuralSharing: false,
+  meta: { trimForStorage: trimMessageCache },
+});
+
+function getQueryKey(chatId: string): QueryKey {
+  return [QUERY_KEY_PREFIX, chatId];
+}
+
+function getMessageCache(chatId: string): MessageCache | undefined {
+  return queryClient.getQueryData(getQueryKey(chatId));
+}
+
+function updateMessageCache(chatId: string, update: (cache: MessageCache) => MessageCache): void {
+  queryClient.setQueryData<MessageCache>(getQueryKey(chatId), (cache) => cache && update(cache));
+}
+
+async function fetchMessageCache(chatId: string): Promise<MessageCache> {
+  const afterRevision = getMessageCache(chatId)?.revision;
+  if (afterRevision !== undefined) {
+    const changes = await listMessages(chatId, { afterRevision, limit: MAX_CHANGE_COUNT });
+    // Read again, because socket events can change the cache during the request.
+    const cache = getMessageCache(chatId);
+    if (cache && changes.nextCursor === null) return mergeChanges(cache, afterRevision, changes);
+  }
+  return createMessageCache(await listMessages(chatId, { limit: HISTORY_PAGE_SIZE }));
+}
+
+/** Fetches the chat's changes, unless its cursor has already reached `revision`. */
+export async function syncMessages(chatId: string, revision: number): Promise<void> {
+  const queryKey = getQueryKey(chatId);
+  try {
+    // A request that is already in flight can predate `revision`, so its result is checked too.
+    if (queryClient.isFetching({ queryKey }) > 0) await queryClient.fetchQuery({ queryKey });
+    const cache = getMessageCache(chatId);
+    if (!cache || cache.revision < revision) await queryClient.fetchQuery({ queryKey });
+  } catch {
+    // The query holds the error. The cursor has not moved, so the next sync repeats the request.
+  }
+}
+
+/** Adds a message from a socket event or a write's response, and fetches any gap before it. */
+export function receiveMessage(message: Message): void {
+  updateMessageCache(message.chatId, (cache) => mergeMessage(cache, message));
+  void syncMessages(message.chatId, message.revision);
+}
+
+export async function loadOlderMessages(chatId: string, beforeSequence: number): Promise<void> {
+  const page = await listMessages(chatId, { beforeSequence, limit: HISTORY_PAGE_SIZE });
+  const cache = getMessageCache(chatId);
+  if (!cache) return;
+  queryClient.setQueryData(getQueryKey(chatId), mergeOlderPage(cache, page));
+  void syncMessages(chatId, cache.revision);
+}
+
+/** Removes the cached messages of every chat that is neither in `chatIds` nor on screen. */
+export function retainMessageCaches(chatIds: string[]): void {
+  queryClient.removeQueries({
+    queryKey: [QUERY_KEY_PREFIX],
+    type: 'inactive',
+    predicate: ({ queryKey: [, chatId] }) => !chatIds.includes(String(chatId)),
+  });
+}
+
+export function useMessages(chatId: string): UseQueryResult<MessageCache, ApiError> {
+  return useQuery({ queryKey: getQueryKey(chatId) });
+}

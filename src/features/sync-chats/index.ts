@@ -1,0 +1,1 @@
+export { startChatSync } from './model/start-chat-sync';

@@ -1,0 +1,104 @@
+import type { MessageEntry } from '@/features/send-message';
+import type { Message } from '@/shared/api';
+
+const MAX_GROUP_INTERVAL_MS = 5 * 60 * 1000;
+
+/** One row of the list. The dividers are part of a row, so that every row's key is a message id. */
+export interface MessageRow {
+  message: Message;
+  /** Set while the message is in the outbox. */
+  entry?: MessageEntry;
+  isOwn: boolean;
+  hasDayDivider: boolean;
+  hasUnreadDivider: boolean;
+  isGroupStart: boolean;
+  isGroupEnd: boolean;
+}
+
+/** The read marker at the instant the chat was opened. */
+interface ReadSnapshot {
+  readSequence: number;
+  openedAt: string;
+}
+
+interface MessageRowInput {
+  messages?: Message[];
+  entries: MessageEntry[];
+  userId: string;
+  readSnapshot?: ReadSnapshot;
+  hasOlderMessages?: boolean;
+}
+
+function buildPendingMessage({ payload, createdAt }: MessageEntry, senderId: string): Message {
+  return {
+    ...payload.input,
+    chatId: payload.chatId,
+    senderId,
+    sequence: 0,
+    revision: 0,
+    payload: null,
+    state: 'sending',
+    isPinned: false,
+    sentAt: createdAt,
+    editedAt: null,
+    deletedAt: null,
+  };
+}
+
+function isSameDay(first: Message, second: Message): boolean {
+  return new Date(first.sentAt).toDateString() === new Date(second.sentAt).toDateString();
+}
+
+function isSameGroup(previous: Message, message: Message): boolean {
+  return (
+    previous.senderId === message.senderId &&
+    previous.kind !== 'system' &&
+    message.kind !== 'system' &&
+    Date.parse(message.sentAt) - Date.parse(previous.sentAt) <= MAX_GROUP_INTERVAL_MS
+  );
+}
+
+/** Lists the server's messages and then the unsent ones, with their dividers and groups. */
+export function buildMessageRows(input: MessageRowInput): MessageRow[] {
+  const { messages = [], entries, userId, readSnapshot, hasOlderMessages } = input;
+  const firstUnreadMessage = messages.find(
+    (message) =>
+      readSnapshot &&
+      message.sequence > readSnapshot.readSequence &&
+      message.sentAt <= readSnapshot.openedAt &&
+      message.senderId !== userId &&
+      message.kind !== 'system',
+  );
+  const rows: MessageRow[] = [];
+
+  function appendRow(message: Message, entry?: MessageEntry): void {
+    const previousRow = rows.at(-1);
+    const hasDayDivider = !previousRow || !isSameDay(previousRow.message, message);
+    const hasUnreadDivider = message === firstUnreadMessage;
+    const isGroupStart =
+      hasDayDivider || hasUnreadDivider || !isSameGroup(previousRow.message, message);
+    const isOwn = message.senderId === userId;
+
+    if (previousRow) previousRow.isGroupEnd = isGroupStart;
+    rows.push({
+      message,
+      entry,
+      isOwn,
+      hasDayDivider,
+      hasUnreadDivider,
+      isGroupStart,
+      isGroupEnd: true,
+    });
+  }
+
+  for (const message of messages) appendRow(message);
+  for (const entry of entries) {
+    // The socket event can arrive before the response that removes the entry.
+    const isSent = messages.some((message) => message.id === entry.payload.input.id);
+    if (!isSent) appendRow(buildPendingMessage(entry, userId), entry);
+  }
+
+  // The first row's height depends on the message before it. Hiding the row until that message
+  // is loaded keeps the list from shifting when an older page arrives.
+  return hasOlderMessages ? rows.slice(1) : rows;
+}

@@ -1,0 +1,54 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+
+import type { MessageRow } from '../model/message-rows';
+import type { MessageHistory } from '../model/use-conversation';
+import { HistoryHeader } from './HistoryHeader';
+import { MessageListItem } from './MessageListItem';
+
+/** Follows new messages while the end is within 20% of the list's height. */
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const CONTENT_STYLE = { paddingBottom: 12 };
+
+const renderRow: ListRenderItem<MessageRow> = ({ item }) => <MessageListItem {...item} />;
+const getRowKey = (row: MessageRow): string => row.message.id;
+const getRowType = (row: MessageRow): string => row.message.kind;
+
+interface MessageListProps {
+  rows: MessageRow[];
+  history: MessageHistory;
+}
+
+/** Opens at the first unread message, or else at the end. */
+export function MessageList({ rows, history }: MessageListProps): ReactNode {
+  const listRef = useRef<FlashListRef<MessageRow>>(null);
+  const [unreadIndex] = useState(() => rows.findIndex((row) => row.hasUnreadDivider));
+  const lastEntryId = rows.at(-1)?.entry?.id ?? 0;
+  const revealedEntryId = useRef(lastEntryId);
+
+  // Sending a message scrolls to it from any position.
+  useEffect(() => {
+    if (lastEntryId <= revealedEntryId.current) return;
+    revealedEntryId.current = lastEntryId;
+    listRef.current?.scrollToEnd({ animated: true });
+  }, [lastEntryId]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="message-list"
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      initialScrollIndex={unreadIndex >= 0 ? unreadIndex : undefined}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onStartReached={history.loadOlderPage}
+      onStartReachedThreshold={1}
+      ListHeaderComponent={<HistoryHeader history={history} />}
+      contentContainerStyle={CONTENT_STYLE}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
