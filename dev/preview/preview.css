@@ -8,3 +8,8 @@ textarea {
   min-width: 0;
   outline: none;
 }
+
+/* A browser scrolls `overflow: hidden` ancestors to a focused input while its sheet slides in. */
+div[style*='overflow']:has([role='dialog']) {
+  overflow: clip !important;
+}
