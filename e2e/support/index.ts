@@ -1,8 +1,10 @@
 export { expect } from '@playwright/test';
 
+export { runBenchmark, waitForRenderedText } from './benchmark';
 export { demo, getDemoUser } from './demo';
 export { getApiUrl } from './environment';
 export { test } from './fixtures';
 export type { Phone } from './phone';
 export { createTestEvent, createTestInvite } from './test-event';
 export { createEmailAddress, createTestUser, getSignInCode, type TestUser } from './test-user';
+export { addExpense, getVisibleText, pressButton, sendMessage, signUp } from './user-actions';

@@ -20,6 +20,8 @@ export interface Phone extends NetworkControls {
   openApp(path?: string): Promise<void>;
   /** Starts the app again at its first screen. */
   restartApp(): Promise<void>;
+  /** Resolves once storage contains `text`. The app stores a query shortly after showing it. */
+  waitForStoredText(text: string): Promise<void>;
   /** Writes screenshots/<name>-light.png and -dark.png. */
   capture(name: string): Promise<void>;
 }
@@ -75,6 +77,12 @@ export async function createPhone(
     pageErrors: collectPageErrors(page, failedUrls),
     openApp,
     restartApp: () => openApp(),
+    async waitForStoredText(text) {
+      await page.waitForFunction(
+        (expectedText) => Object.values(localStorage).some((value) => value.includes(expectedText)),
+        text,
+      );
+    },
     capture: (name) => captureScreenshots(page, name),
   };
 }

@@ -15,7 +15,12 @@ process.on('SIGTERM', () => process.exit());
 
 runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory], { cwd: 'dev/preview' });
 
-const server = createServer(sirv(outputDirectory, { single: true, etag: true }));
+const serveFile = sirv(outputDirectory, { single: true, etag: true });
+const server = createServer((request, response) => {
+  // Chromium requests an icon by itself, and would log the 404 as a console error.
+  if (request.url === '/favicon.ico') response.writeHead(204).end();
+  else serveFile(request, response);
+});
 server.listen(0, '127.0.0.1', () => {
   console.log(`Listening on http://127.0.0.1:${(server.address() as AddressInfo).port}`);
 });

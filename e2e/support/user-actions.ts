@@ -1,0 +1,45 @@
+import { expect, type Locator } from '@playwright/test';
+
+import type { Phone } from './phone';
+import { createEmailAddress, getSignInCode } from './test-user';
+
+/** Ignores the screens lower in the stack, which stay mounted but hidden. */
+export function getVisibleText({ page }: Phone, text: string | RegExp): Locator {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Signs in with a new email address and completes the profile. */
+export async function signUp(phone: Phone, displayName: string): Promise<void> {
+  const { page } = phone;
+  const email = createEmailAddress();
+  await page.getByRole('radio', { name: 'Email' }).click();
+  await page.getByLabel('Email address').fill(email);
+  await pressButton(phone, 'Continue');
+
+  const codeField = page.getByLabel('6-digit code');
+  await expect(codeField).toBeEditable();
+  await codeField.fill(await getSignInCode(email));
+
+  await page.getByLabel('Display name').fill(displayName);
+  await pressButton(phone, 'Save and continue');
+}
+
+export async function sendMessage(phone: Phone, body: string): Promise<void> {
+  const messageField = phone.page.getByRole('textbox', { name: 'Message' });
+  await messageField.fill(body);
+  await pressButton(phone, 'Send');
+  await expect(messageField).toHaveValue('');
+}
+
+/** Adds an equally split expense from an event's Expenses screen. */
+export async function addExpense(phone: Phone, title: string, amount: string): Promise<void> {
+  await pressButton(phone, 'Add expense');
+  await phone.page.getByRole('textbox', { name: 'Amount' }).fill(amount);
+  await phone.page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await pressButton(phone, 'Save expense');
+  await expect(getVisibleText(phone, title)).toBeVisible();
+}
