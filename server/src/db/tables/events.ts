@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -72,7 +73,14 @@ export const participants = pgTable(
     joinedAt: instant().notNull().default(NOW),
     removedAt: instant(),
   },
-  (table) => [primaryKey({ columns: [table.eventId, table.userId] }), index().on(table.userId)],
+  (table) => [
+    primaryKey({ columns: [table.eventId, table.userId] }),
+    index().on(table.userId),
+    // The event list reads each event's first active participants from this index, without a sort.
+    index('participants_active_index')
+      .on(table.eventId, table.joinIndex, table.userId)
+      .where(sql`status = 'active'`),
+  ],
 );
 
 export type EventRow = typeof events.$inferSelect;

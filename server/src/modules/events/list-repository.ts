@@ -24,30 +24,30 @@ interface ParticipantPreviewRow {
 export interface EventListRow {
   event: EventRow;
   role: ParticipantRow['role'];
-  participantCount: number;
-  participantPreviews: ParticipantPreviewRow[];
+  activeParticipants: { count: number; previews: ParticipantPreviewRow[] };
   balances: CurrencyBalance[];
 }
 
-const activeParticipantsSql = sql`
-  ${participants} member where member.event_id = ${events.id} and member.status = 'active'`;
-
-const participantCountSql = sql<number>`(select count(*)::int from ${activeParticipantsSql})`;
-
-const participantPreviewsSql = sql<ParticipantPreviewRow[]>`(
-  select json_agg(
-    json_build_object(
-      'userId', ${users.id},
-      'displayName', ${users.displayName},
-      'avatarKey', ${users.avatarKey},
-      'joinIndex', preview.join_index
-    ) order by preview.join_index
+/** `limit 1` forces a nested loop, where the planner would build a hash table per event. */
+const activeParticipantsColumn = sql<EventListRow['activeParticipants']>`(
+  select json_build_object(
+    'count', max(member.count),
+    'previews', json_agg(preview order by member.join_index)
   )
   from (
-    select member.user_id, member.join_index from ${activeParticipantsSql}
-    order by member.join_index limit ${sql.raw(String(PARTICIPANT_PREVIEW_COUNT))}
+    select user_id, join_index, count(*) over () as count
+    from ${participants}
+    where event_id = ${events.id} and status = 'active'
+    order by join_index
+    limit ${sql.raw(String(PARTICIPANT_PREVIEW_COUNT))}
+  ) member,
+  lateral (
+    select id as "userId", display_name as "displayName", avatar_key as "avatarKey",
+      member.join_index as "joinIndex"
+    from ${users}
+    where id = member.user_id
+    limit 1
   ) preview
-  join ${users} on ${users.id} = preview.user_id
 )`;
 
 const getListQuery = definePreparedQuery((db) =>
@@ -55,8 +55,7 @@ const getListQuery = definePreparedQuery((db) =>
     .select({
       event: events,
       role: participants.role,
-      participantCount: participantCountSql,
-      participantPreviews: participantPreviewsSql,
+      activeParticipants: activeParticipantsColumn,
       balances: participantBalancesColumn,
     })
     .from(participants)

@@ -41,11 +41,13 @@ function serializeEvent(event: EventRow, role: ParticipantRow['role']): Event {
   return { ...event, status: getEventStatus(event), role, permissions: getPermissions(role) };
 }
 
-function serializeListItem({ event, role, ...cardFields }: EventListRow): EventListItem {
+function serializeListItem(row: EventListRow): EventListItem {
+  const { count, previews } = row.activeParticipants;
   return {
-    ...serializeEvent(event, role),
-    ...cardFields,
-    participantPreviews: cardFields.participantPreviews.map(({ avatarKey, ...preview }) => ({
+    ...serializeEvent(row.event, row.role),
+    balances: row.balances,
+    participantCount: count,
+    participantPreviews: previews.map(({ avatarKey, ...preview }) => ({
       ...preview,
       avatarUrl: getAvatarUrl(avatarKey),
     })),
