@@ -53,6 +53,9 @@ export const event = {
     owed: "You're owed {{amount}}",
     owe: 'You owe {{amount}}',
     settled: 'Settled up',
+    until: 'Until {{date}}',
+    people_one: '{{count}} person',
+    people_other: '{{count}} people',
     unread: '{{count}} new',
     empty: {
       title: 'Plan something',
@@ -90,7 +93,7 @@ export const event = {
     saveDraft: 'Save draft',
     saveChanges: 'Save changes',
     problems: {
-      summary: 'Check the fields marked in red.',
+      summary: 'Some fields need another look.',
       titleRequired: 'Give your event a title.',
       titleTooLong: 'Use at most {{limit}} characters.',
       originRequired: 'Choose where it starts.',
@@ -181,7 +184,7 @@ export const event = {
     event_full: 'Every place is taken. Ask the organiser if they can make room.',
     event_not_found: "This event was deleted, or you're no longer part of it.",
     event_not_published: 'Publish the event before inviting people.',
-    invite_expired: 'This event has ended, so its link no longer works.',
+    invite_expired: 'This event has already ended, so its invite link no longer works.',
     invite_not_found: 'Check that you have the whole link, or ask for a new one.',
     invite_revoked: 'The organiser has revoked this link. Ask them for a new one.',
     organiser_not_removable: 'The organiser has to hand the event over first.',

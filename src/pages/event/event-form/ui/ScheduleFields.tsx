@@ -12,8 +12,8 @@ import { formatTimezone, TIMEZONE_OPTIONS } from '../model/timezone-options';
 import { FormSection } from './FormSection';
 
 const ROW_CLASS_NAME = 'flex-row flex-wrap gap-2.5';
-const DATE_CLASS_NAME = 'grow-[3] basis-48';
-const TIME_CLASS_NAME = 'grow';
+const DATE_CLASS_NAME = 'grow-[3] basis-40';
+const TIME_CLASS_NAME = 'grow basis-28';
 
 export function ScheduleFields({ onTimezoneChosen }: { onTimezoneChosen(): void }): ReactNode {
   const { t } = useTranslation('event');

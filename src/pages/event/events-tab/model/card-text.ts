@@ -1,26 +1,36 @@
+import type { EventPhase } from '@/entities/event';
 import type { EventListItem } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
-import { formatDateRange } from '@/shared/lib/dates';
+import { formatDate, formatDateRange } from '@/shared/lib/dates';
 
-function formatDates({ startAt, endAt, timezone }: EventListItem): string {
-  return formatDateRange(startAt, endAt, { timezone });
-}
+const t = i18n.getFixedT(null, 'event');
 
-function describeOutcome({ status, balances, type }: EventListItem): string {
-  if (status === 'cancelled') return i18n.t('event:phases.cancelled');
+function listSubtitleParts(event: EventListItem, phase: EventPhase): string[] {
+  const { startAt, endAt, timezone, balances, participantCount: count } = event;
+  const dates = formatDateRange(startAt, endAt, { timezone });
+  const type = t(`types.${event.type}`);
   const isSettled = balances.length > 0 && balances.every(({ amountMinor }) => amountMinor === 0);
-  return isSettled ? i18n.t('event:list.settled') : i18n.t(`event:types.${type}`);
+
+  switch (phase) {
+    case 'draft':
+      return [dates, type];
+    case 'upcoming':
+    case 'live':
+      return [dates, type, t('going', { count })];
+    case 'ongoing':
+      return [
+        t('list.until', { date: formatDate(endAt, timezone) }),
+        type,
+        t('list.people', { count }),
+      ];
+    case 'ended':
+      return [dates, isSettled ? t('list.settled') : type];
+    case 'cancelled':
+      return [dates, t('phases.cancelled')];
+  }
 }
 
-/** "12–14 Jun · Trek · 6 going" */
-export function formatCardSubtitle(event: EventListItem): string {
-  const parts = [formatDates(event), i18n.t(`event:types.${event.type}`)];
-  if (event.status !== 'draft')
-    parts.push(i18n.t('event:going', { count: event.participantCount }));
-  return parts.join(' · ');
-}
-
-/** "3–4 Oct · Settled up" */
-export function formatPastCardSubtitle(event: EventListItem): string {
-  return `${formatDates(event)} · ${describeOutcome(event)}`;
+/** "12–14 Jun · Trek · 6 going" or "3–4 Oct · Settled up". */
+export function formatCardSubtitle(event: EventListItem, phase: EventPhase): string {
+  return listSubtitleParts(event, phase).join(' · ');
 }

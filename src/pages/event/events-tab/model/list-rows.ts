@@ -5,8 +5,7 @@ type SectionName = 'live' | 'upcoming' | 'ongoing' | 'draft' | 'past';
 
 export type EventListRow =
   | { kind: 'heading'; key: SectionName }
-  | { kind: 'hero'; key: string; event: EventListItem }
-  | { kind: 'event'; key: string; event: EventListItem; isPast: boolean };
+  | { kind: 'hero' | 'event'; key: string; event: EventListItem; phase: EventPhase };
 
 function compareByStart(first: EventListItem, second: EventListItem): number {
   return Date.parse(first.startAt) - Date.parse(second.startAt);
@@ -26,14 +25,15 @@ export function buildListRows(events: EventListItem[], nowMs: number): EventList
   };
   const heroEvent = sections.live[0] ?? sections.upcoming[0] ?? sections.ongoing[0];
 
-  const rows: EventListRow[] = [];
-  if (heroEvent) rows.push({ kind: 'hero', key: heroEvent.id, event: heroEvent });
+  function createRow(kind: 'hero' | 'event', event: EventListItem): EventListRow {
+    return { kind, key: event.id, event, phase: getEventPhase(event, nowMs) };
+  }
+
+  const rows = heroEvent ? [createRow('hero', heroEvent)] : [];
   for (const name of Object.keys(sections) as SectionName[]) {
     const sectionEvents = sections[name].filter((event) => event !== heroEvent);
     if (sectionEvents.length > 0) rows.push({ kind: 'heading', key: name });
-    for (const event of sectionEvents) {
-      rows.push({ kind: 'event', key: event.id, event, isPast: name === 'past' });
-    }
+    rows.push(...sectionEvents.map((event) => createRow('event', event)));
   }
   return rows;
 }

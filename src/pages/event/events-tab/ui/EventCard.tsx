@@ -3,14 +3,20 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EventCover } from '@/entities/event';
+import { EventCover, type EventPhase } from '@/entities/event';
 import type { EventListItem } from '@/shared/api';
 import { Card, Icon, Text } from '@/shared/ui';
 
-import { formatCardSubtitle, formatPastCardSubtitle } from '../model/card-text';
+import { formatCardSubtitle } from '../model/card-text';
 import { EventBadges } from './EventBadges';
 
-export function EventCard({ event, isPast }: { event: EventListItem; isPast: boolean }): ReactNode {
+export function EventCard({
+  event,
+  phase,
+}: {
+  event: EventListItem;
+  phase: EventPhase;
+}): ReactNode {
   const navigation = useNavigation();
 
   return (
@@ -21,14 +27,14 @@ export function EventCard({ event, isPast }: { event: EventListItem; isPast: boo
     >
       <EventCover
         event={event}
-        isMuted={isPast}
+        isMuted={phase === 'ended' || phase === 'cancelled'}
         className="h-[72px] w-[72px] self-start rounded-control"
       />
       <View className="flex-1 gap-1.5">
         <View className="gap-0.5">
           <Text weight="semibold">{event.title}</Text>
           <Text variant="label" color="foreground-muted">
-            {isPast ? formatPastCardSubtitle(event) : formatCardSubtitle(event)}
+            {formatCardSubtitle(event, phase)}
           </Text>
         </View>
         <EventBadges event={event} />

@@ -24,8 +24,8 @@ function Row({ row }: { row: EventListRow }): ReactNode {
 
   return (
     <View className="px-4 pb-2.5">
-      {row.kind === 'hero' && <HeroCard event={row.event} />}
-      {row.kind === 'event' && <EventCard event={row.event} isPast={row.isPast} />}
+      {row.kind === 'hero' && <HeroCard event={row.event} phase={row.phase} />}
+      {row.kind === 'event' && <EventCard event={row.event} phase={row.phase} />}
       {row.kind === 'heading' && (
         <SectionHeader title={t(`list.sections.${row.key}`)} className="pt-2.5" />
       )}

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EventCover, EventPhaseBadge } from '@/entities/event';
+import { EventCover, EventPhaseBadge, type EventPhase } from '@/entities/event';
 import type { EventListItem } from '@/shared/api';
 import { AvatarStack, Card, Text } from '@/shared/ui';
 
 import { formatCardSubtitle } from '../model/card-text';
 import { EventBadges } from './EventBadges';
 
-export function HeroCard({ event }: { event: EventListItem }): ReactNode {
+export function HeroCard({ event, phase }: { event: EventListItem; phase: EventPhase }): ReactNode {
   const navigation = useNavigation();
 
   return (
@@ -22,7 +22,7 @@ export function HeroCard({ event }: { event: EventListItem }): ReactNode {
           <View className="flex-1 gap-0.5">
             <Text variant="section">{event.title}</Text>
             <Text variant="label" color="foreground-muted">
-              {formatCardSubtitle(event)}
+              {formatCardSubtitle(event, phase)}
             </Text>
           </View>
           <AvatarStack people={event.participantPreviews} totalCount={event.participantCount} />
