@@ -3,9 +3,11 @@ import { getLocales } from 'expo-localization';
 import {
   getCountries,
   getCountryCallingCode,
+  getExampleNumber,
   isSupportedCountry,
   type CountryCode,
 } from 'libphonenumber-js';
+import exampleNumbers from 'libphonenumber-js/examples.mobile.json';
 
 const FALLBACK_COUNTRY_CODE = 'US';
 
@@ -30,6 +32,10 @@ export function getCountry(code: CountryCode): Country {
     name: NAMES_BY_COUNTRY_CODE.get(code) ?? code,
     callingCode: `+${getCountryCallingCode(code)}`,
   };
+}
+
+export function formatExampleNumber(code: CountryCode): string | undefined {
+  return getExampleNumber(code, exampleNumbers)?.formatNational();
 }
 
 export function getDeviceCountryCode(): CountryCode {

@@ -7,6 +7,7 @@ import { getErrorMessage } from '@/shared/i18n';
 import { Banner, TextField } from '@/shared/ui';
 
 import { parsePhoneInput } from '../model/address-input';
+import { formatExampleNumber } from '../model/countries';
 import type { AddressForm } from '../model/use-address-form';
 import { CountryPicker } from './CountryPicker';
 import { RequestErrorBanner } from './RequestErrorBanner';
@@ -43,6 +44,11 @@ function AddressField({ form }: { form: AddressForm }): ReactNode {
       ref={ref}
       label={t(`address.${channel}.label`)}
       hint={t(`address.${channel}.hint`)}
+      placeholder={
+        channel === 'phone'
+          ? formatExampleNumber(countryField.value)
+          : t('address.email.placeholder')
+      }
       error={fieldState.error?.message}
       leading={
         channel === 'phone' && (

@@ -16,6 +16,7 @@ export const account = {
     },
     email: {
       label: 'Email address',
+      placeholder: 'name@example.com',
       hint: "We'll email you a 6-digit code.",
       required: 'Enter your email address.',
     },
@@ -85,7 +86,7 @@ export const account = {
     email_delivery_failed: "We couldn't send the email. Check the address and try again.",
     invalid_code: 'Code not valid',
     invalid_email: 'Enter an email address like name@example.com.',
-    invalid_phone: "That number doesn't look right. Check it and the country code.",
+    invalid_phone: 'Check the number and the country code.',
     phone_delivery_failed: "We couldn't send the text. Check the number and try again.",
     sign_in_method_unavailable: "That way of signing in isn't available. Please use email.",
     sms_limit_reached: "We can't send more texts today. Please use email.",

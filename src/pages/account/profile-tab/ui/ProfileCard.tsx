@@ -16,7 +16,7 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
 
   return (
     <Card padding="none">
-      <Cover type="trek" seed={user.id} className="h-32" />
+      <Cover type="trek" seed={user.id} className="h-40" />
       <View className="gap-2 px-4 pb-4">
         <View className="-mt-10 flex-row flex-wrap items-end justify-between gap-x-3">
           <View className="-ml-1 rounded-full bg-card p-1">

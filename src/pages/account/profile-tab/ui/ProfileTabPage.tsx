@@ -21,7 +21,7 @@ export function ProfileTabPage(): ReactNode {
     >
       <OfflineBanner />
       <View>
-        <QueryState isCompact query={userQuery} skeleton={<Skeleton shape="card" height={268} />}>
+        <QueryState isCompact query={userQuery} skeleton={<Skeleton shape="card" height={300} />}>
           {(user) => <ProfileCard user={user} />}
         </QueryState>
       </View>

@@ -50,7 +50,7 @@ describe('phone', () => {
 
   it.each([
     ['', 'Enter your phone number.'],
-    ['0770', "That number doesn't look right. Check it and the country code."],
+    ['0770', 'Check the number and the country code.'],
   ])('shows a field error for %j', async (text, expectedMessage) => {
     await renderApp();
 
