@@ -9,7 +9,7 @@ const MODULE_LAYERS = [
   ['access', 'health'],
   ['users', 'geo'],
   ['auth', 'groups', 'media', 'assistant', 'notifications'],
-  ['chats', 'verification', 'receipts'],
+  ['chats', 'verification', 'receipts', 'plans'],
   ['expenses', 'locations', 'sos', 'calls', 'moderation'],
   ['participants'],
   ['events', 'expense-files', 'trip-history'],

@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{src,dev,test,scripts}/**/*.test.ts'],
+    // Each test file has its own server and database, so files can share the loaded modules.
+    isolate: false,
     testTimeout: 30_000,
     hookTimeout: 180_000,
     // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.

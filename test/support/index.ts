@@ -1,4 +1,5 @@
 export { createFakeDevice } from '../fakes';
+export { pressButton } from './actions';
 export { renderApp } from './render-app';
 export {
   createTestEvent,

@@ -1,10 +1,18 @@
 import { accountModule } from './account';
 import type { AppModule } from './app-module';
+import { callModule } from './call';
 import { chatModule } from './chat';
 import { eventModule } from './event';
 import { expenseModule } from './expense';
+import { historyModule } from './history';
+import { locationModule } from './location';
 import { mediaModule } from './media';
+import { notificationModule } from './notification';
 import { placeModule } from './place';
+import { planModule } from './plan';
+import { plannerModule } from './planner';
+import { sosModule } from './sos';
+import { staffModule } from './staff';
 
 /** The order here is also the order of the tabs and of the top bars. */
 export const appModules: AppModule[] = [
@@ -14,6 +22,14 @@ export const appModules: AppModule[] = [
   accountModule,
   mediaModule,
   placeModule,
+  planModule,
+  plannerModule,
+  notificationModule,
+  sosModule,
+  callModule,
+  locationModule,
+  staffModule,
+  historyModule,
 ];
 
 export const screens = appModules.flatMap((appModule) => appModule.screens);

@@ -1,4 +1,11 @@
+export type * from './call';
+export type * from './camera';
 export type * from './core';
 export type * from './date-picker';
+export type * from './location';
+export type * from './map';
 export type * from './media';
+export type * from './notifications';
+export type * from './social-sign-in';
+export type * from './view-capture';
 export { getDevice, registerDevice, type DeviceAdapters } from './registry';

@@ -2,11 +2,19 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountRoutes } from './routes/account';
+import type { CallRoutes } from './routes/call';
 import type { ChatRoutes } from './routes/chat';
 import type { EventRoutes } from './routes/event';
 import type { ExpenseRoutes } from './routes/expense';
+import type { HistoryRoutes } from './routes/history';
+import type { LocationRoutes } from './routes/location';
 import type { MediaRoutes } from './routes/media';
+import type { NotificationRoutes } from './routes/notification';
 import type { PlaceRoutes } from './routes/place';
+import type { PlanRoutes } from './routes/plan';
+import type { PlannerRoutes } from './routes/planner';
+import type { SosRoutes } from './routes/sos';
+import type { StaffRoutes } from './routes/staff';
 
 export type TabParamList = {
   EventsTab: undefined;
@@ -23,7 +31,15 @@ export type RootStackParamList = HomeRoutes &
   EventRoutes &
   ExpenseRoutes &
   MediaRoutes &
-  PlaceRoutes;
+  PlaceRoutes &
+  PlanRoutes &
+  PlannerRoutes &
+  NotificationRoutes &
+  SosRoutes &
+  CallRoutes &
+  LocationRoutes &
+  StaffRoutes &
+  HistoryRoutes;
 
 export type PageProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -1,0 +1,3 @@
+import type { CallAdapters } from '@/shared/device';
+
+export const previewCallAdapters: CallAdapters = {};

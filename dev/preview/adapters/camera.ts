@@ -1,0 +1,3 @@
+import type { CameraAdapters } from '@/shared/device';
+
+export const previewCameraAdapters: CameraAdapters = {};

@@ -1,0 +1,3 @@
+import type { SocialSignInAdapters } from '@/shared/device';
+
+export const previewSocialSignInAdapters: SocialSignInAdapters = {};

@@ -1,0 +1,3 @@
+import type { ViewCaptureAdapters } from '@/shared/device';
+
+export const previewViewCaptureAdapters: ViewCaptureAdapters = {};

@@ -1,0 +1,3 @@
+import type { LocationAdapters } from '@/shared/device';
+
+export const nativeLocationAdapters: LocationAdapters = {};

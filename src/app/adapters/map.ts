@@ -1,0 +1,3 @@
+import type { MapAdapters } from '@/shared/device';
+
+export const nativeMapAdapters: MapAdapters = {};

@@ -1,0 +1,3 @@
+import type { NotificationAdapters } from '@/shared/device';
+
+export const nativeNotificationAdapters: NotificationAdapters = {};

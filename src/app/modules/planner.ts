@@ -1,0 +1,5 @@
+import type { AppModule } from './app-module';
+
+export const plannerModule: AppModule = {
+  screens: [],
+};

@@ -1,0 +1,3 @@
+export const call = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const location = {
+  errors: {},
+} as const;

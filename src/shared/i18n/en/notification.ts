@@ -1,0 +1,3 @@
+export const notification = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const plan = {
+  errors: {},
+} as const;

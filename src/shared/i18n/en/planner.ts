@@ -1,0 +1,3 @@
+export const planner = {
+  errors: {},
+} as const;

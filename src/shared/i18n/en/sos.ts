@@ -1,0 +1,3 @@
+export const sos = {
+  errors: {},
+} as const;

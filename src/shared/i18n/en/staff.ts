@@ -1,0 +1,3 @@
+export const staff = {
+  errors: {},
+} as const;

@@ -1,0 +1,1 @@
+export type CallRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type LocationRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type NotificationRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PlanRoutes = Record<never, never>;

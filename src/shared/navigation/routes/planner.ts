@@ -1,0 +1,1 @@
+export type PlannerRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SosRoutes = Record<never, never>;

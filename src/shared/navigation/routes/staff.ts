@@ -1,0 +1,1 @@
+export type StaffRoutes = Record<never, never>;
