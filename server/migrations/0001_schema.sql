@@ -236,6 +236,7 @@ CREATE INDEX "chats_parent_chat_id_index" ON "chats" USING btree ("parent_chat_i
 CREATE UNIQUE INDEX "messages_chat_id_sequence_index" ON "messages" USING btree ("chat_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_chat_id_revision_index" ON "messages" USING btree ("chat_id","revision");--> statement-breakpoint
 CREATE INDEX "participants_user_id_index" ON "participants" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "participants_active_index" ON "participants" USING btree ("event_id","join_index","user_id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "expenses_list_index" ON "expenses" USING btree ("event_id","date","sequence");--> statement-breakpoint
 CREATE INDEX "ledger_totals_user_index" ON "ledger_totals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invites_event_id_index" ON "invites" USING btree ("event_id");--> statement-breakpoint
