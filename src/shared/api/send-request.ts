@@ -31,7 +31,11 @@ export async function sendRequest<Result>(
   request: AxiosRequestConfig,
   overrides?: AxiosRequestConfig,
 ): Promise<Result> {
-  const headers = { ...getAuthorizationHeaders(), ...request.headers, ...overrides?.headers };
+  const headers: AxiosRequestConfig['headers'] = {
+    ...getAuthorizationHeaders(),
+    ...request.headers,
+    ...overrides?.headers,
+  };
   try {
     const response = await axios.request<Result>({
       baseURL: getDevice().apiUrl,
