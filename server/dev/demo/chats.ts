@@ -6,7 +6,7 @@ import { and, eq, like } from 'drizzle-orm';
 import type { ServerContext } from '../../src/context.ts';
 import type { Database } from '../../src/db/connection.ts';
 import { getFirstRow } from '../../src/db/queries.ts';
-import { messages } from '../../src/db/tables/chats.ts';
+import { chats, messages } from '../../src/db/tables/chats.ts';
 import { expenses } from '../../src/db/tables/expenses.ts';
 import { listActiveUserIds } from '../../src/modules/access/index.ts';
 import { insertMessage, type NewMessage } from '../../src/modules/chats/message-repository.ts';
@@ -41,6 +41,8 @@ export async function seedChats({ db }: ServerContext): Promise<void> {
   for (const { event, unreadLineCount, lines } of DEMO_CONVERSATIONS) {
     const { chatId } = event;
     const userIds = await listActiveUserIds(db, event.id);
+    const createdAt = dayjs().subtract(120, 'day').toISOString();
+    await db.update(chats).set({ createdAt }).where(eq(chats.id, chatId));
 
     for (const [ageMinutes, joinIndex, content] of lines) {
       const id = randomUUID();

@@ -57,6 +57,7 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
       [2 * DAY + 25, MIRA, 'Both nights. Bring a sleeping bag liner and some cash.'],
     ],
   },
+  { event: demo.events.workshop, unreadLineCount: 0, lines: [] },
   {
     event: demo.events.pastTrip,
     unreadLineCount: 0,

@@ -35,8 +35,10 @@ export function ChatRow({ chat }: { chat: Chat }): ReactNode {
 
   const { preview, unreadCount } = chat;
   const hasUnread = unreadCount > 0;
-  const previewText = describePreview({ draft, lastEntry: entries.at(-1), preview }, userId);
-  const timestamp = preview && formatListTimestamp(chat.lastActivityAt);
+  const lastEntry = entries.at(-1);
+  const previewText = describePreview({ draft, lastEntry, preview }, userId);
+  const sentAt = lastEntry?.createdAt ?? preview?.message.sentAt;
+  const timestamp = sentAt && formatListTimestamp(sentAt);
   const unreadLabel = hasUnread && t('list.unread', { count: unreadCount });
 
   return (
