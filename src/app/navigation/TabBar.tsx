@@ -9,10 +9,11 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { SHADOWS } from '@/shared/config';
 import type { TabParamList } from '@/shared/navigation';
-import { CountBadge, Icon, Text, Touchable, type IconComponent } from '@/shared/ui';
+import { CountBadge, Icon, Text, Touchable, useThemeColors, type IconComponent } from '@/shared/ui';
 
 import { tabs } from '../modules';
 import type { TabDefinition } from '../modules/app-module';
@@ -61,6 +62,25 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
   );
 }
 
+/** Fades out the content that scrolls behind the capsule. */
+function ContentFade(): ReactNode {
+  const { background } = useThemeColors();
+
+  return (
+    <View aria-hidden pointerEvents="none" className="absolute inset-0">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="tab-bar-fade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset={0} stopColor={background} stopOpacity={0} />
+            <Stop offset={0.7} stopColor={background} stopOpacity={0.94} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#tab-bar-fade)" />
+      </Svg>
+    </View>
+  );
+}
+
 /** Floats over the screens, and reports its height so that their content can scroll clear of it. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
@@ -77,9 +97,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       className="absolute bottom-0 left-0 right-0 px-5"
       style={{ paddingBottom: Math.max(insets.bottom + INSET_ADJUSTMENT, MIN_BOTTOM_MARGIN) }}
     >
+      <ContentFade />
       <View
         role="tablist"
-        className="flex-row rounded-full border border-border bg-card p-[3px]"
+        className="flex-row rounded-full border border-border bg-card p-[3px] dark:border-border-strong"
         style={SHADOWS.floating}
       >
         {state.routes.map((route, index) => {

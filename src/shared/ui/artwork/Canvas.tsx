@@ -4,7 +4,9 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { SCENE_PALETTES, type ScenePalette } from '../../config';
 import { ColorSchemeContext } from '../theme/color-scheme';
 
-const DARK_TINT_OPACITY = 0.2;
+const DARK_TINT_OPACITY = 0.13;
+/** Where the sky's gradient ends, as a fraction of the height. */
+const HORIZON_OFFSETS = { light: 0.68, dark: 0.52 };
 
 const PaletteContext = createContext<ScenePalette>(SCENE_PALETTES.sunset);
 
@@ -35,8 +37,8 @@ export function Canvas({ width, height, palette, children }: CanvasProps): React
     >
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0.05" stopColor={skyTop} />
-          <Stop offset="0.68" stopColor={skyBottom} />
+          <Stop offset={0.1} stopColor={skyTop} />
+          <Stop offset={HORIZON_OFFSETS[colorScheme]} stopColor={skyBottom} />
         </LinearGradient>
       </Defs>
       <Rect width={width} height={height} fill={`url(#${gradientId})`} />

@@ -1,6 +1,7 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -34,6 +35,8 @@ export function TextInput({
   return (
     <NativeTextInput
       placeholderTextColor={colors['foreground-muted']}
+      // On iOS this is the caret's colour; Android would paint an opaque highlight with it.
+      selectionColor={Platform.select({ ios: colors.primary })}
       cursorColor={colors.primary}
       selectionHandleColor={colors.primary}
       maxFontSizeMultiplier={maxScale}

@@ -63,13 +63,20 @@ function OpenSheet({
 
   useCloseOnNavigation(onClose);
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    return () => modal?.dismiss();
   }, []);
 
-  // After an unmount the modal animates out and then reports a dismissal, which is not the user's.
+  // After an unmount the portal keeps the content until it has animated out. Touches during that
+  // time and the dismissal that ends it are ignored.
+  function isUnmounted(): boolean {
+    return modalRef.current === null;
+  }
+
   function handleDismiss(): void {
-    if (modalRef.current) onClose();
+    if (!isUnmounted()) onClose();
   }
 
   const dialog = (
@@ -77,6 +84,7 @@ function OpenSheet({
       role="dialog"
       aria-label={title}
       onAccessibilityEscape={onClose}
+      onStartShouldSetResponderCapture={isUnmounted}
       className={isTall ? 'flex-1' : undefined}
     >
       <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5">

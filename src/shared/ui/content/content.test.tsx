@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { renderComponent } from '@test/support/render-component';
+
+import { getDevice } from '../../device';
+import { Avatar } from './Avatar';
+import { AvatarStack } from './AvatarStack';
+import { CountBadge } from './CountBadge';
+
+jest.mock('../../api/send-request', () => ({
+  getAuthorizationHeaders: () => ({ Authorization: 'Bearer token-1' }),
+}));
+
+function listTexts() {
+  return screen
+    .getAllByText(/./, { includeHiddenElements: true })
+    .map((text) => text.children.join(''));
+}
+
+describe('Avatar', () => {
+  it.each([
+    [' émile', 'É'],
+    ['🦊 Fox', '🦊'],
+  ])('shows the initial of "%s"', (displayName, expectedInitial) => {
+    renderComponent(<Avatar displayName={displayName} />);
+
+    expect(listTexts()).toEqual([expectedInitial]);
+  });
+
+  it('requests a path from the API with the session token', () => {
+    renderComponent(<Avatar displayName="Mira" avatarUrl="/media/key-1" />);
+
+    expect(screen.UNSAFE_getByType(Image).props.source).toEqual({
+      uri: `${getDevice().apiUrl}/media/key-1`,
+      headers: { Authorization: 'Bearer token-1' },
+    });
+  });
+
+  it('sends no session token with an absolute URI', () => {
+    renderComponent(<Avatar displayName="Mira" avatarUrl="file:///photo.jpg" />);
+
+    expect(screen.UNSAFE_getByType(Image).props.source).toEqual({ uri: 'file:///photo.jpg' });
+  });
+});
+
+it('AvatarStack counts the people that it does not show', () => {
+  const people = ['Mira', 'Jonas', 'Priya', 'Leo'].map((displayName) => ({ displayName }));
+
+  renderComponent(<AvatarStack people={people} totalCount={40} />);
+
+  expect(listTexts()).toEqual(['M', 'J', 'P', '+37']);
+});
+
+it('CountBadge caps the count at 99', () => {
+  renderComponent(<CountBadge count={100} />);
+
+  expect(listTexts()).toEqual(['99+']);
+});
