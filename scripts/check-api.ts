@@ -17,7 +17,7 @@ function readGeneratedFiles(): Map<string, string> {
 
 const previousFiles = readGeneratedFiles();
 execSync('npm run generate:api', { stdio: 'inherit' });
-execSync('npm run generate:migration --prefix server', { stdio: 'inherit' });
+const migrationOutput = execSync('npm run generate:migration --prefix server').toString();
 const currentFiles = readGeneratedFiles();
 
 const outdatedPaths = [...new Set([...previousFiles.keys(), ...currentFiles.keys()])].filter(
@@ -25,6 +25,11 @@ const outdatedPaths = [...new Set([...previousFiles.keys(), ...currentFiles.keys
 );
 if (outdatedPaths.length > 0) {
   console.error(`These generated files were out of date:\n${outdatedPaths.join('\n')}`);
+  process.exit(1);
+}
+// drizzle-kit also exits with code 0 when it fails, or needs an answer about a renamed column.
+if (!migrationOutput.includes('No schema changes')) {
+  console.error(`drizzle-kit did not confirm that the migrations are current:\n${migrationOutput}`);
   process.exit(1);
 }
 console.log('The OpenAPI file, the API client and the migrations are up to date.');
