@@ -2,6 +2,14 @@ import { z } from 'zod';
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
+/** A comma-separated list. */
+function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
+  return z
+    .string()
+    .transform((text) => text.trim().split(/\s*,\s*/))
+    .pipe(z.array(itemSchema));
+}
+
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
@@ -14,6 +22,20 @@ const configSchema = z.object({
   RATE_LIMIT_REQUESTS_PER_MINUTE: positiveIntegerSchema.default(600),
   SIGN_IN_REQUESTS_PER_IP_PER_HOUR: positiveIntegerSchema.default(600),
   SMS_DAILY_LIMIT: positiveIntegerSchema.default(1000),
+  IOS_BUNDLE_ID: z.string().default('app.wayfolk'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/)
+    .optional(),
+  ANDROID_PACKAGE: z.string().default('app.wayfolk'),
+  ANDROID_CERT_FINGERPRINTS: createListSchema(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/),
+  ).optional(),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
 });
 
 const productionConfigSchema = configSchema.extend({
@@ -22,7 +44,6 @@ const productionConfigSchema = configSchema.extend({
   SMS_GATEWAY_URL: z.url().optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
   PUSH_GATEWAY_URL: z.url().optional(),
-  IOS_BUNDLE_ID: z.string().default('app.wayfolk'),
   MEDIA_DIRECTORY: z.string().default('storage/media'),
 });
 

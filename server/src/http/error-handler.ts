@@ -3,17 +3,22 @@ import type { Logger } from 'pino';
 
 import {
   ApiError,
+  ConflictError,
   PayloadTooLargeError,
   RateLimitError,
   UnavailableError,
   ValidationError,
 } from './errors.ts';
 
-/** The fields that Express, its body parsers and Node's file system set on an error. */
+const FOREIGN_KEY_VIOLATION_SQLSTATE = '23503';
+const DEADLOCK_SQLSTATE = '40P01';
+
+/** The fields that Express, its body parsers, Drizzle and Node's file system set on an error. */
 interface LibraryError extends Error {
   status?: number;
   limit?: number;
   code?: string;
+  cause?: { code?: string };
 }
 
 function convertToApiError(error: LibraryError): ApiError {
@@ -24,6 +29,12 @@ function convertToApiError(error: LibraryError): ApiError {
   }
   if (error.code === 'ENOSPC') {
     return new UnavailableError('storage_full', 'the server has no disk space left');
+  }
+  if (error.cause?.code === FOREIGN_KEY_VIOLATION_SQLSTATE) {
+    return new ConflictError('resource_deleted', 'a resource was deleted during the request');
+  }
+  if (error.cause?.code === DEADLOCK_SQLSTATE) {
+    return new UnavailableError('write_conflict', 'the request conflicted with another; retry it');
   }
   return new ApiError(500, 'internal_error', 'the request failed on the server');
 }
