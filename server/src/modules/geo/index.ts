@@ -1,6 +1,6 @@
 import type { ServerModule } from '../../server-module.ts';
+import { geoRoutes } from './routes.ts';
 
-export const geoModule: ServerModule = { routes: [] };
-export async function importPlaces(databaseUrl: string): Promise<void> {
-  void databaseUrl;
-}
+export { importPlaces } from './places/import-places.ts';
+
+export const geoModule: ServerModule = { routes: geoRoutes };
