@@ -1,3 +1,26 @@
 export const place = {
+  field: { placeholder: 'Choose a place' },
+  search: {
+    label: 'Search for a town or city',
+    promptTitle: 'Anywhere in the world',
+    promptMessage: 'Add a state or country to narrow it down, like "Paris, Texas".',
+    exactPromptTitle: 'Start with the nearest town',
+    exactPromptMessage: 'You can name the exact spot next.',
+    emptyTitle: 'No places found',
+    emptyMessage: 'Check the spelling, or try a larger town nearby.',
+    errorTitle: "Couldn't search places",
+    offlineTitle: 'No signal',
+    offlineMessage: "Place search needs a connection. Results will appear once you're back online.",
+    attribution: 'Place names from GeoNames (CC BY 4.0)',
+  },
+  details: {
+    label: 'Name of the spot',
+    hint: 'For example a station, hotel or car park.',
+    labelRequired: 'Enter a name for this spot.',
+    confirm: 'Use this place',
+    change: 'Change',
+    changeLabel: 'Change town',
+  },
+  clear: 'Remove {{label}}',
   errors: {},
 } as const;

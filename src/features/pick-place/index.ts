@@ -1,0 +1,2 @@
+export { PlaceField } from './ui/PlaceField';
+export { PlaceSheet } from './ui/PlaceSheet';

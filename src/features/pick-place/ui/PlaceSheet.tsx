@@ -1,0 +1,97 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Place, PlaceSearchResult } from '@/shared/api';
+import { ListRow, Sheet } from '@/shared/ui';
+
+import { formatResultArea, suggestSpotLabel } from '../model/search-result-text';
+import type { SearchCenter } from '../model/use-place-search';
+import { PlaceDetails, type PlaceSelection } from './PlaceDetails';
+import { PlaceSearch } from './PlaceSearch';
+
+export interface PlacePickerProps {
+  value?: Place | null;
+  /** `timezone` is undefined if only the label of `value` was edited. */
+  onChange(place: Place, timezone?: string): void;
+  /** Adds an action that removes `value`. */
+  onClear?(): void;
+  /** Results close to this point rank higher. */
+  near?: SearchCenter;
+  /** Adds a step that names a spot in the town, such as "Munich Central Station". */
+  isExact?: boolean;
+}
+
+interface PlaceSheetProps extends PlacePickerProps {
+  isOpen: boolean;
+  onClose(): void;
+  title: string;
+}
+
+function PlacePicker({
+  value,
+  onChange,
+  onClear,
+  onClose,
+  near,
+  isExact = false,
+}: Omit<PlaceSheetProps, 'isOpen' | 'title'>): ReactNode {
+  const { t } = useTranslation('place');
+  const [selection, setSelection] = useState<PlaceSelection | null>(
+    isExact && value ? { place: value, title: value.label } : null,
+  );
+
+  function confirmPlace(place: Place, timezone?: string): void {
+    onClose();
+    onChange(place, timezone);
+  }
+
+  function clearPlace(): void {
+    onClose();
+    onClear?.();
+  }
+
+  function selectResult(result: PlaceSearchResult, query: string): void {
+    const { label, lat, lng, timezone } = result;
+    if (!isExact) return confirmPlace({ label, lat, lng }, timezone);
+
+    const place = { label: suggestSpotLabel(query, result), lat, lng };
+    setSelection({ place, title: label, area: formatResultArea(result, []), timezone });
+  }
+
+  const clearAction =
+    value && onClear ? (
+      <ListRow
+        isDestructive
+        icon={MapPinOff}
+        title={t('clear', { label: value.label })}
+        numberOfLines={2}
+        hasChevron={false}
+        onPress={clearPlace}
+      />
+    ) : undefined;
+
+  return selection ? (
+    <PlaceDetails
+      selection={selection}
+      actions={clearAction}
+      onChangeTown={() => setSelection(null)}
+      onConfirm={(place) => confirmPlace(place, selection.timezone)}
+    />
+  ) : (
+    <PlaceSearch
+      near={near ?? value}
+      isExact={isExact}
+      actions={clearAction}
+      onSelect={selectResult}
+    />
+  );
+}
+
+export function PlaceSheet({ isOpen, title, ...pickerProps }: PlaceSheetProps): ReactNode {
+  return (
+    <Sheet isTall isOpen={isOpen} onClose={pickerProps.onClose} title={title}>
+      <PlacePicker {...pickerProps} />
+    </Sheet>
+  );
+}
