@@ -27,7 +27,8 @@ const config: ExpoConfig = {
   name: 'Wayfolk',
   slug: 'wayfolk',
   version: '1.0.0',
-  scheme: 'wayfolk',
+  // Google's sign-in page redirects to the second scheme.
+  scheme: ['wayfolk', APPLICATION_ID],
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -35,6 +36,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     // Lets an urgent push break through a Focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
@@ -72,7 +74,10 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
     ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
@@ -93,6 +98,8 @@ const config: ExpoConfig = {
     '@maplibre/maplibre-react-native',
     '@react-native-community/datetimepicker',
     'expo-localization',
+    'expo-apple-authentication',
+    'expo-web-browser',
     // The query cache takes up to 15 MB, and the outbox must always have room.
     ['./plugins/with-async-storage-size.ts', { sizeMb: 100 }],
   ],

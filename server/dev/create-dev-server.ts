@@ -14,6 +14,7 @@ import {
   type FakeCodeSender,
   type FakePushGateway,
 } from './fake-senders.ts';
+import { localIdentityProviders, localIssuerRouter } from './local-issuer.ts';
 
 interface DevServerOptions {
   config: Config;
@@ -54,9 +55,14 @@ export async function createDevServer(options: DevServerOptions): Promise<DevSer
       smsSender: codeSender,
       pushGateway,
       mediaStore: createDirectoryMediaStore(options.mediaDirectory),
+      identityProviders: localIdentityProviders,
       ...options.adapters,
     },
-    middleware: [cors({ maxAge: 7200 }), createDevRouter(codeSender, pushGateway)],
+    middleware: [
+      cors({ maxAge: 7200 }),
+      createDevRouter(codeSender, pushGateway),
+      localIssuerRouter,
+    ],
   });
   return { ...server, codeSender, pushGateway };
 }

@@ -44,6 +44,9 @@ const productionConfigSchema = configSchema.extend({
   SMS_GATEWAY_URL: z.url().optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
   PUSH_GATEWAY_URL: z.url().optional(),
+  APPLE_CLIENT_ID: z.string().optional(),
+  GOOGLE_IOS_CLIENT_ID: z.string().optional(),
+  GOOGLE_ANDROID_CLIENT_ID: z.string().optional(),
   MEDIA_DIRECTORY: z.string().default('storage/media'),
 });
 

@@ -1,6 +1,7 @@
 import type { ProductionConfig } from '../config.ts';
 import { createDirectoryMediaStore } from './directory-media-store.ts';
 import { createSmtpEmailSender, type EmailSender } from './email-sender.ts';
+import { createIdentityProviders, type IdentityProviders } from './identity-provider.ts';
 import type { MediaStore } from './media-store.ts';
 import { createHttpPushGateway, type PushGateway } from './push-gateway.ts';
 import { createHttpSmsSender, type SmsSender } from './sms-sender.ts';
@@ -11,6 +12,7 @@ export interface ServerAdapters {
   smsSender?: SmsSender;
   pushGateway?: PushGateway;
   mediaStore: MediaStore;
+  identityProviders?: IdentityProviders;
 }
 
 export function createProductionAdapters(config: ProductionConfig): ServerAdapters {
@@ -23,5 +25,6 @@ export function createProductionAdapters(config: ProductionConfig): ServerAdapte
       ? createHttpPushGateway(config.PUSH_GATEWAY_URL, config.IOS_BUNDLE_ID)
       : undefined,
     mediaStore: createDirectoryMediaStore(config.MEDIA_DIRECTORY),
+    identityProviders: createIdentityProviders(config),
   };
 }
