@@ -12,8 +12,8 @@ const MODULE_LAYERS = [
   ['chats', 'verification', 'receipts', 'plans'],
   ['expenses', 'locations', 'sos', 'calls', 'moderation'],
   ['participants'],
-  ['events', 'expense-files', 'trip-history', 'guests'],
-  ['invites', 'accounts'],
+  ['events', 'trip-history', 'guests'],
+  ['invites', 'accounts', 'expense-files'],
 ];
 
 const moduleZones = MODULE_LAYERS.flatMap((layer, layerIndex) => {

@@ -4,6 +4,7 @@ import pinoPretty from 'pino-pretty';
 
 import type { ServerAdapters } from '../src/adapters/index.ts';
 import { createDirectoryMediaStore } from '../src/adapters/directory-media-store.ts';
+import { createOcrEngine } from '../src/adapters/ocr-engine.ts';
 import type { Config } from '../src/config.ts';
 import { createServer, type RunningServer } from '../src/create-server.ts';
 import { NotFoundError } from '../src/http/errors.ts';
@@ -55,6 +56,7 @@ export async function createDevServer(options: DevServerOptions): Promise<DevSer
       smsSender: codeSender,
       pushGateway,
       mediaStore: createDirectoryMediaStore(options.mediaDirectory),
+      ocrEngine: createOcrEngine(['--import', 'tsx']),
       identityProviders: localIdentityProviders,
       ...options.adapters,
     },

@@ -3,6 +3,7 @@ import { createDirectoryMediaStore } from './directory-media-store.ts';
 import { createSmtpEmailSender, type EmailSender } from './email-sender.ts';
 import { createIdentityProviders, type IdentityProviders } from './identity-provider.ts';
 import type { MediaStore } from './media-store.ts';
+import { createOcrEngine, type OcrEngine } from './ocr-engine.ts';
 import { createHttpPushGateway, type PushGateway } from './push-gateway.ts';
 import { createHttpSmsSender, type SmsSender } from './sms-sender.ts';
 
@@ -12,6 +13,7 @@ export interface ServerAdapters {
   smsSender?: SmsSender;
   pushGateway?: PushGateway;
   mediaStore: MediaStore;
+  ocrEngine: OcrEngine;
   identityProviders?: IdentityProviders;
 }
 
@@ -25,6 +27,7 @@ export function createProductionAdapters(config: ProductionConfig): ServerAdapte
       ? createHttpPushGateway(config.PUSH_GATEWAY_URL, config.IOS_BUNDLE_ID)
       : undefined,
     mediaStore: createDirectoryMediaStore(config.MEDIA_DIRECTORY),
+    ocrEngine: createOcrEngine(),
     identityProviders: createIdentityProviders(config),
   };
 }
