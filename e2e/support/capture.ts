@@ -45,6 +45,7 @@ export async function captureScreenshots(page: Page, name: string): Promise<void
   for (const colorScheme of ['dark', 'light'] as const) {
     const fileName = `${name}${widthSuffix}-${colorScheme}.png`;
     await page.emulateMedia({ colorScheme });
+    await expect(page.locator('[data-map-rendering]:visible')).toHaveCount(0, { timeout: 30_000 });
     await writeFile(join(OUTPUT_DIRECTORY, fileName), await takeStableScreenshot(page));
     if (process.env.SCREENSHOT_AXE) {
       expect.soft(await listAccessibilityViolations(page), `violations in ${fileName}`).toEqual([]);

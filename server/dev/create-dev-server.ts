@@ -16,6 +16,7 @@ import {
   type FakePushGateway,
 } from './fake-senders.ts';
 import { localIdentityProviders, localIssuerRouter } from './local-issuer.ts';
+import { createStaffRouter } from './staff-router.ts';
 
 interface DevServerOptions {
   config: Config;
@@ -64,6 +65,7 @@ export async function createDevServer(options: DevServerOptions): Promise<DevSer
       cors({ maxAge: 7200 }),
       createDevRouter(codeSender, pushGateway),
       localIssuerRouter,
+      createStaffRouter(options.config.DATABASE_URL),
     ],
   });
   return { ...server, codeSender, pushGateway };
