@@ -1,3 +1,7 @@
 import type { ServerModule } from '../../server-module.ts';
+import { sosRoutes } from './routes.ts';
+import { newSosSocketEvent } from './schemas.ts';
 
-export const sosModule: ServerModule = { routes: [] };
+export { eraseSosPositions } from './repository.ts';
+
+export const sosModule: ServerModule = { routes: sosRoutes, socketEvents: [newSosSocketEvent] };

@@ -1,0 +1,99 @@
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+
+import type { Database } from '../../db/connection.ts';
+import { definePreparedQuery, getFirstRow } from '../../db/queries.ts';
+import { participants } from '../../db/tables/events.ts';
+import {
+  memberLocations,
+  type MemberKey,
+  type MemberLocationRow,
+} from '../../db/tables/locations.ts';
+import { sessions } from '../../db/tables/users.ts';
+
+const isMember = and(
+  eq(memberLocations.eventId, sql.placeholder('eventId')),
+  eq(memberLocations.userId, sql.placeholder('userId')),
+);
+
+const getLockQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(memberLocations)
+    .where(isMember)
+    .for('no key update')
+    .prepare('lock_member_location'),
+);
+
+/** The row lock orders a member's pings, switch changes and trail deletion. */
+export async function lockMember(
+  db: Database,
+  { eventId, userId }: MemberKey,
+): Promise<MemberLocationRow | undefined> {
+  const [member] = await getLockQuery(db).execute({ eventId, userId });
+  return member;
+}
+
+export async function lockOrInsertMember(db: Database, key: MemberKey): Promise<MemberLocationRow> {
+  const target = [memberLocations.eventId, memberLocations.userId];
+  return getFirstRow(
+    await db
+      .insert(memberLocations)
+      .values(key)
+      .onConflictDoUpdate({ target, set: key })
+      .returning(),
+  );
+}
+
+export async function updateMember(
+  db: Database,
+  { eventId, userId }: MemberKey,
+  changes: Partial<MemberLocationRow>,
+): Promise<void> {
+  await db.update(memberLocations).set(changes).where(isMember).execute({ eventId, userId });
+}
+
+export async function listMemberIds(db: Database, eventId: string): Promise<string[]> {
+  const rows = await db
+    .select({ userId: memberLocations.userId })
+    .from(memberLocations)
+    .where(eq(memberLocations.eventId, eventId))
+    .orderBy(memberLocations.userId);
+  return rows.map(({ userId }) => userId);
+}
+
+const getActiveMembersQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      ...getTableColumns(memberLocations),
+      isSignedOut: sql<boolean>`${memberLocations.sessionId} is not null and ${sessions.id} is null`,
+    })
+    .from(memberLocations)
+    .innerJoin(
+      participants,
+      and(
+        eq(participants.eventId, memberLocations.eventId),
+        eq(participants.userId, memberLocations.userId),
+      ),
+    )
+    .leftJoin(sessions, eq(sessions.id, memberLocations.sessionId))
+    .where(
+      and(
+        eq(memberLocations.eventId, sql.placeholder('eventId')),
+        eq(participants.status, 'active'),
+      ),
+    )
+    .orderBy(participants.joinIndex)
+    .prepare('list_member_locations'),
+);
+
+export function listActiveMembers(
+  db: Database,
+  eventId: string,
+): Promise<(MemberLocationRow & { isSignedOut: boolean })[]> {
+  return getActiveMembersQuery(db).execute({ eventId });
+}
+
+/** Deletes the user's sharing state, pings and trails in every event. */
+export async function deleteUserLocations(db: Database, userId: string): Promise<void> {
+  await db.delete(memberLocations).where(eq(memberLocations.userId, userId));
+}

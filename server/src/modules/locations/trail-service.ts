@@ -1,0 +1,73 @@
+import type { ServerContext } from '../../context.ts';
+import type { Database } from '../../db/connection.ts';
+import type { TrailChunkRow, TrailPoint } from '../../db/tables/locations.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import { emitEventUpdate, findMembership, requireParticipant } from '../access/index.ts';
+import { lockOrInsertMember, updateMember } from './member-repository.ts';
+import { deleteTrack, listChunks, readChunkTracks, saveChunkSegments } from './ping-repository.ts';
+import type { EventTrails, Trail } from './schemas.ts';
+import { buildChunkSegments, encodeTrail } from './trail-geometry.ts';
+
+/** Bounds the time for which one rebuild step blocks the event loop. */
+const CHUNKS_PER_BATCH = 40;
+
+/** Sets and stores `segments` of each chunk that has none. */
+async function rebuildStaleChunks(db: Database, chunks: TrailChunkRow[]): Promise<void> {
+  const staleChunks = chunks.filter((chunk) => chunk.segments === null);
+  for (let startIndex = 0; startIndex < staleChunks.length; startIndex += CHUNKS_PER_BATCH) {
+    const batch = staleChunks.slice(startIndex, startIndex + CHUNKS_PER_BATCH);
+    const tracks = await readChunkTracks(db, batch);
+    for (const [index, chunk] of batch.entries())
+      chunk.segments = buildChunkSegments(tracks[index] ?? []);
+    await saveChunkSegments(db, batch);
+  }
+}
+
+function buildTrail(userId: string, segments: TrailPoint[][]): Trail | [] {
+  const lastPoint = segments.at(-1)?.at(-1);
+  if (!lastPoint) return [];
+  const endAt = new Date(Math.min(lastPoint[2], Date.now())).toISOString();
+  return { userId, polylines: encodeTrail(segments), endAt };
+}
+
+export async function getEventTrails(
+  context: ServerContext,
+  userId: string,
+  eventId: string,
+): Promise<EventTrails> {
+  await requireParticipant(context, eventId, userId);
+  const chunks = await listChunks(context.db, eventId);
+  await rebuildStaleChunks(context.db, chunks);
+
+  const segmentsByUserId = new Map<string, TrailPoint[][]>();
+  for (const chunk of chunks) {
+    segmentsByUserId.set(chunk.userId, [
+      ...(segmentsByUserId.get(chunk.userId) ?? []),
+      ...(chunk.segments ?? []),
+    ]);
+  }
+  return {
+    trails: [...segmentsByUserId].flatMap(([memberId, segments]) => buildTrail(memberId, segments)),
+  };
+}
+
+/** A removed participant can also delete their trail. */
+export async function deleteOwnTrail(
+  context: ServerContext,
+  userId: string,
+  eventId: string,
+): Promise<void> {
+  if (!(await findMembership(context.db, eventId, userId)))
+    throw new NotFoundError('event', eventId);
+
+  await runTransaction(context, async (context) => {
+    const member = await lockOrInsertMember(context.db, { eventId, userId });
+    await updateMember(context.db, member, {
+      latestPing: null,
+      trailDeletedAt: new Date().toISOString(),
+    });
+    await deleteTrack(context.db, member);
+    emitEventUpdate(context, eventId, 'locations');
+  });
+}
