@@ -11,6 +11,8 @@ import { users } from '../../src/db/tables/users.ts';
 import { createEventChat } from '../../src/modules/chats/index.ts';
 import { getJoiningRole } from '../../src/modules/participants/index.ts';
 import demo from './demo.json' with { type: 'json' };
+import { seedFees } from './fees.ts';
+import { seedGroups } from './groups.ts';
 
 dayjs.extend(utcPlugin);
 dayjs.extend(timezonePlugin);
@@ -164,4 +166,6 @@ export async function seedEvents(context: ServerContext): Promise<void> {
   for (const demoEvent of buildDemoEvents(extraUsers.map((user) => user.id))) {
     await seedEvent(context, demoEvent);
   }
+  await seedFees(context);
+  await seedGroups(context);
 }

@@ -70,6 +70,10 @@ export const participants = pgTable(
     joinedVia: uuid(),
     paymentStatus: paymentStatus().notNull().default('none'),
     amountPaidMinor: bigint({ mode: 'number' }).notNull().default(0),
+    /** Positive while `paymentStatus` is `refundPending` or `refunded`. */
+    refundAmountMinor: bigint({ mode: 'number' }).notNull().default(0),
+    /** With the status `removed`: whether the participant left by themselves. */
+    hasLeft: boolean().notNull().default(false),
     joinedAt: instant().notNull().default(NOW),
     removedAt: instant(),
   },

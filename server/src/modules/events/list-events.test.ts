@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { describe, expect, it } from 'vitest';
 
 import { buildEventInput, createTestEvent } from '../../../test/support/test-event.ts';
+import { createTestExpense } from '../../../test/support/test-expense.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestUser } from '../../../test/support/test-user.ts';
 
@@ -32,19 +31,7 @@ describe('GET /events', () => {
 
   it("carries the caller's balance", async () => {
     const { event, organiser, members } = await createTestEvent(server);
-    await organiser.api
-      .post(`/events/${event.id}/expenses`)
-      .send({
-        id: randomUUID(),
-        payerId: organiser.id,
-        amountMinor: 3000,
-        currency: 'EUR',
-        title: 'Fuel',
-        splitMode: 'exact',
-        splits: [{ userId: members[0].id, amountMinor: 3000 }],
-        date: '2030-05-01',
-      })
-      .expect(200);
+    await createTestExpense(event, organiser, { [members[0].id]: 3000 });
 
     const [item] = (await listEvents(members[0])).items;
 

@@ -1,8 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { events, type EventRow } from '../../db/tables/events.ts';
-import { users } from '../../db/tables/users.ts';
 
 /** Returns false if `event.id` is in use. */
 export async function insertEvent(db: Database, event: EventRow): Promise<boolean> {
@@ -14,8 +13,11 @@ export async function saveEvent(db: Database, { id, ...columns }: EventRow): Pro
   await db.update(events).set(columns).where(eq(events.id, id));
 }
 
-export async function isUserVerified(db: Database, userId: string): Promise<boolean> {
-  return (
-    (await db.$count(users, and(eq(users.id, userId), eq(users.verification, 'verified')))) > 0
-  );
+/** Unlike the event lock, this also waits for uncommitted rows that reference the event. */
+export async function lockEventForDeletion(db: Database, eventId: string): Promise<void> {
+  await db.select({ id: events.id }).from(events).where(eq(events.id, eventId)).for('update');
+}
+
+export async function deleteEventRow(db: Database, eventId: string): Promise<void> {
+  await db.delete(events).where(eq(events.id, eventId));
 }

@@ -1,8 +1,17 @@
 import { defineRoute } from '../../http/define-route.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
-import { eventChangesSchema, eventInputSchema, eventPageSchema, eventSchema } from './schemas.ts';
-import { createEvent, getEvent, listEvents, updateEvent } from './service.ts';
+import { getCalendarFile } from './calendar-file.ts';
+import { deleteEvent } from './delete-event.ts';
+import {
+  calendarFileSchema,
+  eventChangesSchema,
+  eventInputSchema,
+  eventPageSchema,
+  eventSchema,
+} from './schemas.ts';
+import { createEvent, getEvent, listEvents } from './service.ts';
+import { updateEvent } from './update-event.ts';
 
 export const eventRoutes = [
   defineRoute({
@@ -37,7 +46,7 @@ export const eventRoutes = [
   }),
   defineRoute({
     operationId: 'updateEvent',
-    summary: 'Change fields of an event',
+    summary: 'Change fields of an event, or publish, end or cancel it',
     method: 'patch',
     path: '/events/{id}',
     access: 'profile',
@@ -46,5 +55,24 @@ export const eventRoutes = [
     response: eventSchema,
     handle: ({ context, caller, params, body }) =>
       updateEvent(context, caller.userId, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteEvent',
+    summary: 'Delete an event that has no open balance or refund',
+    method: 'delete',
+    path: '/events/{id}',
+    access: 'profile',
+    params: idParamsSchema,
+    handle: ({ context, caller, params }) => deleteEvent(context, caller.userId, params.id),
+  }),
+  defineRoute({
+    operationId: 'getCalendarFile',
+    summary: 'Get an event as an iCalendar file',
+    method: 'get',
+    path: '/events/{id}/calendar-file',
+    access: 'profile',
+    params: idParamsSchema,
+    response: calendarFileSchema,
+    handle: ({ context, caller, params }) => getCalendarFile(context, caller.userId, params.id),
   }),
 ];

@@ -28,8 +28,17 @@ export function validateEvent({ startAt, endAt, isPaid, priceMinor }: EventRow):
   }
 }
 
-export function validateStatusChange(previous: EventRow, next: EventRow): void {
-  if (previous.status !== 'draft' && next.status === 'draft') {
+/** Returns `event` as it is stored after a request for `status`. */
+export function applyStatus(event: EventRow, status: EventRow['status'] | undefined): EventRow {
+  if (status === undefined || status === getEventStatus(event)) return event;
+  if (status === 'draft') {
     throw new ConflictError('event_already_published', 'status cannot change back to draft');
   }
+  if (status !== 'ended') return { ...event, status };
+
+  const now = new Date().toISOString();
+  if (event.status !== 'published' || now < event.startAt) {
+    throw new ConflictError('event_not_started', 'only an event in progress can be ended');
+  }
+  return { ...event, endAt: now };
 }

@@ -21,6 +21,7 @@ import {
 } from '../participants/index.ts';
 
 const eventTypeSchema = z.enum(eventType.enumValues).meta({ id: 'EventType' });
+const eventStatusSchema = z.enum(eventStatus.enumValues).meta({ id: 'EventStatus' });
 // `nullable()` on a named schema generates a client type that excludes null.
 const meetupSchema = z.union([placeSchema, z.null()]);
 
@@ -36,15 +37,17 @@ const editableFieldsSchema = z.object({
   priceMinor: amountMinorSchema,
   currency: currencySchema,
   capacity: z.int().min(1).max(MAX_PARTICIPANT_COUNT).nullish(),
-  status: z.enum(['draft', 'published']),
 });
 
 export const eventInputSchema = editableFieldsSchema
-  .extend({ id: idSchema })
+  .extend({ id: idSchema, status: z.enum(['draft', 'published']) })
   .meta({ id: 'EventInput' });
 export type EventInput = z.infer<typeof eventInputSchema>;
 
-export const eventChangesSchema = editableFieldsSchema.partial().meta({ id: 'EventChanges' });
+export const eventChangesSchema = editableFieldsSchema
+  .extend({ status: eventStatusSchema })
+  .partial()
+  .meta({ id: 'EventChanges' });
 export type EventChanges = z.infer<typeof eventChangesSchema>;
 
 export const eventSchema = z
@@ -63,7 +66,7 @@ export const eventSchema = z
     priceMinor: amountMinorSchema,
     currency: z.string(),
     capacity: z.int().nullable(),
-    status: z.enum(eventStatus.enumValues).meta({ id: 'EventStatus' }),
+    status: eventStatusSchema,
     // The caller's own role and permissions.
     role: roleSchema,
     permissions: z.array(z.enum(PERMISSIONS).meta({ id: 'Permission' })),
@@ -85,3 +88,8 @@ export const eventPageSchema = createPageSchema(eventListItemSchema, 'EventPage'
 
 export const eventCursorSchema = z.object({ endAt: instantInputSchema, id: idSchema });
 export type EventCursor = z.infer<typeof eventCursorSchema>;
+
+export const calendarFileSchema = z
+  .object({ fileName: z.string(), mimeType: z.string(), content: z.string() })
+  .meta({ id: 'CalendarFile' });
+export type CalendarFile = z.infer<typeof calendarFileSchema>;

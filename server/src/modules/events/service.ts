@@ -3,41 +3,18 @@ import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../context.ts';
 import type { EventRow, ParticipantRow } from '../../db/tables/events.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { ForbiddenError, IdConflictError, ValidationError } from '../../http/errors.ts';
+import { IdConflictError } from '../../http/errors.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
-import {
-  emitEventUpdate,
-  findMembership,
-  getPermissions,
-  requireOrganiser,
-  requireParticipant,
-} from '../access/index.ts';
-import { createEventChat, postSystemMessage } from '../chats/index.ts';
-import {
-  addParticipant,
-  applyJoiningRole,
-  countActiveParticipants,
-  runWithEventLock,
-} from '../participants/index.ts';
+import { findMembership, getPermissions, requireParticipant } from '../access/index.ts';
+import { createEventChat } from '../chats/index.ts';
+import { addParticipant, requireVerifiedOwnerIfPaid } from '../participants/index.ts';
 import { getAvatarUrl } from '../users/index.ts';
 import { selectEventList, type EventListRow } from './list-repository.ts';
-import { insertEvent, isUserVerified, saveEvent } from './repository.ts';
-import {
-  clearPriceIfFree,
-  getEventStatus,
-  listChangedFields,
-  validateEvent,
-  validateStatusChange,
-} from './rules.ts';
-import {
-  eventCursorSchema,
-  type Event,
-  type EventChanges,
-  type EventInput,
-  type EventListItem,
-} from './schemas.ts';
+import { insertEvent } from './repository.ts';
+import { clearPriceIfFree, getEventStatus, validateEvent } from './rules.ts';
+import { eventCursorSchema, type Event, type EventInput, type EventListItem } from './schemas.ts';
 
-function serializeEvent(event: EventRow, role: ParticipantRow['role']): Event {
+export function serializeEvent(event: EventRow, role: ParticipantRow['role']): Event {
   return { ...event, status: getEventStatus(event), role, permissions: getPermissions(role) };
 }
 
@@ -52,28 +29,6 @@ function serializeListItem(row: EventListRow): EventListItem {
       avatarUrl: getAvatarUrl(avatarKey),
     })),
   };
-}
-
-async function requireVerifiedOwnerIfPaid(context: ServerContext, event: EventRow): Promise<void> {
-  if (!event.isPaid || event.status !== 'published') return;
-  if (!(await isUserVerified(context.db, event.ownerId))) {
-    throw new ForbiddenError(
-      'verification_required',
-      'the owner of a published paid event must be verified',
-    );
-  }
-}
-
-async function validateCapacity(context: ServerContext, { id, capacity }: EventRow): Promise<void> {
-  if (capacity === null) return;
-  const participantCount = await countActiveParticipants(context.db, id);
-  if (capacity < participantCount) {
-    throw new ValidationError(
-      'capacity_too_low',
-      `capacity ${capacity} is below the participant count ${participantCount}`,
-      { participantCount },
-    );
-  }
 }
 
 export async function getEvent(
@@ -128,33 +83,5 @@ export function createEvent(
     await createEventChat(context, { id: event.chatId, eventId: event.id });
     await addParticipant(context, event, { userId: callerId, role: 'organiser' });
     return serializeEvent(event, 'organiser');
-  });
-}
-
-export function updateEvent(
-  context: ServerContext,
-  callerId: string,
-  eventId: string,
-  changes: EventChanges,
-): Promise<Event> {
-  return runWithEventLock(context, eventId, async (context) => {
-    const membership = await requireOrganiser(context, eventId, callerId, 'editEvent');
-    const { event: previous, participant } = membership;
-    const event = clearPriceIfFree({ ...previous, ...changes });
-    const fields = listChangedFields(previous, event);
-    if (fields.length === 0) return serializeEvent(event, participant.role);
-
-    validateStatusChange(previous, event);
-    await requireVerifiedOwnerIfPaid(context, event);
-    validateEvent(event);
-    await validateCapacity(context, event);
-
-    await saveEvent(context.db, event);
-    if (event.type !== previous.type) await applyJoiningRole(context, event);
-    if (previous.status !== 'draft') {
-      await postSystemMessage(context, event, callerId, { type: 'eventUpdated', fields });
-    }
-    emitEventUpdate(context, eventId, 'event');
-    return serializeEvent(event, participant.role);
   });
 }

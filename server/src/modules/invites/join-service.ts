@@ -7,9 +7,11 @@ import {
   countActiveParticipants,
   getOwnParticipant,
   getParticipantLimit,
+  reactivateParticipant,
   runWithEventLock,
   type Participant,
 } from '../participants/index.ts';
+import { requireInvitee } from './group-invites.ts';
 import { findInviteByToken, type InviteWithEvent } from './repository.ts';
 import { validateInvite } from './rules.ts';
 import type { InvitePreview } from './schemas.ts';
@@ -46,13 +48,19 @@ export async function acceptInvite(
   return runWithEventLock(context, eventId, async (context) => {
     // The invite or the event can change while this transaction waits for the lock.
     const { invite, event } = await requireValidInvite(context, token);
-    const membership = await findMembership(context.db, eventId, callerId);
-    if (membership?.participant.status === 'removed') {
-      throw new ForbiddenError('participant_removed', 'a removed participant cannot use an invite');
-    }
+    const participant = (await findMembership(context.db, eventId, callerId))?.participant;
 
-    if (!membership) {
-      await addParticipant(context, event, { userId: callerId, joinedVia: invite.id });
+    if (participant?.status !== 'active') {
+      if (participant && !participant.hasLeft) {
+        throw new ForbiddenError(
+          'participant_removed',
+          'a removed participant cannot use an invite',
+        );
+      }
+      await requireInvitee(context, invite, callerId);
+
+      if (participant) await reactivateParticipant(context, event, participant);
+      else await addParticipant(context, event, { userId: callerId, joinedVia: invite.id });
       await postSystemMessage(context, event, callerId, { type: 'participantJoined' });
     }
     return getOwnParticipant(context, callerId, eventId);

@@ -1,10 +1,15 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { events, type EventRow } from '../../db/tables/events.ts';
+import { groups } from '../../db/tables/groups.ts';
 import { invites, type InviteRow } from '../../db/tables/invites.ts';
 import { users } from '../../db/tables/users.ts';
 import type { InviteCursor } from './schemas.ts';
+
+export interface NamedInviteRow extends InviteRow {
+  targetGroupName: string | null;
+}
 
 export interface InviteWithEvent {
   invite: InviteRow;
@@ -41,17 +46,19 @@ export async function findInviteByToken(
 
 export function selectUnrevokedInvites(
   db: Database,
-  eventId: string,
+  { eventId, includesGroupInvites }: { eventId: string; includesGroupInvites: boolean },
   limit: number,
   cursor?: InviteCursor,
-): Promise<InviteRow[]> {
+): Promise<NamedInviteRow[]> {
   return db
-    .select()
+    .select({ ...getTableColumns(invites), targetGroupName: groups.name })
     .from(invites)
+    .leftJoin(groups, eq(groups.id, invites.targetGroupId))
     .where(
       and(
         eq(invites.eventId, eventId),
         eq(invites.revoked, false),
+        includesGroupInvites ? undefined : isNull(invites.targetGroupId),
         cursor && sql`(${invites.createdAt}, ${invites.id}) < (${cursor.createdAt}, ${cursor.id})`,
       ),
     )

@@ -2,6 +2,7 @@ import { defineRoute } from '../../http/define-route.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { participantSchema } from '../participants/index.ts';
+import { listReceivedInvites } from './group-invites.ts';
 import { acceptInvite, previewInvite } from './join-service.ts';
 import {
   inviteInputSchema,
@@ -9,6 +10,7 @@ import {
   inviteParamsSchema,
   invitePreviewSchema,
   inviteSchema,
+  receivedInvitePageSchema,
   tokenParamsSchema,
 } from './schemas.ts';
 import { createInvite, listInvites, revokeInvite } from './service.ts';
@@ -16,15 +18,14 @@ import { createInvite, listInvites, revokeInvite } from './service.ts';
 export const inviteRoutes = [
   defineRoute({
     operationId: 'createInvite',
-    summary: 'Create an invite link, which expires when the event ends',
+    summary: 'Create an invite for anyone or for one group. It expires when the event ends.',
     method: 'post',
     path: '/events/{id}/invites',
     access: 'profile',
     params: idParamsSchema,
     body: inviteInputSchema,
     response: inviteSchema,
-    handle: ({ context, caller, params, body }) =>
-      createInvite(context, caller.userId, params.id, body),
+    handle: ({ context, caller, params, body }) => createInvite(context, caller, params.id, body),
   }),
   defineRoute({
     operationId: 'listInvites',
@@ -67,5 +68,15 @@ export const inviteRoutes = [
     params: tokenParamsSchema,
     response: participantSchema,
     handle: ({ context, caller, params }) => acceptInvite(context, caller.userId, params.token),
+  }),
+  defineRoute({
+    operationId: 'listReceivedInvites',
+    summary: "List the valid invites to the caller's groups, for events that they have not joined",
+    method: 'get',
+    path: '/me/invites',
+    access: 'profile',
+    query: pageQuerySchema,
+    response: receivedInvitePageSchema,
+    handle: ({ context, caller, query }) => listReceivedInvites(context, caller.userId, query),
   }),
 ];

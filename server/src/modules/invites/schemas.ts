@@ -9,7 +9,9 @@ import {
 } from '../../http/schemas.ts';
 import { eventSchema } from '../events/index.ts';
 
-export const inviteInputSchema = z.object({ id: idSchema }).meta({ id: 'InviteInput' });
+export const inviteInputSchema = z
+  .object({ id: idSchema, targetGroupId: idSchema.optional() })
+  .meta({ id: 'InviteInput' });
 export type InviteInput = z.infer<typeof inviteInputSchema>;
 
 export const inviteSchema = z
@@ -18,6 +20,8 @@ export const inviteSchema = z
     eventId: idSchema,
     token: z.string(),
     url: z.string(),
+    targetGroupId: idSchema.nullable(),
+    targetGroupName: z.string().nullable(),
     expiresAt: instantSchema,
     revoked: z.boolean(),
     createdAt: instantSchema,
@@ -48,6 +52,17 @@ export const invitePreviewSchema = eventSchema
   })
   .meta({ id: 'InvitePreview' });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
+
+const receivedInviteSchema = invitePreviewSchema
+  .pick({ eventId: true, title: true, type: true, startAt: true, endAt: true, timezone: true })
+  .extend({ token: z.string(), inviterName: z.string() })
+  .meta({ id: 'ReceivedInvite' });
+export type ReceivedInvite = z.infer<typeof receivedInviteSchema>;
+
+export const receivedInvitePageSchema = createPageSchema(
+  receivedInviteSchema,
+  'ReceivedInvitePage',
+);
 
 export const inviteParamsSchema = z.object({ id: idSchema, inviteId: idSchema });
 

@@ -2,45 +2,64 @@ import { randomBytes } from 'node:crypto';
 
 import type { ServerContext } from '../../context.ts';
 import type { EventRow } from '../../db/tables/events.ts';
-import type { InviteRow } from '../../db/tables/invites.ts';
+import type { Caller } from '../../http/authentication.ts';
 import { ConflictError, IdConflictError, NotFoundError } from '../../http/errors.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
-import { emitEventUpdate, requireOrganiser, requireParticipant } from '../access/index.ts';
-import { runWithEventLock } from '../participants/index.ts';
+import {
+  emitEventUpdate,
+  hasPermission,
+  requireOrganiser,
+  requireParticipant,
+} from '../access/index.ts';
+import { requireGroupMember } from '../groups/index.ts';
+import { requireNotCancelled, runWithEventLock } from '../participants/index.ts';
+import { notifyGroup } from './group-invites.ts';
 import {
   findInvite,
   insertInvite,
   markInviteRevoked,
   selectUnrevokedInvites,
+  type NamedInviteRow,
 } from './repository.ts';
 import { inviteCursorSchema, type Invite, type InviteInput } from './schemas.ts';
 
 const TOKEN_BYTE_COUNT = 16;
 
-function serializeInvite(context: ServerContext, invite: InviteRow, event: EventRow): Invite {
+function serializeInvite(context: ServerContext, invite: NamedInviteRow, event: EventRow): Invite {
   const url = new URL(`/join/${invite.token}`, context.config.PUBLIC_URL).href;
   return { ...invite, url, expiresAt: event.endAt };
 }
 
-export async function createInvite(
+export function createInvite(
   context: ServerContext,
-  callerId: string,
+  caller: Caller,
   eventId: string,
-  { id }: InviteInput,
+  { id, targetGroupId }: InviteInput,
 ): Promise<Invite> {
-  const { event } = await requireOrganiser(context, eventId, callerId, 'manageInvites');
-  // A joinable draft would be a paid event that runs without a verified owner.
-  if (event.status === 'draft') {
-    throw new ConflictError('event_not_published', 'an event with status draft has no invites');
-  }
+  const authorId = caller.userId;
+  return runWithEventLock(context, eventId, async (context) => {
+    const { event } = await requireOrganiser(context, eventId, authorId, 'manageInvites');
+    const group = targetGroupId ? await requireGroupMember(context, targetGroupId, authorId) : null;
+    requireNotCancelled(event);
+    // A joinable draft would be a paid event that runs without a verified owner.
+    if (event.status === 'draft') {
+      throw new ConflictError('event_not_published', 'an event with status draft has no invites');
+    }
 
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
-  const newInvite = await insertInvite(context.db, { id, eventId, authorId: callerId, token });
-  if (newInvite) emitEventUpdate(context, eventId, 'invites');
+    const fields = { id, eventId, authorId, targetGroupId: group?.id ?? null };
+    const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+    const newInvite = await insertInvite(context.db, { ...fields, token });
+    if (newInvite) emitEventUpdate(context, eventId, 'invites');
+    if (newInvite && group) await notifyGroup(context, caller, event, { groupId: group.id, token });
 
-  const invite = newInvite ?? (await findInvite(context.db, id));
-  if (invite?.eventId !== eventId || invite.authorId !== callerId) throw new IdConflictError(id);
-  return serializeInvite(context, invite, event);
+    const invite = newInvite ?? (await findInvite(context.db, id));
+    const isSameInvite =
+      invite?.eventId === eventId &&
+      invite.authorId === authorId &&
+      invite.targetGroupId === fields.targetGroupId;
+    if (!isSameInvite) throw new IdConflictError(id);
+    return serializeInvite(context, { ...invite, targetGroupName: group?.name ?? null }, event);
+  });
 }
 
 export async function listInvites(
@@ -49,9 +68,13 @@ export async function listInvites(
   eventId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<Invite>> {
-  const { event } = await requireParticipant(context, eventId, callerId);
+  const { event, participant } = await requireParticipant(context, eventId, callerId);
+  const filter = {
+    eventId,
+    includesGroupInvites: hasPermission(participant.role, 'manageInvites'),
+  };
   const sortKey = decodeCursor(cursor, inviteCursorSchema);
-  const rows = await selectUnrevokedInvites(context.db, eventId, limit + 1, sortKey);
+  const rows = await selectUnrevokedInvites(context.db, filter, limit + 1, sortKey);
   const items = rows.map((row) => serializeInvite(context, row, event));
   return buildPage(items, limit, ({ createdAt, id }) => ({ createdAt, id }));
 }

@@ -1,10 +1,24 @@
 import type { ServerModule } from '../../server-module.ts';
+import { paymentRoutes } from './payments/routes.ts';
 import { participantRoutes } from './routes.ts';
 
 export { runWithEventLock } from './event-lock.ts';
-export { addParticipant, applyJoiningRole } from './membership.ts';
+export {
+  addParticipant,
+  applyJoiningRole,
+  deactivateParticipant,
+  reactivateParticipant,
+} from './membership.ts';
+export { listPaymentStatuses } from './payments/repository.ts';
+export { startAllRefunds } from './payments/service.ts';
 export { countActiveParticipants } from './repository.ts';
-export { getJoiningRole, getParticipantLimit, MAX_PARTICIPANT_COUNT } from './rules.ts';
+export { requireVerifiedOwnerIfPaid, transferOwnership } from './role-service.ts';
+export {
+  getJoiningRole,
+  getParticipantLimit,
+  MAX_PARTICIPANT_COUNT,
+  requireNotCancelled,
+} from './rules.ts';
 export {
   participantPreviewSchema,
   participantSchema,
@@ -13,4 +27,6 @@ export {
 } from './schemas.ts';
 export { getOwnParticipant } from './service.ts';
 
-export const participantsModule: ServerModule = { routes: participantRoutes };
+export const participantsModule: ServerModule = {
+  routes: [...participantRoutes, ...paymentRoutes],
+};

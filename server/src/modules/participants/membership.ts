@@ -4,6 +4,8 @@ import { ConflictError } from '../../http/errors.ts';
 import { emitToUsers, joinEventRoom, leaveEventRoom } from '../../realtime/rooms.ts';
 import { emitEventUpdate, eventUpdateSocketEvent } from '../access/index.ts';
 import { postSystemMessage } from '../chats/index.ts';
+import { endLocationSharing } from '../locations/index.ts';
+import { buildCarriedOverPayment } from './payments/rules.ts';
 import {
   countActiveParticipants,
   insertParticipant,
@@ -30,6 +32,25 @@ async function requireFreeCapacity(context: ServerContext, event: EventRow): Pro
   }
 }
 
+/** The changed users also refetch the event, which holds their role, even outside its room. */
+export function emitParticipantsUpdate(
+  context: ServerContext,
+  eventId: string,
+  changedUserIds: string[],
+): void {
+  emitToUsers(context, changedUserIds, eventUpdateSocketEvent, { eventId, resource: 'event' });
+  emitEventUpdate(context, eventId, 'participants');
+}
+
+export async function changeParticipant(
+  context: ServerContext,
+  participant: ParticipantRow,
+  changes: Partial<ParticipantRow>,
+): Promise<void> {
+  await updateParticipant(context.db, participant, changes);
+  emitParticipantsUpdate(context, participant.eventId, [participant.userId]);
+}
+
 export async function addParticipant(
   context: ServerContext,
   event: EventRow,
@@ -38,28 +59,43 @@ export async function addParticipant(
   await requireFreeCapacity(context, event);
   const eventId = event.id;
   await insertParticipant(context.db, { eventId, userId, role, joinedVia: joinedVia ?? null });
-
   joinEventRoom(context, eventId, userId);
-  emitToUsers(context, [userId], eventUpdateSocketEvent, { eventId, resource: 'event' });
-  emitEventUpdate(context, eventId, 'participants');
+  emitParticipantsUpdate(context, eventId, [userId]);
 }
 
+/** Restores a removed participant with their `joinIndex`, but without an organiser's rights. */
+export async function reactivateParticipant(
+  context: ServerContext,
+  event: EventRow,
+  participant: ParticipantRow,
+): Promise<void> {
+  await requireFreeCapacity(context, event);
+  joinEventRoom(context, event.id, participant.userId);
+  await changeParticipant(context, participant, {
+    ...buildCarriedOverPayment(participant),
+    role: participant.role === 'coOrganiser' ? getJoiningRole(event.type) : participant.role,
+    status: 'active',
+    hasLeft: false,
+    removedAt: null,
+  });
+}
+
+/** If `actorId` is the participant, they have left, and can rejoin by a link. */
 export async function deactivateParticipant(
   context: ServerContext,
   event: EventRow,
   participant: ParticipantRow,
   actorId: string,
 ): Promise<void> {
-  const { eventId, userId } = participant;
-  await updateParticipant(context.db, participant, {
+  const { userId } = participant;
+  // The order matters: the removed user receives the updates, but not the chat line.
+  await changeParticipant(context, participant, {
     status: 'removed',
+    hasLeft: actorId === userId,
     removedAt: new Date().toISOString(),
   });
-
-  // The order matters: the removed user receives both updates, but not the chat line.
-  emitToUsers(context, [userId], eventUpdateSocketEvent, { eventId, resource: 'event' });
-  emitEventUpdate(context, eventId, 'participants');
-  leaveEventRoom(context, eventId, userId);
+  leaveEventRoom(context, event.id, userId);
+  await endLocationSharing(context, event.id, userId);
   await postSystemMessage(context, event, actorId, { type: 'participantRemoved', userId });
 }
 

@@ -49,6 +49,7 @@ describe('GET /events/{id}/participants', () => {
       joinedVia: null,
       role: 'organiser',
       status: 'active',
+      hasLeft: false,
       isPlaceholder: false,
     });
   });

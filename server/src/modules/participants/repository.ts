@@ -9,6 +9,7 @@ export interface ParticipantProfileRow extends ParticipantRow {
   displayName: string;
   avatarKey: string | null;
   isPlaceholder: boolean;
+  accountDeletedAt: string | null;
 }
 
 type ParticipantKey = Pick<ParticipantRow, 'eventId' | 'userId'>;
@@ -18,6 +19,7 @@ const profileColumns = {
   displayName: users.displayName,
   avatarKey: users.avatarKey,
   isPlaceholder: users.isPlaceholder,
+  accountDeletedAt: users.deletedAt,
 };
 
 const getListQuery = definePreparedQuery((db) =>
@@ -110,4 +112,14 @@ export async function updateJoiningRoles(
         inArray(participants.role, ['member', 'familyMember']),
       ),
     );
+}
+
+export async function saveOwner(db: Database, eventId: string, ownerId: string): Promise<void> {
+  await db.update(events).set({ ownerId }).where(eq(events.id, eventId));
+}
+
+export async function isUserVerified(db: Database, userId: string): Promise<boolean> {
+  return (
+    (await db.$count(users, and(eq(users.id, userId), eq(users.verification, 'verified')))) > 0
+  );
 }

@@ -1,8 +1,9 @@
 import { defineRoute } from '../../http/define-route.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
-import { participantPageSchema, participantParamsSchema } from './schemas.ts';
-import { listParticipants, removeParticipant } from './service.ts';
+import { changeRole, handOverEvent } from './role-service.ts';
+import { participantPageSchema, participantParamsSchema, roleInputSchema } from './schemas.ts';
+import { listParticipants, readmitParticipant, removeParticipant } from './service.ts';
 
 export const participantRoutes = [
   defineRoute({
@@ -19,12 +20,39 @@ export const participantRoutes = [
   }),
   defineRoute({
     operationId: 'removeParticipant',
-    summary: 'Remove a participant who has paid no entry fee',
+    summary: "Remove a participant who has paid no entry fee, or leave with the caller's userId",
     method: 'delete',
     path: '/events/{id}/participants/{userId}',
     access: 'profile',
     params: participantParamsSchema,
-    handle: ({ context, caller, params }) =>
-      removeParticipant(context, caller.userId, params.id, params.userId),
+    handle: ({ context, caller, params }) => removeParticipant(context, caller.userId, params),
+  }),
+  defineRoute({
+    operationId: 'readmitParticipant',
+    summary: 'Make a removed participant active again',
+    method: 'post',
+    path: '/events/{id}/participants/{userId}/readmit',
+    access: 'profile',
+    params: participantParamsSchema,
+    handle: ({ context, caller, params }) => readmitParticipant(context, caller.userId, params),
+  }),
+  defineRoute({
+    operationId: 'changeRole',
+    summary: 'Promote a participant to co-organiser, or demote one',
+    method: 'put',
+    path: '/events/{id}/participants/{userId}/role',
+    access: 'profile',
+    params: participantParamsSchema,
+    body: roleInputSchema,
+    handle: ({ context, caller, params, body }) => changeRole(context, caller.userId, params, body),
+  }),
+  defineRoute({
+    operationId: 'handOverEvent',
+    summary: 'Make a participant the organiser, and the caller a co-organiser',
+    method: 'post',
+    path: '/events/{id}/participants/{userId}/handover',
+    access: 'profile',
+    params: participantParamsSchema,
+    handle: ({ context, caller, params }) => handOverEvent(context, caller.userId, params),
   }),
 ];

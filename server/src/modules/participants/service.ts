@@ -1,33 +1,26 @@
 import type { ServerContext } from '../../context.ts';
 import type { ParticipantRow } from '../../db/tables/events.ts';
-import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.ts';
+import { ConflictError } from '../../http/errors.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
-import { hasPermission, requireOrganiser, requireParticipant } from '../access/index.ts';
+import { hasPermission, requireParticipant } from '../access/index.ts';
+import { postSystemMessage } from '../chats/index.ts';
 import { getAvatarUrl } from '../users/index.ts';
 import { runWithEventLock } from './event-lock.ts';
-import { deactivateParticipant } from './membership.ts';
-import { findParticipant, selectParticipants, type ParticipantProfileRow } from './repository.ts';
+import { changeParticipant, deactivateParticipant, reactivateParticipant } from './membership.ts';
+import { loadParticipant, requireTarget, type TargetKey } from './participant-target.ts';
+import { selectParticipants, type ParticipantProfileRow } from './repository.ts';
+import { requireNotCancelled, requireRemovableRole } from './rules.ts';
 import { participantCursorSchema, type Participant } from './schemas.ts';
 
 function serializeParticipant(row: ParticipantProfileRow, viewer: ParticipantRow): Participant {
-  const { paymentStatus, amountPaidMinor, avatarKey, ...publicFields } = row;
+  const { paymentStatus, amountPaidMinor, refundAmountMinor, avatarKey, ...publicFields } = row;
   const canSeePayment =
     row.userId === viewer.userId || hasPermission(viewer.role, 'managePayments');
   return {
     ...publicFields,
-    ...(canSeePayment && { paymentStatus, amountPaidMinor }),
+    ...(canSeePayment && { paymentStatus, amountPaidMinor, refundAmountMinor }),
     avatarUrl: getAvatarUrl(avatarKey),
   };
-}
-
-async function loadParticipant(
-  context: ServerContext,
-  eventId: string,
-  userId: string,
-): Promise<ParticipantProfileRow> {
-  const participant = await findParticipant(context.db, { eventId, userId });
-  if (!participant) throw new NotFoundError('participant', userId);
-  return participant;
 }
 
 export async function getOwnParticipant(
@@ -52,30 +45,64 @@ export async function listParticipants(
   return buildPage(items, limit, (item) => item.joinIndex);
 }
 
-function requireRemovableRole(target: ParticipantRow, actor: ParticipantRow): void {
-  if (target.role === 'organiser') {
-    throw new ForbiddenError('organiser_not_removable', 'the organiser cannot be removed');
+/** A paid fee stays on record, so that an organiser can still refund it. */
+async function leaveEvent(
+  context: ServerContext,
+  callerId: string,
+  eventId: string,
+): Promise<void> {
+  const { event, participant } = await requireParticipant(context, eventId, callerId);
+  if (participant.role === 'organiser') {
+    throw new ConflictError('handover_required', 'the organiser must hand over before leaving');
   }
-  if (target.role === 'coOrganiser' && !hasPermission(actor.role, 'changeRoles')) {
-    throw new ForbiddenError('permission_denied', `role ${actor.role} cannot remove a coOrganiser`);
-  }
+  await deactivateParticipant(context, event, participant, callerId);
 }
 
 export function removeParticipant(
   context: ServerContext,
   callerId: string,
-  eventId: string,
-  userId: string,
+  key: TargetKey,
 ): Promise<void> {
-  return runWithEventLock(context, eventId, async (context) => {
-    const membership = await requireOrganiser(context, eventId, callerId, 'manageParticipants');
-    const target = await loadParticipant(context, eventId, userId);
-    if (target.status === 'removed') return;
+  return runWithEventLock(context, key.id, async (context) => {
+    if (key.userId === callerId) return leaveEvent(context, callerId, key.id);
 
-    requireRemovableRole(target, membership.participant);
-    if (target.amountPaidMinor > 0) {
-      throw new ConflictError('refund_required', `amountPaidMinor is ${target.amountPaidMinor}`);
+    const { event, actor, target } = await requireTarget(
+      context,
+      callerId,
+      key,
+      'manageParticipants',
+    );
+    // Someone who left just before their removal must not be able to rejoin.
+    if (target.status === 'removed') return changeParticipant(context, target, { hasLeft: false });
+
+    requireRemovableRole(target, actor);
+    if (target.paymentStatus === 'paid' || target.paymentStatus === 'refundPending') {
+      throw new ConflictError('refund_required', `paymentStatus is ${target.paymentStatus}`);
     }
-    await deactivateParticipant(context, membership.event, target, callerId);
+    await deactivateParticipant(context, event, target, callerId);
+  });
+}
+
+export function readmitParticipant(
+  context: ServerContext,
+  callerId: string,
+  key: TargetKey,
+): Promise<void> {
+  return runWithEventLock(context, key.id, async (context) => {
+    const { event, target } = await requireTarget(context, callerId, key, 'manageParticipants');
+    if (target.status === 'active') return;
+    requireNotCancelled(event);
+    if (target.hasLeft || target.accountDeletedAt) {
+      throw new ConflictError(
+        'participant_has_left',
+        'a participant who left cannot be readmitted',
+      );
+    }
+
+    await reactivateParticipant(context, event, target);
+    await postSystemMessage(context, event, callerId, {
+      type: 'participantReadmitted',
+      userId: target.userId,
+    });
   });
 }
