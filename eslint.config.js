@@ -47,6 +47,7 @@ const entryPointZones = [
 
 module.exports = defineConfig([
   globalIgnores([
+    'dev/preview/public',
     'server',
     'android',
     'ios',
