@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -14,6 +15,7 @@ import {
 
 import { instant, NOW } from '../columns.ts';
 import { events } from './events.ts';
+import type { MediaMetadata } from './media.ts';
 import { users } from './users.ts';
 
 export const messageKind = pgEnum('message_kind', [
@@ -29,6 +31,7 @@ export const messageState = pgEnum('message_state', ['sending', 'sent', 'failed'
 export const chats = pgTable(
   'chats',
   {
+    /** A side chat has the id of the message that it replies to. */
     id: uuid().primaryKey(),
     eventId: uuid()
       .notNull()
@@ -38,7 +41,7 @@ export const chats = pgTable(
     lastSequence: integer().notNull().default(0),
     /** Incremented by each insert or change of a message. */
     revision: integer().notNull().default(0),
-    /** The number of messages that are not system messages. */
+    /** The number of messages other than system messages and cancelled uploads. */
     userMessageCount: integer().notNull().default(0),
     createdAt: instant().notNull().default(NOW),
   },
@@ -61,6 +64,10 @@ export const messages = pgTable(
     body: text().notNull(),
     /** Its shape depends on `kind`. */
     payload: jsonb(),
+    media: jsonb().$type<MediaMetadata & { key: string }>(),
+    reactions: jsonb().notNull().default([]),
+    /** The number of messages in this message's side chat. */
+    replyCount: integer().notNull().default(0),
     state: messageState().notNull().default('sent'),
     isPinned: boolean().notNull().default(false),
     sentAt: instant().notNull().default(NOW),
@@ -70,6 +77,13 @@ export const messages = pgTable(
   (table) => [
     uniqueIndex().on(table.chatId, table.sequence),
     uniqueIndex().on(table.chatId, table.revision),
+    index().on(table.senderId),
+    index('messages_album_index')
+      .on(table.chatId, table.sentAt)
+      .where(sql`media is not null`),
+    index('messages_pinned_index')
+      .on(table.chatId, table.sequence)
+      .where(sql`is_pinned`),
   ],
 );
 

@@ -23,6 +23,13 @@ describe.each([
     ['put', '/chats/{chatId}/read-marker', { sequence: 1 }],
     ['patch', '/messages/{messageId}', { body: 'Edited' }],
     ['delete', '/messages/{messageId}', undefined],
+    ['put', '/messages/{messageId}/vote', { optionIds: [] }],
+    ['put', '/messages/{messageId}/items/1', { isDone: true }],
+    ['put', '/messages/{messageId}/reaction', { type: 'like' }],
+    ['get', '/chats/{chatId}/pinned-messages', undefined],
+    ['put', '/chats/{chatId}/mute', { isMuted: true }],
+    ['get', '/chats/{messageId}', undefined],
+    ['post', '/chats/{messageId}/messages', buildTextInput()],
   ])('gets 404 from %s %s', async (method, pathTemplate, body) => {
     const path = pathTemplate.replace('{chatId}', event.chatId).replace('{messageId}', message.id);
 

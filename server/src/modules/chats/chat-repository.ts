@@ -1,15 +1,16 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../db/connection.ts';
 import { definePreparedQuery } from '../../db/queries.ts';
+import { chatMutes } from '../../db/tables/chat-mutes.ts';
 import { chats, messages, readMarkers, type ChatRow } from '../../db/tables/chats.ts';
 import { events, participants, type ParticipantRow } from '../../db/tables/events.ts';
 import { users } from '../../db/tables/users.ts';
 import type { Chat, Message } from './schemas.ts';
 
 export interface ChatAccess {
-  chat: Pick<ChatRow, 'id' | 'eventId' | 'lastSequence' | 'revision'>;
+  chat: Pick<ChatRow, 'id' | 'eventId' | 'parentChatId' | 'lastSequence' | 'revision'>;
   title: string;
   role: ParticipantRow['role'];
 }
@@ -18,6 +19,7 @@ export type ChatSortKey = [lastActivityAt: string, chatId: string];
 
 type ChatQuery = (db: Database, values: Record<string, unknown>) => Promise<Chat[]>;
 
+const parentMessages = alias(messages, 'parent_messages');
 const senders = alias(users, 'senders');
 const subjects = alias(users, 'subjects');
 const lastActivityAt = sql`coalesce(${messages.sentAt}, ${chats.createdAt})`.mapWith(
@@ -30,7 +32,7 @@ const isActiveParticipant = and(
 );
 
 export async function insertChat(db: Database, chat: typeof chats.$inferInsert): Promise<void> {
-  await db.insert(chats).values(chat);
+  await db.insert(chats).values(chat).onConflictDoNothing();
 }
 
 const getAccessQuery = definePreparedQuery((db) =>
@@ -39,6 +41,7 @@ const getAccessQuery = definePreparedQuery((db) =>
       chat: {
         id: chats.id,
         eventId: chats.eventId,
+        parentChatId: chats.parentChatId,
         lastSequence: chats.lastSequence,
         revision: chats.revision,
       },
@@ -63,7 +66,7 @@ export async function findChatAccess(
 }
 
 /** Prepares a query for the chats of `userId` that match `condition`, latest activity first. */
-function defineChatQuery(name: string, condition: SQL): ChatQuery {
+function defineChatQuery(name: string, condition: SQL | undefined): ChatQuery {
   const getQuery = definePreparedQuery((db) =>
     db
       .select({
@@ -77,7 +80,9 @@ function defineChatQuery(name: string, condition: SQL): ChatQuery {
         revision: chats.revision,
         readSequence: sql<number>`coalesce(${readMarkers.readSequence}, 0)`,
         unreadCount: sql<number>`${chats.userMessageCount} - coalesce(${readMarkers.readCount}, 0)`,
+        isMuted: sql<boolean>`${chatMutes.userId} is not null`,
         lastActivityAt,
+        parentMessage: parentMessages,
         message: messages,
         senderName: sql<string>`${senders.displayName}`,
         subjectName: subjects.displayName,
@@ -93,6 +98,14 @@ function defineChatQuery(name: string, condition: SQL): ChatQuery {
         messages,
         and(eq(messages.chatId, chats.id), eq(messages.sequence, chats.lastSequence)),
       )
+      .leftJoin(
+        chatMutes,
+        and(eq(chatMutes.chatId, events.chatId), eq(chatMutes.userId, participants.userId)),
+      )
+      .leftJoin(
+        parentMessages,
+        and(eq(parentMessages.id, chats.id), eq(parentMessages.chatId, chats.parentChatId)),
+      )
       .leftJoin(senders, eq(senders.id, messages.senderId))
       .leftJoin(subjects, eq(subjects.id, sql`(${messages.payload} ->> 'userId')::uuid`))
       .where(condition)
@@ -105,6 +118,7 @@ function defineChatQuery(name: string, condition: SQL): ChatQuery {
     const rows = await getQuery(db).execute(values);
     return rows.map(({ message, senderName, subjectName, ...chat }) => ({
       ...chat,
+      parentMessage: chat.parentMessage as Message | null,
       preview: message && { message: message as Message, senderName, subjectName },
     }));
   };
@@ -112,10 +126,9 @@ function defineChatQuery(name: string, condition: SQL): ChatQuery {
 
 const selectChatById = defineChatQuery('find_chat', eq(chats.id, sql.placeholder('chatId')));
 
-const selectChatPage = defineChatQuery(
-  'list_chats',
-  sql`(${lastActivityAt}, ${chats.id}) < (${sql.placeholder('beforeAt')}, ${sql.placeholder('beforeId')})`,
-);
+const isListed = or(isNull(chats.parentChatId), gt(chats.lastSequence, 0));
+const isBeforeCursor = sql`(${lastActivityAt}, ${chats.id}) < (${sql.placeholder('beforeAt')}, ${sql.placeholder('beforeId')})`;
+const selectChatPage = defineChatQuery('list_chats', and(isListed, isBeforeCursor));
 
 export async function findChat(
   db: Database,
@@ -134,4 +147,33 @@ export function findChats(
 ): Promise<Chat[]> {
   const [beforeAt, beforeId] = before ?? ['infinity', null];
   return selectChatPage(db, { userId, limit, beforeAt, beforeId });
+}
+
+const getUnmutedUsersQuery = definePreparedQuery((db) =>
+  db
+    .select({ userId: participants.userId })
+    .from(participants)
+    .leftJoin(
+      chatMutes,
+      and(
+        eq(chatMutes.chatId, sql.placeholder('mainChatId')),
+        eq(chatMutes.userId, participants.userId),
+      ),
+    )
+    .where(
+      and(
+        eq(participants.eventId, sql.placeholder('eventId')),
+        eq(participants.status, 'active'),
+        isNull(chatMutes.userId),
+      ),
+    )
+    .prepare('find_unmuted_users'),
+);
+
+export async function findUnmutedUserIds(
+  db: Database,
+  { id, eventId, parentChatId }: ChatAccess['chat'],
+): Promise<string[]> {
+  const rows = await getUnmutedUsersQuery(db).execute({ eventId, mainChatId: parentChatId ?? id });
+  return rows.map((row) => row.userId);
 }

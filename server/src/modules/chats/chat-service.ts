@@ -5,6 +5,7 @@ import { NotFoundError } from '../../http/errors.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { idSchema, instantInputSchema } from '../../http/schemas.ts';
 import { emitToUsers } from '../../realtime/rooms.ts';
+import { saveChatMute } from '../notifications/index.ts';
 import { requireChatAccess } from './chat-access.ts';
 import { findChat, findChats, insertChat, type ChatSortKey } from './chat-repository.ts';
 import { advanceReadMarker } from './read-marker-repository.ts';
@@ -36,6 +37,7 @@ export async function getChat(
   userId: string,
   chatId: string,
 ): Promise<Chat> {
+  await requireChatAccess(context, chatId, userId);
   const chat = await findChat(context.db, chatId, userId);
   if (!chat) throw new NotFoundError('chat', chatId);
   return chat;
@@ -50,5 +52,17 @@ export async function markChatRead(
   const { chat } = await requireChatAccess(context, chatId, userId);
   const sequence = Math.min(requestedSequence, chat.lastSequence);
   await advanceReadMarker(context.db, { chatId, userId, sequence });
+  emitToUsers(context, [userId], chatUpdateSocketEvent, { chatId });
+}
+
+/** A main chat and its side chats are muted together. */
+export async function setChatMute(
+  context: ServerContext,
+  userId: string,
+  chatId: string,
+  isMuted: boolean,
+): Promise<void> {
+  const { chat } = await requireChatAccess(context, chatId, userId);
+  await saveChatMute(context.db, { chatId: chat.parentChatId ?? chatId, userId, isMuted });
   emitToUsers(context, [userId], chatUpdateSocketEvent, { chatId });
 }

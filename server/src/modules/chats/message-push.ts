@@ -1,22 +1,40 @@
 import type { ServerContext } from '../../context.ts';
 import type { Caller } from '../../http/authentication.ts';
-import { listActiveUserIds } from '../access/index.ts';
 import { createPushService } from '../notifications/index.ts';
-import type { ChatAccess } from './chat-repository.ts';
-import type { MessageInput } from './schemas.ts';
+import { findUnmutedUserIds, type ChatAccess } from './chat-repository.ts';
+import type { Message } from './schemas.ts';
 
-/** Notifies every active participant except the sender. */
+function describeMessage(message: Message): string {
+  const addLabel = (label: string, text: string): string => (text ? `${label} · ${text}` : label);
+  switch (message.kind) {
+    case 'media':
+      return addLabel(message.media?.mime.startsWith('video/') ? 'Video' : 'Photo', message.body);
+    case 'poll':
+      return addLabel('Poll', message.payload.question);
+    case 'checklist':
+      return addLabel(
+        'Checklist',
+        message.body || message.payload.items.map((item) => item.text).join(', '),
+      );
+    case 'location':
+      return addLabel(message.payload.isLive ? 'Live location' : 'Location', message.body);
+    default:
+      return message.body;
+  }
+}
+
+/** Notifies every active participant, except the sender and those who muted the chat. */
 export async function sendMessagePush(
   context: ServerContext,
   sender: Caller,
   { chat, title }: ChatAccess,
-  message: MessageInput,
+  message: Message,
 ): Promise<void> {
-  const userIds = await listActiveUserIds(context.db, chat.eventId);
+  const userIds = await findUnmutedUserIds(context.db, chat);
   await createPushService(context).send(
     userIds.filter((userId) => userId !== sender.userId),
-    title,
-    `${sender.displayName}: ${message.body}`,
-    { type: 'message', path: `/chats/${chat.id}` },
+    chat.parentChatId ? `Side chat · ${title}` : title,
+    `${sender.displayName}: ${describeMessage(message)}`,
+    { type: 'message', path: `/chats/${chat.id}`, senderId: sender.userId },
   );
 }

@@ -2,13 +2,19 @@ import { and, asc, desc, eq, gt, lt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.ts';
-import { chats, messages, readMarkers, type MessageRow } from '../../db/tables/chats.ts';
+import {
+  chats,
+  messages,
+  readMarkers,
+  type ChatRow,
+  type MessageRow,
+} from '../../db/tables/chats.ts';
 import type { Message } from './schemas.ts';
 
 // A row is cast to `Message` because the column types cannot relate `payload` to `kind`.
 
 export type NewMessage = Pick<MessageRow, 'id' | 'chatId' | 'senderId' | 'kind' | 'body'> &
-  Partial<Pick<MessageRow, 'payload' | 'isPinned'>>;
+  Partial<Pick<MessageRow, 'payload' | 'media' | 'state' | 'isPinned'>>;
 
 export type MessageChanges = Partial<
   Omit<MessageRow, 'id' | 'chatId' | 'senderId' | 'sequence' | 'revision' | 'sentAt'>
@@ -52,6 +58,8 @@ const getInsertQuery = definePreparedQuery((db) => {
       kind: sql.placeholder('kind'),
       body: sql.placeholder('body'),
       payload: sql`${sql.placeholder('payload')}`,
+      media: sql`${sql.placeholder('media')}`,
+      state: sql.placeholder('state'),
       isPinned: sql.placeholder('isPinned'),
       // Read after the row lock is acquired, so that `sentAt` never decreases along `sequence`.
       sentAt: sql`(select clock_timestamp() from counters)`,
@@ -65,12 +73,10 @@ const getInsertQuery = definePreparedQuery((db) => {
  * revisions become visible in order. A duplicate `id` fails the statement and uses up neither.
  */
 export async function insertMessage(db: Database, message: NewMessage): Promise<Message> {
-  const rows = await getInsertQuery(db).execute({
-    ...message,
-    payload: message.payload ?? null,
-    isPinned: message.isPinned ?? false,
-    countIncrement: message.kind === 'system' ? 0 : 1,
-  });
+  const { payload = null, media = null, state = 'sent', isPinned = false } = message;
+  const countIncrement = message.kind !== 'system' && state === 'sent' ? 1 : 0;
+  const values = { ...message, payload, media, state, isPinned, countIncrement };
+  const rows = await getInsertQuery(db).execute(values);
   return getFirstRow(rows) as Message;
 }
 
@@ -152,4 +158,37 @@ export async function findMessagesAfterRevision(
   limit: number,
 ): Promise<Message[]> {
   return (await getChangesQuery(db).execute({ chatId, afterRevision, limit })) as Message[];
+}
+
+export async function findPinnedMessages(
+  db: Database,
+  chatId: string,
+  beforeSequence: number,
+  limit: number,
+): Promise<Message[]> {
+  const rows = await db
+    .select()
+    .from(messages)
+    .where(
+      and(
+        eq(messages.chatId, chatId),
+        sql`${messages.isPinned}`,
+        lt(messages.sequence, beforeSequence),
+      ),
+    )
+    .orderBy(desc(messages.sequence))
+    .limit(limit);
+  return rows as Message[];
+}
+
+export async function findMessageChat(
+  db: Database,
+  messageId: string,
+): Promise<{ chat: ChatRow; kind: MessageRow['kind'] } | undefined> {
+  const [row] = await db
+    .select({ chat: chats, kind: messages.kind })
+    .from(messages)
+    .innerJoin(chats, eq(chats.id, messages.chatId))
+    .where(eq(messages.id, messageId));
+  return row;
 }

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import pg from 'pg';
-
 import type { ServerContext } from '../../context.ts';
 import type { EventRow } from '../../db/tables/events.ts';
 import { runTransaction } from '../../db/transaction.ts';
@@ -9,18 +7,15 @@ import type { Caller } from '../../http/authentication.ts';
 import { IdConflictError } from '../../http/errors.ts';
 import { emitToEvent } from '../../realtime/rooms.ts';
 import { requireChatAccess } from './chat-access.ts';
+import { buildMessageContent } from './message-content.ts';
 import { sendMessagePush } from './message-push.ts';
 import { findMessage, insertMessage, type NewMessage } from './message-repository.ts';
+import { incrementReplyCount } from './revise-message.ts';
 import type { Message, MessageInput } from './schemas.ts';
 import { newMessageSocketEvent } from './socket-events.ts';
 import type { SystemPayload } from './system-payload.ts';
 
-function isDuplicateIdError(error: unknown): boolean {
-  const cause = error instanceof Error ? error.cause : undefined;
-  return cause instanceof pg.DatabaseError && cause.constraint === 'messages_pkey';
-}
-
-async function appendMessage(
+export async function appendMessage(
   context: ServerContext,
   eventId: string,
   newMessage: NewMessage,
@@ -39,20 +34,24 @@ export async function postMessage(
 ): Promise<Message> {
   const senderId = caller.userId;
   const access = await requireChatAccess(context, chatId, senderId);
+  const { eventId, parentChatId } = access.chat;
   try {
     return await runTransaction(context, async (context) => {
-      await sendMessagePush(context, caller, access, input);
-      // The insert locks the chat until the commit, so it is the transaction's last statement.
-      return appendMessage(context, access.chat.eventId, { ...input, chatId, senderId });
+      const content = await buildMessageContent(context, eventId, senderId, input);
+      const newMessage = { ...input, ...content, chatId, senderId };
+      const message = await appendMessage(context, eventId, newMessage);
+      if (parentChatId) await incrementReplyCount(context, { id: parentChatId, eventId }, chatId);
+      await sendMessagePush(context, caller, access, message);
+      return message;
     });
   } catch (error) {
-    if (!isDuplicateIdError(error)) throw error;
+    // A reused id is looked up only after it has failed, which saves every other post a query.
+    const storedMessage = await findMessage(context.db, input.id);
+    if (!storedMessage) throw error;
+    const isReplay = storedMessage.senderId === senderId && storedMessage.chatId === chatId;
+    if (!isReplay) throw new IdConflictError(input.id);
+    return storedMessage;
   }
-
-  const storedMessage = await findMessage(context.db, input.id);
-  const isReplay = storedMessage?.senderId === senderId && storedMessage.chatId === chatId;
-  if (!isReplay) throw new IdConflictError(input.id);
-  return storedMessage;
 }
 
 /**

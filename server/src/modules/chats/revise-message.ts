@@ -1,70 +1,68 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { ServerContext } from '../../context.ts';
 import type { ChatRow } from '../../db/tables/chats.ts';
+import type { EventRow } from '../../db/tables/events.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { ForbiddenError, NotFoundError } from '../../http/errors.ts';
+import { NotFoundError } from '../../http/errors.ts';
 import { emitToEvent } from '../../realtime/rooms.ts';
-import { hasPermission } from '../access/index.ts';
-import { requireMessageAccess } from './chat-access.ts';
+import type { SocketEvent } from '../../realtime/socket-events.ts';
 import { findMessage, lockChat, updateMessage, type MessageChanges } from './message-repository.ts';
 import type { Message } from './schemas.ts';
 import { messageUpdateSocketEvent } from './socket-events.ts';
 
+type ChatReference = Pick<ChatRow, 'id' | 'eventId'>;
+
+async function lockMessage(
+  context: ServerContext,
+  chatId: string,
+  messageId: string,
+): Promise<Message> {
+  await lockChat(context.db, chatId);
+  const message = await findMessage(context.db, messageId);
+  if (!message) throw new NotFoundError('message', messageId);
+  return message;
+}
+
 /**
  * Changes a message under its chat's row lock, so that concurrent changes build on each other.
- * `getChanges` receives the current message, and returns undefined to leave it as it is.
+ * A change without effect takes no revision, and a late change to a deleted message is ignored.
  */
 export function reviseMessage(
   context: ServerContext,
-  chat: Pick<ChatRow, 'id' | 'eventId'>,
+  chat: ChatReference,
   messageId: string,
-  getChanges: (message: Message) => MessageChanges | undefined,
+  getChanges: (message: Message) => MessageChanges,
+  socketEvent: SocketEvent<Message> = messageUpdateSocketEvent,
 ): Promise<Message> {
   return runTransaction(context, async (context) => {
-    await lockChat(context.db, chat.id);
-    const message = await findMessage(context.db, messageId);
-    if (!message) throw new NotFoundError('message', messageId);
+    const message = await lockMessage(context, chat.id, messageId);
+    const changes = message.deletedAt ? {} : getChanges(message);
+    if (isDeepStrictEqual({ ...message, ...changes }, message)) return message;
 
-    const changes = getChanges(message);
-    if (!changes) return message;
     const revisedMessage = await updateMessage(context.db, message, changes);
-    emitToEvent(context, chat.eventId, messageUpdateSocketEvent, revisedMessage);
+    emitToEvent(context, chat.eventId, socketEvent, revisedMessage);
     return revisedMessage;
   });
 }
 
-/** A late edit does not restore a deleted message. */
-export async function editMessage(
+/** Also applies to a deleted message, whose side chat stays open. Call it in a transaction. */
+export async function incrementReplyCount(
   context: ServerContext,
-  userId: string,
+  chat: ChatReference,
   messageId: string,
-  body: string,
-): Promise<Message> {
-  const { chat, message } = await requireMessageAccess(context, messageId, userId);
-  if (message.kind !== 'text' || message.senderId !== userId) {
-    throw new ForbiddenError('message_not_editable', 'only its sender can edit a text message');
-  }
-  return reviseMessage(context, chat, messageId, (currentMessage) => {
-    if (currentMessage.deletedAt || currentMessage.body === body) return undefined;
-    return { body, editedAt: new Date().toISOString() };
-  });
+): Promise<void> {
+  const message = await lockMessage(context, chat.id, messageId);
+  const replyCount = message.replyCount + 1;
+  const revisedMessage = await updateMessage(context.db, message, { replyCount });
+  emitToEvent(context, chat.eventId, messageUpdateSocketEvent, revisedMessage);
 }
 
-/** Erases the content. The row remains as a tombstone, so that `afterRevision` reports it. */
-export async function deleteMessage(
+export async function unpinMessage(
   context: ServerContext,
-  userId: string,
+  event: Pick<EventRow, 'id' | 'chatId'>,
   messageId: string,
-): Promise<Message> {
-  const { chat, role, message } = await requireMessageAccess(context, messageId, userId);
-  const isAllowed = message.senderId === userId || hasPermission(role, 'moderateContent');
-  if (message.kind === 'system' || !isAllowed) {
-    throw new ForbiddenError(
-      'message_not_deletable',
-      'only its sender or an organiser can delete a user message',
-    );
-  }
-  return reviseMessage(context, chat, messageId, ({ deletedAt }) => {
-    if (deletedAt) return undefined;
-    return { kind: 'text', body: '', payload: null, deletedAt: new Date().toISOString() };
-  });
+): Promise<void> {
+  const chat = { id: event.chatId, eventId: event.id };
+  await reviseMessage(context, chat, messageId, () => ({ isPinned: false }));
 }

@@ -1,15 +1,15 @@
 import { defineRoute } from '../../http/define-route.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
-import { getChat, listChats, markChatRead } from './chat-service.ts';
-import { listMessages } from './list-messages.ts';
+import { getChat, listChats, markChatRead, setChatMute } from './chat-service.ts';
+import { listMessages, listPinnedMessages } from './list-messages.ts';
 import { postMessage } from './post-message.ts';
-import { deleteMessage, editMessage } from './revise-message.ts';
 import {
+  chatMuteSchema,
   chatPageSchema,
   chatSchema,
-  messageEditSchema,
   messageInputSchema,
+  messageListSchema,
   messagePageSchema,
   messageQuerySchema,
   messageSchema,
@@ -49,6 +49,17 @@ export const chatRoutes = [
       markChatRead(context, caller.userId, params.id, body.sequence),
   }),
   defineRoute({
+    operationId: 'setChatMute',
+    summary: "Stop or resume the caller's pushes for an event's chats",
+    method: 'put',
+    path: '/chats/{id}/mute',
+    access: 'profile',
+    params: idParamsSchema,
+    body: chatMuteSchema,
+    handle: ({ context, caller, params, body }) =>
+      setChatMute(context, caller.userId, params.id, body.isMuted),
+  }),
+  defineRoute({
     operationId: 'listMessages',
     summary: "List a chat's history, or its changes after a revision",
     method: 'get',
@@ -72,25 +83,15 @@ export const chatRoutes = [
     handle: ({ context, caller, params, body }) => postMessage(context, caller, params.id, body),
   }),
   defineRoute({
-    operationId: 'editMessage',
-    summary: "Replace the text of the caller's message",
-    method: 'patch',
-    path: '/messages/{id}',
+    operationId: 'listPinnedMessages',
+    summary: "List a chat's pinned messages, newest first",
+    method: 'get',
+    path: '/chats/{id}/pinned-messages',
     access: 'profile',
     params: idParamsSchema,
-    body: messageEditSchema,
-    response: messageSchema,
-    handle: ({ context, caller, params, body }) =>
-      editMessage(context, caller.userId, params.id, body.body),
-  }),
-  defineRoute({
-    operationId: 'deleteMessage',
-    summary: 'Delete a message for everyone, and return its tombstone',
-    method: 'delete',
-    path: '/messages/{id}',
-    access: 'profile',
-    params: idParamsSchema,
-    response: messageSchema,
-    handle: ({ context, caller, params }) => deleteMessage(context, caller.userId, params.id),
+    query: pageQuerySchema,
+    response: messageListSchema,
+    handle: ({ context, caller, params, query }) =>
+      listPinnedMessages(context, caller.userId, params.id, query),
   }),
 ];

@@ -4,6 +4,17 @@ import { messageState } from '../../db/tables/chats.ts';
 import { eventType } from '../../db/tables/events.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { createTextSchema, idSchema, instantSchema } from '../../http/schemas.ts';
+import { mediaRefSchema } from '../media/index.ts';
+import {
+  checklistInputSchema,
+  checklistSchema,
+  locationPayloadSchema,
+  MAX_LINE_LENGTH,
+  pollInputSchema,
+  pollSchema,
+  reactionSchema,
+  storedIdSchema,
+} from './payload-schemas.ts';
 import { systemPayloadSchema } from './system-payload.ts';
 
 const MAX_BODY_LENGTH = 4000;
@@ -13,9 +24,7 @@ const MAX_COUNTER_VALUE = 2 ** 31 - 1;
 export const counterSchema = z.int().min(0).max(MAX_COUNTER_VALUE);
 const counterParamSchema = z.coerce.number().int().min(0).max(MAX_COUNTER_VALUE);
 const bodySchema = createTextSchema(1, MAX_BODY_LENGTH);
-
-/** Not validated, because a page of messages holds hundreds of ids from the database. */
-const storedIdSchema = z.string().meta({ format: 'uuid' });
+const optionalBodySchema = createTextSchema(0, MAX_BODY_LENGTH);
 
 const messageFields = {
   id: storedIdSchema,
@@ -25,6 +34,10 @@ const messageFields = {
   revision: z.int().describe("The chat's revision at this message's insert or last change"),
   body: z.string(),
   state: z.enum(messageState.enumValues).meta({ id: 'MessageState' }),
+  reactions: z.array(reactionSchema),
+  replyCount: z
+    .int()
+    .describe("The number of messages in the side chat that has this message's id"),
   isPinned: z.boolean(),
   sentAt: instantSchema,
   editedAt: instantSchema.nullable(),
@@ -37,6 +50,23 @@ export const messageSchema = z
       .object({ ...messageFields, kind: z.literal('text'), payload: z.null() })
       .meta({ id: 'TextMessage' }),
     z
+      .object({
+        ...messageFields,
+        kind: z.literal('media'),
+        payload: z.null(),
+        media: z.union([mediaRefSchema, z.null()]),
+      })
+      .meta({ id: 'MediaMessage' }),
+    z
+      .object({ ...messageFields, kind: z.literal('poll'), payload: pollSchema })
+      .meta({ id: 'PollMessage' }),
+    z
+      .object({ ...messageFields, kind: z.literal('checklist'), payload: checklistSchema })
+      .meta({ id: 'ChecklistMessage' }),
+    z
+      .object({ ...messageFields, kind: z.literal('location'), payload: locationPayloadSchema })
+      .meta({ id: 'LocationMessage' }),
+    z
       .object({ ...messageFields, kind: z.literal('system'), payload: systemPayloadSchema })
       .meta({ id: 'SystemMessage' }),
   ])
@@ -44,7 +74,32 @@ export const messageSchema = z
 export type Message = z.infer<typeof messageSchema>;
 
 export const messageInputSchema = z
-  .object({ id: idSchema, kind: z.literal('text'), body: bodySchema })
+  .discriminatedUnion('kind', [
+    z.object({ id: idSchema, kind: z.literal('text'), body: bodySchema }),
+    z.object({
+      id: idSchema.describe('The id of the finished upload'),
+      kind: z.literal('media'),
+      body: optionalBodySchema,
+    }),
+    z.object({
+      id: idSchema,
+      kind: z.literal('poll'),
+      body: optionalBodySchema,
+      payload: pollInputSchema,
+    }),
+    z.object({
+      id: idSchema,
+      kind: z.literal('checklist'),
+      body: createTextSchema(0, MAX_LINE_LENGTH).describe('The title'),
+      payload: checklistInputSchema,
+    }),
+    z.object({
+      id: idSchema,
+      kind: z.literal('location'),
+      body: optionalBodySchema,
+      payload: locationPayloadSchema,
+    }),
+  ])
   .meta({ id: 'MessageInput' });
 export type MessageInput = z.infer<typeof messageInputSchema>;
 
@@ -65,6 +120,8 @@ export const messagePageSchema = z
   .meta({ id: 'MessagePage' });
 export type MessagePage = z.infer<typeof messagePageSchema>;
 
+export const messageListSchema = createPageSchema(messageSchema, 'MessageList');
+
 const chatPreviewSchema = z
   .object({
     message: messageSchema,
@@ -78,13 +135,15 @@ export const chatSchema = z
     id: idSchema,
     eventId: idSchema,
     parentChatId: idSchema.nullable(),
-    title: z.string(),
+    parentMessage: z.union([messageSchema, z.null()]),
+    title: z.string().describe("The event's title"),
     eventType: z.enum(eventType.enumValues),
     eventEndAt: instantSchema,
     lastSequence: z.int(),
     revision: z.int(),
     readSequence: z.int(),
     unreadCount: z.int(),
+    isMuted: z.boolean(),
     lastActivityAt: instantSchema,
     preview: z.union([chatPreviewSchema, z.null()]),
   })
@@ -94,3 +153,5 @@ export type Chat = z.infer<typeof chatSchema>;
 export const chatPageSchema = createPageSchema(chatSchema, 'ChatList');
 
 export const readMarkerSchema = z.object({ sequence: counterSchema }).meta({ id: 'ReadMarker' });
+
+export const chatMuteSchema = z.object({ isMuted: z.boolean() }).meta({ id: 'ChatMute' });

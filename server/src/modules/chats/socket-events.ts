@@ -14,6 +14,12 @@ export const messageUpdateSocketEvent: SocketEvent<Message> = {
   payload: messageSchema,
 };
 
+/** Sent instead of `message:update` when the change is a vote. */
+export const pollVoteSocketEvent: SocketEvent<Message> = {
+  name: 'poll:vote',
+  payload: messageSchema,
+};
+
 /** Tells a user's devices that the user's own state of a chat, such as the read marker, changed. */
 export const chatUpdateSocketEvent: SocketEvent<{ chatId: string }> = {
   name: 'chat:update',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../../http/schemas.ts';
+import { idSchema, instantSchema } from '../../http/schemas.ts';
 
 /**
  * What a system message reports. The app words it, with the message's sender as the actor.
@@ -10,14 +10,35 @@ export const systemPayloadSchema = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('participantJoined') }),
     z.object({ type: z.literal('participantRemoved'), userId: idSchema }),
+    z.object({
+      type: z.enum([
+        'participantReadmitted',
+        'participantPromoted',
+        'participantDemoted',
+        'eventHandedOver',
+      ]),
+      userId: idSchema,
+    }),
+    z.object({ type: z.enum(['eventCancelled', 'eventEnded']) }),
     z.object({ type: z.literal('eventUpdated'), fields: z.array(z.string()) }),
     z.object({
-      type: z.enum(['expenseAdded', 'expenseUpdated', 'expenseDeleted']),
+      type: z.enum([
+        'expenseAdded',
+        'expenseUpdated',
+        'expenseDeleted',
+        'expenseRestored',
+        'expenseRepeated',
+        'recurrenceStopped',
+      ]),
       expenseId: idSchema,
       title: z.string(),
       amountMinor: z.int(),
       currency: z.string(),
     }),
+    z.object({ type: z.literal('expensesImported') }),
+    z.object({ type: z.literal('guestClaimed') }),
+    z.object({ type: z.literal('sosRaised'), sosId: idSchema, at: instantSchema }),
+    z.object({ type: z.enum(['sosResponded', 'sosResolved']), sosId: idSchema, userId: idSchema }),
   ])
   .meta({ id: 'SystemPayload' });
 export type SystemPayload = z.infer<typeof systemPayloadSchema>;
