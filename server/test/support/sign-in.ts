@@ -50,3 +50,18 @@ export async function countConcurrentStatuses(requestCount, sendRequest) {
   for (const { status } of responses) counts[status] = (counts[status] ?? 0) + 1;
   return counts;
 }
+
+/** The body of POST /auth/social, with a new nonce and a token of the local issuer. */
+export async function createSocialCredential(server, { provider = 'google', ...claims } = {}) {
+  const client = createAnonymousClient(server);
+  const { nonce } = (await client.post('/auth/nonces').expect(200)).body;
+  const { body } = await client
+    .post(`/dev/id-tokens/${provider}`)
+    .send({ sub: randomUUID(), nonce, ...claims });
+  return { provider, idToken: body.idToken, nonce };
+}
+
+export async function signInWithClaims(server, claims) {
+  const credential = await createSocialCredential(server, claims);
+  return createAnonymousClient(server).post('/auth/social').send(credential);
+}

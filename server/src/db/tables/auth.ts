@@ -1,6 +1,19 @@
-import { bigint, integer, pgTable, text, varchar } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  varchar,
+} from 'drizzle-orm/pg-core';
 
 import { instant } from '../columns.ts';
+import { users } from './users.ts';
+
+export const socialProvider = pgEnum('social_provider', ['apple', 'google']);
 
 /** The newest one-time code of each address. */
 export const signInCodes = pgTable('sign_in_codes', {
@@ -19,3 +32,21 @@ export const signInLimits = pgTable('sign_in_limits', {
   /** The end of the window, in milliseconds since the epoch. */
   expire: bigint({ mode: 'number' }),
 });
+
+export const signInNonces = pgTable('sign_in_nonces', {
+  nonceHash: text().primaryKey(),
+  expiresAt: instant().notNull(),
+});
+
+export const socialIdentities = pgTable(
+  'social_identities',
+  {
+    provider: socialProvider().notNull(),
+    /** The `sub` claim of the provider's ID tokens. */
+    subject: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+  },
+  (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
+);

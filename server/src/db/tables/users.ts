@@ -1,4 +1,13 @@
-import { boolean, index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import type { Place } from '../../http/schemas.ts';
 import { instant, NOW } from '../columns.ts';
@@ -23,6 +32,8 @@ export const users = pgTable('users', {
   isStaff: boolean().notNull().default(false),
   /** A guest who was added by name and cannot sign in. */
   isPlaceholder: boolean().notNull().default(false),
+  /** Keyed by push category. A missing category is on. */
+  notificationSettings: jsonb().$type<Record<string, boolean>>().notNull().default({}),
   createdAt: instant().notNull().default(NOW),
   deletedAt: instant(),
 });
@@ -39,4 +50,17 @@ export const sessions = pgTable(
     lastUsedAt: instant().notNull().default(NOW),
   },
   (table) => [index().on(table.userId)],
+);
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    blockerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    blockedId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] })],
 );

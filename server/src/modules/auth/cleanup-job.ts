@@ -7,6 +7,7 @@ import {
   deleteExpiredLimits,
   deleteSessionsUnusedSince,
 } from './repository.ts';
+import { deleteExpiredNonces } from './social/repository.ts';
 
 /** More than a year, so that a group that meets annually stays signed in. */
 const SESSION_IDLE_TIMEOUT_DAYS = 400;
@@ -18,6 +19,7 @@ export const cleanupJob = defineJob({
   async run({ db }) {
     const idleCutoffAt = dayjs().subtract(SESSION_IDLE_TIMEOUT_DAYS, 'day').toISOString();
     await deleteExpiredCodes(db);
+    await deleteExpiredNonces(db);
     await deleteExpiredLimits(db);
     await deleteSessionsUnusedSince(db, idleCutoffAt);
   },

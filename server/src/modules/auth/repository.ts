@@ -66,6 +66,10 @@ export async function deleteSession(db: Database, sessionId: string): Promise<vo
   await db.delete(sessions).where(eq(sessions.id, sessionId));
 }
 
+export function deleteUserSessions(db: Database, userId: string): Promise<{ id: string }[]> {
+  return db.delete(sessions).where(eq(sessions.userId, userId)).returning({ id: sessions.id });
+}
+
 export async function deleteSessionsUnusedSince(db: Database, cutoffAt: string): Promise<void> {
   await db.delete(sessions).where(lt(sessions.lastUsedAt, cutoffAt));
 }

@@ -5,17 +5,26 @@ import { hashToken } from '../../http/authentication.ts';
 import { disconnectSession } from '../../realtime/rooms.ts';
 import { findOrCreateUser, type User } from '../users/index.ts';
 import { redeemCode } from './codes.ts';
-import { deleteSession, insertSession } from './repository.ts';
-import type { CodeSubmission, SignInMethods, SignInResult } from './schemas.ts';
+import { deleteSession, deleteUserSessions, insertSession } from './repository.ts';
+import {
+  socialProviderSchema,
+  type CodeSubmission,
+  type SignInMethods,
+  type SignInResult,
+} from './schemas.ts';
 
-async function createSession(context: ServerContext, user: User): Promise<SignInResult> {
+export async function createSession(context: ServerContext, user: User): Promise<SignInResult> {
   const token = randomBytes(32).toString('base64url');
   await insertSession(context.db, user.id, hashToken(token));
   return { token, user };
 }
 
 export function getSignInMethods({ adapters }: ServerContext): SignInMethods {
-  return { channels: adapters.smsSender ? ['phone', 'email'] : ['email'] };
+  const providers = socialProviderSchema.options.flatMap((provider) => {
+    const clientIds = adapters.identityProviders?.[provider]?.clientIds;
+    return clientIds ? [{ provider, clientIds }] : [];
+  });
+  return { channels: adapters.smsSender ? ['phone', 'email'] : ['email'], providers };
 }
 
 /** The first sign-in with an address creates its account. */
@@ -31,4 +40,8 @@ export async function signInWithCode(
 export async function revokeSession(context: ServerContext, sessionId: string): Promise<void> {
   await deleteSession(context.db, sessionId);
   disconnectSession(context, sessionId);
+}
+
+export async function revokeAllSessions(context: ServerContext, userId: string): Promise<void> {
+  for (const { id } of await deleteUserSessions(context.db, userId)) disconnectSession(context, id);
 }

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module.ts';
+import { moderationRoutes } from './routes.ts';
 
-export const moderationModule: ServerModule = { routes: [] };
+export const moderationModule: ServerModule = { routes: moderationRoutes };

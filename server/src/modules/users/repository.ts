@@ -1,21 +1,31 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { getFirstRow } from '../../db/queries.ts';
 import { participants } from '../../db/tables/events.ts';
 import { users } from '../../db/tables/users.ts';
+import { NotFoundError } from '../../http/errors.ts';
 
 export type UserRow = typeof users.$inferSelect;
 export type ContactField = 'email' | 'phone';
+
+function matchUndeletedUser(userId: string): SQL | undefined {
+  return and(eq(users.id, userId), isNull(users.deletedAt));
+}
+
+/** The row is missing if the account was deleted after the request was authenticated. */
+function requireUserRow([row]: UserRow[], userId: string): UserRow {
+  if (!row) throw new NotFoundError('user', userId);
+  return row;
+}
 
 export async function getUserRow(db: Database, userId: string): Promise<UserRow> {
   return getFirstRow(await db.select().from(users).where(eq(users.id, userId)));
 }
 
 export async function lockUserRow(db: Database, userId: string): Promise<UserRow> {
-  return getFirstRow(
-    await db.select().from(users).where(eq(users.id, userId)).for('no key update'),
-  );
+  const rows = await db.select().from(users).where(matchUndeletedUser(userId)).for('no key update');
+  return requireUserRow(rows, userId);
 }
 
 export async function updateUserRow(
@@ -23,7 +33,21 @@ export async function updateUserRow(
   userId: string,
   changes: Partial<UserRow>,
 ): Promise<UserRow> {
-  return getFirstRow(await db.update(users).set(changes).where(eq(users.id, userId)).returning());
+  const rows = await db.update(users).set(changes).where(matchUndeletedUser(userId)).returning();
+  return requireUserRow(rows, userId);
+}
+
+export async function insertUserRow(db: Database): Promise<UserRow> {
+  return getFirstRow(await db.insert(users).values({}).returning());
+}
+
+export async function findUserByAddress(
+  db: Database,
+  field: ContactField,
+  address: string,
+): Promise<UserRow | undefined> {
+  const [row] = await db.select().from(users).where(eq(users[field], address));
+  return row;
 }
 
 export async function upsertUserByAddress(

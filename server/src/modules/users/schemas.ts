@@ -15,6 +15,10 @@ export const displayNameSchema = createTextSchema(1, 50)
   )
   .refine((name) => VISIBLE_CHARACTER_PATTERN.test(name), 'expected a visible character');
 
+export const verificationStatusSchema = z
+  .enum(verificationStatus.enumValues)
+  .meta({ id: 'VerificationStatus' });
+
 /** The caller's own account. It holds contact details, so it is never sent to another user. */
 export const userSchema = z
   .object({
@@ -26,7 +30,7 @@ export const userSchema = z
     phone: z.string().nullable(),
     email: z.string().nullable(),
     profileComplete: z.boolean(),
-    verification: z.enum(verificationStatus.enumValues).meta({ id: 'VerificationStatus' }),
+    verification: verificationStatusSchema,
     isStaff: z.boolean(),
     createdAt: instantSchema,
   })

@@ -7,13 +7,11 @@ import {
   listActiveEventIds,
   lockUserRow,
   updateUserRow,
-  upsertUserByAddress,
-  type ContactField,
   type UserRow,
 } from './repository.ts';
 import type { ProfileInput, User } from './schemas.ts';
 
-function convertToUser(row: UserRow): User {
+export function convertToUser(row: UserRow): User {
   return {
     ...row,
     avatarUrl: getAvatarUrl(row.avatarKey),
@@ -30,15 +28,6 @@ function getHomeChanges({ homeCity, homePlace }: ProfileInput): Partial<UserRow>
 
 export async function getUser(context: ServerContext, userId: string): Promise<User> {
   return convertToUser(await getUserRow(context.db, userId));
-}
-
-/** `address` must be normalised, and the caller must have proved that they control it. */
-export async function findOrCreateUser(
-  context: ServerContext,
-  field: ContactField,
-  address: string,
-): Promise<User> {
-  return convertToUser(await upsertUserByAddress(context.db, field, address));
 }
 
 /** Tells the user's events to refetch their participants, who carry the name and the avatar. */

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module.ts';
+import { verificationRoutes } from './routes.ts';
 
-export const verificationModule: ServerModule = { routes: [] };
+export const verificationModule: ServerModule = { routes: verificationRoutes };
