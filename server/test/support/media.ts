@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { readdirSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { request as createHttpRequest } from 'node:http';
 import { join } from 'node:path';
 import { json as readJson } from 'node:stream/consumers';
@@ -55,4 +55,13 @@ export function trackStoredObjects(server) {
         (name) =>
           statSync(join(server.mediaDirectory, name), { throwIfNoEntry: false })?.size ?? [],
       );
+}
+
+/** A playable MP4 that a trailing `free` box pads to `byteCount` bytes. */
+export function createTestVideo(byteCount = 100_000) {
+  const video = readFileSync(new URL('../fixtures/located-video.mp4', import.meta.url));
+  const content = Buffer.concat([video], byteCount);
+  content.writeUInt32BE(byteCount - video.length, video.length);
+  content.write('free', video.length + 4);
+  return content;
 }

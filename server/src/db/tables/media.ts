@@ -14,13 +14,19 @@ export const mediaPurpose = pgEnum('media_purpose', ['avatar', 'message', 'recei
  */
 export const mediaStatus = pgEnum('media_status', ['pending', 'stored', 'attached', 'deleted']);
 
-/** The properties of a stored object. */
-export interface MediaMetadata {
-  mime: string;
-  bytes: number;
+export interface MediaProperties {
   width: number;
   height: number;
   thumbBase64: string;
+  durationMs?: number;
+  trimStartMs?: number;
+  trimEndMs?: number;
+}
+
+/** Describes a stored object. */
+export interface MediaMetadata extends MediaProperties {
+  mime: string;
+  bytes: number;
 }
 
 export const media = pgTable(
@@ -35,7 +41,11 @@ export const media = pgTable(
     /** The row outlives its event, so that the clean-up job can find the object. */
     eventId: uuid().references(() => events.id, { onDelete: 'set null' }),
     status: mediaStatus().notNull().default('pending'),
+    /** The chat in which a cancelled upload leaves its message. */
+    chatId: uuid(),
     declaredMime: text().notNull(),
+    /** The server has no video decoder, so the client declares a video's properties. */
+    declaredProperties: jsonb().$type<MediaProperties>(),
     /** Each PUT writes to a new object key, so that concurrent requests cannot mix their bytes. */
     objectKey: uuid(),
     /** Set while the status is `stored` or `attached`. */

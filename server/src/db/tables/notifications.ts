@@ -1,6 +1,6 @@
 import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { sessions } from './users.ts';
+import { sessions, users } from './users.ts';
 
 export const pushPlatform = pgEnum('push_platform', ['ios', 'android']);
 
@@ -10,9 +10,12 @@ export const pushTokens = pgTable(
   {
     token: text().primaryKey(),
     platform: pushPlatform().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     sessionId: uuid()
       .notNull()
       .references(() => sessions.id, { onDelete: 'cascade' }),
   },
-  (table) => [index().on(table.sessionId)],
+  (table) => [index().on(table.userId), index().on(table.sessionId)],
 );

@@ -1,8 +1,8 @@
-import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type ResizeOptions } from 'sharp';
 
 import type { MediaMetadata, MediaPurpose } from '../../db/tables/media.ts';
 import { ValidationError } from '../../http/errors.ts';
+import { requireContentType } from './content-type.ts';
 import { IMAGE_MIME_TYPES } from './rules.ts';
 
 const MAX_PIXEL_COUNT = 100_000_000;
@@ -30,14 +30,7 @@ function throwUnreadableImageError(cause: Error): never {
 
 /** Throws 422 unless the header of `content` is that of a supported image within the pixel limit. */
 export async function validateImage(content: Buffer): Promise<void> {
-  const mime = (await fileTypeFromBuffer(content))?.mime ?? 'unknown';
-  if (!IMAGE_MIME_TYPES.includes(mime)) {
-    throw new ValidationError(
-      'unsupported_media_type',
-      `the content has type ${mime}, expected one of ${IMAGE_MIME_TYPES.join(', ')}`,
-    );
-  }
-
+  await requireContentType(content, IMAGE_MIME_TYPES);
   const { width, height } = await sharp(content, { limitInputPixels: false })
     .metadata()
     .catch(throwUnreadableImageError);
@@ -49,10 +42,11 @@ export async function validateImage(content: Buffer): Promise<void> {
   }
 }
 
-async function createThumbnail(jpeg: Buffer, edgePx = THUMBNAIL_EDGE_PX): Promise<string> {
+/** Reduces `edgePx` until the thumbnail fits MAX_THUMBNAIL_BASE64_LENGTH. */
+export async function createThumbnail(jpeg: Buffer, edgePx: number): Promise<string> {
   const thumbnail = await sharp(jpeg)
     .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: THUMBNAIL_QUALITY })
+    .jpeg({ quality: THUMBNAIL_QUALITY, mozjpeg: true })
     .toBuffer();
   const thumbBase64 = thumbnail.toString('base64');
   return thumbBase64.length <= MAX_THUMBNAIL_BASE64_LENGTH
@@ -81,7 +75,7 @@ export async function processImage(
       bytes: info.size,
       width: info.width,
       height: info.height,
-      thumbBase64: await createThumbnail(data),
+      thumbBase64: await createThumbnail(data, THUMBNAIL_EDGE_PX),
     },
   };
 }

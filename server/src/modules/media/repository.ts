@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import { NOW } from '../../db/columns.ts';
 import type { Database } from '../../db/connection.ts';
@@ -10,6 +10,7 @@ import {
   type MediaPurpose,
   type MediaRow,
 } from '../../db/tables/media.ts';
+import { reports } from '../../db/tables/moderation.ts';
 import { EVENT_PURPOSES } from './rules.ts';
 
 /** An upload, and the use that it was created for. */
@@ -37,11 +38,11 @@ function listObjectKeys(rows: Pick<MediaRow, 'objectKey'>[]): string[] {
 export async function upsertMedia(
   db: Database,
   identity: MediaIdentity,
-  declaredMime: string,
+  declaration: Pick<typeof media.$inferInsert, 'chatId' | 'declaredMime' | 'declaredProperties'>,
 ): Promise<MediaRow | undefined> {
   const [row] = await db
     .insert(media)
-    .values({ ...identity, declaredMime })
+    .values({ ...identity, ...declaration })
     .onConflictDoUpdate({
       target: media.key,
       set: { updatedAt: NOW },
@@ -76,6 +77,12 @@ const getMediaForReaderQuery = definePreparedQuery((db) =>
       objectKey: media.objectKey,
       metadata: media.metadata,
       isParticipant: sql<boolean>`${participants.userId} is not null`,
+      isReported: exists(
+        db
+          .select({ id: reports.id })
+          .from(reports)
+          .where(and(eq(reports.mediaKey, media.key), eq(reports.status, 'open'))),
+      ).mapWith(Boolean),
     })
     .from(media)
     .leftJoin(
@@ -92,6 +99,7 @@ const getMediaForReaderQuery = definePreparedQuery((db) =>
 
 type MediaForReader = Pick<MediaRow, 'purpose' | 'objectKey' | 'metadata'> & {
   isParticipant: boolean;
+  isReported: boolean;
 };
 
 export async function findMediaForReader(
@@ -145,6 +153,11 @@ async function markDeleted(db: Database, condition: SQL): Promise<string[]> {
 /** Resolves to the keys of the objects to delete. */
 export function markDeletedByKeys(db: Database, keys: string[]): Promise<string[]> {
   return markDeleted(db, inArray(media.key, keys));
+}
+
+/** Resolves to the keys of the objects to delete. */
+export function markDeletedByOwner(db: Database, ownerId: string): Promise<string[]> {
+  return markDeleted(db, eq(media.ownerId, ownerId));
 }
 
 /**

@@ -12,7 +12,7 @@ import {
   uploadSchema,
 } from './schemas.ts';
 import { sendMedia } from './send-media.ts';
-import { cancelUpload, createUpload, requireReadableMedia } from './service.ts';
+import { createUpload, requireReadableMedia } from './service.ts';
 import { storeUploadContent } from './upload-content.ts';
 
 const UPLOAD_IDLE_TIMEOUT_MS = 120_000;
@@ -59,15 +59,6 @@ export const mediaRoutes: Route[] = [
         discardUnreadBody(request);
       }
     },
-  }),
-  defineRoute({
-    operationId: 'cancelUpload',
-    summary: 'Cancel an upload and delete what has arrived of it',
-    method: 'delete',
-    path: '/media/uploads/{id}',
-    access: 'session',
-    params: idParamsSchema,
-    handle: ({ context, caller, params }) => cancelUpload(context, caller.userId, params.id),
   }),
   defineRoute({
     operationId: 'downloadMedia',

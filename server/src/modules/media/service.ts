@@ -1,5 +1,5 @@
 import type { ServerContext } from '../../context.ts';
-import type { MediaMetadata, MediaPurpose } from '../../db/tables/media.ts';
+import type { MediaMetadata, MediaPurpose, MediaRow } from '../../db/tables/media.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import type { Caller } from '../../http/authentication.ts';
 import {
@@ -17,11 +17,13 @@ import {
   lockOwnedMedia,
   markAttached,
   markDeletedByKeys,
+  markDeletedByOwner,
   upsertMedia,
   type MediaIdentity,
 } from './repository.ts';
-import { canReadMedia, MAX_IMAGE_BYTES } from './rules.ts';
+import { canReadMedia, getLimitBytes } from './rules.ts';
 import type { MediaRef, Upload, UploadInput } from './schemas.ts';
+import { convertVideoProperties } from './video-processing.ts';
 
 export interface ReadableMedia extends MediaMetadata {
   key: string;
@@ -32,15 +34,19 @@ export interface ReadableMedia extends MediaMetadata {
 export async function createUpload(
   context: ServerContext,
   userId: string,
-  { id, purpose, eventId, mime, bytes }: UploadInput,
+  { id, purpose, eventId, chatId, mime, bytes, video }: UploadInput,
 ): Promise<Upload> {
   if (eventId) await requireParticipant(context, eventId, userId);
-  if (bytes > MAX_IMAGE_BYTES) throw new PayloadTooLargeError(MAX_IMAGE_BYTES);
+  if (bytes > getLimitBytes(mime)) throw new PayloadTooLargeError(getLimitBytes(mime));
 
   const upload = await upsertMedia(
     context.db,
     { key: id, ownerId: userId, purpose, eventId },
-    mime,
+    {
+      chatId,
+      declaredMime: mime,
+      declaredProperties: video && (await convertVideoProperties(video)),
+    },
   );
   if (!upload) throw new IdConflictError(id);
   if (upload.status === 'deleted') throw new UploadCancelledError(id);
@@ -51,19 +57,25 @@ export async function createUpload(
   };
 }
 
-/** Deletes an upload that is not attached. A PUT in progress fails with 409 `upload_cancelled`. */
+/**
+ * Deletes an upload, so that a PUT in progress fails with 409 `upload_cancelled`. `markMessage`
+ * runs in the same transaction. Attached media can be cancelled only if it is a message's.
+ */
 export async function cancelUpload(
   context: ServerContext,
   userId: string,
   uploadId: string,
+  markMessage: (context: ServerContext, upload: MediaRow) => Promise<void>,
 ): Promise<void> {
   const { objectKey } = await runTransaction(context, async (context) => {
     const upload = await lockOwnedMedia(context.db, uploadId, userId);
     if (!upload) throw new NotFoundError('upload', uploadId);
-    if (upload.status === 'attached') {
+    if (upload.status === 'attached' && upload.purpose !== 'message') {
       throw new ConflictError('upload_attached', `upload ${uploadId} is already in use`);
     }
     await deleteMedia(context, [uploadId]);
+    if (upload.purpose === 'message' && upload.status !== 'deleted')
+      await markMessage(context, upload);
     return upload;
   });
   // The job deletes the object too, but the response promises that it is already gone.
@@ -96,6 +108,13 @@ export async function deleteMedia(context: ServerContext, keys: string[]): Promi
   });
 }
 
+/** As `deleteMedia`, for everything that the user has uploaded. */
+export function deleteUserMedia(context: ServerContext, userId: string): Promise<void> {
+  return runTransaction(context, async (context) => {
+    await enqueueObjectDeletion(context, await markDeletedByOwner(context.db, userId));
+  });
+}
+
 /** Throws 404 unless the media has content and the caller may read it. */
 export async function requireReadableMedia(
   context: ServerContext,
@@ -105,7 +124,7 @@ export async function requireReadableMedia(
   const row = await findMediaForReader(context.db, key, userId);
   if (!row?.objectKey || !row.metadata) throw new NotFoundError('media', key);
 
-  const { purpose, objectKey, metadata, isParticipant } = row;
-  if (!canReadMedia(purpose, { isStaff, isParticipant })) throw new NotFoundError('media', key);
+  const { purpose, objectKey, metadata, ...access } = row;
+  if (!canReadMedia(purpose, { ...access, isStaff })) throw new NotFoundError('media', key);
   return { ...metadata, key, purpose, objectKey };
 }

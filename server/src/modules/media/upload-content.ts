@@ -2,20 +2,25 @@ import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { buffer as readToBuffer } from 'node:stream/consumers';
 
+import type { ByteRange } from '../../adapters/media-store.ts';
 import type { ServerContext } from '../../context.ts';
 import type { MediaMetadata, MediaRow } from '../../db/tables/media.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { NotFoundError, PayloadTooLargeError, type ApiError } from '../../http/errors.ts';
 import { requireParticipant } from '../access/index.ts';
+import { requireContentType } from './content-type.ts';
 import { UploadCancelledError, UploadInterruptedError } from './errors.ts';
 import { processImage } from './image-processing.ts';
 import { enqueueObjectDeletion } from './jobs.ts';
-import { createLimitedStream } from './limited-stream.ts';
+import { LimitedStream } from './limited-stream.ts';
+import { createMp4MetadataEraser } from './mp4-metadata.ts';
 import { findMedia, lockOwnedMedia, markStored, setObjectKey } from './repository.ts';
-import { MAX_IMAGE_BYTES } from './rules.ts';
+import { getLimitBytes, isVideoMime, VIDEO_MIME_TYPES } from './rules.ts';
 import type { MediaRef } from './schemas.ts';
 
 const ABORT_POLL_INTERVAL_MS = 1000;
+const FILE_HEADER_RANGE: ByteRange = { start: 0, end: 4099 };
+const UNKNOWN_PROPERTIES = { width: 0, height: 0, thumbBase64: '' };
 
 interface UploadContent {
   stream: Readable;
@@ -83,19 +88,42 @@ async function receiveObject(
   }
 }
 
-/** Replaces the received bytes with the re-encoded image. */
-async function processObject(
+async function readReceivedBytes(
+  context: ServerContext,
+  attempt: UploadAttempt,
+  range?: ByteRange,
+): Promise<Buffer> {
+  const received = await context.adapters.mediaStore.readObject(attempt.objectKey, range);
+  return received ? readToBuffer(received) : throwAbortReason(context, attempt);
+}
+
+/** The image is stored before it is re-encoded, so that a slow connection holds no memory. */
+async function storeImage(
   context: ServerContext,
   attempt: UploadAttempt,
   upload: MediaRow,
+  body: LimitedStream,
 ): Promise<MediaMetadata> {
-  const { mediaStore } = context.adapters;
-  const received = await mediaStore.readObject(attempt.objectKey);
-  if (!received) return throwAbortReason(context, attempt);
-
-  const { content, metadata } = await processImage(await readToBuffer(received), upload.purpose);
-  await mediaStore.writeObject(attempt.objectKey, Readable.from(content));
+  await receiveObject(context, attempt, body);
+  const received = await readReceivedBytes(context, attempt);
+  const { content, metadata } = await processImage(received, upload.purpose);
+  await context.adapters.mediaStore.writeObject(attempt.objectKey, Readable.from(content));
   return metadata;
+}
+
+async function storeVideo(
+  context: ServerContext,
+  attempt: UploadAttempt,
+  upload: MediaRow,
+  body: LimitedStream,
+): Promise<MediaMetadata> {
+  const eraser = createMp4MetadataEraser();
+  body.on('error', (error) => eraser.destroy(error));
+  await receiveObject(context, attempt, body.pipe(eraser));
+
+  const header = await readReceivedBytes(context, attempt, FILE_HEADER_RANGE);
+  const mime = await requireContentType(header, VIDEO_MIME_TYPES);
+  return { ...UNKNOWN_PROPERTIES, ...upload.declaredProperties, mime, bytes: body.byteCount };
 }
 
 /** Keeps the object only if `markStored` committed, which it can do and still lose its reply. */
@@ -105,10 +133,7 @@ async function discardAttempt(context: ServerContext, attempt: UploadAttempt): P
   await context.adapters.mediaStore.deleteObject(attempt.objectKey);
 }
 
-/**
- * Stores the content of an upload. The bytes are streamed to the media store before they are
- * processed, so that a slow connection holds no memory. A replay returns the stored media.
- */
+/** Streams the content of an upload to the media store. A replay returns the stored media. */
 export async function storeUploadContent(
   context: ServerContext,
   userId: string,
@@ -118,11 +143,13 @@ export async function storeUploadContent(
   const attempt = { uploadId, objectKey: randomUUID() };
   const upload = await startAttempt(context, userId, attempt);
   if (upload.metadata) return { key: uploadId, ...upload.metadata };
-  if (declaredBytes > MAX_IMAGE_BYTES) throw new PayloadTooLargeError(MAX_IMAGE_BYTES);
+  const limitBytes = getLimitBytes(upload.declaredMime);
+  if (declaredBytes > limitBytes) throw new PayloadTooLargeError(limitBytes);
 
   try {
-    await receiveObject(context, attempt, createLimitedStream(stream, MAX_IMAGE_BYTES));
-    const metadata = await processObject(context, attempt, upload);
+    const storeContent = isVideoMime(upload.declaredMime) ? storeVideo : storeImage;
+    const body = new LimitedStream(stream, limitBytes);
+    const metadata = await storeContent(context, attempt, upload, body);
     const isStored = await markStored(context.db, uploadId, attempt.objectKey, metadata);
     if (!isStored) await throwAbortReason(context, attempt);
     return { key: uploadId, ...metadata };

@@ -2,6 +2,7 @@ import type { ServerModule } from '../../server-module.ts';
 import { deliverPushJob } from './jobs.ts';
 import { notificationRoutes } from './routes.ts';
 
+export { saveChatMute } from './mutes.ts';
 export { createPushService, type PushService } from './service.ts';
 
 export const notificationsModule: ServerModule = {

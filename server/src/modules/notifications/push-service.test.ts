@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { startTestServer, waitForJobs } from '../../../test/support/test-server.ts';
 import { createTestUser } from '../../../test/support/test-user.ts';
+import { blocks } from '../../db/tables/users.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { createPushService } from './service.ts';
 
@@ -115,6 +116,16 @@ describe('send', () => {
     await expect
       .poll(() => server.pushGateway.listPushes(user.id), { timeout: 20_000 })
       .toHaveLength(1);
+  });
+
+  it('delivers only an SOS from a blocked sender', async () => {
+    const { id: senderId } = await createTestUser(server);
+    await server.context.db.insert(blocks).values({ blockerId: user.id, blockedId: senderId });
+
+    await sendPush(user, { data: { ...MESSAGE_DATA, senderId } });
+    await sendPush(user, { data: { ...SOS_DATA, senderId } });
+
+    expect(server.pushGateway.listPushes(user.id)).toMatchObject([{ data: SOS_DATA }]);
   });
 
   it('marks only an SOS as urgent', async () => {

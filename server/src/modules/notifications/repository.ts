@@ -4,21 +4,17 @@ import type { PushDevice } from '../../adapters/push-gateway.ts';
 import type { Database } from '../../db/connection.ts';
 import { definePreparedQuery } from '../../db/queries.ts';
 import { pushTokens } from '../../db/tables/notifications.ts';
-import { sessions } from '../../db/tables/users.ts';
 
-/** Moves the token to `sessionId` if another session has it, and drops the session's old token. */
-export async function saveSessionToken(
-  db: Database,
-  sessionId: string,
-  { token, platform }: PushDevice,
-): Promise<void> {
+/** Takes the token from any other session that has it, and drops the session's old token. */
+export async function saveToken(db: Database, row: typeof pushTokens.$inferInsert): Promise<void> {
+  const { sessionId, token } = row;
   await db
     .delete(pushTokens)
     .where(and(eq(pushTokens.sessionId, sessionId), ne(pushTokens.token, token)));
   await db
     .insert(pushTokens)
-    .values({ token, platform, sessionId })
-    .onConflictDoUpdate({ target: pushTokens.token, set: { platform, sessionId } });
+    .values(row)
+    .onConflictDoUpdate({ target: pushTokens.token, set: row });
 }
 
 export async function deleteSessionToken(db: Database, sessionId: string): Promise<void> {
@@ -29,8 +25,7 @@ const getDevicesQuery = definePreparedQuery((db) =>
   db
     .select({ token: pushTokens.token, platform: pushTokens.platform })
     .from(pushTokens)
-    .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
-    .where(sql`${sessions.userId} = any(${sql.placeholder('userIds')})`)
+    .where(sql`${pushTokens.userId} = any(${sql.placeholder('userIds')})`)
     .prepare('list_push_devices'),
 );
 

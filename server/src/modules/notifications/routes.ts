@@ -10,7 +10,11 @@ export const notificationRoutes: Route[] = [
     path: '/me/push-token',
     access: 'session',
     body: pushTokenInputSchema,
-    handle: ({ context, caller, body }) => createPushService(context).registerToken(caller, body),
+    handle: ({ context, caller, body }) =>
+      createPushService(context).registerToken(caller.userId, {
+        ...body,
+        sessionId: caller.sessionId,
+      }),
   }),
   defineRoute({
     operationId: 'unregisterPushToken',
@@ -18,6 +22,6 @@ export const notificationRoutes: Route[] = [
     method: 'delete',
     path: '/me/push-token',
     access: 'session',
-    handle: ({ context, caller }) => createPushService(context).unregisterToken(caller),
+    handle: ({ context, caller }) => createPushService(context).unregisterToken(caller.sessionId),
   }),
 ];

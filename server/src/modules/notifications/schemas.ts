@@ -28,4 +28,5 @@ export const pushJobSchema = z.object({
   title: z.string(),
   body: z.string(),
   data: pushDataSchema,
+  queuedAtMs: z.number(),
 });

@@ -1,9 +1,8 @@
 import type { PushDevice } from '../../adapters/push-gateway.ts';
 import type { ServerContext } from '../../context.ts';
-import type { Caller } from '../../http/authentication.ts';
 import { enqueueJob } from '../../jobs/define-job.ts';
 import { deliverPushJob } from './jobs.ts';
-import { deleteSessionToken, saveSessionToken } from './repository.ts';
+import { deleteSessionToken, saveToken } from './repository.ts';
 import { isUrgentPush, truncateText } from './rules.ts';
 import type { PushData } from './schemas.ts';
 
@@ -12,14 +11,16 @@ const MAX_TITLE_LENGTH = 100;
 const MAX_BODY_LENGTH = 240;
 const URGENT_JOB_PRIORITY = -100;
 
-type CallerSession = Pick<Caller, 'sessionId'>;
+interface PushToken extends PushDevice {
+  sessionId: string;
+}
 
 export interface PushService {
   /** Queues a push to every device of `userIds`. Inside a transaction, it is sent on commit. */
   send(userIds: string[], title: string, body: string, data: PushData): Promise<void>;
-  /** Sends the caller's pushes to `device` for as long as the caller's session exists. */
-  registerToken(caller: CallerSession, device: PushDevice): Promise<void>;
-  unregisterToken(caller: CallerSession): Promise<void>;
+  /** Sends the user's pushes to `token` for as long as the token's session exists. */
+  registerToken(userId: string, token: PushToken): Promise<void>;
+  unregisterToken(sessionId: string): Promise<void>;
 }
 
 export function createPushService(context: ServerContext): PushService {
@@ -31,11 +32,12 @@ export function createPushService(context: ServerContext): PushService {
         title: truncateText(title, MAX_TITLE_LENGTH),
         body: truncateText(body, MAX_BODY_LENGTH),
         data,
+        queuedAtMs: Date.now(),
       };
       const priority = isUrgentPush(data) ? URGENT_JOB_PRIORITY : undefined;
       await enqueueJob(context, deliverPushJob, push, { priority });
     },
-    registerToken: ({ sessionId }, device) => saveSessionToken(context.db, sessionId, device),
-    unregisterToken: ({ sessionId }) => deleteSessionToken(context.db, sessionId),
+    registerToken: (userId, token) => saveToken(context.db, { ...token, userId }),
+    unregisterToken: (sessionId) => deleteSessionToken(context.db, sessionId),
   };
 }
