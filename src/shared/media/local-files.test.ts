@@ -28,7 +28,7 @@ describe('deleteUnusedLocalFiles', () => {
   });
 
   it('keeps a file that this process created', async () => {
-    const { fileName } = await importLocalFile(PHOTO_ASSET.uri, 'jpg');
+    const { fileName } = await importLocalFile(PHOTO_ASSET.uri, 'image/jpeg');
 
     await deleteUnusedLocalFiles();
 
@@ -37,7 +37,7 @@ describe('deleteUnusedLocalFiles', () => {
 });
 
 it('deletes every file with the user data', async () => {
-  await importLocalFile(PHOTO_ASSET.uri, 'jpg');
+  await importLocalFile(PHOTO_ASSET.uri, 'image/jpeg');
 
   await clearUserData();
 

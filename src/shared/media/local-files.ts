@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 
+import type { UploadInput } from '../api';
 import { getDevice } from '../device';
 import { outbox } from '../outbox';
 import { registerUserDataCleanup } from '../user-data';
+import { buildFileName } from './file-name';
 
 /**
  * A file on the phone. It can be stored as JSON. The file exists until the app restarts, and for
@@ -11,7 +13,7 @@ import { registerUserDataCleanup } from '../user-data';
  */
 export interface LocalFile {
   fileName: string;
-  mime: string;
+  mime: UploadInput['mime'];
   bytes: number;
 }
 
@@ -29,11 +31,11 @@ registerUserDataCleanup(() => deleteFilesExcept(() => false));
 
 export async function importLocalFile(
   temporaryUri: string,
-  extension: string,
-): Promise<Omit<LocalFile, 'mime'>> {
-  const fileName = `${randomUUID()}.${extension}`;
+  mime: LocalFile['mime'],
+): Promise<LocalFile> {
+  const fileName = buildFileName(randomUUID(), mime);
   createdFileNames.add(fileName);
-  return { fileName, bytes: await getDevice().localFiles.importFile(temporaryUri, fileName) };
+  return { fileName, mime, bytes: await getDevice().localFiles.importFile(temporaryUri, fileName) };
 }
 
 /** Deletes a file before the next start would, for example because its content is sensitive. */

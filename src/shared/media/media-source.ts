@@ -1,10 +1,5 @@
 import { getAuthorizationHeaders } from '../api';
-import { getDevice } from '../device';
-
-interface MediaSource {
-  uri: string;
-  headers: Record<string, string>;
-}
+import { getDevice, type MediaSource } from '../device';
 
 /** The `source` of an image or a video that is loaded from the server. */
 export function getMediaSource(key: string): MediaSource {

@@ -3,6 +3,7 @@ import {
   type JpegOptions,
   type MediaPickerOptions,
   type MediaPickerSource,
+  type PickedAsset,
 } from '../device';
 import { importLocalFile, type LocalFile } from './local-files';
 import { MediaError } from './media-error';
@@ -29,29 +30,37 @@ export async function importImage(
   const { mediaEncoder, localFiles } = getDevice();
   try {
     const { uri, width, height } = await mediaEncoder.encodeJpeg(temporaryUri, options);
-    return { ...(await importLocalFile(uri, 'jpg')), mime: 'image/jpeg', width, height };
+    const file = await importLocalFile(uri, 'image/jpeg');
+    await localFiles.deleteTemporaryFile(temporaryUri);
+    return { ...file, mime: 'image/jpeg', width, height };
   } catch (error) {
     throw new MediaError('image_unreadable', error);
-  } finally {
-    await localFiles.deleteTemporaryFile(temporaryUri);
   }
+}
+
+/** Opens the picker. Resolves to an empty list if the user cancels. */
+export async function pickAssets(
+  source: MediaPickerSource,
+  options: MediaPickerOptions,
+): Promise<PickedAsset[] | 'permissionDenied'> {
+  const { mediaPicker } = getDevice();
+  if (source === 'camera' && !(await mediaPicker.requestCameraPermission())) {
+    return 'permissionDenied';
+  }
+  return mediaPicker.pickAssets(source, options).catch((error: unknown) => {
+    throw new MediaError('picker_failed', error);
+  });
 }
 
 /** Lets the user choose or take one photo. */
 export async function pickImage(
   source: MediaPickerSource,
-  options: MediaPickerOptions = {},
+  options: Pick<MediaPickerOptions, 'isSquare'> = {},
 ): Promise<PickImageResult> {
-  const { mediaPicker } = getDevice();
-  if (source === 'camera' && !(await mediaPicker.requestCameraPermission())) {
-    return { status: 'permissionDenied' };
-  }
-
-  const [asset] = await mediaPicker.pickAssets(source, options).catch((error: unknown) => {
-    throw new MediaError('picker_failed', error);
-  });
-  if (!asset) return { status: 'cancelled' };
+  const assets = await pickAssets(source, options);
+  if (assets === 'permissionDenied') return { status: assets };
+  if (!assets[0]) return { status: 'cancelled' };
 
   const jpegOptions = options.isSquare ? SQUARE_PHOTO_OPTIONS : PHOTO_OPTIONS;
-  return { status: 'picked', image: await importImage(asset.uri, jpegOptions) };
+  return { status: 'picked', image: await importImage(assets[0].uri, jpegOptions) };
 }

@@ -1,16 +1,32 @@
 import { createUpload, type MediaRef, type UploadInput } from '../api';
+import type { LocalFile } from './local-files';
 import type { LocalImage } from './pick-image';
 import { sendLocalFile } from './send-local-file';
+import { trackTransfer } from './transfer-progress';
 
 type UploadIdentity = Pick<UploadInput, 'id' | 'purpose' | 'eventId'>;
 
-/** Uploads `image` under the key `id`. A repeated call does not send stored content again. */
-export async function uploadImage(
+/**
+ * Uploads `file` under the key `input.id`, and reports to `useTransferredBytes`. A repeated call
+ * does not send stored content again.
+ */
+export async function uploadFile(
+  file: LocalFile,
+  input: Omit<UploadInput, 'mime' | 'bytes'>,
+  signal?: AbortSignal,
+): Promise<MediaRef> {
+  const { mime, bytes } = file;
+  const { target, media } = await createUpload({ ...input, mime, bytes }, { signal });
+  if (media) return media;
+  return trackTransfer(input.id, (onProgress) =>
+    sendLocalFile<MediaRef>(file, { method: 'PUT', path: target, signal, onProgress }),
+  );
+}
+
+export function uploadImage(
   image: LocalImage,
   identity: UploadIdentity,
   signal?: AbortSignal,
 ): Promise<MediaRef> {
-  const input = { ...identity, mime: image.mime, bytes: image.bytes };
-  const { target, media } = await createUpload(input, undefined, signal);
-  return media ?? sendLocalFile<MediaRef>(image, { method: 'PUT', path: target, signal });
+  return uploadFile(image, identity, signal);
 }

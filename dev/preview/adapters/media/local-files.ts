@@ -2,40 +2,19 @@ import axios from 'axios';
 
 import type { LocalFiles } from '@/shared/device';
 
-const objectUrlsByFileName = new Map<string, string>();
+import { createBlobStorage, fetchBlob } from './blob-storage';
 
-/** Cache Storage keeps the files across a reload. */
-function openStorage(): Promise<Cache> {
-  return caches.open('local-files');
-}
-
-async function readBlob(fileName: string): Promise<Blob | undefined> {
-  const response = await (await openStorage()).match(`/${fileName}`);
-  return response?.blob();
-}
+const { readBlob, writeBlob, ...fileOperations } = createBlobStorage('local-files');
 
 export const localFiles: LocalFiles = {
+  ...fileOperations,
   async importFile(temporaryUri, fileName) {
-    const blob = await (await fetch(temporaryUri)).blob();
-    await (await openStorage()).put(`/${fileName}`, new Response(blob));
-    objectUrlsByFileName.set(fileName, temporaryUri);
+    const blob = await fetchBlob(temporaryUri);
+    await writeBlob(fileName, blob);
     return blob.size;
   },
-  deleteTemporaryFile: async (temporaryUri) => URL.revokeObjectURL(temporaryUri),
-  async getFileUri(fileName) {
-    const blob = await readBlob(fileName);
-    if (!blob) return null;
-    const objectUrl = objectUrlsByFileName.get(fileName) ?? URL.createObjectURL(blob);
-    objectUrlsByFileName.set(fileName, objectUrl);
-    return objectUrl;
-  },
-  async listFileNames() {
-    const requests = await (await openStorage()).keys();
-    return requests.map(({ url }) => new URL(url).pathname.slice(1));
-  },
-  async deleteFile(fileName) {
-    await (await openStorage()).delete(`/${fileName}`);
-  },
+  // An object URL ends with its page. Revoking it earlier would break an element that is loading it.
+  deleteTemporaryFile: async () => undefined,
   async uploadFile(fileName, { onProgress, ...request }) {
     const { status, data } = await axios.request<string>({
       ...request,

@@ -41,3 +41,24 @@ it('reports a denied camera permission', async () => {
 
   expect(await mediaPicker.requestCameraPermission()).toBe(false);
 });
+
+it('selects several photos and videos, and describes each video', async () => {
+  const video = {
+    type: 'video',
+    uri: 'file:///cache/a.mov',
+    mimeType: 'video/quicktime',
+    duration: 6033.3,
+    fileSize: 900,
+  };
+  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [video] });
+
+  const assets = await mediaPicker.pickAssets('library', {
+    mediaTypes: ['images', 'videos'],
+    selectionLimit: 30,
+  });
+
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsMultipleSelection: true, selectionLimit: 30 }),
+  );
+  expect(assets[0].video).toEqual({ mime: 'video/quicktime', durationMs: 6033, bytes: 900 });
+});

@@ -1,0 +1,1 @@
+export { MediaReviewPage } from './ui/MediaReviewPage';

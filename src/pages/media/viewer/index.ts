@@ -1,0 +1,1 @@
+export { MediaViewerPage } from './ui/MediaViewerPage';
