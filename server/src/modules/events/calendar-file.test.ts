@@ -29,6 +29,25 @@ describe('GET /events/{id}/calendar-file', () => {
     );
   });
 
+  it('holds one entry per session day of a workshop, across a clock change', async () => {
+    const { lines } = await getCalendarFile({
+      type: 'workshop',
+      startAt: '2030-03-30T10:00:00+01:00',
+      endAt: '2030-04-06T16:00:00+02:00',
+      plan: {
+        days: [0, 7].map((dayOffset) => ({ dayOffset, startTime: '10:00', stops: [], notes: '' })),
+        agenda: [{ dayIndex: 0, start: '10:00', end: '12:00', title: 'Clay basics' }],
+      },
+    });
+
+    expect(lines.filter((line) => /^DT(START|END)/.test(line))).toEqual([
+      'DTSTART:20300330T090000Z',
+      'DTEND:20300330T110000Z',
+      'DTSTART:20300406T080000Z',
+      'DTEND:20300406T140000Z',
+    ]);
+  });
+
   it('keeps separators and line breaks in the title as text', async () => {
     const { lines } = await getCalendarFile({ title: 'Tea, cake; more\r\nEND:VEVENT\rX' });
 

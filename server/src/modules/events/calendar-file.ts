@@ -1,15 +1,50 @@
+import dayjs from 'dayjs';
+import timezonePlugin from 'dayjs/plugin/timezone.js';
+import utcPlugin from 'dayjs/plugin/utc.js';
 import createCalendar, { ICalEventStatus } from 'ical-generator';
 
 import type { ServerContext } from '../../context.ts';
+import type { EventRow } from '../../db/tables/events.ts';
 import { requireParticipant } from '../access/index.ts';
+import { loadPlan } from '../plans/index.ts';
 import type { CalendarFile } from './schemas.ts';
+
+dayjs.extend(utcPlugin);
+dayjs.extend(timezonePlugin);
 
 /** Keeps a name of 4-byte characters within the 255 bytes that file systems allow. */
 const MAX_FILE_NAME_LENGTH = 60;
 
+interface Period {
+  start: Date;
+  end: Date;
+}
+
 function buildFileName(title: string): string {
   const baseName = title.match(/[\p{L}\p{M}\p{N}]+/gu)?.join('-') ?? 'event';
   return `${Array.from(baseName).slice(0, MAX_FILE_NAME_LENGTH).join('')}.ics`;
+}
+
+/** A workshop has one period per session day, so that it does not block the days in between. */
+async function listPeriods(context: ServerContext, event: EventRow): Promise<Period[]> {
+  const plan = event.type === 'workshop' ? await loadPlan(context, event) : undefined;
+  if (!plan || plan.days.length < 2)
+    return [{ start: new Date(event.startAt), end: new Date(event.endAt) }];
+
+  const defaultEndTime = dayjs(event.endAt).tz(event.timezone).format('HH:mm');
+  return plan.days.map(({ dayIndex, date, startTime }) => {
+    const start = dayjs.tz(`${date}T${startTime}`, event.timezone);
+    const endTimes = plan.agenda
+      .filter((item) => item.dayIndex === dayIndex)
+      .map((item) => item.end);
+    const endsMs = (endTimes.length > 0 ? endTimes : [defaultEndTime]).map((endTime) =>
+      dayjs
+        .tz(`${date}T${endTime}`, event.timezone)
+        .add(endTime < startTime ? 1 : 0, 'day')
+        .valueOf(),
+    );
+    return { start: start.toDate(), end: new Date(Math.max(...endsMs)) };
+  });
 }
 
 export async function getCalendarFile(
@@ -21,16 +56,17 @@ export async function getCalendarFile(
   const { label, lat, lng } = event.meetup ?? event.origin;
 
   const calendar = createCalendar({ prodId: '//Wayfolk//Wayfolk//EN' });
-  calendar.createEvent({
-    // A fixed UID lets a calendar recognise a second export as the same event.
-    id: `${event.id}@wayfolk`,
-    summary: event.title,
-    start: new Date(event.startAt),
-    end: new Date(event.endAt),
-    location: { title: label, geo: { lat, lon: lng } },
-    url: `wayfolk://events/${event.id}`,
-    status: event.status === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-  });
+  for (const [periodIndex, period] of (await listPeriods(context, event)).entries()) {
+    calendar.createEvent({
+      ...period,
+      // A fixed UID lets a calendar recognise a second export as the same event.
+      id: `${event.id}-${periodIndex}@wayfolk`,
+      summary: event.title,
+      location: { title: label, geo: { lat, lon: lng } },
+      url: `wayfolk://events/${event.id}`,
+      status: event.status === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    });
+  }
   return {
     fileName: buildFileName(event.title),
     mimeType: 'text/calendar',

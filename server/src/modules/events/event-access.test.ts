@@ -18,6 +18,7 @@ await organiser.api.delete(`${eventPath}/participants/${removedMember.id}`).expe
 const reads = Object.entries({
   getEvent: (api) => api.get(eventPath),
   listParticipants: (api) => api.get(`${eventPath}/participants`),
+  getCalendarFile: (api) => api.get(`${eventPath}/calendar-file`),
   listInvites: (api) => api.get(`${eventPath}/invites`),
 });
 const writes = Object.entries({

@@ -10,6 +10,7 @@ import {
 } from '../../db/tables/events.ts';
 import { users } from '../../db/tables/users.ts';
 import { participantBalancesColumn, type CurrencyBalance } from '../expenses/index.ts';
+import { planDistanceColumn } from '../plans/index.ts';
 import type { EventCursor } from './schemas.ts';
 
 const PARTICIPANT_PREVIEW_COUNT = 4;
@@ -26,6 +27,7 @@ export interface EventListRow {
   role: ParticipantRow['role'];
   activeParticipants: { count: number; previews: ParticipantPreviewRow[] };
   balances: CurrencyBalance[];
+  distanceM: number | null;
 }
 
 /** `limit 1` forces a nested loop, where the planner would build a hash table per event. */
@@ -57,6 +59,7 @@ const getListQuery = definePreparedQuery((db) =>
       role: participants.role,
       activeParticipants: activeParticipantsColumn,
       balances: participantBalancesColumn,
+      distanceM: planDistanceColumn,
     })
     .from(participants)
     .innerJoin(events, eq(events.id, participants.eventId))

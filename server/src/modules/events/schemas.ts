@@ -19,6 +19,7 @@ import {
   participantPreviewSchema,
   roleSchema,
 } from '../participants/index.ts';
+import { planInputSchema } from '../plans/index.ts';
 
 const eventTypeSchema = z.enum(eventType.enumValues).meta({ id: 'EventType' });
 const eventStatusSchema = z.enum(eventStatus.enumValues).meta({ id: 'EventStatus' });
@@ -37,6 +38,7 @@ const editableFieldsSchema = z.object({
   priceMinor: amountMinorSchema,
   currency: currencySchema,
   capacity: z.int().min(1).max(MAX_PARTICIPANT_COUNT).nullish(),
+  plan: planInputSchema.optional(),
 });
 
 export const eventInputSchema = editableFieldsSchema
@@ -77,6 +79,7 @@ export type Event = z.infer<typeof eventSchema>;
 const eventListItemSchema = z
   .object({
     ...eventSchema.shape,
+    distanceM: z.number().nullable().describe("The length of the plan's route"),
     participantCount: z.int(),
     participantPreviews: z.array(participantPreviewSchema),
     balances: z.array(currencyBalanceSchema).describe("The caller's balance in each currency"),

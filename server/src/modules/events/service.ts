@@ -8,6 +8,7 @@ import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/p
 import { findMembership, getPermissions, requireParticipant } from '../access/index.ts';
 import { createEventChat } from '../chats/index.ts';
 import { addParticipant, requireVerifiedOwnerIfPaid } from '../participants/index.ts';
+import { savePlan } from '../plans/index.ts';
 import { getAvatarUrl } from '../users/index.ts';
 import { selectEventList, type EventListRow } from './list-repository.ts';
 import { insertEvent } from './repository.ts';
@@ -23,6 +24,7 @@ function serializeListItem(row: EventListRow): EventListItem {
   return {
     ...serializeEvent(row.event, row.role),
     balances: row.balances,
+    distanceM: row.distanceM,
     participantCount: count,
     participantPreviews: previews.map(({ avatarKey, ...preview }) => ({
       ...preview,
@@ -63,7 +65,7 @@ async function getReplayedEvent(
 export function createEvent(
   context: ServerContext,
   callerId: string,
-  input: EventInput,
+  { plan, ...input }: EventInput,
 ): Promise<Event> {
   const event = clearPriceIfFree({
     meetup: null,
@@ -80,6 +82,7 @@ export function createEvent(
     const isInserted = await insertEvent(context.db, event);
     if (!isInserted) return getReplayedEvent(context, callerId, event.id);
 
+    if (plan) await savePlan(context, event, plan);
     await createEventChat(context, { id: event.chatId, eventId: event.id });
     await addParticipant(context, event, { userId: callerId, role: 'organiser' });
     return serializeEvent(event, 'organiser');

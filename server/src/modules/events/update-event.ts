@@ -14,6 +14,7 @@ import {
   runWithEventLock,
   startAllRefunds,
 } from '../participants/index.ts';
+import { updatePlan } from '../plans/index.ts';
 import { saveEvent } from './repository.ts';
 import { applyStatus, clearPriceIfFree, listChangedFields, validateEvent } from './rules.ts';
 import type { Event, EventChanges } from './schemas.ts';
@@ -51,6 +52,18 @@ async function validateFeeChange(
   }
 }
 
+async function validateChange(
+  context: ServerContext,
+  previous: EventRow,
+  event: EventRow,
+): Promise<void> {
+  requireNotCancelled(previous);
+  await requireVerifiedOwnerIfPaid(context, event);
+  validateEvent(event);
+  await validateCapacity(context, event);
+  await validateFeeChange(context, previous, event);
+}
+
 async function applyCancellation(
   context: ServerContext,
   event: EventRow,
@@ -77,21 +90,17 @@ export function updateEvent(
   context: ServerContext,
   callerId: string,
   eventId: string,
-  { status, ...changes }: EventChanges,
+  { status, plan, ...changes }: EventChanges,
 ): Promise<Event> {
   const permission = status === 'cancelled' ? 'cancelEvent' : 'editEvent';
   return runWithEventLock(context, eventId, async (context) => {
     const membership = await requireOrganiser(context, eventId, callerId, permission);
     const { event: previous, participant } = membership;
     const event = applyStatus(clearPriceIfFree({ ...previous, ...changes }), status);
-    const fields = listChangedFields(previous, event);
+    const fields: string[] = listChangedFields(previous, event);
+    if (fields.length > 0 || plan) await validateChange(context, previous, event);
+    if (await updatePlan(context, previous, event, { ...changes, plan })) fields.push('plan');
     if (fields.length === 0) return serializeEvent(event, participant.role);
-
-    requireNotCancelled(previous);
-    await requireVerifiedOwnerIfPaid(context, event);
-    validateEvent(event);
-    await validateCapacity(context, event);
-    await validateFeeChange(context, previous, event);
 
     await saveEvent(context.db, event);
     if (event.type !== previous.type) await applyJoiningRole(context, event);
