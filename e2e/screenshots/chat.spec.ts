@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createTestEvent, createTestUser, demo, expect, getDemoUser, test } from '../support';
 
+const LONG_PRESS_MS = 900;
 const ROAD_TRIP_PATH = `/chats/${demo.events.roadTrip.chatId}`;
 
 /** Read markers are held, so that the demo's unread counts stay the same for the other specs. */
@@ -16,6 +17,15 @@ async function sendMessage(page, body) {
   await page.getByRole('button', { name: 'Send', exact: true }).click();
 }
 
+async function captureSheet(phone, name) {
+  const dialog = phone.page.getByRole('dialog');
+  await expect(dialog).toHaveCount(1);
+  await expect(dialog).toBeInViewport({ ratio: 0.95 });
+  await phone.capture(name);
+  await dialog.getByRole('button', { name: 'Close' }).click();
+  await expect(dialog).toBeHidden();
+}
+
 test('chat list', async ({ createPhone }) => {
   const phone = await createDemoPhone(createPhone);
   const restoreRequests = await phone.holdRequests('GET /chats');
@@ -24,7 +34,7 @@ test('chat list', async ({ createPhone }) => {
   await phone.capture('chat-list-loading');
 
   await restoreRequests();
-  await expect(phone.page.getByText('Leo: Chiemsee gets my vote')).toBeVisible();
+  await expect(phone.page.getByText('Leo: Fine, Chiemsee it is')).toBeVisible();
   await phone.capture('chat-list');
 });
 
@@ -50,8 +60,59 @@ test('chat conversation', async ({ createPhone }) => {
   await phone.capture('chat-loading');
 
   await restoreRequests();
-  await expect(phone.page.getByText('Chiemsee gets my vote')).toBeInViewport();
+  await expect(phone.page.getByText('Fine, Chiemsee it is')).toBeInViewport();
   await phone.capture('chat-conversation');
+});
+
+test('chat menus and side chat', async ({ createPhone }) => {
+  const phone = await createDemoPhone(createPhone);
+  const { page } = phone;
+  await phone.openApp(ROAD_TRIP_PATH);
+
+  await page.getByText('I rang ahead').click({ delay: LONG_PRESS_MS });
+  await captureSheet(phone, 'chat-message-menu');
+  await page.getByRole('button', { name: 'See who voted' }).click();
+  await captureSheet(phone, 'chat-poll-votes');
+  await page.getByRole('button', { name: 'Chat options' }).click();
+  await captureSheet(phone, 'chat-options');
+
+  await page.getByTestId('message-list').evaluate((list) => (list.scrollTop -= 380));
+  await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
+  await phone.capture('chat-scrolled-up');
+  await page.getByRole('button', { name: 'Jump to latest' }).click();
+  await expect(page.getByText('Fine, Chiemsee it is')).toBeInViewport();
+
+  await page.getByRole('button', { name: '4 replies' }).click();
+  const ownReply = page.getByText('Is there room to park two cars?');
+  await expect(ownReply).toBeVisible();
+  await phone.capture('chat-side-chat');
+  await ownReply.click({ delay: LONG_PRESS_MS });
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await phone.capture('chat-editing');
+});
+
+test('chat lists and paste', async ({ createPhone }) => {
+  const phone = await createDemoPhone(createPhone);
+  const { page } = phone;
+  await phone.openApp(`/chats/${demo.events.trek.chatId}`);
+  await expect(page.getByText('Playing cards')).toBeVisible();
+  await phone.capture('chat-checklist');
+
+  await page.getByRole('button', { name: 'Add to chat' }).click();
+  await expect(page.getByRole('button', { name: 'Poll' })).toBeInViewport();
+  await phone.capture('chat-attachments');
+  await page.getByRole('button', { name: 'Poll' }).click();
+  await page.getByLabel('Question').fill('Which train do we take?');
+  await page.getByLabel('Option 1').fill('06:32, direct');
+  await page.getByLabel('Option 2').fill('07:13, change in Garmisch');
+  await captureSheet(phone, 'chat-new-poll');
+
+  await page
+    .getByRole('textbox', { name: 'Message' })
+    .fill('Dinner at the hut?\n1. Dumplings\n2. Lentil soup');
+  await expect(page.getByText('Send this as a poll?')).toBeVisible();
+  await phone.capture('chat-paste');
 });
 
 test('chat offline', async ({ createPhone }) => {
@@ -61,7 +122,7 @@ test('chat offline', async ({ createPhone }) => {
   await page.getByRole('button', { name: /^Over the Alps/ }).click();
   await expect(page.getByText('New messages')).toBeVisible();
   await phone.goOffline();
-  await sendMessage(page, 'Chiemsee it is');
+  await sendMessage(page, 'See you there');
   await sendMessage(page, 'No signal in this tunnel');
   await expect(page.getByRole('img', { name: 'Waiting to send' }).nth(1)).toBeInViewport({
     ratio: 1,

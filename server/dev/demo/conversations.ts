@@ -1,12 +1,22 @@
 import type { SystemPayload } from '../../src/modules/chats/index.ts';
+import type { ReactionType } from '../../src/modules/chats/payload-schemas.ts';
 import demo from './demo.json' with { type: 'json' };
+import type { uploadDemoMedia } from './media.ts';
 
 const HOUR = 60;
 const DAY = 24 * HOUR;
 
-/** A text, a system message, or the report of the demo expense whose title has this prefix. */
-export type DemoContent = string | SystemPayload | { expenseTitle: string };
-type DemoLine = [ageMinutes: number, senderJoinIndex: number, content: DemoContent];
+/** People are given by join index. */
+export type DemoContent =
+  | string
+  | SystemPayload
+  /** Reports the demo expense whose title has this prefix. */
+  | { expenseTitle: string }
+  | { caption: string; scene: Parameters<typeof uploadDemoMedia>[2] }
+  | { body: string; reactions: [joinIndex: number, type: ReactionType][] }
+  | { question: string; votersByOption: Record<string, number[]>; replies: DemoLine[] }
+  | { checklistTitle: string; items: [text: string, doneByJoinIndex?: number][] };
+export type DemoLine = [ageMinutes: number, senderJoinIndex: number, content: DemoContent];
 
 interface DemoConversation {
   event: { id: string; chatId: string };
@@ -40,13 +50,38 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
       [DAY + 30, MIRA, { type: 'eventUpdated', fields: ['meetup'] }],
       [DAY + 12, PRIYA, 'Do we need the Austrian vignette?'],
       [DAY + 9, LEO, 'Yes, I got one for each car'],
+      [55, LEO, { caption: 'Both cars packed', scene: 2 }],
       [48, JONAS, "Tank's full. Leaving in ten."],
       [46, MIRA, "Perfect, we're right behind you"],
-      [45, MIRA, 'Leo has the snacks'],
-      [41, JONAS, { expenseTitle: 'Fuel' }],
-      [9, PRIYA, 'Where do we stop for lunch?'],
-      [8, PRIYA, 'I know a place right on the Chiemsee, ten minutes off the motorway'],
-      [3, LEO, 'Chiemsee gets my vote'],
+      [34, MIRA, { caption: 'First look at the Alps', scene: 'video' }],
+      [
+        30,
+        PRIYA,
+        {
+          question: 'Where do we stop for lunch?',
+          votersByOption: { Chiemsee: [MIRA, JONAS, PRIYA], Salzburg: [LEO] },
+          replies: [
+            [28, LEO, 'Salzburg has the better dumplings'],
+            [27, PRIYA, 'I know a place right on the lake, ten minutes off the motorway'],
+            [25, MIRA, 'Is there room to park two cars?'],
+            [24, PRIYA, 'Plenty, and the menu is at lakeside.example.com/menu'],
+          ],
+        },
+      ],
+      [14, JONAS, { expenseTitle: 'Fuel' }],
+      [9, PRIYA, 'I rang ahead'],
+      [
+        8,
+        PRIYA,
+        {
+          body: 'We have a table by the water',
+          reactions: [
+            [JONAS, 'love'],
+            [LEO, 'love'],
+          ],
+        },
+      ],
+      [3, LEO, 'Fine, Chiemsee it is'],
     ],
   },
   {
@@ -55,6 +90,20 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
     lines: [
       [2 * DAY + 40, JONAS, 'Are the huts booked?'],
       [2 * DAY + 25, MIRA, 'Both nights. Bring a sleeping bag liner and some cash.'],
+      [
+        2 * DAY + 20,
+        MIRA,
+        {
+          checklistTitle: 'Group kit',
+          items: [
+            ['First aid kit', PRIYA],
+            ['Paper map and compass', JONAS],
+            ['Water filter', MIRA],
+            ['Emergency shelter'],
+            ['Playing cards'],
+          ],
+        },
+      ],
     ],
   },
   { event: demo.events.workshop, unreadLineCount: 0, lines: [] },

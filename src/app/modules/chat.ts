@@ -1,5 +1,5 @@
 import { readMarkerOperation, useUnreadCount } from '@/entities/message';
-import { sendMessageOperation } from '@/features/send-message';
+import { changeMessageOperation, sendMessageOperation } from '@/features/send-message';
 import { startChatSync } from '@/features/sync-chats';
 
 import type { AppModule } from './app-module';
@@ -18,6 +18,6 @@ export const chatModule: AppModule = {
       getComponent: () => require('@/pages/chat/conversation').ChatPage,
     },
   ],
-  outboxOperations: [sendMessageOperation, readMarkerOperation],
+  outboxOperations: [sendMessageOperation, changeMessageOperation, readMarkerOperation],
   subscribe: startChatSync,
 };

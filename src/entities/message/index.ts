@@ -1,3 +1,4 @@
+export { describeMessage } from './lib/describe-message';
 export { describeSystemMessage } from './lib/describe-system-message';
 export { subscribeToChatList } from './model/chat-list-cache';
 export { useChat, useChats, useUnreadCount } from './model/chat-queries';

@@ -1,7 +1,16 @@
-export { getDraft, setDraft, useDraft } from './model/draft-store';
 export {
+  changeMessage,
+  changeMessageOperation,
+  useChangeEntries,
+  type ChangeEntry,
+} from './model/change-message';
+export { getDraft, setDraft, useDraft } from './model/draft-store';
+export { applyMessageChange, type MessageChange } from './model/message-change';
+export { buildPendingMessage } from './model/pending-message';
+export {
+  sendMessage,
   sendMessageOperation,
-  sendTextMessage,
   useMessageEntries,
+  type MessageContent,
   type MessageEntry,
 } from './model/send-message';

@@ -1,5 +1,6 @@
 import type { SystemMessage } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
+import { formatTime } from '@/shared/lib/dates';
 import { formatMoney } from '@/shared/lib/money';
 
 type EventTopic = 'title' | 'dates' | 'origin' | 'meetup' | 'price' | 'capacity';
@@ -31,16 +32,32 @@ export function describeSystemMessage(
   const name = getName(senderId);
   switch (payload.type) {
     case 'participantJoined':
-      return i18n.t('chat:system.participantJoined', { name });
+    case 'eventCancelled':
+    case 'eventEnded':
+    case 'sosResolved':
+    case 'expensesImported':
+    case 'guestClaimed':
+      return i18n.t(`chat:system.${payload.type}`, { name });
+    case 'participantReadmitted':
+    case 'participantPromoted':
+    case 'participantDemoted':
+    case 'eventHandedOver':
+    case 'sosResponded':
+      return i18n.t(`chat:system.${payload.type}`, { name, subject: getName(payload.userId) });
     case 'participantRemoved':
       return payload.userId === senderId
         ? i18n.t('chat:system.participantLeft', { name })
         : i18n.t('chat:system.participantRemoved', { name, subject: getName(payload.userId) });
+    case 'sosRaised':
+      return i18n.t('chat:system.sosRaised', { name, time: formatTime(payload.at) });
     case 'eventUpdated':
       return describeEventUpdate(name, payload.fields);
     case 'expenseAdded':
     case 'expenseUpdated':
     case 'expenseDeleted':
+    case 'expenseRestored':
+    case 'expenseRepeated':
+    case 'recurrenceStopped':
       return i18n.t(`chat:system.${payload.type}`, {
         name,
         title: payload.title,

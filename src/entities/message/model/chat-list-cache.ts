@@ -28,3 +28,10 @@ export function subscribeToChatList(listener: (list: ChatList) => unknown): Unsu
     });
   });
 }
+
+export function findListedChat(chatId: string): Chat | undefined {
+  return queryClient
+    .getQueriesData<ChatPages>(CHAT_LIST_FILTER)
+    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
+    .find((chat) => chat.id === chatId);
+}

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import {
   getListChatsQueryKey,
   listChats,
+  TRANSIENT_QUERY_OPTIONS,
   useGetChat,
   usePagedQuery,
   type ApiError,
@@ -11,6 +12,7 @@ import {
 } from '@/shared/api';
 import { useOutboxEntries } from '@/shared/outbox';
 
+import { findCachedMessage } from './message-query';
 import { applyReadMarker, readMarkerOperation } from './read-marker';
 
 const CHAT_PAGE_SIZE = 100;
@@ -39,17 +41,38 @@ export function useChats(): ChatsResult {
   return { chats, query };
 }
 
-/** Reads a chat from the list, which works offline, and requests it only if it is not listed. */
-export function useChat(chatId: string): ChatResult {
-  const listedChat = useChats().chats.find((chat) => chat.id === chatId);
-  const query = useGetChat(chatId, { query: { enabled: !listedChat, staleTime: 0 } });
-  const fetchedChat = query.error?.status === 404 ? undefined : query.data;
-  return { chat: listedChat ?? fetchedChat, query };
+/** Derives a side chat that has no messages yet, so that it can be started offline. */
+function buildNewSideChat(chats: Chat[], messageId: string): Chat | undefined {
+  const parentMessage = findCachedMessage(messageId);
+  const parentChat = chats.find((chat) => chat.id === parentMessage?.chatId);
+  if (!parentMessage || !parentChat) return undefined;
+  return {
+    ...parentChat,
+    id: messageId,
+    parentChatId: parentChat.id,
+    parentMessage,
+    lastSequence: 0,
+    revision: 0,
+    readSequence: 0,
+    unreadCount: 0,
+    preview: null,
+  };
 }
 
-/** The number of unread messages in one event's chats, or in all chats without `eventId`. */
+/** Reads a chat from the list, which works offline, and requests it only if it is not listed. */
+export function useChat(chatId: string): ChatResult {
+  const { chats } = useChats();
+  const listedChat = chats.find((chat) => chat.id === chatId);
+  const query = useGetChat(chatId, {
+    query: { ...TRANSIENT_QUERY_OPTIONS, enabled: !listedChat, staleTime: 0 },
+  });
+  if (listedChat || query.error?.status === 404) return { chat: listedChat, query };
+  return { chat: query.data ?? buildNewSideChat(chats, chatId), query };
+}
+
+/** The unread messages in one event's chats. Without `eventId`, those in every unmuted chat. */
 export function useUnreadCount(eventId?: string): number {
   return useChats()
-    .chats.filter((chat) => eventId === undefined || chat.eventId === eventId)
+    .chats.filter((chat) => (eventId === undefined ? !chat.isMuted : chat.eventId === eventId))
     .reduce((sum, chat) => sum + chat.unreadCount, 0);
 }

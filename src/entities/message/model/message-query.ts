@@ -1,7 +1,8 @@
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
-import { listMessages, queryClient, type ApiError, type Message } from '@/shared/api';
+import { listMessages, queryClient, type ApiError, type Chat, type Message } from '@/shared/api';
 
+import { findListedChat } from './chat-list-cache';
 import {
   createMessageCache,
   mergeChanges,
@@ -13,8 +14,9 @@ import {
 
 const QUERY_KEY_PREFIX = 'messages';
 const HISTORY_PAGE_SIZE = 60;
-/** A cache that is further behind is replaced with the newest page of the history. */
-const MAX_CHANGE_COUNT = 200;
+const MAX_PAGE_SIZE = 200;
+const READ_CONTEXT_MESSAGE_COUNT = 20;
+const EMPTY_CACHE = createMessageCache({ items: [], revision: 0 });
 
 // Set as defaults, so that they also apply to a restored query that no screen has mounted.
 queryClient.setQueryDefaults([QUERY_KEY_PREFIX], {
@@ -37,15 +39,23 @@ function updateMessageCache(chatId: string, update: (cache: MessageCache) => Mes
   queryClient.setQueryData<MessageCache>(getQueryKey(chatId), (cache) => cache && update(cache));
 }
 
+/** The first page reaches back past the read marker, so that the chat can open there. */
+function getFirstPageSize(chatId: string): number {
+  const { lastSequence = 0, readSequence = 0 } = findListedChat(chatId) ?? {};
+  const messageCount = lastSequence - readSequence + READ_CONTEXT_MESSAGE_COUNT;
+  return Math.min(Math.max(messageCount, HISTORY_PAGE_SIZE), MAX_PAGE_SIZE);
+}
+
+/** A cache that is more than one page of changes behind is replaced with the newest messages. */
 async function fetchMessageCache(chatId: string): Promise<MessageCache> {
   const afterRevision = getMessageCache(chatId)?.revision;
   if (afterRevision !== undefined) {
-    const changes = await listMessages(chatId, { afterRevision, limit: MAX_CHANGE_COUNT });
+    const changes = await listMessages(chatId, { afterRevision, limit: MAX_PAGE_SIZE });
     // Read again, because socket events can change the cache during the request.
     const cache = getMessageCache(chatId);
     if (cache && changes.nextCursor === null) return mergeChanges(cache, afterRevision, changes);
   }
-  return createMessageCache(await listMessages(chatId, { limit: HISTORY_PAGE_SIZE }));
+  return createMessageCache(await listMessages(chatId, { limit: getFirstPageSize(chatId) }));
 }
 
 /** Fetches the chat's changes, unless its cursor has already reached `revision`. */
@@ -84,6 +94,17 @@ export function retainMessageCaches(chatIds: string[]): void {
   });
 }
 
-export function useMessages(chatId: string): UseQueryResult<MessageCache, ApiError> {
-  return useQuery({ queryKey: getQueryKey(chatId) });
+export function findCachedMessage(messageId: string): Message | undefined {
+  return queryClient
+    .getQueriesData<MessageCache>({ queryKey: [QUERY_KEY_PREFIX] })
+    .flatMap(([, cache]) => cache?.messages ?? [])
+    .find((message) => message.id === messageId);
+}
+
+export function useMessages(chat: Chat): UseQueryResult<MessageCache, ApiError> {
+  const isNewSideChat = chat.parentMessage?.replyCount === 0;
+  return useQuery({
+    queryKey: getQueryKey(chat.id),
+    initialData: isNewSideChat ? EMPTY_CACHE : undefined,
+  });
 }

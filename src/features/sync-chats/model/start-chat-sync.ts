@@ -7,6 +7,7 @@ import {
 import { prefetchParticipants } from '@/entities/participant';
 import {
   getListChatsQueryKey,
+  getListPinnedMessagesQueryKey,
   invalidateQueries,
   subscribeToEventUpdates,
   subscribeToSocket,
@@ -52,11 +53,14 @@ export function startChatSync(): Unsubscribe {
   function handleMessage(message: Message): void {
     receiveMessage(message);
     scheduleListRefresh();
+    if (message.kind === 'system')
+      void invalidateQueries(getListPinnedMessagesQueryKey(message.chatId));
   }
 
   return combineSubscriptions(
     subscribeToSocket('message:new', handleMessage),
     subscribeToSocket('message:update', handleMessage),
+    subscribeToSocket('poll:vote', receiveMessage),
     subscribeToSocket('chat:update', scheduleListRefresh),
     subscribeToEventUpdates('event', scheduleListRefresh),
     subscribeToEventUpdates('participants', scheduleListRefresh),

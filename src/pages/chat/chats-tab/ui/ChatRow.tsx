@@ -1,24 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDraft, useMessageEntries, type MessageEntry } from '@/features/send-message';
 import type { Chat } from '@/shared/api';
-import { formatListTimestamp } from '@/shared/lib/dates';
 import { useNow } from '@/shared/lib/use-now';
-import { useCurrentUserId } from '@/shared/session';
+import type { OutboxStatus } from '@/shared/outbox';
 import { CountBadge, Cover, Icon, Text, Touchable } from '@/shared/ui';
 
-import { describePreview } from '../model/describe-preview';
+import { useChatSummary } from '../model/use-chat-summary';
 
-function UnsentMark({ entries }: { entries: MessageEntry[] }): ReactNode {
+function UnsentMark({ statuses }: { statuses: OutboxStatus[] }): ReactNode {
   const { t } = useTranslation('chat');
 
-  if (entries.length === 0) return null;
-  return entries.every((entry) => entry.status === 'pending') ? (
+  if (statuses.length === 0) return null;
+  return statuses.every((status) => status === 'pending') ? (
     <Icon icon={Clock} size={16} color="foreground-muted" label={t('message.pending')} />
   ) : (
     <Icon icon={CircleAlert} size={16} color="danger" label={t('message.notSent')} />
@@ -28,22 +28,25 @@ function UnsentMark({ entries }: { entries: MessageEntry[] }): ReactNode {
 export function ChatRow({ chat }: { chat: Chat }): ReactNode {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
-  const userId = useCurrentUserId();
   const nowMs = useNow();
-  const draft = useDraft(chat.id);
-  const entries = useMessageEntries(chat.id);
+  const { title, previewText, timestamp, unsentStatuses } = useChatSummary(chat);
 
-  const { preview, unreadCount } = chat;
+  const { unreadCount, isMuted } = chat;
+  const isSideChat = chat.parentChatId !== null;
   const hasUnread = unreadCount > 0;
-  const lastEntry = entries.at(-1);
-  const previewText = describePreview({ draft, lastEntry, preview }, userId);
-  const sentAt = lastEntry?.createdAt ?? preview?.message.sentAt;
-  const timestamp = sentAt && formatListTimestamp(sentAt);
   const unreadLabel = hasUnread && t('list.unread', { count: unreadCount });
+  const labels = [
+    isSideChat && t('sideChat.title'),
+    title,
+    isMuted && t('list.muted'),
+    unreadLabel,
+    previewText,
+    timestamp,
+  ];
 
   return (
     <Touchable
-      aria-label={[chat.title, unreadLabel, previewText, timestamp].filter(Boolean).join(', ')}
+      aria-label={labels.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Chat', { chatId: chat.id })}
       className="flex-row gap-3 px-4 py-2.5"
     >
@@ -52,11 +55,17 @@ export function ChatRow({ chat }: { chat: Chat }): ReactNode {
         seed={chat.eventId}
         isMuted={Date.parse(chat.eventEndAt) < nowMs}
         className="h-[60px] w-[60px] rounded-card"
-      />
+      >
+        {isSideChat && (
+          <View className="flex-1 items-center justify-center bg-scrim/40">
+            <Icon icon={MessagesSquare} size={26} color="on-media" />
+          </View>
+        )}
+      </Cover>
       <View className="flex-1 justify-center gap-0.5">
         <View className="flex-row items-center gap-2">
           <Text variant="control" numberOfLines={1} className="flex-1">
-            {chat.title}
+            {title}
           </Text>
           <Text
             variant="caption"
@@ -67,6 +76,11 @@ export function ChatRow({ chat }: { chat: Chat }): ReactNode {
             {timestamp}
           </Text>
         </View>
+        {isSideChat && (
+          <Text variant="caption" color="primary" numberOfLines={1}>
+            {chat.title}
+          </Text>
+        )}
         <View className="flex-row items-start gap-2">
           <Text
             variant="label"
@@ -76,7 +90,8 @@ export function ChatRow({ chat }: { chat: Chat }): ReactNode {
           >
             {previewText.replace(/\s+/g, ' ')}
           </Text>
-          <UnsentMark entries={entries} />
+          <UnsentMark statuses={unsentStatuses} />
+          {isMuted && <Icon icon={BellOff} size={16} color="foreground-muted" />}
           <CountBadge count={unreadCount} />
         </View>
       </View>

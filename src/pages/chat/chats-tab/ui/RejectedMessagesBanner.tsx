@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sendMessageOperation } from '@/features/send-message';
+import { sendMediaOperation } from '@/features/chat-media';
+import { changeMessageOperation, sendMessageOperation } from '@/features/send-message';
 import { useOutboxEntries } from '@/shared/outbox';
 import { Banner } from '@/shared/ui';
 
@@ -10,9 +11,11 @@ import { Banner } from '@/shared/ui';
 export function RejectedMessagesBanner(): ReactNode {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
-  const entries = useOutboxEntries(sendMessageOperation).filter(
-    ({ status }) => status === 'rejected',
-  );
+  const entries = [
+    ...useOutboxEntries(sendMessageOperation),
+    ...useOutboxEntries(sendMediaOperation),
+    ...useOutboxEntries(changeMessageOperation),
+  ].filter(({ status }) => status === 'rejected');
   const chatId = entries[0]?.payload.chatId;
 
   if (!chatId) return null;

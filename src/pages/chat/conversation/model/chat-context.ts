@@ -5,9 +5,16 @@ import { i18n } from '@/shared/i18n';
 
 type Person = Pick<Participant, 'displayName' | 'avatarUrl' | 'joinIndex'>;
 
+export interface MessageSheet {
+  name: 'menu' | 'votes' | 'reactions';
+  messageId: string;
+}
+
 interface ChatContextValue {
   eventId: string;
   participants: Participant[];
+  blockedUserIds?: ReadonlySet<string>;
+  openSheet?(sheet: MessageSheet): void;
 }
 
 /** What the rows need to know about the open chat. */

@@ -1,13 +1,20 @@
-import type { MessageEntry } from '@/features/send-message';
+import {
+  applyMessageChange,
+  buildPendingMessage,
+  type ChangeEntry,
+  type MessageEntry,
+} from '@/features/send-message';
 import type { Message } from '@/shared/api';
 
 const MAX_GROUP_INTERVAL_MS = 5 * 60 * 1000;
 
 /** One row of the list. The dividers are part of a row, so that every row's key is a message id. */
 export interface MessageRow {
+  /** With the user's unsent changes applied. */
   message: Message;
   /** Set while the message is in the outbox. */
   entry?: MessageEntry;
+  hasUnsentChanges: boolean;
   isOwn: boolean;
   hasDayDivider: boolean;
   hasUnreadDivider: boolean;
@@ -24,25 +31,10 @@ interface ReadSnapshot {
 interface MessageRowInput {
   messages?: Message[];
   entries: MessageEntry[];
+  changeEntries?: ChangeEntry[];
   userId: string;
   readSnapshot?: ReadSnapshot;
   hasOlderMessages?: boolean;
-}
-
-function buildPendingMessage({ payload, createdAt }: MessageEntry, senderId: string): Message {
-  return {
-    ...payload.input,
-    chatId: payload.chatId,
-    senderId,
-    sequence: 0,
-    revision: 0,
-    payload: null,
-    state: 'sending',
-    isPinned: false,
-    sentAt: createdAt,
-    editedAt: null,
-    deletedAt: null,
-  };
 }
 
 function isSameDay(first: Message, second: Message): boolean {
@@ -60,7 +52,14 @@ function isSameGroup(previous: Message, message: Message): boolean {
 
 /** Lists the server's messages and then the unsent ones, with their dividers and groups. */
 export function buildMessageRows(input: MessageRowInput): MessageRow[] {
-  const { messages = [], entries, userId, readSnapshot, hasOlderMessages } = input;
+  const {
+    messages = [],
+    entries,
+    changeEntries = [],
+    userId,
+    readSnapshot,
+    hasOlderMessages,
+  } = input;
   const firstUnreadMessage = messages.find(
     (message) =>
       readSnapshot &&
@@ -71,10 +70,18 @@ export function buildMessageRows(input: MessageRowInput): MessageRow[] {
   );
   const rows: MessageRow[] = [];
 
-  function appendRow(message: Message, entry?: MessageEntry): void {
+  function appendRow(baseMessage: Message, entry?: MessageEntry): void {
+    const changes = changeEntries.filter(
+      ({ payload, status }) => payload.messageId === baseMessage.id && status !== 'rejected',
+    );
+    const message = changes.reduce(
+      (result, { payload, createdAt }) =>
+        applyMessageChange(result, payload.change, userId, createdAt),
+      baseMessage,
+    );
     const previousRow = rows.at(-1);
     const hasDayDivider = !previousRow || !isSameDay(previousRow.message, message);
-    const hasUnreadDivider = message === firstUnreadMessage;
+    const hasUnreadDivider = baseMessage === firstUnreadMessage;
     const isGroupStart =
       hasDayDivider || hasUnreadDivider || !isSameGroup(previousRow.message, message);
     const isOwn = message.senderId === userId;
@@ -83,6 +90,7 @@ export function buildMessageRows(input: MessageRowInput): MessageRow[] {
     rows.push({
       message,
       entry,
+      hasUnsentChanges: changes.length > 0,
       isOwn,
       hasDayDivider,
       hasUnreadDivider,

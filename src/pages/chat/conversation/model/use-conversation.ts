@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
 import { loadOlderMessages, useMessages } from '@/entities/message';
-import { useMessageEntries } from '@/features/send-message';
+import { useChangeEntries } from '@/features/send-message';
 import type { Chat } from '@/shared/api';
 import { useCurrentUserId } from '@/shared/session';
 
 import { buildMessageRows, type MessageRow } from './message-rows';
 import { useReadMarker } from './use-read-marker';
+import { useUnsentEntries } from './use-unsent-entries';
 
 export interface MessageHistory {
   hasOlderMessages: boolean;
@@ -24,8 +25,9 @@ interface Conversation {
 /** Builds the chat's rows, and marks its messages as read while the screen is visible. */
 export function useConversation(chat: Chat): Conversation {
   const userId = useCurrentUserId();
-  const query = useMessages(chat.id);
-  const entries = useMessageEntries(chat.id);
+  const query = useMessages(chat);
+  const entries = useUnsentEntries(chat.id);
+  const changeEntries = useChangeEntries(chat.id);
   const [readSnapshot] = useState(() => ({
     readSequence: chat.readSequence,
     openedAt: new Date().toISOString(),
@@ -34,8 +36,16 @@ export function useConversation(chat: Chat): Conversation {
   const hasOlderMessages = startSequence > 1;
 
   const rows = useMemo(
-    () => buildMessageRows({ messages, entries, userId, readSnapshot, hasOlderMessages }),
-    [messages, entries, userId, readSnapshot, hasOlderMessages],
+    () =>
+      buildMessageRows({
+        messages,
+        entries,
+        changeEntries,
+        userId,
+        readSnapshot,
+        hasOlderMessages,
+      }),
+    [messages, entries, changeEntries, userId, readSnapshot, hasOlderMessages],
   );
   const olderPage = useMutation({ mutationFn: () => loadOlderMessages(chat.id, startSequence) });
   useReadMarker(chat, messages?.at(-1)?.sequence ?? 0);

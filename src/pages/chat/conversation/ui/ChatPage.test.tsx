@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import * as Haptics from 'expo-haptics';
 
 import { outbox } from '@/shared/outbox';
-import { createTestEvent, createTestUser, renderApp } from '@test/support';
+import { createTestUser, renderApp } from '@test/support';
+import { createTestChat } from '@test/support/test-chat';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -30,26 +29,6 @@ function restoreRequests() {
 }
 
 afterEach(restoreRequests);
-
-async function createTestChat(options) {
-  const { event, organiser, members } = await createTestEvent(options);
-  const path = `/chats/${event.chatId}`;
-  return {
-    event,
-    path,
-    mira: organiser,
-    jonas: members[0],
-    postMessage: (user, body) =>
-      user.api.post(`${path}/messages`, { id: randomUUID(), kind: 'text', body }),
-    async listStoredBodies() {
-      const { items } = await organiser.api.get(`${path}/messages`);
-      return items
-        .filter(({ kind }) => kind === 'text')
-        .map(({ body }) => body)
-        .reverse();
-    },
-  };
-}
 
 async function sendMessage(body) {
   fireEvent.changeText(await screen.findByLabelText('Message'), body);

@@ -1,33 +1,66 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { useParticipants } from '@/entities/participant';
-import type { Chat } from '@/shared/api';
+import { useBlockedUserIds } from '@/features/moderate-message';
+import { NotificationPrompt } from '@/features/push-notifications';
+import type { Chat, Message } from '@/shared/api';
 import { EmptyState, OfflineBanner, QueryState, Screen } from '@/shared/ui';
 
-import { ChatContext } from '../model/chat-context';
+import { ChatContext, type MessageSheet } from '../model/chat-context';
 import { useConversation } from '../model/use-conversation';
+import { ChangeFailureBanner } from './ChangeFailureBanner';
 import { ChatHeader } from './ChatHeader';
-import { Composer } from './Composer';
+import { Composer } from './composer/Composer';
+import { EditComposer } from './composer/EditComposer';
 import { MessageList } from './MessageList';
 import { MessageSkeleton } from './MessageSkeleton';
+import { ParentMessageBar } from './ParentMessageBar';
+import { PinnedMessageBar } from './PinnedMessageBar';
+import { MessageSheets } from './sheets/MessageSheets';
 
 export function Conversation({ chat }: { chat: Chat }): ReactNode {
   const { t } = useTranslation('chat');
   const { query, rows, history } = useConversation(chat);
   const participantsQuery = useParticipants(chat.eventId);
+  const blockedUserIds = useBlockedUserIds();
+  const [sheet, setSheet] = useState<MessageSheet>();
+  const [editedMessage, setEditedMessage] = useState<Message>();
   const context = useMemo(
-    () => ({ eventId: chat.eventId, participants: participantsQuery.data ?? [] }),
-    [chat.eventId, participantsQuery.data],
+    () => ({
+      eventId: chat.eventId,
+      participants: participantsQuery.data ?? [],
+      blockedUserIds,
+      openSheet: setSheet,
+    }),
+    [chat.eventId, participantsQuery.data, blockedUserIds],
   );
   // Rows without their senders' names would change height a moment later.
   const isLoadingNames = participantsQuery.isLoading && !participantsQuery.isFetched;
+  const emptyTextKey = chat.parentChatId ? 'sideChat' : 'conversation';
+
+  const composer = editedMessage ? (
+    <EditComposer
+      key={editedMessage.id}
+      message={editedMessage}
+      onClose={() => setEditedMessage(undefined)}
+    />
+  ) : (
+    <Composer chat={chat} />
+  );
 
   return (
     <ChatContext value={context}>
-      <Screen header={<ChatHeader chat={chat} />} footer={<Composer chatId={chat.id} />}>
+      <Screen header={<ChatHeader chat={chat} />} footer={composer}>
+        {chat.parentMessage ? (
+          <ParentMessageBar message={chat.parentMessage} />
+        ) : (
+          <PinnedMessageBar chat={chat} />
+        )}
         <OfflineBanner className="mx-3 my-2" />
+        <ChangeFailureBanner chatId={chat.id} />
+        <NotificationPrompt />
         {rows.length > 0 && !isLoadingNames ? (
           <MessageList rows={rows} history={history} />
         ) : (
@@ -39,14 +72,23 @@ export function Conversation({ chat }: { chat: Chat }): ReactNode {
               {() => (
                 <EmptyState
                   illustration="chat"
-                  title={t('conversation.emptyTitle')}
-                  message={t('conversation.emptyMessage')}
+                  title={t(`${emptyTextKey}.emptyTitle`)}
+                  message={t(`${emptyTextKey}.emptyMessage`)}
                 />
               )}
             </QueryState>
           </ScrollView>
         )}
       </Screen>
+      {sheet && (
+        <MessageSheets
+          chat={chat}
+          rows={rows}
+          sheet={sheet}
+          onEdit={setEditedMessage}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
     </ChatContext>
   );
 }

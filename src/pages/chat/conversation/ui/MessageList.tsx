@@ -1,9 +1,11 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View, type NativeScrollEvent } from 'react-native';
 
 import type { MessageRow } from '../model/message-rows';
 import type { MessageHistory } from '../model/use-conversation';
 import { HistoryHeader } from './HistoryHeader';
+import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageListItem } from './MessageListItem';
 
 /** Follows new messages while the end is within 20% of the list's height. */
@@ -14,6 +16,15 @@ const renderRow: ListRenderItem<MessageRow> = ({ item }) => <MessageListItem {..
 const getRowKey = (row: MessageRow): string => row.message.id;
 const getRowType = (row: MessageRow): string => row.message.kind;
 
+function isFarFromEnd({
+  contentOffset,
+  contentSize,
+  layoutMeasurement,
+}: NativeScrollEvent): boolean {
+  const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+  return distance > layoutMeasurement.height * SCROLL_ANCHORING.autoscrollToBottomThreshold;
+}
+
 interface MessageListProps {
   rows: MessageRow[];
   history: MessageHistory;
@@ -23,6 +34,7 @@ interface MessageListProps {
 export function MessageList({ rows, history }: MessageListProps): ReactNode {
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const [unreadIndex] = useState(() => rows.findIndex((row) => row.hasUnreadDivider));
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
   const lastEntryId = rows.at(-1)?.entry?.id ?? 0;
   const revealedEntryId = useRef(lastEntryId);
 
@@ -34,21 +46,30 @@ export function MessageList({ rows, history }: MessageListProps): ReactNode {
   }, [lastEntryId]);
 
   return (
-    <FlashList
-      ref={listRef}
-      testID="message-list"
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={getRowKey}
-      getItemType={getRowType}
-      initialScrollIndex={unreadIndex >= 0 ? unreadIndex : undefined}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onStartReached={history.loadOlderPage}
-      onStartReachedThreshold={1}
-      ListHeaderComponent={<HistoryHeader history={history} />}
-      contentContainerStyle={CONTENT_STYLE}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-    />
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        initialScrollIndex={unreadIndex >= 0 ? unreadIndex : undefined}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={history.loadOlderPage}
+        onStartReachedThreshold={1}
+        ListHeaderComponent={<HistoryHeader history={history} />}
+        contentContainerStyle={CONTENT_STYLE}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        onScroll={({ nativeEvent }) => setIsScrolledUp(isFarFromEnd(nativeEvent))}
+      />
+      {isScrolledUp && (
+        <JumpToLatestButton
+          rows={rows}
+          onPress={() => listRef.current?.scrollToEnd({ animated: true })}
+        />
+      )}
+    </View>
   );
 }

@@ -7,8 +7,8 @@ import { useNow } from '@/shared/lib/use-now';
 import { Text } from '@/shared/ui';
 
 import type { MessageRow } from '../model/message-rows';
-import { SystemLine } from './SystemLine';
-import { UserMessage } from './UserMessage';
+import { SystemLine } from './message/SystemLine';
+import { UserMessage } from './message/UserMessage';
 
 function DayDivider({ sentAt }: { sentAt: string }): ReactNode {
   // Renders again as time passes, so that "Today" becomes "Yesterday".

@@ -2,22 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMessageEntries } from '@/features/send-message';
 import { useCurrentUserId } from '@/shared/session';
 import { EmptyState, Header, Screen } from '@/shared/ui';
 
 import { buildMessageRows } from '../model/message-rows';
-import { UserMessage } from './UserMessage';
+import { useUnsentEntries } from '../model/use-unsent-entries';
+import { ChangeFailureBanner } from './ChangeFailureBanner';
+import { UserMessage } from './message/UserMessage';
 
 /** Also shows the messages that could not be sent, so that none is dropped silently. */
 export function UnavailableChat({ chatId }: { chatId: string }): ReactNode {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const userId = useCurrentUserId();
-  const entries = useMessageEntries(chatId);
+  const entries = useUnsentEntries(chatId);
 
   return (
     <Screen isScrollable header={<Header />} contentClassName="px-3">
+      <ChangeFailureBanner chatId={chatId} />
       <EmptyState
         illustration="search"
         title={t('conversation.unavailableTitle')}

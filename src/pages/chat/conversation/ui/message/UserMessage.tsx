@@ -3,10 +3,11 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/shared/ui';
 
-import { usePersonLookup } from '../model/chat-context';
-import type { MessageRow } from '../model/message-rows';
+import { usePersonLookup } from '../../model/chat-context';
+import type { MessageRow } from '../../model/message-rows';
+import { MessageContent } from './MessageContent';
+import { MessageFooter } from './MessageFooter';
 import { SendFailure } from './SendFailure';
-import { TextBubble } from './TextBubble';
 
 const AVATAR_SIZE = 28;
 
@@ -21,7 +22,8 @@ export function UserMessage({ row }: { row: MessageRow }): ReactNode {
         {!isOwn && isGroupEnd && <Avatar {...getPerson(message.senderId)} size={AVATAR_SIZE} />}
       </View>
       <View className={`flex-1 ${isOwn ? 'items-end pl-4' : 'items-start pr-8'}`}>
-        <TextBubble row={row} />
+        <MessageContent row={row} />
+        <MessageFooter message={message} />
         {entry && <SendFailure entry={entry} />}
       </View>
     </View>

@@ -6,9 +6,10 @@ import { View } from 'react-native';
 import { getDraft, setDraft, type MessageEntry } from '@/features/send-message';
 import { getErrorMessage } from '@/shared/i18n';
 import { outbox } from '@/shared/outbox';
-import { Button, confirmAction, Text, Touchable } from '@/shared/ui';
+import { Button, Text, Touchable } from '@/shared/ui';
 
-import { IconCaption } from './IconCaption';
+import { confirmDiscardMessage, discardMessage } from '../../model/discard-message';
+import { IconCaption } from '../IconCaption';
 
 /** What the user can do about a message that failed or was rejected. */
 export function SendFailure({ entry }: { entry: MessageEntry }): ReactNode {
@@ -17,17 +18,7 @@ export function SendFailure({ entry }: { entry: MessageEntry }): ReactNode {
   async function moveToComposer(): Promise<void> {
     const { chatId, input } = entry.payload;
     setDraft(chatId, `${input.body}\n${getDraft(chatId)}`.trim());
-    await outbox.discardEntries([entry.id]);
-  }
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('message.discardTitle'),
-      message: t('message.discardMessage'),
-      confirmLabel: t('message.discardConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await outbox.discardEntries([entry.id]);
+    await discardMessage(entry);
   }
 
   if (entry.status === 'pending') return null;
@@ -47,7 +38,7 @@ export function SendFailure({ entry }: { entry: MessageEntry }): ReactNode {
         {t('message.rejected', { reason: getErrorMessage(entry.error) })}
       </Text>
       <View className="flex-row gap-2">
-        {entry.error?.code !== 'chat_not_found' && (
+        {entry.payload.input.kind === 'text' && entry.error?.code !== 'chat_not_found' && (
           <Button
             size="small"
             variant="soft"
@@ -59,7 +50,7 @@ export function SendFailure({ entry }: { entry: MessageEntry }): ReactNode {
           size="small"
           variant="secondary"
           label={t('message.discard')}
-          onPress={() => void confirmDiscard()}
+          onPress={() => void confirmDiscardMessage(entry)}
         />
       </View>
     </View>

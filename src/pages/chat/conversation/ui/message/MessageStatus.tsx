@@ -9,7 +9,7 @@ import type { ColorToken } from '@/shared/config';
 import { formatTime } from '@/shared/lib/dates';
 import { Icon, Text } from '@/shared/ui';
 
-import type { MessageRow } from '../model/message-rows';
+import type { MessageRow } from '../../model/message-rows';
 
 const DELIVERY_MARKS = {
   sent: { icon: Check, labelKey: 'message.sent' },
@@ -18,11 +18,13 @@ const DELIVERY_MARKS = {
   rejected: { icon: CircleAlert, labelKey: 'message.notSent' },
 } as const;
 
-/** The time of a message, and the delivery mark of the user's own. */
+/** The time of a message, and the delivery mark of the user's own message or change. */
 export function MessageStatus({ row, color }: { row: MessageRow; color: ColorToken }): ReactNode {
   const { t } = useTranslation('chat');
-  const { sentAt, editedAt, deletedAt } = row.message;
-  const { icon, labelKey } = DELIVERY_MARKS[row.entry?.status ?? 'sent'];
+  const { sentAt, editedAt, deletedAt, state } = row.message;
+  const { icon, labelKey } =
+    DELIVERY_MARKS[row.entry?.status ?? (row.hasUnsentChanges ? 'pending' : 'sent')];
+  const hasMark = row.hasUnsentChanges || (row.isOwn && !deletedAt && state !== 'cancelled');
   const time = formatTime(sentAt);
 
   return (
@@ -30,7 +32,7 @@ export function MessageStatus({ row, color }: { row: MessageRow; color: ColorTok
       <Text variant="micro" weight="regular" color={color} isTabular>
         {editedAt && !deletedAt ? t('message.edited', { time }) : time}
       </Text>
-      {row.isOwn && !deletedAt && <Icon icon={icon} size={12} color={color} label={t(labelKey)} />}
+      {hasMark && <Icon icon={icon} size={12} color={color} label={t(labelKey)} />}
     </View>
   );
 }

@@ -1,0 +1,23 @@
+import { find as findLinks } from 'linkifyjs';
+
+/** Other schemes, such as `file:`, stay text. */
+const OPENABLE_URL_PATTERN = /^(https?|mailto):/i;
+
+interface TextSegment {
+  text: string;
+  url?: string;
+}
+
+export function splitLinks(text: string): TextSegment[] {
+  const segments: TextSegment[] = [];
+  let startIndex = 0;
+  for (const link of findLinks(text, { defaultProtocol: 'https' })) {
+    if (!OPENABLE_URL_PATTERN.test(link.href)) continue;
+    segments.push(
+      { text: text.slice(startIndex, link.start) },
+      { text: link.value, url: link.href },
+    );
+    startIndex = link.end;
+  }
+  return [...segments, { text: text.slice(startIndex) }].filter((segment) => segment.text);
+}

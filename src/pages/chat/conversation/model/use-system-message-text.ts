@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { describeSystemMessage } from '@/entities/message';
+import type { SystemMessage } from '@/shared/api';
+import { useCurrentUserId } from '@/shared/session';
+
+import { usePersonLookup } from './chat-context';
+
+/** Returns a function that words a system message with the names of the chat's participants. */
+export function useSystemMessageText(): (message: SystemMessage) => string {
+  const { t } = useTranslation('chat');
+  const currentUserId = useCurrentUserId();
+  const getPerson = usePersonLookup();
+
+  return (message) =>
+    describeSystemMessage(message, (userId) =>
+      userId === currentUserId && userId === message.senderId
+        ? t('you')
+        : getPerson(userId).displayName,
+    );
+}
