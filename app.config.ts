@@ -60,7 +60,11 @@ const config: ExpoConfig = {
       category: ['BROWSABLE', 'DEFAULT'],
       data: LINK_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
     })),
-    permissions: ['android.permission.POST_NOTIFICATIONS'],
+    permissions: [
+      'android.permission.POST_NOTIFICATIONS',
+      // expo-task-manager schedules persisted jobs.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
     // Plugins add these, but the app draws no overlay and reads media only through the picker.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
