@@ -9,6 +9,7 @@ import { createDevServer } from './create-dev-server.ts';
 import { createDatabaseIfMissing, DATABASE_URL } from './databases.ts';
 import demo from './demo/demo.json' with { type: 'json' };
 import { seedDemoData } from './demo/index.ts';
+import { startLiveTrip } from './demo/live-trip.ts';
 
 function getLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
@@ -33,6 +34,7 @@ await runUntilSignal(async () => {
     onCode: (address, code) => console.log(`Sign-in code for ${address}: ${code}`),
   });
   await seedDemoData(server.context);
+  await startLiveTrip(server.context);
 
   console.log(`API: http://localhost:${server.port} (from a phone: ${config.PUBLIC_URL})`);
   console.log('Test logins (each code is printed here when you request it):');
