@@ -1,3 +1,11 @@
-import type { CameraAdapters } from '@/shared/device';
+import type { Camera, CameraAdapters } from '@/shared/device';
 
-export const previewCameraAdapters: CameraAdapters = {};
+import { CameraPreview } from './CameraPreview';
+
+async function hasPermission(): Promise<boolean> {
+  return localStorage.getItem('device:cameraPermission') !== 'denied';
+}
+
+const camera: Camera = { requestPermission: hasPermission, hasPermission, Preview: CameraPreview };
+
+export const previewCameraAdapters: CameraAdapters = { getCamera: () => camera };

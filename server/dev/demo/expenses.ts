@@ -3,11 +3,16 @@ import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 
 import type { ServerContext } from '../../src/context.ts';
-import type { ExpenseRow } from '../../src/db/tables/expenses.ts';
+import type {
+  ExpenseRow,
+  NewExpenseRow,
+  NewSettlementRow,
+  SettlementRow,
+} from '../../src/db/tables/expenses.ts';
 import { listActiveUserIds } from '../../src/modules/access/index.ts';
-import { listExpenseEntries } from '../../src/modules/expenses/balances/ledger-entries.ts';
-import { postLedgerEntries } from '../../src/modules/expenses/balances/service.ts';
-import { insertExpense } from '../../src/modules/expenses/repository.ts';
+import { addLedgerRecords } from '../../src/modules/expenses/index.ts';
+import { saveRecurrence } from '../../src/modules/expenses/recurrences/repository.ts';
+import { getNextDate } from '../../src/modules/expenses/recurrences/schedule.ts';
 import demo from './demo.json' with { type: 'json' };
 
 /** An expense in which every participant has the share `shareMinor`. */
@@ -20,6 +25,15 @@ type DemoExpense = [
   currency?: string,
 ];
 
+type DemoSettlement = [
+  ageDays: number,
+  sender: keyof typeof demo.users,
+  recipient: keyof typeof demo.users,
+  amountMinor: number,
+  status: SettlementRow['status'],
+];
+
+const MONTHLY_TITLES = ['Electricity', 'Internet'];
 const LONG_TITLE = 'Charter flight, three coaches and the whole lakeside hotel for the entire week';
 
 const EXPENSES_BY_EVENT_ID: Record<string, DemoExpense[]> = {
@@ -30,9 +44,9 @@ const EXPENSES_BY_EVENT_ID: Record<string, DemoExpense[]> = {
     [0, 'mira', 'Guesthouse', 'lodging', 4700],
   ],
   [demo.events.pastTrip.id]: [
-    [41, 'mira', 'Lakeside cabin', 'lodging', 2400],
-    [41, 'jonas', 'Dinner at the brewery', 'food', 2400],
-    [40, 'priya', 'Boat hire', 'activities', 2400],
+    [41, 'mira', 'Lakeside cabin', 'lodging', 6000],
+    [41, 'jonas', 'Dinner at the brewery', 'food', 3200],
+    [40, 'priya', 'Boat hire', 'activities', 1200],
     [40, 'leo', 'Train home', 'transport', 2400],
   ],
   [demo.events.household.id]: [
@@ -50,26 +64,68 @@ const EXPENSES_BY_EVENT_ID: Record<string, DemoExpense[]> = {
   ],
 };
 
+const SETTLEMENTS_BY_EVENT_ID: Record<string, DemoSettlement[]> = {
+  [demo.events.pastTrip.id]: [
+    [39, 'leo', 'mira', 3200, 'confirmed'],
+    [37, 'priya', 'mira', 8000, 'confirmed'],
+  ],
+  [demo.events.roadTrip.id]: [
+    [0, 'jonas', 'priya', 2080, 'proposed'],
+    [0, 'leo', 'mira', 5000, 'paid'],
+  ],
+  [demo.events.household.id]: [[2, 'priya', 'jonas', 1040, 'disputed']],
+};
+
+function buildExpense(eventId: string, userIds: string[], demoExpense: DemoExpense): NewExpenseRow {
+  const [ageDays, payer, title, category, shareMinor, currency = 'EUR'] = demoExpense;
+  const id = randomUUID();
+  return {
+    id,
+    eventId,
+    authorId: demo.users[payer].id,
+    payerId: demo.users[payer].id,
+    title,
+    category,
+    amountMinor: shareMinor * userIds.length,
+    currency,
+    splitMode: 'equal',
+    splits: userIds.map((userId) => ({ userId, amountMinor: shareMinor })),
+    date: dayjs().subtract(ageDays, 'day').format('YYYY-MM-DD'),
+    recurrenceId: MONTHLY_TITLES.includes(title) ? id : null,
+  };
+}
+
+function buildSettlement(eventId: string, demoSettlement: DemoSettlement): NewSettlementRow {
+  const [ageDays, sender, recipient, amountMinor, status] = demoSettlement;
+  return {
+    id: randomUUID(),
+    eventId,
+    authorId: demo.users[sender].id,
+    fromId: demo.users[sender].id,
+    toId: demo.users[recipient].id,
+    amountMinor,
+    currency: 'EUR',
+    status,
+    updatedAt: dayjs().subtract(ageDays, 'day').toISOString(),
+  };
+}
+
 export async function seedExpenses(context: ServerContext): Promise<void> {
   for (const [eventId, demoExpenses] of Object.entries(EXPENSES_BY_EVENT_ID)) {
     const userIds = await listActiveUserIds(context.db, eventId);
+    const expenses = demoExpenses.map((expense) => buildExpense(eventId, userIds, expense));
+    const demoSettlements = SETTLEMENTS_BY_EVENT_ID[eventId] ?? [];
+    const settlements = demoSettlements.map((settlement) => buildSettlement(eventId, settlement));
+    await addLedgerRecords(context, eventId, { expenses, settlements });
 
-    for (const [ageDays, payer, title, category, shareMinor, currency = 'EUR'] of demoExpenses) {
-      const expense = {
-        id: randomUUID(),
+    for (const { id, date } of expenses.filter((expense) => expense.recurrenceId)) {
+      const schedule = { interval: 'month' as const, startDate: date, occurrenceCount: 1 };
+      await saveRecurrence(context.db, {
+        id,
         eventId,
-        authorId: demo.users[payer].id,
-        payerId: demo.users[payer].id,
-        title,
-        category,
-        amountMinor: shareMinor * userIds.length,
-        currency,
-        splitMode: 'equal' as const,
-        splits: userIds.map((userId) => ({ userId, amountMinor: shareMinor })),
-        date: dayjs().subtract(ageDays, 'day').format('YYYY-MM-DD'),
-      };
-      await insertExpense(context.db, expense);
-      await postLedgerEntries(context, eventId, listExpenseEntries(expense));
+        ...schedule,
+        nextDate: getNextDate(schedule),
+      });
     }
   }
 }

@@ -41,3 +41,18 @@ export async function createTestLedger(server) {
   const { event, organiser, members } = await createTestEvent(server, { memberCount: 2 });
   return { event, ana: organiser, ben: members[0], cleo: members[1] };
 }
+
+export function postSettlement(event, author, fields) {
+  const input = { id: randomUUID(), currency: 'EUR', ...fields };
+  return author.api.post(`/events/${event.id}/settlements`).send(input);
+}
+
+export async function listChatPayloads(user, event, type) {
+  const { body } = await user.api.get(`/chats/${event.chatId}/messages`).expect(200);
+  return body.items.map((message) => message.payload).filter((payload) => payload?.type === type);
+}
+
+export async function listTestExpenses(event, user, query = {}) {
+  const { body } = await user.api.get(`/events/${event.id}/expenses`).query(query).expect(200);
+  return body.items;
+}

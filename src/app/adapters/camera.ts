@@ -1,3 +1,5 @@
 import type { CameraAdapters } from '@/shared/device';
 
-export const nativeCameraAdapters: CameraAdapters = {};
+export const nativeCameraAdapters: CameraAdapters = {
+  getCamera: () => require('./native-camera').nativeCamera,
+};

@@ -1,4 +1,8 @@
-import { createExpenseOperation, invalidateLedger } from '@/entities/expense';
+import {
+  changeExpenseOperation,
+  invalidateLedger,
+  useWaitingSettlements,
+} from '@/entities/expense';
 import { subscribeToEventUpdates } from '@/shared/api';
 import { combineSubscriptions } from '@/shared/lib/subscriptions';
 
@@ -9,6 +13,7 @@ export const expenseModule: AppModule = {
     name: 'ExpensesTab',
     path: 'expenses',
     getComponent: () => require('@/pages/expense/expenses-tab').ExpensesTabPage,
+    useBadgeCount: () => useWaitingSettlements().data?.length ?? 0,
   },
   screens: [
     {
@@ -27,8 +32,48 @@ export const expenseModule: AppModule = {
       path: 'events/:eventId/settle-up',
       getComponent: () => require('@/pages/expense/settle-up').SettleUpPage,
     },
+    {
+      name: 'ExpenseDetail',
+      path: 'events/:eventId/expenses/:expenseId',
+      getComponent: () => require('@/pages/expense/expense-detail').ExpenseDetailPage,
+    },
+    {
+      name: 'MemberBalance',
+      path: 'events/:eventId/balances/:userId',
+      getComponent: () => require('@/pages/expense/member-balance').MemberBalancePage,
+    },
+    {
+      name: 'Spending',
+      path: 'events/:eventId/spending',
+      getComponent: () => require('@/pages/expense/spending').SpendingPage,
+    },
+    {
+      name: 'Recurrences',
+      path: 'events/:eventId/repeating-expenses',
+      getComponent: () => require('@/pages/expense/recurrences').RecurrencesPage,
+    },
+    {
+      name: 'ImportExpenses',
+      path: 'events/:eventId/import-expenses',
+      getComponent: () => require('@/pages/expense/import-expenses').ImportExpensesPage,
+    },
+    {
+      name: 'ReceiptScan',
+      options: { animation: 'slide_from_bottom' },
+      getComponent: () => require('@/pages/expense/receipt-scan').ReceiptScanPage,
+    },
+    {
+      name: 'ReceiptViewer',
+      options: { animation: 'slide_from_bottom' },
+      getComponent: () => require('@/pages/expense/receipt-viewer').ReceiptViewerPage,
+    },
+    {
+      name: 'ClaimGuest',
+      path: 'claim/:token',
+      getComponent: () => require('@/pages/expense/claim-guest').ClaimGuestPage,
+    },
   ],
-  outboxOperations: [createExpenseOperation],
+  outboxOperations: [changeExpenseOperation],
   subscribe: () =>
     combineSubscriptions(
       subscribeToEventUpdates('expenses', invalidateLedger),

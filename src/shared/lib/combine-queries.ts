@@ -1,6 +1,6 @@
 import type { FetchStatus } from '@tanstack/react-query';
 
-interface QueryResult<Data> {
+export interface QueryResult<Data> {
   data: Data | undefined;
   error: unknown;
   fetchStatus: FetchStatus;

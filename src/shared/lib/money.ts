@@ -1,19 +1,18 @@
 import { data as currencyRecords } from 'currency-codes';
 
+import { DEVICE_DECIMAL_SEPARATOR, parseDecimal, type DecimalProblem } from './parse-decimal';
+
 const MAX_AMOUNT_MINOR = 10 ** 12;
 const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00a0';
-const DEVICE_DECIMAL_SEPARATOR: string = (0.5).toLocaleString().includes(',') ? ',' : '.';
-/** Groups of three digits, or the Indian groups of two, with one kind of separator. */
-const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([., '’])(\d{2,3}\1)*\d{3}$/;
 
 const decimalCountsByCurrency = new Map(currencyRecords.map(({ code, digits }) => [code, digits]));
 const symbolsByCurrency = new Map<string, string>();
 
 /** `getErrorMessage` turns it into a sentence. */
 export interface AmountError {
-  code: `amount_${'empty' | 'invalid' | 'ambiguous' | 'too_precise' | 'not_whole' | 'too_large'}`;
-  details: { currency: string; decimalCount: number; maxAmount: string };
+  code: `amount_${DecimalProblem | 'too_large' | 'zero'}`;
+  details?: { currency: string; decimalCount: number; maxAmount: string };
 }
 
 type ParsedAmount =
@@ -64,58 +63,25 @@ export function formatSignedMoney(amountMinor: number, currency: string): string
   return (amountMinor > 0 ? '+' : '') + formatMoney(amountMinor, currency);
 }
 
-/** Converts the full-width, Arabic and Persian digits and separators of keypads to ASCII. */
-function normalizeDigits(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/\u066b/g, '.')
-    .replace(/\u066c/g, ' ');
-}
-
-/**
- * Reads an amount as people type it: "86,40", "1,659.84", "1.659,84" or "€ 1 659". One separator
- * before exactly three digits is a decimal separator if it is `deviceDecimalSeparator`, so that a
- * mistyped "12.345" is refused and not read as twelve thousand. Zero is a valid result.
- */
+/** As `parseDecimal`, and ignores the currency's own code or symbol. Zero is a valid result. */
 export function parseAmount(
   text: string,
   currency: string,
   deviceDecimalSeparator = DEVICE_DECIMAL_SEPARATOR,
 ): ParsedAmount {
   const decimalCount = getDecimalCount(currency);
-  const createFailure = (code: AmountError['code']): ParsedAmount => {
-    const maxAmount = formatMoney(MAX_AMOUNT_MINOR, currency);
-    return { error: { code, details: { currency, decimalCount, maxAmount } } };
-  };
-
-  const numberText = normalizeDigits(text)
+  const numberText = text
     .toUpperCase()
     .replace(currency, '')
-    .replace(getCurrencySymbol(currency), '')
-    .trim();
-  if (numberText === '') return createFailure('amount_empty');
+    .replace(getCurrencySymbol(currency), '');
+  const { digits, problem } = parseDecimal(numberText, decimalCount, deviceDecimalSeparator);
+  if (!problem && Number(digits) <= MAX_AMOUNT_MINOR) return { amountMinor: Number(digits) };
 
-  const ambiguousSeparator = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(numberText)?.[1];
-  const isDeviceDecimal = decimalCount > 0 && ambiguousSeparator === deviceDecimalSeparator;
-  if (ambiguousSeparator && !isDeviceDecimal && decimalCount >= 3) {
-    return createFailure('amount_ambiguous');
-  }
+  const details = { currency, decimalCount, maxAmount: formatMoney(MAX_AMOUNT_MINOR, currency) };
+  return { error: { code: `amount_${problem ?? 'too_large'}`, details } };
+}
 
-  const isGroupedInteger = GROUPED_INTEGER_PATTERN.test(numberText) && !isDeviceDecimal;
-  const decimalMatch = isGroupedInteger ? null : /^(.*)([.,])(\d*)$/.exec(numberText);
-  const [, integerText = numberText, decimalSeparator, fractionText = ''] = decimalMatch ?? [];
-  const groupSeparator = GROUPED_INTEGER_PATTERN.exec(integerText)?.[1];
-  const isIntegerValid = groupSeparator
-    ? groupSeparator !== decimalSeparator
-    : /^\d+$/.test(integerText + fractionText);
-  if (!isIntegerValid) return createFailure('amount_invalid');
-
-  if (fractionText.length > decimalCount) {
-    return createFailure(decimalCount === 0 ? 'amount_not_whole' : 'amount_too_precise');
-  }
-  const amountMinor = Number(
-    integerText.replace(/\D/g, '') + fractionText.padEnd(decimalCount, '0'),
-  );
-  return amountMinor > MAX_AMOUNT_MINOR ? createFailure('amount_too_large') : { amountMinor };
+export function parsePositiveAmount(text: string, currency: string): ParsedAmount {
+  const result = parseAmount(text, currency);
+  return result.amountMinor === 0 ? { error: { code: 'amount_zero' } } : result;
 }

@@ -6,6 +6,7 @@ import {
   createTestExpense,
   createTestLedger,
   getBalanceAmounts,
+  listChatPayloads,
 } from '../../../test/support/test-expense.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { connectTestSocket } from '../../../test/support/test-socket.ts';
@@ -15,11 +16,6 @@ const server = await startTestServer();
 
 function postExpense(user, event, input) {
   return user.api.post(`/events/${event.id}/expenses`).send(input);
-}
-
-async function listChatPayloads(user, event, type) {
-  const { body } = await user.api.get(`/chats/${event.chatId}/messages`).expect(200);
-  return body.items.map((message) => message.payload).filter((payload) => payload?.type === type);
 }
 
 describe('POST /events/{id}/expenses', () => {

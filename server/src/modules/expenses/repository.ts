@@ -1,26 +1,48 @@
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, or, sql, sum, type SQL } from 'drizzle-orm';
 
-import { NOW } from '../../db/columns.ts';
 import type { Database } from '../../db/connection.ts';
-import { definePreparedQuery } from '../../db/queries.ts';
-import { participants } from '../../db/tables/events.ts';
-import { expenses, type ExpenseRow } from '../../db/tables/expenses.ts';
-import type { ExpenseSortKey } from './schemas.ts';
+import { definePreparedQuery, getFirstRow } from '../../db/queries.ts';
+import {
+  events,
+  participants,
+  type EventRow,
+  type ParticipantRow,
+} from '../../db/tables/events.ts';
+import { expenses, type ExpenseRow, type NewExpenseRow } from '../../db/tables/expenses.ts';
+import type { CategorySpending, ExpenseQuery, ExpenseSortKey } from './schemas.ts';
 
 type NewExpense = Omit<ExpenseRow, 'sequence' | 'createdAt' | 'deletedAt'>;
 
-const getParticipantIdsQuery = definePreparedQuery((db) =>
+const getLockQuery = definePreparedQuery((db) =>
   db
-    .select({ userId: participants.userId })
+    .select()
+    .from(events)
+    .where(eq(events.id, sql.placeholder('eventId')))
+    .for('no key update')
+    .prepare('lock_ledger'),
+);
+
+/** Locks the event's row until the transaction ends. Every change to a ledger starts with this. */
+export async function lockLedger(db: Database, eventId: string): Promise<EventRow | undefined> {
+  const [event] = await getLockQuery(db).execute({ eventId });
+  return event;
+}
+
+const getParticipantsQuery = definePreparedQuery((db) =>
+  db
+    .select({ userId: participants.userId, status: participants.status })
     .from(participants)
     .where(eq(participants.eventId, sql.placeholder('eventId')))
-    .prepare('list_ledger_participant_ids'),
+    .prepare('list_participant_statuses'),
 );
 
 /** Includes removed participants, who remain part of the ledger. */
-export async function listParticipantIds(db: Database, eventId: string): Promise<Set<string>> {
-  const rows = await getParticipantIdsQuery(db).execute({ eventId });
-  return new Set(rows.map((row) => row.userId));
+export async function getStatusesByUserId(
+  db: Database,
+  eventId: string,
+): Promise<Map<string, ParticipantRow['status']>> {
+  const rows = await getParticipantsQuery(db).execute({ eventId });
+  return new Map(rows.map((row) => [row.userId, row.status]));
 }
 
 const getInsertQuery = definePreparedQuery((db) =>
@@ -38,6 +60,10 @@ const getInsertQuery = definePreparedQuery((db) =>
       splitMode: sql.placeholder('splitMode'),
       splits: sql.placeholder('splits'),
       date: sql.placeholder('date'),
+      originalAmountMinor: sql.placeholder('originalAmountMinor'),
+      originalCurrency: sql.placeholder('originalCurrency'),
+      receiptKey: sql.placeholder('receiptKey'),
+      recurrenceId: sql.placeholder('recurrenceId'),
     })
     .onConflictDoNothing()
     .returning()
@@ -53,21 +79,36 @@ export async function insertExpense(
   return row;
 }
 
-/** Locks the row until the transaction ends. Also finds a deleted expense. */
-export async function lockExpense(db: Database, id: string): Promise<ExpenseRow | undefined> {
-  const [row] = await db.select().from(expenses).where(eq(expenses.id, id)).for('update');
+export async function insertExpenses(db: Database, rows: NewExpenseRow[]): Promise<void> {
+  if (rows.length > 0) await db.insert(expenses).values(rows);
+}
+
+/** Also finds a deleted expense. */
+export async function findExpense(db: Database, id: string): Promise<ExpenseRow | undefined> {
+  const [row] = await db.select().from(expenses).where(eq(expenses.id, id));
   return row;
 }
 
-export async function markExpenseDeleted(db: Database, id: string): Promise<void> {
-  await db.update(expenses).set({ deletedAt: NOW }).where(eq(expenses.id, id));
+export async function updateExpenseRow(
+  db: Database,
+  id: string,
+  changes: Partial<NewExpenseRow>,
+): Promise<ExpenseRow> {
+  return getFirstRow(await db.update(expenses).set(changes).where(eq(expenses.id, id)).returning());
 }
 
-/** Newest first, starting after the sort key `after`. */
+export function matchExpensesOfUser(userId: string): SQL | undefined {
+  return or(
+    eq(expenses.payerId, userId),
+    sql`${expenses.splits} @> ${JSON.stringify([{ userId }])}`,
+  );
+}
+
+/** Returns `limit + 1` rows, newest first, starting after the sort key `after`. */
 export function listExpenseRows(
   db: Database,
   eventId: string,
-  { after, rowCount }: { after?: ExpenseSortKey; rowCount: number },
+  { limit, search, userId, after }: ExpenseQuery & { after?: ExpenseSortKey },
 ): Promise<ExpenseRow[]> {
   return db
     .select()
@@ -76,9 +117,27 @@ export function listExpenseRows(
       and(
         eq(expenses.eventId, eventId),
         isNull(expenses.deletedAt),
+        search ? sql`strpos(lower(${expenses.title}), lower(${search})) > 0` : undefined,
+        userId ? matchExpensesOfUser(userId) : undefined,
         after && sql`(${expenses.date}, ${expenses.sequence}) < (${after.date}, ${after.sequence})`,
       ),
     )
     .orderBy(desc(expenses.date), desc(expenses.sequence))
-    .limit(rowCount);
+    .limit(limit + 1);
+}
+
+/** Largest amount first. */
+export function sumSpending(db: Database, eventId: string): Promise<CategorySpending[]> {
+  const amountMinor = sum(expenses.amountMinor).mapWith(Number);
+  return db
+    .select({
+      category: expenses.category,
+      currency: expenses.currency,
+      amountMinor,
+      expenseCount: count(),
+    })
+    .from(expenses)
+    .where(and(eq(expenses.eventId, eventId), isNull(expenses.deletedAt)))
+    .groupBy(expenses.category, expenses.currency)
+    .orderBy(desc(amountMinor), expenses.category);
 }

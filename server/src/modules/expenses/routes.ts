@@ -1,8 +1,15 @@
 import { defineRoute } from '../../http/define-route.ts';
-import { pageQuerySchema } from '../../http/pagination.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
-import { expenseInputSchema, expensePageSchema, expenseSchema } from './schemas.ts';
-import { createExpense, deleteExpense, listExpenses } from './service.ts';
+import { deleteExpense, restoreExpense, updateExpense } from './edit-service.ts';
+import {
+  expenseInputSchema,
+  expensePageSchema,
+  expenseQuerySchema,
+  expenseSchema,
+  expenseUpdateSchema,
+  spendingSchema,
+} from './schemas.ts';
+import { createExpense, getExpense, getSpending, listExpenses } from './service.ts';
 
 export const expenseRoutes = [
   defineRoute({
@@ -24,10 +31,52 @@ export const expenseRoutes = [
     path: '/events/{id}/expenses',
     access: 'profile',
     params: idParamsSchema,
-    query: pageQuerySchema,
+    query: expenseQuerySchema,
     response: expensePageSchema,
     handle: ({ context, caller, params, query }) =>
       listExpenses(context, caller.userId, params.id, query),
+  }),
+  defineRoute({
+    operationId: 'getSpending',
+    summary: "Get an event's spending per category and currency",
+    method: 'get',
+    path: '/events/{id}/spending',
+    access: 'profile',
+    params: idParamsSchema,
+    response: spendingSchema,
+    handle: ({ context, caller, params }) => getSpending(context, caller.userId, params.id),
+  }),
+  defineRoute({
+    operationId: 'getExpense',
+    summary: 'Get an expense, also a deleted one',
+    method: 'get',
+    path: '/expenses/{id}',
+    access: 'profile',
+    params: idParamsSchema,
+    response: expenseSchema,
+    handle: ({ context, caller, params }) => getExpense(context, caller.userId, params.id),
+  }),
+  defineRoute({
+    operationId: 'updateExpense',
+    summary: 'Replace an expense, as its author, its payer or an organiser',
+    method: 'put',
+    path: '/expenses/{id}',
+    access: 'profile',
+    params: idParamsSchema,
+    body: expenseUpdateSchema,
+    response: expenseSchema,
+    handle: ({ context, caller, params, body }) =>
+      updateExpense(context, caller.userId, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'restoreExpense',
+    summary: 'Undo the deletion of an expense',
+    method: 'post',
+    path: '/expenses/{id}/restore',
+    access: 'profile',
+    params: idParamsSchema,
+    response: expenseSchema,
+    handle: ({ context, caller, params }) => restoreExpense(context, caller.userId, params.id),
   }),
   defineRoute({
     operationId: 'deleteExpense',

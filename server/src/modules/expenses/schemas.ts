@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { expenseCategory, splitMode } from '../../db/tables/expenses.ts';
-import { createPageSchema } from '../../http/pagination.ts';
+import { expenseCategory, repeatInterval, splitMode } from '../../db/tables/expenses.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import {
   amountMinorSchema,
   calendarDateSchema,
@@ -12,6 +12,7 @@ import {
   MAX_AMOUNT_MINOR,
 } from '../../http/schemas.ts';
 
+export const MAX_TITLE_LENGTH = 120;
 const MAX_SPLIT_COUNT = 500;
 const MAX_SHARE_COUNT = 1000;
 
@@ -25,33 +26,71 @@ const splitSchema = z
   })
   .meta({ id: 'Split' });
 
-export const expenseInputSchema = z
+export const positiveAmountSchema = z.int().min(1).max(MAX_AMOUNT_MINOR);
+export const repeatIntervalSchema = z
+  .enum(repeatInterval.enumValues)
+  .meta({ id: 'RepeatInterval' });
+
+export const expenseUpdateSchema = z
   .object({
-    id: idSchema,
     payerId: idSchema,
-    amountMinor: z.int().min(1).max(MAX_AMOUNT_MINOR),
+    amountMinor: positiveAmountSchema,
     currency: currencySchema,
-    title: createTextSchema(1, 120),
+    title: createTextSchema(1, MAX_TITLE_LENGTH),
     category: categorySchema.optional(),
     splitMode: z.enum(splitMode.enumValues).meta({ id: 'SplitMode' }),
     splits: z.array(splitSchema).min(1).max(MAX_SPLIT_COUNT),
     date: calendarDateSchema,
+    originalAmountMinor: positiveAmountSchema.nullish(),
+    originalCurrency: currencySchema.nullish(),
+    receiptKey: idSchema.nullish(),
+  })
+  .meta({ id: 'ExpenseUpdate' });
+export type ExpenseUpdate = z.infer<typeof expenseUpdateSchema>;
+
+export const expenseInputSchema = z
+  .object({
+    id: idSchema,
+    ...expenseUpdateSchema.shape,
+    repeatInterval: repeatIntervalSchema.optional(),
   })
   .meta({ id: 'ExpenseInput' });
 export type ExpenseInput = z.infer<typeof expenseInputSchema>;
 
 export const expenseSchema = z
   .object({
-    ...expenseInputSchema.shape,
+    id: idSchema,
+    ...expenseUpdateSchema.shape,
     category: categorySchema,
     eventId: idSchema,
     authorId: idSchema,
+    recurrenceId: idSchema.nullable(),
     createdAt: instantSchema,
     deletedAt: instantSchema.nullable(),
   })
   .meta({ id: 'Expense' });
 
 export const expensePageSchema = createPageSchema(expenseSchema, 'ExpensePage');
+
+export const expenseQuerySchema = pageQuerySchema.extend({
+  search: createTextSchema(0, MAX_TITLE_LENGTH).optional().describe('A part of the title.'),
+  userId: idSchema.optional().describe('Only the expenses that this person paid or shares.'),
+});
+export type ExpenseQuery = z.infer<typeof expenseQuerySchema>;
+
+const categorySpendingSchema = z
+  .object({
+    category: categorySchema,
+    currency: z.string(),
+    amountMinor: z.int(),
+    expenseCount: z.int(),
+  })
+  .meta({ id: 'CategorySpending' });
+export type CategorySpending = z.infer<typeof categorySpendingSchema>;
+
+export const spendingSchema = z
+  .object({ categories: z.array(categorySpendingSchema) })
+  .meta({ id: 'Spending' });
 
 export const expenseSortKeySchema = z.object({ date: calendarDateSchema, sequence: z.int() });
 export type ExpenseSortKey = z.infer<typeof expenseSortKeySchema>;

@@ -1,111 +1,94 @@
 import type { ServerContext } from '../../context.ts';
-import type { EventRow } from '../../db/tables/events.ts';
 import type { ExpenseRow } from '../../db/tables/expenses.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { ForbiddenError, IdConflictError, NotFoundError } from '../../http/errors.ts';
-import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
+import { IdConflictError, NotFoundError } from '../../http/errors.ts';
+import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
+import { requireParticipant } from '../access/index.ts';
+import { attachMedia } from '../media/index.ts';
+import { listExpenseEntries } from './balances/ledger-entries.ts';
+import { EXPENSE_DEFAULTS } from './expense-defaults.ts';
+import { postExpenseMessage } from './expense-message.ts';
+import { requireVisibleExpense } from './ledger-access.ts';
+import { postLedgerEntries } from './post-ledger-entries.ts';
+import { startRecurrence } from './recurrences/service.ts';
 import {
-  emitEventUpdate,
-  findMembership,
-  hasPermission,
-  requireParticipant,
-} from '../access/index.ts';
-import { postSystemMessage } from '../chats/index.ts';
-import { listExpenseEntries, reverseEntries } from './balances/ledger-entries.ts';
-import { postLedgerEntries } from './balances/service.ts';
-import {
+  findExpense,
+  getStatusesByUserId,
   insertExpense,
   listExpenseRows,
-  listParticipantIds,
-  lockExpense,
-  markExpenseDeleted,
+  lockLedger,
+  sumSpending,
 } from './repository.ts';
-import { expenseSortKeySchema, type ExpenseInput } from './schemas.ts';
-import { validateExpense } from './validate-expense.ts';
-
-/** Locks an expense that `userId` may change: as its author, as its payer or as an organiser. */
-async function requireEditableExpense(
-  context: ServerContext,
-  expenseId: string,
-  userId: string,
-): Promise<{ event: EventRow; expense: ExpenseRow }> {
-  const expense = await lockExpense(context.db, expenseId);
-  const membership = expense && (await findMembership(context.db, expense.eventId, userId));
-  if (!expense || membership?.participant.status !== 'active') {
-    throw new NotFoundError('expense', expenseId);
-  }
-
-  const isOwnExpense = userId === expense.authorId || userId === expense.payerId;
-  if (!isOwnExpense && !hasPermission(membership.participant.role, 'moderateContent')) {
-    throw new ForbiddenError(
-      'expense_not_editable',
-      `only the author, the payer or an organiser can change expense ${expenseId}`,
-    );
-  }
-  return { event: membership.event, expense };
-}
-
-async function publishExpenseChange(
-  context: ServerContext,
-  event: EventRow,
-  userId: string,
-  type: 'expenseAdded' | 'expenseDeleted',
-  { id, title, amountMinor, currency }: ExpenseRow,
-): Promise<void> {
-  const payload = { type, expenseId: id, title, amountMinor, currency };
-  await postSystemMessage(context, event, userId, payload);
-  emitEventUpdate(context, event.id, 'expenses');
-}
+import {
+  expenseSortKeySchema,
+  type CategorySpending,
+  type ExpenseInput,
+  type ExpenseQuery,
+} from './schemas.ts';
+import { findExpenseError } from './validate-expense.ts';
 
 /** A replay by the same author in the same event returns the stored expense and changes nothing. */
-export async function createExpense(
+export function createExpense(
   context: ServerContext,
   authorId: string,
   eventId: string,
-  input: ExpenseInput,
+  { repeatInterval, ...input }: ExpenseInput,
 ): Promise<ExpenseRow> {
-  const { event } = await requireParticipant(context, eventId, authorId);
-  validateExpense(input, await listParticipantIds(context.db, eventId));
+  const recurrenceId = repeatInterval ? input.id : null;
+  const newExpense = { ...EXPENSE_DEFAULTS, ...input, eventId, authorId, recurrenceId };
 
   return runTransaction(context, async (context) => {
-    const category = input.category ?? 'other';
-    const expense = await insertExpense(context.db, { ...input, category, eventId, authorId });
+    // The validation needs every participant, so the access check uses the same query.
+    const event = await lockLedger(context.db, eventId);
+    const statusesByUserId = await getStatusesByUserId(context.db, eventId);
+    if (!event || statusesByUserId.get(authorId) !== 'active')
+      throw new NotFoundError('event', eventId);
+
+    const error = findExpenseError(input, statusesByUserId);
+    const expense = error ? undefined : await insertExpense(context.db, newExpense);
     if (!expense) {
-      const storedExpense = await lockExpense(context.db, input.id);
+      // A replay can have become invalid, for example if a guest in its splits was claimed since.
+      const storedExpense = await findExpense(context.db, input.id);
       const isReplay = storedExpense?.authorId === authorId && storedExpense.eventId === eventId;
-      if (!isReplay) throw new IdConflictError(input.id);
+      if (!isReplay) throw error ?? new IdConflictError(input.id);
       return storedExpense;
     }
 
+    const key = expense.receiptKey;
+    if (key) await attachMedia(context, { key, ownerId: authorId, purpose: 'receipt', eventId });
+    if (repeatInterval) await startRecurrence(context, expense, repeatInterval);
     await postLedgerEntries(context, eventId, listExpenseEntries(expense));
-    await publishExpenseChange(context, event, authorId, 'expenseAdded', expense);
+    await postExpenseMessage(context, event, authorId, 'expenseAdded', expense);
     return expense;
   });
+}
+
+export async function getExpense(
+  context: ServerContext,
+  userId: string,
+  expenseId: string,
+): Promise<ExpenseRow> {
+  const { expense } = await requireVisibleExpense(context, expenseId, userId);
+  return expense;
 }
 
 export async function listExpenses(
   context: ServerContext,
   userId: string,
   eventId: string,
-  { limit, cursor }: PageQuery,
+  query: ExpenseQuery,
 ): Promise<Page<ExpenseRow>> {
   await requireParticipant(context, eventId, userId);
-  const after = decodeCursor(cursor, expenseSortKeySchema);
-  const rows = await listExpenseRows(context.db, eventId, { after, rowCount: limit + 1 });
-  return buildPage(rows, limit, ({ date, sequence }) => ({ date, sequence }));
+  const after = decodeCursor(query.cursor, expenseSortKeySchema);
+  const rows = await listExpenseRows(context.db, eventId, { ...query, after });
+  return buildPage(rows, query.limit, ({ date, sequence }) => ({ date, sequence }));
 }
 
-export function deleteExpense(
+export async function getSpending(
   context: ServerContext,
   userId: string,
-  expenseId: string,
-): Promise<void> {
-  return runTransaction(context, async (context) => {
-    const { event, expense } = await requireEditableExpense(context, expenseId, userId);
-    if (expense.deletedAt) return;
-
-    await markExpenseDeleted(context.db, expenseId);
-    await postLedgerEntries(context, event.id, reverseEntries(listExpenseEntries(expense)));
-    await publishExpenseChange(context, event, userId, 'expenseDeleted', expense);
-  });
+  eventId: string,
+): Promise<{ categories: CategorySpending[] }> {
+  await requireParticipant(context, eventId, userId);
+  return { categories: await sumSpending(context.db, eventId) };
 }

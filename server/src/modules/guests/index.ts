@@ -1,3 +1,7 @@
 import type { ServerModule } from '../../server-module.ts';
+import { guestRoutes } from './routes.ts';
 
-export const guestsModule: ServerModule = { routes: [] };
+export { previewClaim } from './claim-service.ts';
+export { createGuest } from './service.ts';
+
+export const guestsModule: ServerModule = { routes: guestRoutes };

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { LedgerMember } from '@/shared/api';
-import { useCurrentUserId } from '@/shared/session';
+import { i18n } from '@/shared/i18n';
+import { getCurrentUserId } from '@/shared/session';
 import type { AvatarPerson } from '@/shared/ui';
 
 /** A person as the expense screens show them. */
@@ -16,23 +16,30 @@ export interface Member {
 
 export type MemberLookup = (userId: string) => Member;
 
+export function describeMember({
+  userId,
+  ...person
+}: Partial<LedgerMember> & { userId: string }): Member {
+  const displayName = person.displayName || i18n.t('expense:member.unknown');
+  const isCurrentUser = userId === getCurrentUserId();
+  return {
+    userId,
+    name: isCurrentUser ? i18n.t('expense:member.you') : displayName,
+    isCurrentUser,
+    avatar: { displayName, avatarUrl: person.avatarUrl, joinIndex: person.joinIndex },
+  };
+}
+
 /** An id that is missing from `people`, as in a stale cache, resolves to an anonymous member. */
 export function useMemberLookup(people: LedgerMember[]): MemberLookup {
-  const { t } = useTranslation('expense');
-  const currentUserId = useCurrentUserId();
-
   return useMemo(() => {
     const peopleByUserId = new Map(people.map((person) => [person.userId, person]));
-    return (userId) => {
-      const person = peopleByUserId.get(userId);
-      const displayName = person?.displayName || t('member.unknown');
-      const isCurrentUser = userId === currentUserId;
-      return {
-        userId,
-        name: isCurrentUser ? t('member.you') : displayName,
-        isCurrentUser,
-        avatar: { displayName, avatarUrl: person?.avatarUrl, joinIndex: person?.joinIndex },
-      };
-    };
-  }, [people, currentUserId, t]);
+    return (userId) => describeMember(peopleByUserId.get(userId) ?? { userId });
+  }, [people]);
+}
+
+export function formatPaidBy(payer: Member): string {
+  return payer.isCurrentUser
+    ? i18n.t('expense:form.paidByYou')
+    : i18n.t('expense:form.paidBy', { name: payer.name });
 }

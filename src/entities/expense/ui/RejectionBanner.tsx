@@ -1,16 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/shared/i18n';
-import { outbox, type OutboxEntry } from '@/shared/outbox';
+import { outbox } from '@/shared/outbox';
 import { ActionSheet, Banner } from '@/shared/ui';
 
-/** Says why the server refused `entry`, and lets the user retry or discard it. */
-export function RejectionBanner({ entry }: { entry: OutboxEntry }): ReactNode {
+import { listRejectedEntries, type LocalExpense } from '../model/local-expense';
+
+/** Says why the server refused a change to the expense, and offers to fix, retry or discard it. */
+export function RejectionBanner({ expense }: { expense: LocalExpense }): ReactNode {
   const { t } = useTranslation(['expense', 'common']);
+  const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const entries = listRejectedEntries(expense);
+  const [entry] = entries;
+  if (!entry) return null;
 
   return (
     <>
@@ -25,16 +33,25 @@ export function RejectionBanner({ entry }: { entry: OutboxEntry }): ReactNode {
         title={t('unsent.rejected')}
         onClose={() => setIsSheetOpen(false)}
         actions={[
+          entry.payload.action !== 'delete' && {
+            icon: Pencil,
+            label: t('unsent.fix'),
+            onPress: () =>
+              navigation.navigate('ExpenseForm', {
+                eventId: expense.eventId,
+                expenseId: expense.id,
+              }),
+          },
           {
             icon: RotateCw,
             label: t('common:actions.retry'),
-            onPress: () => void outbox.retryEntry(entry.id),
+            onPress: () => entries.forEach(({ id }) => void outbox.retryEntry(id)),
           },
           {
             icon: Trash,
             label: t('unsent.discard'),
             isDestructive: true,
-            onPress: () => void outbox.discardEntries([entry.id]),
+            onPress: () => void outbox.discardEntries(entries.map(({ id }) => id)),
           },
         ]}
       />

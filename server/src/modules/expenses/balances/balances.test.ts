@@ -8,8 +8,8 @@ import {
   getBalanceAmounts,
 } from '../../../../test/support/test-expense.ts';
 import { startTestServer } from '../../../../test/support/test-server.ts';
+import { postLedgerEntries } from '../post-ledger-entries.ts';
 import { listExpenseEntries } from './ledger-entries.ts';
-import { postLedgerEntries } from './service.ts';
 
 const server = await startTestServer();
 

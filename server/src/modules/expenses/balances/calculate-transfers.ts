@@ -1,6 +1,6 @@
 import type { Balance, Transfer } from './schemas.ts';
 
-type NetBalance = Pick<Balance, 'userId' | 'currency' | 'amountMinor'>;
+export type NetBalance = Pick<Balance, 'userId' | 'currency' | 'amountMinor'>;
 
 function findLargest(balances: NetBalance[]): NetBalance {
   return balances.reduce((largest, balance) =>
@@ -42,4 +42,23 @@ export function calculateTransfers(balances: NetBalance[]): Transfer[] {
   return [...currencies].flatMap((currency) =>
     calculateCurrencyTransfers(balances.filter((balance) => balance.currency === currency)),
   );
+}
+
+/** Returns the balances that result if every one of `payments` is confirmed. */
+export function applyPayments(balances: NetBalance[], payments: Transfer[]): NetBalance[] {
+  const adjustments = payments.flatMap(({ fromId, toId, currency, amountMinor }) => [
+    { userId: fromId, currency, amountMinor },
+    { userId: toId, currency, amountMinor: -amountMinor },
+  ]);
+
+  const balancesByKey = new Map<string, NetBalance>();
+  for (const { userId, currency, amountMinor } of [...balances, ...adjustments]) {
+    const previousMinor = balancesByKey.get(userId + currency)?.amountMinor ?? 0;
+    balancesByKey.set(userId + currency, {
+      userId,
+      currency,
+      amountMinor: previousMinor + amountMinor,
+    });
+  }
+  return [...balancesByKey.values()];
 }

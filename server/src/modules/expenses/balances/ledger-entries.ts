@@ -1,17 +1,19 @@
-import type { ExpenseRow } from '../../../db/tables/expenses.ts';
+import type { NewExpenseRow, SettlementRow } from '../../../db/tables/expenses.ts';
 
 /** An amount to add to one running total of one person. */
 export interface LedgerEntry {
   userId: string;
   currency: string;
-  total: 'paid' | 'share';
+  total: 'paid' | 'share' | 'sent' | 'received';
   amountMinor: number;
 }
 
+/** Empty if the expense is deleted. */
 export function listExpenseEntries(
-  expense: Pick<ExpenseRow, 'payerId' | 'amountMinor' | 'currency' | 'splits'>,
+  expense: Pick<NewExpenseRow, 'payerId' | 'amountMinor' | 'currency' | 'splits' | 'deletedAt'>,
 ): LedgerEntry[] {
   const { payerId, currency, splits } = expense;
+  if (expense.deletedAt) return [];
   return [
     { userId: payerId, currency, total: 'paid', amountMinor: expense.amountMinor },
     ...splits.map(({ userId, amountMinor }): LedgerEntry => ({
@@ -20,6 +22,18 @@ export function listExpenseEntries(
       total: 'share',
       amountMinor,
     })),
+  ];
+}
+
+/** Empty unless the settlement is confirmed. */
+export function listSettlementEntries(
+  settlement: Pick<SettlementRow, 'fromId' | 'toId' | 'amountMinor' | 'currency' | 'status'>,
+): LedgerEntry[] {
+  const { fromId, toId, currency, amountMinor, status } = settlement;
+  if (status !== 'confirmed') return [];
+  return [
+    { userId: fromId, currency, total: 'sent', amountMinor },
+    { userId: toId, currency, total: 'received', amountMinor },
   ];
 }
 

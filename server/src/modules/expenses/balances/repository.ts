@@ -19,7 +19,8 @@ const isParticipantTotal = and(
 );
 const isOpenTotal = sql`${ledgerTotals.balanceMinor} <> 0`;
 /** False for the row that remains after all of a person's expenses in a currency are deleted. */
-const isUsedTotal = sql`${ledgerTotals.paidMinor} + ${ledgerTotals.shareMinor} > 0`;
+const isUsedTotal = sql`${ledgerTotals.paidMinor} + ${ledgerTotals.shareMinor}
+  + ${ledgerTotals.sentMinor} + ${ledgerTotals.receivedMinor} > 0`;
 
 /**
  * A column for a query that joins `participants`: that participant's balance in each currency.
@@ -50,7 +51,9 @@ const getAddEntriesQuery = definePreparedQuery((db) =>
         "userId",
         currency,
         sum(case total when 'paid' then "amountMinor" else 0 end),
-        sum(case total when 'share' then "amountMinor" else 0 end)
+        sum(case total when 'share' then "amountMinor" else 0 end),
+        sum(case total when 'sent' then "amountMinor" else 0 end),
+        sum(case total when 'received' then "amountMinor" else 0 end)
       from json_to_recordset(${sql.placeholder('entries')})
         as entry("userId" uuid, currency text, total text, "amountMinor" bigint)
       group by "userId", currency
@@ -61,12 +64,14 @@ const getAddEntriesQuery = definePreparedQuery((db) =>
       set: {
         paidMinor: sql`${ledgerTotals.paidMinor} + excluded.paid_minor`,
         shareMinor: sql`${ledgerTotals.shareMinor} + excluded.share_minor`,
+        sentMinor: sql`${ledgerTotals.sentMinor} + excluded.sent_minor`,
+        receivedMinor: sql`${ledgerTotals.receivedMinor} + excluded.received_minor`,
       },
     })
     .returning({
       // A subquery in `returning` reads the rows as they were before the statement.
       previousVolumeMinor: sql`(
-        select coalesce(sum(paid_minor), 0)
+        select coalesce(sum(paid_minor + sent_minor), 0)
         from ${ledgerTotals}
         where event_id = ${sql.placeholder('eventId')}
       )`.mapWith(Number),
@@ -92,6 +97,8 @@ const getBalancesQuery = definePreparedQuery((db) =>
       amountMinor: ledgerTotals.balanceMinor,
       paidMinor: ledgerTotals.paidMinor,
       shareMinor: ledgerTotals.shareMinor,
+      sentMinor: ledgerTotals.sentMinor,
+      receivedMinor: ledgerTotals.receivedMinor,
     })
     .from(ledgerTotals)
     .innerJoin(participants, isParticipantTotal)
@@ -103,6 +110,17 @@ const getBalancesQuery = definePreparedQuery((db) =>
 /** Ordered by currency, then by join order. */
 export function listBalances(db: Database, eventId: string): Promise<Balance[]> {
   return getBalancesQuery(db).execute({ eventId });
+}
+
+export async function countUserTotals(
+  db: Database,
+  eventId: string,
+  userId: string,
+): Promise<number> {
+  return db.$count(
+    ledgerTotals,
+    and(eq(ledgerTotals.eventId, eventId), eq(ledgerTotals.userId, userId)),
+  );
 }
 
 export async function countOpenBalances(db: Database, eventId: string): Promise<number> {

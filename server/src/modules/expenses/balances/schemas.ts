@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { eventType } from '../../../db/tables/events.ts';
 import { createPageSchema } from '../../../http/pagination.ts';
-import { idSchema, instantInputSchema } from '../../../http/schemas.ts';
+import { idSchema, instantInputSchema, instantSchema } from '../../../http/schemas.ts';
 
 export const currencyBalanceSchema = z
   .object({
@@ -18,6 +18,8 @@ const balanceSchema = z
     ...currencyBalanceSchema.shape,
     paidMinor: z.int(),
     shareMinor: z.int(),
+    sentMinor: z.int(),
+    receivedMinor: z.int(),
   })
   .meta({ id: 'Balance' });
 export type Balance = z.infer<typeof balanceSchema>;
@@ -28,7 +30,13 @@ export const transferSchema = z
 export type Transfer = z.infer<typeof transferSchema>;
 
 export const eventBalancesSchema = z
-  .object({ balances: z.array(balanceSchema), transfers: z.array(transferSchema) })
+  .object({
+    balances: z.array(balanceSchema),
+    transfers: z.array(transferSchema).describe('Excludes the settlements that are marked paid.'),
+    lastSettledAt: instantSchema
+      .nullable()
+      .describe('When a settlement was last paid or confirmed.'),
+  })
   .meta({ id: 'EventBalances' });
 export type EventBalances = z.infer<typeof eventBalancesSchema>;
 

@@ -1,11 +1,10 @@
 import type { ServerContext } from '../../../context.ts';
-import { NotFoundError, ValidationError } from '../../../http/errors.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../../http/pagination.ts';
-import { findMembership, type Membership } from '../../access/index.ts';
-import { calculateTransfers } from './calculate-transfers.ts';
-import type { LedgerEntry } from './ledger-entries.ts';
+import type { Membership } from '../../access/index.ts';
+import { requireLedgerMember } from '../ledger-access.ts';
+import { getSettlementSummary } from '../settlements/repository.ts';
+import { applyPayments, calculateTransfers } from './calculate-transfers.ts';
 import {
-  addToLedgerTotals,
   countOpenBalances,
   listBalances,
   listEventBalanceRows,
@@ -18,47 +17,25 @@ import {
   type MyEventBalance,
 } from './schemas.ts';
 
-/** Keeps every sum in an event below 2^53, above which a JSON number is not an exact integer. */
-const MAX_LEDGER_VOLUME_MINOR = 8 * 10 ** 15;
-
-/** The only writer of the running totals. Call it once, in the transaction of the change. */
-export async function postLedgerEntries(
-  context: ServerContext,
-  eventId: string,
-  entries: LedgerEntry[],
-): Promise<void> {
-  const { previousVolumeMinor } = await addToLedgerTotals(context.db, eventId, entries);
-  const addedVolumeMinor = entries
-    .filter((entry) => entry.total === 'paid')
-    .reduce((sum, entry) => sum + entry.amountMinor, 0);
-
-  if (addedVolumeMinor > 0 && previousVolumeMinor + addedVolumeMinor > MAX_LEDGER_VOLUME_MINOR) {
-    throw new ValidationError(
-      'ledger_limit_exceeded',
-      `the amounts of event ${eventId} would sum to more than ${MAX_LEDGER_VOLUME_MINOR} minor units`,
-    );
-  }
-}
-
 /** A removed participant receives only their own balances and transfers. */
 export async function getBalances(
   context: ServerContext,
   userId: string,
   eventId: string,
 ): Promise<Membership & EventBalances> {
-  const membership = await findMembership(context.db, eventId, userId);
-  if (!membership) throw new NotFoundError('event', eventId);
-
+  const membership = await requireLedgerMember(context, eventId, userId);
   const balances = await listBalances(context.db, eventId);
-  const transfers = calculateTransfers(balances);
-  if (membership.participant.status === 'active') return { ...membership, balances, transfers };
+  const { payments, lastSettledAt } = await getSettlementSummary(context.db, eventId);
+  const transfers = calculateTransfers(applyPayments(balances, payments));
+  if (membership.participant.status === 'active') {
+    return { ...membership, balances, transfers, lastSettledAt };
+  }
 
-  const ownBalances = balances.filter((balance) => balance.userId === userId);
-  if (ownBalances.length === 0) throw new NotFoundError('event', eventId);
   return {
     ...membership,
-    balances: ownBalances,
+    balances: balances.filter((balance) => balance.userId === userId),
     transfers: transfers.filter(({ fromId, toId }) => fromId === userId || toId === userId),
+    lastSettledAt: null,
   };
 }
 

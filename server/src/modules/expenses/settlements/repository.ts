@@ -1,30 +1,116 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNull, max, sql } from 'drizzle-orm';
 
+import { NOW } from '../../../db/columns.ts';
 import type { Database } from '../../../db/connection.ts';
-import { participants } from '../../../db/tables/events.ts';
-import { users } from '../../../db/tables/users.ts';
+import { definePreparedQuery, getFirstRow } from '../../../db/queries.ts';
+import {
+  settlements,
+  type NewSettlementRow,
+  type SettlementRow,
+} from '../../../db/tables/expenses.ts';
+import type { Transfer } from '../balances/schemas.ts';
+import type { SettlementUpdate } from './schemas.ts';
 
-interface MemberRow {
-  userId: string;
-  displayName: string;
-  avatarKey: string | null;
-  joinIndex: number;
-}
+const isEventSettlement = and(
+  eq(settlements.eventId, sql.placeholder('eventId')),
+  isNull(settlements.withdrawnAt),
+);
 
-export function listMemberRows(
+const getSummaryQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      lastSettledAt: max(settlements.updatedAt),
+      payments: sql<Transfer[]>`coalesce(
+        json_agg(
+          json_build_object(
+            'fromId', ${settlements.fromId},
+            'toId', ${settlements.toId},
+            'currency', ${settlements.currency},
+            'amountMinor', ${settlements.amountMinor}
+          )
+          order by ${settlements.sequence}
+        ) filter (where ${settlements.status} = 'paid'),
+        '[]'
+      )`,
+    })
+    .from(settlements)
+    .where(and(isEventSettlement, inArray(settlements.status, ['paid', 'confirmed'])))
+    .prepare('get_settlement_summary'),
+);
+
+/** `payments` are the settlements that are marked paid and not yet confirmed. */
+export async function getSettlementSummary(
   db: Database,
   eventId: string,
-  userIds: string[],
-): Promise<MemberRow[]> {
-  return db
-    .select({
-      userId: users.id,
-      displayName: users.displayName,
-      avatarKey: users.avatarKey,
-      joinIndex: participants.joinIndex,
+): Promise<{ payments: Transfer[]; lastSettledAt: string | null }> {
+  return getFirstRow(await getSummaryQuery(db).execute({ eventId }));
+}
+
+const getProposalsQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(settlements)
+    .where(and(isEventSettlement, eq(settlements.status, 'proposed')))
+    .prepare('list_proposals'),
+);
+
+export function listProposals(db: Database, eventId: string): Promise<SettlementRow[]> {
+  return getProposalsQuery(db).execute({ eventId });
+}
+
+/** Also finds a withdrawn settlement. */
+export async function findSettlement(db: Database, id: string): Promise<SettlementRow | undefined> {
+  const [row] = await db.select().from(settlements).where(eq(settlements.id, id));
+  return row;
+}
+
+/** Returns undefined if the id is already in use. */
+export async function insertSettlement(
+  db: Database,
+  row: NewSettlementRow,
+): Promise<SettlementRow | undefined> {
+  const [insertedRow] = await db.insert(settlements).values(row).onConflictDoNothing().returning();
+  return insertedRow;
+}
+
+export async function insertSettlements(db: Database, rows: NewSettlementRow[]): Promise<void> {
+  if (rows.length > 0) await db.insert(settlements).values(rows);
+}
+
+export async function updateSettlementRow(
+  db: Database,
+  id: string,
+  update: SettlementUpdate,
+): Promise<SettlementRow> {
+  const changes = { ...update, updatedAt: NOW, withdrawnAt: null };
+  return getFirstRow(
+    await db.update(settlements).set(changes).where(eq(settlements.id, id)).returning(),
+  );
+}
+
+export async function markWithdrawn(db: Database, id: string): Promise<SettlementRow> {
+  return getFirstRow(
+    await db
+      .update(settlements)
+      .set({ withdrawnAt: NOW })
+      .where(eq(settlements.id, id))
+      .returning(),
+  );
+}
+
+/** Sets each proposal's amount, and withdraws those whose `amountMinor` is undefined. */
+export async function replaceProposalAmounts(
+  db: Database,
+  replacements: { id: string; amountMinor: number | undefined }[],
+): Promise<void> {
+  await db
+    .update(settlements)
+    .set({
+      amountMinor: sql`coalesce(replacement."amountMinor", ${settlements.amountMinor})`,
+      withdrawnAt: sql`case when replacement."amountMinor" is null then now() end`,
     })
-    .from(participants)
-    .innerJoin(users, eq(users.id, participants.userId))
-    .where(and(eq(participants.eventId, eventId), inArray(participants.userId, userIds)))
-    .orderBy(participants.joinIndex);
+    .from(
+      sql`json_to_recordset(${JSON.stringify(replacements)}) as replacement(id uuid, "amountMinor" bigint)`,
+    )
+    .where(eq(settlements.id, sql`replacement.id`));
 }

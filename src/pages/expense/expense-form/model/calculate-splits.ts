@@ -3,11 +3,12 @@ import { getErrorMessage, i18n } from '@/shared/i18n';
 import { formatMoney, parseAmount } from '@/shared/lib/money';
 
 import { splitByShares, splitEqually, sumSplits } from './allocate-splits';
-import type { ExpenseFormValues } from './form-values';
+import { calculateLedgerAmount, type LedgerAmount } from './conversion';
+import type { ExpenseFormValues, SplitInput } from './form-values';
 
 export type SplitValues = Pick<
   ExpenseFormValues,
-  'amountText' | 'currency' | 'splitMode' | 'splitInputs'
+  'amountText' | 'currency' | 'conversion' | 'splitMode' | 'splitInputs'
 >;
 
 export interface SplitResult {
@@ -17,8 +18,8 @@ export interface SplitResult {
 }
 
 function calculateExactSplits(
-  amountMinor: number,
-  { currency, splitInputs }: SplitValues,
+  { amountMinor, currency }: LedgerAmount,
+  splitInputs: SplitInput[],
 ): SplitResult {
   const parsedInputs = splitInputs
     .filter((input) => input.amountText.trim() !== '')
@@ -39,8 +40,9 @@ function calculateExactSplits(
 
 /** Used for both the live preview and the save. An invalid amount is split as zero. */
 export function calculateSplits(values: SplitValues): SplitResult {
-  const { amountMinor = 0 } = parseAmount(values.amountText, values.currency);
-  if (values.splitMode === 'exact') return calculateExactSplits(amountMinor, values);
+  const ledgerAmount = calculateLedgerAmount(values);
+  const { amountMinor } = ledgerAmount;
+  if (values.splitMode === 'exact') return calculateExactSplits(ledgerAmount, values.splitInputs);
 
   const shares = values.splitInputs
     .filter((input) => input.isIncluded)

@@ -1,7 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { ExpenseCategory, Participant, SplitMode } from '@/shared/api';
+import type { LocalExpense } from '@/entities/expense';
+import type { ExpenseCategory, Participant, RepeatInterval, SplitMode } from '@/shared/api';
 import { getToday } from '@/shared/lib/dates';
+import { formatAmountInput } from '@/shared/lib/money';
+import type { LocalImage } from '@/shared/media';
+
+import type { ConversionInput } from './conversion';
 
 /** What was entered for one person. Each mode keeps its own input while another mode is shown. */
 export interface SplitInput {
@@ -16,6 +21,7 @@ export interface ExpenseFormValues {
   id: string;
   amountText: string;
   currency: string;
+  conversion: ConversionInput;
   title: string;
   /** While null, the category is suggested from the title. */
   category: ExpenseCategory | null;
@@ -24,6 +30,9 @@ export interface ExpenseFormValues {
   splitMode: SplitMode;
   /** In join order, which decides who receives a remainder. */
   splitInputs: SplitInput[];
+  /** With `image`, the photo still has to be uploaded under `key`. */
+  receipt: { key: string; image?: LocalImage } | null;
+  repeatInterval: RepeatInterval | 'never';
 }
 
 export function createFormValues(
@@ -35,6 +44,7 @@ export function createFormValues(
     id: randomUUID(),
     amountText: '',
     currency,
+    conversion: { isEnabled: false, targetCurrency: currency, source: 'rate', text: '' },
     title: '',
     category: null,
     payerId,
@@ -43,5 +53,70 @@ export function createFormValues(
     splitInputs: participants
       .filter((participant) => participant.status === 'active')
       .map(({ userId }) => ({ userId, isIncluded: true, amountText: '', shareCount: 1 })),
+    receipt: null,
+    repeatInterval: 'never',
+  };
+}
+
+/** Lists the active participants, and the removed ones whom the expense already names. */
+function listSplitInputs(participants: Participant[], expense: LocalExpense): SplitInput[] {
+  const splitsByUserId = new Map(expense.splits.map((split) => [split.userId, split]));
+  return participants.flatMap(({ userId, status }) => {
+    const split = splitsByUserId.get(userId);
+    if (!split && status !== 'active' && userId !== expense.payerId) return [];
+    return {
+      userId,
+      isIncluded: split !== undefined && split.shareCount !== 0,
+      amountText: split ? formatAmountInput(split.amountMinor, expense.currency) : '',
+      shareCount: split?.shareCount || 1,
+    };
+  });
+}
+
+export function convertToFormValues(
+  participants: Participant[],
+  expense: LocalExpense,
+  eventCurrency: string,
+): ExpenseFormValues {
+  const {
+    id,
+    title,
+    payerId,
+    date,
+    splitMode,
+    splits,
+    originalAmountMinor,
+    receiptKey,
+    receiptImage,
+  } = expense;
+  const currency = expense.originalCurrency ?? expense.currency;
+  const ledgerAmountText = formatAmountInput(expense.amountMinor, expense.currency);
+  // The API also accepts the mode `shares` without counts, from which the amounts cannot be rebuilt.
+  const lacksShareCounts =
+    splitMode === 'shares' && splits.some((split) => split.shareCount === undefined);
+
+  return {
+    id,
+    amountText: formatAmountInput(originalAmountMinor ?? expense.amountMinor, currency),
+    currency,
+    conversion: originalAmountMinor
+      ? {
+          isEnabled: true,
+          targetCurrency: expense.currency,
+          source: 'chargedAmount',
+          text: ledgerAmountText,
+        }
+      : { isEnabled: false, targetCurrency: eventCurrency, source: 'rate', text: '' },
+    title,
+    category: expense.category ?? null,
+    payerId,
+    date,
+    splitMode: lacksShareCounts ? 'exact' : splitMode,
+    splitInputs: listSplitInputs(participants, expense),
+    // An unsent photo gets a new key, because the server deletes an upload that stays unattached.
+    receipt: receiptKey
+      ? { key: receiptImage ? randomUUID() : receiptKey, image: receiptImage }
+      : null,
+    repeatInterval: expense.repeatInterval ?? 'never',
   };
 }

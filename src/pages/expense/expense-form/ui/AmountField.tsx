@@ -9,14 +9,15 @@ import { formatAmountInput, getCurrencySymbol } from '@/shared/lib/money';
 import { Chip, Text, TextInput } from '@/shared/ui';
 
 import { useExpenseField, useExpenseForm } from '../model/form-context';
+import { getLastRate } from '../model/last-rates';
 
 const MAX_AMOUNT_LENGTH = 20;
 /** The width of Inter Bold's widest digit, as a fraction of the font size. */
 const DIGIT_WIDTH_RATIO = 0.68;
 
-export function AmountField(): ReactNode {
+export function AmountField({ autoFocus }: { autoFocus: boolean }): ReactNode {
   const { t } = useTranslation('expense');
-  const { setFocus } = useExpenseForm();
+  const { getValues, setFocus, setValue } = useExpenseForm();
   const { ref: amountRef, ...amount } = useExpenseField('amountText');
   const currency = useExpenseField('currency');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -33,6 +34,14 @@ export function AmountField(): ReactNode {
     style: { fontSize: Math.min(TEXT_VARIANTS.amount.fontSize, fittingFontSize) },
   } as const;
 
+  function selectCurrency(code: string): void {
+    if (code === currency.value) return;
+    const { targetCurrency } = getValues('conversion');
+    const text = getLastRate(code, targetCurrency);
+    setValue('conversion', { isEnabled: text !== '', targetCurrency, source: 'rate', text });
+    currency.onChange(code);
+  }
+
   return (
     <View className="items-center overflow-hidden">
       <View className={`flex-row items-center ${symbol === currency.value ? 'gap-2' : ''}`}>
@@ -48,7 +57,7 @@ export function AmountField(): ReactNode {
             {...textProps}
             ref={amountRef}
             aria-label={t('form.amount')}
-            autoFocus
+            autoFocus={autoFocus}
             inputMode="decimal"
             maxLength={MAX_AMOUNT_LENGTH}
             placeholder={placeholder}
@@ -73,7 +82,7 @@ export function AmountField(): ReactNode {
       <CurrencySheet
         isOpen={isSheetOpen}
         value={currency.value}
-        onSelect={currency.onChange}
+        onSelect={selectCurrency}
         onClose={() => setIsSheetOpen(false)}
       />
     </View>

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createExpenseOperation, useMemberLookup } from '@/entities/expense';
-import type { Event, ExpenseInput, Participant } from '@/shared/api';
+import { confirmSettledChange, useMemberLookup, type LocalExpense } from '@/entities/expense';
+import { useGetBalances, type Event, type ExpenseInput, type Participant } from '@/shared/api';
 import { getErrorMessage } from '@/shared/i18n';
 import { triggerHaptic } from '@/shared/lib/haptics';
 import { useDiscardGuard } from '@/shared/navigation';
-import { outbox } from '@/shared/outbox';
 import { useCurrentUserId } from '@/shared/session';
 import {
   Banner,
@@ -18,14 +18,20 @@ import {
   Card,
   Divider,
   Header,
+  IconButton,
   OfflineBanner,
   Screen,
 } from '@/shared/ui';
 
-import { createFormValues } from '../model/form-values';
+import { convertToFormValues, createFormValues } from '../model/form-values';
 import { resolveExpenseForm } from '../model/resolve-form';
+import { changesBalances, isNewExpense, saveExpense } from '../model/save-expense';
+import { useScannedReceipt } from '../model/use-scanned-receipt';
 import { AmountField } from './AmountField';
+import { ConversionCard } from './ConversionCard';
 import { PayerAndDateRow } from './PayerAndDateRow';
+import { ReceiptRow } from './ReceiptRow';
+import { RepeatRow } from './RepeatRow';
 import { SplitSection } from './SplitSection';
 import { SplitSummary } from './SplitSummary';
 import { TitleRow } from './TitleRow';
@@ -33,22 +39,27 @@ import { TitleRow } from './TitleRow';
 interface ExpenseFormProps {
   event: Event;
   participants: Participant[];
+  /** The expense to edit. */
+  original?: LocalExpense;
 }
 
-export function ExpenseForm({ event, participants }: ExpenseFormProps): ReactNode {
+export function ExpenseForm({ event, participants, original }: ExpenseFormProps): ReactNode {
   const { t } = useTranslation('expense');
   const navigation = useNavigation();
   const currentUserId = useCurrentUserId();
   const getMember = useMemberLookup(participants);
   const [defaultValues] = useState(() =>
-    createFormValues(participants, currentUserId, event.currency),
+    original
+      ? convertToFormValues(participants, original, event.currency)
+      : createFormValues(participants, currentUserId, event.currency),
   );
   const form = useForm({ defaultValues, resolver: resolveExpenseForm });
   const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const hasScannedAmount = useScannedReceipt(form.setValue);
+  const balancesQuery = useGetBalances(event.id);
 
   const saveMutation = useMutation({
-    mutationFn: (expense: ExpenseInput) =>
-      outbox.enqueue(createExpenseOperation, { eventId: event.id, expense }),
+    mutationFn: saveExpense,
     onSuccess() {
       triggerHaptic('success');
       disableGuard();
@@ -56,11 +67,34 @@ export function ExpenseForm({ event, participants }: ExpenseFormProps): ReactNod
     },
   });
 
+  async function submitExpense(expense: ExpenseInput): Promise<void> {
+    const needsCheck = original !== undefined && changesBalances(original, expense);
+    if (needsCheck && !(await confirmSettledChange(original, balancesQuery.data))) return;
+    saveMutation.mutate({ eventId: event.id, expense, values: form.getValues(), original });
+  }
+
+  function openScanner(): void {
+    navigation.navigate('ReceiptScan', { eventId: event.id, currency: form.getValues('currency') });
+  }
+
   return (
     <FormProvider {...form}>
       <Screen
         isScrollable
-        header={<Header variant="close" title={t('add')} />}
+        header={
+          <Header
+            variant="close"
+            title={t(original ? 'form.editTitle' : 'add')}
+            actions={
+              <IconButton
+                icon={ScanLine}
+                color="primary"
+                label={t('receipt.scan')}
+                onPress={openScanner}
+              />
+            }
+          />
+        }
         footer={
           <BottomBar>
             {saveMutation.error && (
@@ -70,19 +104,24 @@ export function ExpenseForm({ event, participants }: ExpenseFormProps): ReactNod
             <Button
               label={t('form.save')}
               isLoading={saveMutation.isPending || saveMutation.isSuccess}
-              onPress={form.handleSubmit((expense) => saveMutation.mutate(expense))}
+              onPress={form.handleSubmit(submitExpense)}
             />
           </BottomBar>
         }
       >
         <OfflineBanner />
-        <AmountField />
+        <AmountField autoFocus={!original && !hasScannedAmount} />
+        <ConversionCard />
         <Card padding="rows">
           <TitleRow />
           <Divider />
           <PayerAndDateRow getMember={getMember} />
         </Card>
         <SplitSection getMember={getMember} />
+        <Card padding="rows">
+          <ReceiptRow onScan={openScanner} />
+          {isNewExpense(original) && <RepeatRow />}
+        </Card>
       </Screen>
     </FormProvider>
   );

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useExpense } from '@/entities/expense';
 import { useParticipants } from '@/entities/participant';
 import { useGetEvent } from '@/shared/api';
 import { combineQueries } from '@/shared/lib/combine-queries';
@@ -22,14 +23,22 @@ function FormSkeleton(): ReactNode {
 
 export function ExpenseFormPage({ route }: PageProps<'ExpenseForm'>): ReactNode {
   const { t } = useTranslation('expense');
-  const { eventId } = route.params;
+  const { eventId, expenseId } = route.params;
   const eventQuery = useGetEvent(eventId);
-  const query = combineQueries({ event: eventQuery, participants: useParticipants(eventId) });
+  const expenseQuery = useExpense(eventId, expenseId);
+  const queries = { event: eventQuery, participants: useParticipants(eventId) };
+  const query = combineQueries(expenseId ? { ...queries, original: expenseQuery } : queries);
 
-  // The form is outside QueryState, so that a failed refetch never unmounts what was typed.
-  if (query.data) return <ExpenseForm {...query.data} />;
+  // The form keeps the data that it opened with, so that no refetch can unmount what was typed.
+  const [formProps, setFormProps] = useState<ComponentProps<typeof ExpenseForm>>();
+  if (!formProps && query.data) setFormProps(query.data);
+  if (formProps) return <ExpenseForm {...formProps} {...query.data} />;
+
   return (
-    <Screen isScrollable header={<Header variant="close" title={t('add')} />}>
+    <Screen
+      isScrollable
+      header={<Header variant="close" title={t(expenseId ? 'form.editTitle' : 'add')} />}
+    >
       <QueryState query={query} skeleton={<FormSkeleton />}>
         {() => null}
       </QueryState>

@@ -4,14 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { MemberLookup } from '@/entities/expense';
+import { formatPaidBy, MemberSheet, type MemberLookup } from '@/entities/expense';
 import { getDevice } from '@/shared/device';
 import { formatRelativeDay } from '@/shared/lib/dates';
-import { Avatar, Chip, Icon, OptionSheet, Text, Touchable } from '@/shared/ui';
+import { Avatar, Chip, Icon, Text, Touchable } from '@/shared/ui';
 
 import { useExpenseField, useExpenseForm } from '../model/form-context';
-
-const MAX_OPTION_COUNT_WITHOUT_SEARCH = 10;
 
 function PayerButton({ getMember }: { getMember: MemberLookup }): ReactNode {
   const { t } = useTranslation('expense');
@@ -19,10 +17,6 @@ function PayerButton({ getMember }: { getMember: MemberLookup }): ReactNode {
   const payerId = useExpenseField('payerId');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const payer = getMember(payerId.value);
-  const options = getValues('splitInputs').map(({ userId }) => {
-    const { name, avatar } = getMember(userId);
-    return { value: userId, label: name, leading: <Avatar {...avatar} /> };
-  });
 
   return (
     <>
@@ -32,17 +26,14 @@ function PayerButton({ getMember }: { getMember: MemberLookup }): ReactNode {
       >
         <Avatar {...payer.avatar} />
         <Text weight="semibold" className="ml-3 mr-1 shrink">
-          {payer.isCurrentUser ? t('form.paidByYou') : t('form.paidBy', { name: payer.name })}
+          {formatPaidBy(payer)}
         </Text>
         <Icon icon={ChevronDown} size={16} color="foreground-subtle" />
       </Touchable>
-      <OptionSheet
+      <MemberSheet
         isOpen={isSheetOpen}
         title={t('form.payer')}
-        searchLabel={
-          options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH ? t('form.payerSearch') : undefined
-        }
-        options={options}
+        members={getValues('splitInputs').map(({ userId }) => getMember(userId))}
         value={payerId.value}
         onChange={payerId.onChange}
         onClose={() => setIsSheetOpen(false)}

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LedgerList, useWaitingSettlements } from '@/entities/expense';
 import {
   getListMyBalancesQueryKey,
   listMyBalances,
   useGetMyBalanceTotals,
   usePagedQuery,
 } from '@/shared/api';
-import { SCREEN_MARGIN } from '@/shared/config';
 import { combineQueries } from '@/shared/lib/combine-queries';
 import {
   EmptyState,
@@ -21,13 +20,12 @@ import {
   Screen,
   SectionHeader,
   Skeleton,
-  useBottomClearance,
-  useRefreshControl,
 } from '@/shared/ui';
 
 import { EventBalanceCard } from './EventBalanceCard';
 import { RejectedExpenses } from './RejectedExpenses';
 import { TotalsCard } from './TotalsCard';
+import { WaitingSettlements } from './WaitingSettlements';
 
 function TabSkeleton(): ReactNode {
   return (
@@ -47,29 +45,28 @@ export function ExpensesTabPage(): ReactNode {
     fetchPage: (cursor, signal) => listMyBalances({ cursor }, undefined, signal),
   });
   const totalsQuery = useGetMyBalanceTotals();
-  const query = combineQueries({ events: eventsQuery, summary: totalsQuery });
-  const refreshControl = useRefreshControl(query.refetch);
-  const paddingBottom = useBottomClearance();
+  const query = combineQueries({
+    events: eventsQuery,
+    summary: totalsQuery,
+    settlements: useWaitingSettlements(),
+  });
 
   return (
     <Screen header={<Header variant="large" title={t('title')} />}>
       <OfflineBanner className="mx-4 mb-2" />
       <QueryState query={query} skeleton={<TabSkeleton />}>
-        {({ events, summary }) => (
-          <FlashList
+        {({ events, summary, settlements }) => (
+          <LedgerList
+            pagedQuery={eventsQuery}
+            onRefresh={query.refetch}
             data={events}
             renderItem={({ item }) => <EventBalanceCard item={item} />}
             keyExtractor={(item) => item.eventId}
-            maintainVisibleContentPosition={{ disabled: true }}
-            refreshControl={refreshControl}
-            onEndReached={() => {
-              if (eventsQuery.hasNextPage) void eventsQuery.fetchNextPage({ cancelRefetch: false });
-            }}
-            contentContainerStyle={{ flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
             ListHeaderComponent={
               <View className="gap-5 pb-2.5">
                 {events.length > 0 && <TotalsCard totals={summary.totals} />}
                 <RejectedExpenses />
+                <WaitingSettlements settlements={settlements} />
                 {events.length > 0 && <SectionHeader title={t('tab.byEvent')} />}
               </View>
             }

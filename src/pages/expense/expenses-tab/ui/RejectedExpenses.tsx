@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CATEGORY_ICONS, createExpenseOperation, RejectionBanner } from '@/entities/expense';
+import {
+  applyUnsentChanges,
+  CATEGORY_ICONS,
+  changeExpenseOperation,
+  RejectionBanner,
+} from '@/entities/expense';
 import { formatMoney } from '@/shared/lib/money';
 import { useOutboxEntries } from '@/shared/outbox';
 import { ListRow, SectionHeader } from '@/shared/ui';
@@ -10,7 +15,7 @@ import { ListRow, SectionHeader } from '@/shared/ui';
 /** Lists the refused expenses of all events, including those that the user can no longer open. */
 export function RejectedExpenses(): ReactNode {
   const { t } = useTranslation('expense');
-  const entries = useOutboxEntries(createExpenseOperation).filter(
+  const entries = useOutboxEntries(changeExpenseOperation).filter(
     (entry) => entry.status === 'rejected',
   );
   if (entries.length === 0) return null;
@@ -18,16 +23,16 @@ export function RejectedExpenses(): ReactNode {
   return (
     <View>
       <SectionHeader title={t('unsent.rejected')} />
-      {entries.map((entry) => {
-        const { category = 'other', title, amountMinor, currency } = entry.payload.expense;
+      {applyUnsentChanges([], entries).map((expense) => {
+        const { category = 'other', title, amountMinor, currency } = expense;
         return (
-          <View key={entry.id}>
+          <View key={expense.id}>
             <ListRow
               icon={CATEGORY_ICONS[category]}
               title={title}
               subtitle={formatMoney(amountMinor, currency)}
             />
-            <RejectionBanner entry={entry} />
+            <RejectionBanner expense={expense} />
           </View>
         );
       })}

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { getBalanceColor, type Member } from '@/entities/expense';
 import type { Balance } from '@/shared/api';
 import { formatSignedMoney } from '@/shared/lib/money';
-import { Avatar, Text } from '@/shared/ui';
+import { Avatar, Text, Touchable } from '@/shared/ui';
 
 /** The width of a tabular digit in the body style. */
 const DIGIT_WIDTH = 9.8;
@@ -15,6 +15,7 @@ interface BalanceRowProps {
   balance: Balance;
   /** The largest absolute balance in the list. It scales the bar and the amount column. */
   maxAmountMinor: number;
+  onPress(): void;
 }
 
 /** Grows from the centre: to the right for a positive `fraction`, to the left for a negative one. */
@@ -33,14 +34,19 @@ function BalanceBar({ fraction }: { fraction: number }): ReactNode {
   );
 }
 
-export function BalanceRow({ member, balance, maxAmountMinor }: BalanceRowProps): ReactNode {
+export function BalanceRow({
+  member,
+  balance,
+  maxAmountMinor,
+  onPress,
+}: BalanceRowProps): ReactNode {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { amountMinor, currency } = balance;
   const amountWidth = formatSignedMoney(maxAmountMinor, currency).length * DIGIT_WIDTH * fontScale;
   const hasRoomForBar = amountWidth < windowWidth / 3.5;
 
   return (
-    <View accessible className="min-h-11 flex-row items-center gap-3 py-1">
+    <Touchable onPress={onPress} className="min-h-11 flex-row items-center gap-3 py-1">
       <Avatar {...member.avatar} size={32} />
       <Text weight="semibold" numberOfLines={2} className="flex-1">
         {member.name}
@@ -55,6 +61,6 @@ export function BalanceRow({ member, balance, maxAmountMinor }: BalanceRowProps)
       >
         {formatSignedMoney(amountMinor, currency)}
       </Text>
-    </View>
+    </Touchable>
   );
 }

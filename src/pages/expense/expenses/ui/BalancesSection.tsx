@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { MemberLookup } from '@/entities/expense';
-import { Chip, SectionHeader } from '@/shared/ui';
+import { CurrencyChips, type MemberLookup } from '@/entities/expense';
+import { SectionHeader } from '@/shared/ui';
 
 import type { CurrencyGroup } from '../model/group-balances';
 import { BalanceRow } from './BalanceRow';
@@ -11,12 +12,14 @@ import { BalanceRow } from './BalanceRow';
 const COLLAPSED_ROW_COUNT = 6;
 
 interface BalancesSectionProps {
+  eventId: string;
   groups: CurrencyGroup[];
   getMember: MemberLookup;
 }
 
-export function BalancesSection({ groups, getMember }: BalancesSectionProps): ReactNode {
+export function BalancesSection({ eventId, groups, getMember }: BalancesSectionProps): ReactNode {
   const { t } = useTranslation('expense');
+  const navigation = useNavigation();
   const [selectedCurrency, setSelectedCurrency] = useState<string>();
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -35,28 +38,18 @@ export function BalancesSection({ groups, getMember }: BalancesSectionProps): Re
         action={balances.length > COLLAPSED_ROW_COUNT ? toggleAction : undefined}
         className="pb-1"
       />
-      {groups.length > 1 && (
-        <View
-          role="radiogroup"
-          aria-label={t('currency.title')}
-          className="flex-row flex-wrap gap-x-2 py-1"
-        >
-          {groups.map(({ currency }) => (
-            <Chip
-              key={currency}
-              label={currency}
-              isSelected={currency === group?.currency}
-              onPress={() => setSelectedCurrency(currency)}
-            />
-          ))}
-        </View>
-      )}
+      <CurrencyChips
+        currencies={groups.map(({ currency }) => currency)}
+        value={group?.currency}
+        onChange={setSelectedCurrency}
+      />
       {balances.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((balance) => (
         <BalanceRow
           key={balance.userId}
           member={getMember(balance.userId)}
           balance={balance}
           maxAmountMinor={maxAmountMinor}
+          onPress={() => navigation.navigate('MemberBalance', { eventId, userId: balance.userId })}
         />
       ))}
     </View>

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createExpenseOperation } from '@/entities/expense';
+import { changeExpenseOperation } from '@/entities/expense';
 import { outbox } from '@/shared/outbox';
 import { createTestEvent, createTestUser, renderApp } from '@test/support';
 import { createTestExpense } from '@test/support/test-expense';
@@ -17,7 +17,8 @@ async function createLedger() {
 }
 
 function enqueueInvalidExpense(expense) {
-  return outbox.enqueue(createExpenseOperation, {
+  return outbox.enqueue(changeExpenseOperation, {
+    action: 'create',
     eventId: expense.eventId,
     expense: { ...expense, id: randomUUID(), title: 'Ferry', amountMinor: 9001 },
   });
@@ -62,7 +63,7 @@ describe('Expenses', () => {
     await screen.findByText('Groceries');
     await app.setOnline(false);
 
-    await outbox.enqueue(createExpenseOperation, { eventId: event.id, expense });
+    await outbox.enqueue(changeExpenseOperation, { action: 'create', eventId: event.id, expense });
     await app.restart();
 
     expect(await screen.findAllByText('Groceries')).toHaveLength(1);

@@ -1,9 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { useMemberLookup } from '@/entities/expense';
-import { useGetSettlementPlan, type SettlementPlan, type Transfer } from '@/shared/api';
+import { LedgerList } from '@/entities/expense';
+import { ConfirmedPaymentRow, PaymentCard } from '@/features/settle-payment';
+import {
+  getListSettlementsQueryKey,
+  listSettlements,
+  useGetSettlementPlan,
+  usePagedQuery,
+} from '@/shared/api';
+import { combineQueries } from '@/shared/lib/combine-queries';
 import type { PageProps } from '@/shared/navigation';
 import { useCurrentUserId } from '@/shared/session';
 import {
@@ -16,58 +22,58 @@ import {
   SectionHeader,
 } from '@/shared/ui';
 
-import { TransferCard } from './TransferCard';
-
-function TransferSections({ plan }: { plan: SettlementPlan }): ReactNode {
-  const { t } = useTranslation('expense');
-  const currentUserId = useCurrentUserId();
-  const getMember = useMemberLookup(plan.members);
-  const isOwnTransfer = ({ fromId, toId }: Transfer): boolean =>
-    [fromId, toId].includes(currentUserId);
-  const sections = [
-    { title: t('settleUp.yours'), transfers: plan.transfers.filter(isOwnTransfer) },
-    {
-      title: t('settleUp.others'),
-      transfers: plan.transfers.filter((item) => !isOwnTransfer(item)),
-    },
-  ].filter((section) => section.transfers.length > 0);
-
-  if (sections.length === 0) {
-    return (
-      <EmptyState
-        illustration="settled"
-        title={t('settleUp.emptyTitle')}
-        message={t('settleUp.emptyMessage')}
-      />
-    );
-  }
-  return sections.map(({ title, transfers }) => (
-    <View key={title} className="gap-2.5">
-      <SectionHeader title={title} />
-      {transfers.map((transfer) => (
-        <TransferCard
-          key={transfer.fromId + transfer.toId + transfer.currency}
-          transfer={transfer}
-          getMember={getMember}
-        />
-      ))}
-    </View>
-  ));
-}
+import { buildListItems, type ListItem } from '../model/list-items';
 
 export function SettleUpPage({ route }: PageProps<'SettleUp'>): ReactNode {
   const { t } = useTranslation('expense');
-  const query = useGetSettlementPlan(route.params.eventId);
+  const { eventId } = route.params;
+  const currentUserId = useCurrentUserId();
+  const planQuery = useGetSettlementPlan(eventId);
+  const settlementsQuery = usePagedQuery({
+    queryKey: getListSettlementsQueryKey(eventId),
+    fetchPage: (cursor, signal) => listSettlements(eventId, { cursor }, undefined, signal),
+  });
+  const query = combineQueries({ plan: planQuery, settlements: settlementsQuery });
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    switch (item.type) {
+      case 'settled':
+        return (
+          <EmptyState
+            illustration="settled"
+            title={t('settleUp.emptyTitle')}
+            message={t('settleUp.emptyMessage')}
+          />
+        );
+      case 'heading':
+        return <SectionHeader title={t(`settleUp.${item.key}`)} className="py-2.5" />;
+      case 'open':
+        return <PaymentCard payment={item.payment} />;
+      case 'confirmed':
+        return <ConfirmedPaymentRow settlement={item.settlement} />;
+    }
+  }
 
   return (
-    <Screen
-      isScrollable
-      header={<Header title={t('settleUp.title')} subtitle={query.data?.eventTitle} />}
-      onRefresh={query.refetch}
-    >
-      <OfflineBanner />
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={3} leadingShape="circle" />}>
-        {(plan) => <TransferSections plan={plan} />}
+    <Screen header={<Header title={t('settleUp.title')} subtitle={planQuery.data?.eventTitle} />}>
+      <OfflineBanner className="mx-4 mb-2" />
+      <QueryState
+        query={query}
+        skeleton={<ListSkeleton rowCount={3} leadingShape="circle" className="px-4" />}
+      >
+        {({ plan, settlements }) => {
+          const transfers = plan.transfers.map((transfer) => ({ ...transfer, eventId }));
+          return (
+            <LedgerList
+              pagedQuery={settlementsQuery}
+              onRefresh={query.refetch}
+              data={buildListItems(transfers, settlements, currentUserId)}
+              renderItem={renderItem}
+              keyExtractor={(item) => item.key}
+              getItemType={(item) => item.type}
+            />
+          );
+        }}
       </QueryState>
     </Screen>
   );

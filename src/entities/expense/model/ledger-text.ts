@@ -1,6 +1,7 @@
-import type { CurrencyBalance } from '@/shared/api';
+import type { CurrencyBalance, Recurrence } from '@/shared/api';
 import type { ColorToken } from '@/shared/config';
 import { i18n } from '@/shared/i18n';
+import { formatDate } from '@/shared/lib/dates';
 import { formatMoney } from '@/shared/lib/money';
 
 /** The current user's balance as a sentence, such as "You owe €29.60". */
@@ -14,4 +15,12 @@ export function formatBalance({ amountMinor, currency }: CurrencyBalance): strin
 export function getBalanceColor(amountMinor: number): ColorToken {
   if (amountMinor === 0) return 'foreground-muted';
   return amountMinor > 0 ? 'primary' : 'warning';
+}
+
+/** "Every month · next on 28 Feb" */
+export function formatSchedule({ interval, nextDate }: Recurrence): string {
+  return i18n.t('expense:repeat.schedule', {
+    interval: i18n.t(`expense:repeat.intervals.${interval}`),
+    date: formatDate(nextDate),
+  });
 }

@@ -1,0 +1,110 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { ServerContext } from '../../context.ts';
+import type { ParticipantRow } from '../../db/tables/events.ts';
+import type { ExpenseRow, NewExpenseRow } from '../../db/tables/expenses.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import { ConflictError, ForbiddenError } from '../../http/errors.ts';
+import { hasPermission, type Membership } from '../access/index.ts';
+import { attachMedia, deleteMedia } from '../media/index.ts';
+import { listExpenseEntries, reverseEntries } from './balances/ledger-entries.ts';
+import { EXPENSE_DEFAULTS } from './expense-defaults.ts';
+import { postExpenseMessage, type ExpenseMessageType } from './expense-message.ts';
+import { requireVisibleExpense } from './ledger-access.ts';
+import { postLedgerEntries } from './post-ledger-entries.ts';
+import { getStatusesByUserId, lockLedger, updateExpenseRow } from './repository.ts';
+import type { ExpenseUpdate } from './schemas.ts';
+import { findExpenseError } from './validate-expense.ts';
+
+type EditableExpense = Membership & { expense: ExpenseRow };
+
+export function requireEditPermission({ userId, role }: ParticipantRow, expense: ExpenseRow): void {
+  const isOwnExpense = userId === expense.authorId || userId === expense.payerId;
+  if (!isOwnExpense && !hasPermission(role, 'moderateContent')) {
+    throw new ForbiddenError(
+      'expense_not_editable',
+      `only the author, the payer or an organiser can change expense ${expense.id}`,
+    );
+  }
+}
+
+/** Reads the expense again under the ledger's lock, since it can change before the lock is held. */
+async function lockEditableExpense(
+  context: ServerContext,
+  expenseId: string,
+  userId: string,
+): Promise<EditableExpense> {
+  const { event } = await requireVisibleExpense(context, expenseId, userId);
+  await lockLedger(context.db, event.id);
+  const target = await requireVisibleExpense(context, expenseId, userId);
+  requireEditPermission(target.participant, target.expense);
+  return target;
+}
+
+async function saveChanges(
+  context: ServerContext,
+  { event, participant, expense }: EditableExpense,
+  changes: Partial<NewExpenseRow>,
+  messageType: ExpenseMessageType,
+): Promise<ExpenseRow> {
+  const updatedExpense = await updateExpenseRow(context.db, expense.id, changes);
+  await postLedgerEntries(context, event.id, [
+    ...reverseEntries(listExpenseEntries(expense)),
+    ...listExpenseEntries(updatedExpense),
+  ]);
+  await postExpenseMessage(context, event, participant.userId, messageType, updatedExpense);
+  return updatedExpense;
+}
+
+/** The last update to arrive wins. One that changes nothing, such as a replay, has no effect. */
+export function updateExpense(
+  context: ServerContext,
+  userId: string,
+  expenseId: string,
+  update: ExpenseUpdate,
+): Promise<ExpenseRow> {
+  return runTransaction(context, async (context) => {
+    const target = await lockEditableExpense(context, expenseId, userId);
+    const { expense } = target;
+    const { eventId } = expense;
+    if (expense.deletedAt) {
+      throw new ConflictError('expense_deleted', `expense ${expenseId} is deleted`);
+    }
+    const error = findExpenseError(update, await getStatusesByUserId(context.db, eventId));
+    if (error) throw error;
+
+    const changes = { ...EXPENSE_DEFAULTS, ...update };
+    if (isDeepStrictEqual({ ...expense, ...changes }, expense)) return expense;
+
+    const key = changes.receiptKey;
+    if (key !== expense.receiptKey) {
+      if (key) await attachMedia(context, { key, ownerId: userId, purpose: 'receipt', eventId });
+      if (expense.receiptKey) await deleteMedia(context, [expense.receiptKey]);
+    }
+    return saveChanges(context, target, changes, 'expenseUpdated');
+  });
+}
+
+export function deleteExpense(
+  context: ServerContext,
+  userId: string,
+  expenseId: string,
+): Promise<void> {
+  return runTransaction(context, async (context) => {
+    const target = await lockEditableExpense(context, expenseId, userId);
+    if (target.expense.deletedAt) return;
+    await saveChanges(context, target, { deletedAt: new Date().toISOString() }, 'expenseDeleted');
+  });
+}
+
+export function restoreExpense(
+  context: ServerContext,
+  userId: string,
+  expenseId: string,
+): Promise<ExpenseRow> {
+  return runTransaction(context, async (context) => {
+    const target = await lockEditableExpense(context, expenseId, userId);
+    if (!target.expense.deletedAt) return target.expense;
+    return saveChanges(context, target, { deletedAt: null }, 'expenseRestored');
+  });
+}

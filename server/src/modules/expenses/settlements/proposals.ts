@@ -1,0 +1,38 @@
+import type { ServerContext } from '../../../context.ts';
+import { applyPayments, calculateTransfers } from '../balances/calculate-transfers.ts';
+import { listBalances } from '../balances/repository.ts';
+import type { Transfer } from '../balances/schemas.ts';
+import { getSettlementSummary, listProposals, replaceProposalAmounts } from './repository.ts';
+
+/** Finds the transfer with the same sender, recipient and currency as `target`. */
+export function findMatchingTransfer(
+  transfers: Transfer[],
+  target: Transfer,
+): Transfer | undefined {
+  return transfers.find(
+    ({ fromId, toId, currency }) =>
+      fromId === target.fromId && toId === target.toId && currency === target.currency,
+  );
+}
+
+export async function listOpenTransfers(
+  context: ServerContext,
+  eventId: string,
+): Promise<Transfer[]> {
+  const balances = await listBalances(context.db, eventId);
+  const { payments } = await getSettlementSummary(context.db, eventId);
+  return calculateTransfers(applyPayments(balances, payments));
+}
+
+/** Gives each unpaid proposal the amount of its current transfer, or withdraws it if it has none. */
+export async function refreshProposals(context: ServerContext, eventId: string): Promise<void> {
+  const proposals = await listProposals(context.db, eventId);
+  if (proposals.length === 0) return;
+
+  const transfers = await listOpenTransfers(context, eventId);
+  const replacements = proposals.map((proposal) => ({
+    id: proposal.id,
+    amountMinor: findMatchingTransfer(transfers, proposal)?.amountMinor,
+  }));
+  await replaceProposalAmounts(context.db, replacements);
+}

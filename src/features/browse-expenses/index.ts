@@ -1,0 +1,2 @@
+export { useExpenseList } from './model/use-expense-list';
+export { ExpenseList } from './ui/ExpenseList';

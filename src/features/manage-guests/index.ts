@@ -1,0 +1,2 @@
+export { shareClaimLink } from './model/share-claim-link';
+export { AddGuestSheet } from './ui/AddGuestSheet';

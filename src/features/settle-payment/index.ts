@@ -1,0 +1,3 @@
+export { getPaymentKey, type Payment } from './model/payment';
+export { ConfirmedPaymentRow } from './ui/ConfirmedPaymentRow';
+export { PaymentCard } from './ui/PaymentCard';

@@ -1,0 +1,40 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Settlement } from '@/shared/api';
+import { getErrorMessage } from '@/shared/i18n';
+import { formatDate } from '@/shared/lib/dates';
+import { formatMoney } from '@/shared/lib/money';
+import { ListRow, showToast, Text } from '@/shared/ui';
+
+import { describePayment } from '../model/payment';
+import { confirmDispute, usePaymentMutation } from '../model/use-payment-mutation';
+
+/** The recipient can press it to take back a mistaken confirmation. */
+export function ConfirmedPaymentRow({ settlement }: { settlement: Settlement }): ReactNode {
+  const { t } = useTranslation('expense');
+  const { mutate } = usePaymentMutation(settlement);
+
+  async function disputePayment(): Promise<void> {
+    if (!(await confirmDispute())) return;
+    mutate(
+      { status: 'disputed' },
+      { onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }) },
+    );
+  }
+
+  return (
+    <ListRow
+      icon={CircleCheck}
+      title={describePayment(settlement)}
+      subtitle={t('settleUp.confirmedOn', { date: formatDate(settlement.updatedAt) })}
+      trailing={
+        <Text weight="semibold" isTabular className="max-w-[50%]">
+          {formatMoney(settlement.amountMinor, settlement.currency)}
+        </Text>
+      }
+      onPress={settlement.allowedStatuses.includes('disputed') ? disputePayment : undefined}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { ClaimGuestPage } from './ui/ClaimGuestPage';

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  hasErrorCode,
+  queryClient,
+  TRANSIENT_QUERY_OPTIONS,
+  useAcceptClaim,
+  usePreviewClaim,
+} from '@/shared/api';
+import { getErrorMessage } from '@/shared/i18n';
+import type { PageProps } from '@/shared/navigation';
+import {
+  Banner,
+  BottomBar,
+  Button,
+  EmptyState,
+  Header,
+  QueryState,
+  Screen,
+  Skeleton,
+} from '@/shared/ui';
+
+import { ClaimSummary } from './ClaimSummary';
+
+export function ClaimGuestPage({ route, navigation }: PageProps<'ClaimGuest'>): ReactNode {
+  const { t } = useTranslation('expense');
+  const { token } = route.params;
+  const query = usePreviewClaim(token, { query: TRANSIENT_QUERY_OPTIONS });
+  const { mutate, isPending, error } = useAcceptClaim({
+    mutation: {
+      onSuccess({ eventId, status }) {
+        void queryClient.invalidateQueries();
+        navigation.replace(status === 'active' ? 'Expenses' : 'SettleUp', { eventId });
+      },
+    },
+  });
+
+  return (
+    <Screen
+      isScrollable
+      header={<Header variant="close" title={t('claim.title')} />}
+      footer={
+        query.data && (
+          <BottomBar>
+            {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+            <Button
+              label={t('claim.accept')}
+              isLoading={isPending}
+              onPress={() => mutate({ token })}
+            />
+          </BottomBar>
+        )
+      }
+    >
+      {!query.data && hasErrorCode(query.error, 'claim_used') ? (
+        <EmptyState
+          illustration="expiredInvite"
+          title={t('claim.usedTitle')}
+          message={t('claim.usedMessage')}
+        />
+      ) : (
+        <QueryState query={query} skeleton={<Skeleton shape="card" height={176} />}>
+          {(preview) => <ClaimSummary preview={preview} />}
+        </QueryState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { ExpenseDetailPage } from './ui/ExpenseDetailPage';

@@ -1,0 +1,55 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatSchedule, invalidateLedger, useRecurrences } from '@/entities/expense';
+import { useStopRecurrence } from '@/shared/api';
+import { getErrorMessage } from '@/shared/i18n';
+import { Button, confirmAction, ListRow, showToast } from '@/shared/ui';
+
+interface RecurrenceRowProps {
+  eventId: string;
+  recurrenceId: string;
+  canStop: boolean;
+}
+
+/** Renders nothing once the recurrence is stopped. */
+export function RecurrenceRow({ eventId, recurrenceId, canStop }: RecurrenceRowProps): ReactNode {
+  const { t } = useTranslation('expense');
+  const recurrence = useRecurrences(eventId).data?.find(({ id }) => id === recurrenceId);
+  const { mutate, isPending } = useStopRecurrence({
+    mutation: {
+      onSuccess: () => invalidateLedger(eventId),
+      onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    },
+  });
+  if (!recurrence) return null;
+
+  async function stopRecurrence(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('repeat.stopTitle'),
+      message: t('repeat.stopMessage'),
+      confirmLabel: t('repeat.stopConfirm'),
+    });
+    if (isConfirmed) mutate({ id: eventId, recurrenceId });
+  }
+
+  return (
+    <ListRow
+      icon={Repeat}
+      title={t('repeat.active')}
+      subtitle={formatSchedule(recurrence)}
+      trailing={
+        canStop && (
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('repeat.stop')}
+            isLoading={isPending}
+            onPress={() => void stopRecurrence()}
+          />
+        )
+      }
+    />
+  );
+}

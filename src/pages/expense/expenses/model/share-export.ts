@@ -1,0 +1,18 @@
+import { exportExpenses, type Event } from '@/shared/api';
+import { getDevice } from '@/shared/device';
+import { getErrorMessage, i18n } from '@/shared/i18n';
+import { showToast } from '@/shared/ui';
+
+export async function shareExport(event: Event): Promise<void> {
+  try {
+    const csv = String(await exportExpenses(event.id, { responseType: 'text' }));
+    await getDevice().sharing.shareTextFile({
+      fileName: i18n.t('expense:export.fileName', { title: event.title }),
+      mimeType: 'text/csv',
+      // Decoding can drop the byte order mark, without which Excel does not read the file as UTF-8.
+      content: csv.replace(/^\ufeff?/, '\ufeff'),
+    });
+  } catch (error) {
+    showToast(getErrorMessage(error), { tone: 'error' });
+  }
+}

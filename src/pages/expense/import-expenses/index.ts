@@ -1,0 +1,1 @@
+export { ImportExpensesPage } from './ui/ImportExpensesPage';

@@ -1,0 +1,1 @@
+export { MemberBalancePage } from './ui/MemberBalancePage';

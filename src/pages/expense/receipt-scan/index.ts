@@ -1,0 +1,1 @@
+export { ReceiptScanPage } from './ui/ReceiptScanPage';

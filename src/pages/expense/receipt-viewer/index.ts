@@ -1,0 +1,1 @@
+export { ReceiptViewerPage } from './ui/ReceiptViewerPage';

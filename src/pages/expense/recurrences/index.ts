@@ -1,0 +1,1 @@
+export { RecurrencesPage } from './ui/RecurrencesPage';
