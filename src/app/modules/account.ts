@@ -1,6 +1,25 @@
 import { startRevocationSync } from '@/features/manage-session';
+import { ReportSheetHost } from '@/features/moderate-message';
+import {
+  getGetLinkedMethodsQueryKey,
+  getGetMeQueryKey,
+  getGetVerificationQueryKey,
+  getListBlockedUsersQueryKey,
+  invalidateQueries,
+  subscribeToSocket,
+} from '@/shared/api';
+import { combineSubscriptions } from '@/shared/lib/subscriptions';
 
 import type { AppModule } from './app-module';
+
+function invalidateAccountQueries(): Promise<void> {
+  return invalidateQueries(
+    getGetMeQueryKey(),
+    getGetLinkedMethodsQueryKey(),
+    getGetVerificationQueryKey(),
+    getListBlockedUsersQueryKey(),
+  );
+}
 
 export const accountModule: AppModule = {
   tab: {
@@ -33,6 +52,49 @@ export const accountModule: AppModule = {
       options: { animation: 'slide_from_bottom' },
       getComponent: () => require('@/pages/account/profile-form').EditProfilePage,
     },
+    {
+      name: 'SignInMethods',
+      path: 'profile/sign-in-methods',
+      getComponent: () => require('@/pages/account/sign-in-methods').SignInMethodsPage,
+    },
+    {
+      name: 'AddAddress',
+      getComponent: () => require('@/pages/account/sign-in-methods').AddAddressPage,
+    },
+    {
+      name: 'ConfirmAddress',
+      getComponent: () => require('@/pages/account/sign-in-methods').ConfirmAddressPage,
+    },
+    {
+      name: 'NotificationSettings',
+      path: 'profile/notifications',
+      getComponent: () => require('@/pages/account/notification-settings').NotificationSettingsPage,
+    },
+    {
+      name: 'BlockedPeople',
+      path: 'profile/blocked',
+      getComponent: () => require('@/pages/account/blocked-people').BlockedPeoplePage,
+    },
+    {
+      name: 'Verification',
+      path: 'verification',
+      getComponent: () => require('@/pages/account/verification').VerificationPage,
+    },
+    {
+      name: 'DeleteAccount',
+      path: 'profile/delete',
+      getComponent: () => require('@/pages/account/delete-account').DeleteAccountPage,
+    },
+    {
+      name: 'Licences',
+      path: 'profile/licences',
+      getComponent: () => require('@/pages/account/licences').LicencesPage,
+    },
   ],
-  subscribe: startRevocationSync,
+  subscribe: () =>
+    combineSubscriptions(
+      startRevocationSync(),
+      subscribeToSocket('account:update', invalidateAccountQueries),
+    ),
+  Overlay: ReportSheetHost,
 };

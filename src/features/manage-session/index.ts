@@ -1,3 +1,3 @@
 export { startRevocationSync } from './model/pending-revocations';
 export { signOut } from './model/sign-out';
-export { startSession } from './model/start-session';
+export { getSuggestedName, startSession } from './model/start-session';

@@ -1,1 +1,21 @@
-export type SocialSignInAdapters = object;
+/** A provider as `GET /auth/methods` lists it. */
+export interface SocialProviderConfig {
+  provider: 'apple' | 'google';
+  clientIds: Record<string, string>;
+}
+
+export interface ProviderToken {
+  idToken: string;
+  /** Apple gives the name to the app, once, and leaves it out of the token. */
+  name?: string;
+}
+
+export interface SocialSignIn {
+  isSupported(config: SocialProviderConfig): boolean;
+  /** Shows the provider's own screen. Resolves to null if the user cancels. */
+  requestIdToken(config: SocialProviderConfig, nonce: string): Promise<ProviderToken | null>;
+}
+
+export interface SocialSignInAdapters {
+  socialSignIn: SocialSignIn;
+}

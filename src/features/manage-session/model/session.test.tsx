@@ -3,12 +3,8 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createTestEvent, createTestUser, renderApp } from '@test/support';
+import { createTestEvent, createTestUser, pressButton, renderApp } from '@test/support';
 import { createEmailAddress, signInByEmail } from '@test/support/sign-in-steps';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function readStorageAsText() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));

@@ -1,8 +1,16 @@
-import type { CodeRecipient } from '../../api';
+import type { CodeChannel, CodeRecipient } from '../../api';
 
 export type AccountRoutes = {
   SignIn: undefined;
   VerifyCode: CodeRecipient;
   ProfileSetup: undefined;
   EditProfile: undefined;
+  SignInMethods: undefined;
+  AddAddress: { channel: CodeChannel };
+  ConfirmAddress: CodeRecipient;
+  NotificationSettings: undefined;
+  BlockedPeople: undefined;
+  Verification: undefined;
+  DeleteAccount: undefined;
+  Licences: undefined;
 };

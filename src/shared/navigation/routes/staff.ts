@@ -1,1 +1,4 @@
-export type StaffRoutes = Record<never, never>;
+export type StaffRoutes = {
+  StaffReview: undefined;
+  VerificationReview: { requestId: string };
+};

@@ -6,17 +6,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/shared/i18n';
-import { pickImage, useLocalFileUri } from '@/shared/media';
-import {
-  ActionSheet,
-  Avatar,
-  Icon,
-  PermissionNotice,
-  showToast,
-  Text,
-  Touchable,
-} from '@/shared/ui';
+import { usePhotoPicker } from '@/features/pick-photo';
+import { useLocalFileUri } from '@/shared/media';
+import { ActionSheet, Avatar, Icon, PermissionNotice, Text, Touchable } from '@/shared/ui';
 
 import type { PhotoChange } from '../model/save-profile';
 
@@ -35,22 +27,15 @@ export function PhotoField({
 }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation('account');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const { pickPhoto, isCameraDenied } = usePhotoPicker(
+    (image) => onChange({ kind: 'replace', image }),
+    { isSquare: true },
+  );
   const pickedUri = useLocalFileUri(value.kind === 'replace' ? value.image.fileName : undefined);
   const avatarUrl = { none: savedAvatarUrl, remove: null, replace: pickedUri }[value.kind];
   const label = t(avatarUrl ? 'photo.change' : 'photo.add');
 
-  async function pickPhoto(source: 'camera' | 'library'): Promise<void> {
-    try {
-      const result = await pickImage(source, { isSquare: true });
-      setIsCameraDenied(result.status === 'permissionDenied');
-      if (result.status === 'picked') onChange({ kind: 'replace', image: result.image });
-    } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
-    }
-  }
-
-  const libraryAction = { label: t('photo.choose'), onPress: () => void pickPhoto('library') };
+  const libraryAction = { label: t('photo.choose'), onPress: () => pickPhoto('library') };
   return (
     <>
       <Touchable
@@ -85,7 +70,7 @@ export function PhotoField({
         onClose={() => setIsMenuOpen(false)}
         title={t('photo.title')}
         actions={[
-          { label: t('photo.take'), icon: Camera, onPress: () => void pickPhoto('camera') },
+          { label: t('photo.take'), icon: Camera, onPress: () => pickPhoto('camera') },
           { ...libraryAction, icon: Images },
           Boolean(avatarUrl) && {
             label: t('photo.remove'),

@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestUser, renderApp } from '@test/support';
+import { createTestUser, pressButton, renderApp } from '@test/support';
 
 const MUNICH = { label: 'Munich', lat: 48.1374, lng: 11.5755 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function enterName(name) {
   fireEvent.changeText(await screen.findByLabelText('Display name'), name);

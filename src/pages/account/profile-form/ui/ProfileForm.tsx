@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getSuggestedName } from '@/features/manage-session';
 import { PlaceField } from '@/features/pick-place';
 import { requestSchemas, type Place, type User } from '@/shared/api';
 import { getErrorMessage } from '@/shared/i18n';
@@ -41,7 +42,7 @@ export function ProfileForm({
   const { t } = useTranslation('account');
   const { control, handleSubmit, formState } = useForm<FormValues>({
     defaultValues: {
-      displayName: user.displayName,
+      displayName: user.displayName || getSuggestedName(),
       homePlace: user.homePlace,
       photoChange: { kind: 'none' },
     },

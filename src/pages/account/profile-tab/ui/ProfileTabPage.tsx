@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useGetMe } from '@/shared/api';
-import { Header, OfflineBanner, QueryState, Screen, SectionHeader, Skeleton } from '@/shared/ui';
+import { Header, OfflineBanner, QueryState, Screen, Skeleton } from '@/shared/ui';
 
-import { ContactRows } from './ContactRows';
 import { ProfileCard } from './ProfileCard';
-import { SignOutRow } from './SignOutRow';
+import { ProfileMenu } from './ProfileMenu';
 
 export function ProfileTabPage(): ReactNode {
   const { t } = useTranslation('account');
@@ -25,11 +24,7 @@ export function ProfileTabPage(): ReactNode {
           {(user) => <ProfileCard user={user} />}
         </QueryState>
       </View>
-      <View>
-        <SectionHeader title={t('profile.accountSection')} className="mb-1 mt-2" />
-        {userQuery.data && <ContactRows user={userQuery.data} />}
-        <SignOutRow />
-      </View>
+      <ProfileMenu user={userQuery.data} />
     </Screen>
   );
 }

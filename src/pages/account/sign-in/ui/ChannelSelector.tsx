@@ -24,7 +24,7 @@ export function ChannelSelector({ channels, ...controlProps }: ChannelSelectorPr
       label={t('signIn.methodLabel')}
       options={channels.map((channel) => ({
         value: channel,
-        label: t(`channels.${channel}`),
+        label: t(`methods.${channel}`),
         icon: CHANNEL_ICONS[channel],
       }))}
     />

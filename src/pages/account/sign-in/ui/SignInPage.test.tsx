@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 
-import { createFakeDevice, renderApp } from '@test/support';
+import { createFakeDevice, pressButton, renderApp } from '@test/support';
 import { createEmailAddress, submitEmail } from '@test/support/sign-in-steps';
 
 jest.mock('expo-localization', () => ({
@@ -71,7 +71,9 @@ describe('email', () => {
   });
 
   it('is the only field when the server has no SMS gateway', async () => {
-    jest.spyOn(axios, 'request').mockResolvedValueOnce({ data: { channels: ['email'] } });
+    jest
+      .spyOn(axios, 'request')
+      .mockResolvedValueOnce({ data: { channels: ['email'], providers: [] } });
 
     await renderApp();
 
@@ -90,6 +92,37 @@ describe('email', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Enter code' }));
 
     expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+  });
+});
+
+describe('social', () => {
+  it("opens Profile Setup with the provider's name", async () => {
+    await renderApp();
+
+    await pressButton('Continue with Google');
+
+    expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Alex');
+  });
+
+  it('shows no error when the user cancels', async () => {
+    const { device } = await renderApp();
+    device.socialSignIn.requestIdToken.mockResolvedValue(null);
+
+    await pressButton('Continue with Apple');
+
+    await waitFor(() => expect(device.socialSignIn.requestIdToken).toHaveBeenCalled());
+    await screen.findByRole('button', { name: 'Continue with Apple', disabled: false });
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  it('hides a provider that the phone does not support', async () => {
+    const device = createFakeDevice();
+    device.socialSignIn.isSupported.mockImplementation(({ provider }) => provider === 'google');
+
+    await renderApp({ device });
+
+    expect(await screen.findByText('Continue with Google')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Continue with Apple')).not.toBeOnTheScreen();
   });
 });
 

@@ -11,6 +11,7 @@ import { Banner, BottomBar, Button, LoadingState, Screen, Skeleton, Text } from 
 
 import { ChannelSelector } from './ChannelSelector';
 import { SignInHero } from './SignInHero';
+import { SocialSignIn } from './SocialSignIn';
 
 /** Fails at once without a connection, instead of pausing, so that the page can say so. */
 const METHODS_QUERY_OPTIONS = {
@@ -80,6 +81,7 @@ export function SignInPage({ navigation }: PageProps<'SignIn'>): ReactNode {
           ))}
         {methods && (
           <>
+            <SocialSignIn providers={methods.providers} />
             <ChannelSelector
               channels={methods.channels}
               value={channel}

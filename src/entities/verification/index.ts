@@ -1,0 +1,1 @@
+export { VerificationDetails } from './ui/VerificationDetails';

@@ -1,0 +1,1 @@
+export { usePhotoPicker } from './model/use-photo-picker';

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+
+import type { MediaPickerOptions, MediaPickerSource } from '@/shared/device';
+import { getErrorMessage } from '@/shared/i18n';
+import { pickImage, type LocalImage } from '@/shared/media';
+import { showToast } from '@/shared/ui';
+
+interface PhotoPicker {
+  pickPhoto(source: MediaPickerSource): void;
+  isCameraDenied: boolean;
+}
+
+export function usePhotoPicker(
+  onPicked: (image: LocalImage) => void,
+  options?: MediaPickerOptions,
+): PhotoPicker {
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+
+  function pickPhoto(source: MediaPickerSource): void {
+    pickImage(source, options).then(
+      (result) => {
+        setIsCameraDenied(result.status === 'permissionDenied');
+        if (result.status === 'picked') onPicked(result.image);
+      },
+      (error: unknown) => showToast(getErrorMessage(error), { tone: 'error' }),
+    );
+  }
+
+  return { pickPhoto, isCameraDenied };
+}

@@ -1,0 +1,2 @@
+export { filterSupportedProviders, requestCredential } from './model/credential';
+export { ProviderLogo } from './ui/ProviderLogo';

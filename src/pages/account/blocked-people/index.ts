@@ -1,0 +1,1 @@
+export { BlockedPeoplePage } from './ui/BlockedPeoplePage';

@@ -1,0 +1,94 @@
+import { useMutation } from '@tanstack/react-query';
+import Mail from 'lucide-react-native/icons/mail';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProviderLogo } from '@/features/social-sign-in';
+import type { SignInMethod } from '@/shared/api';
+import { getErrorMessage } from '@/shared/i18n';
+import { ActionSheet, Button, IconTile, ListRow, showToast } from '@/shared/ui';
+
+import { confirmMethodRemoval } from '../model/method-changes';
+
+interface MethodRowProps {
+  method: SignInMethod;
+  /** Describes the linked method. It is null if the account does not have the method. */
+  linkedLabel: string | null;
+  onAdd(): unknown;
+}
+
+function MethodIcon({ method }: { method: SignInMethod }): ReactNode {
+  if (method === 'email') return <IconTile icon={Mail} />;
+  if (method === 'phone') return <IconTile icon={Smartphone} />;
+  return (
+    <View className="h-10 w-10 items-center justify-center rounded-control bg-surface">
+      <ProviderLogo provider={method} />
+    </View>
+  );
+}
+
+export function MethodRow({ method, linkedLabel, onAdd }: MethodRowProps): ReactNode {
+  const { t } = useTranslation('account');
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { mutate: runChange, isPending } = useMutation({
+    mutationFn: async (change: () => unknown) => change(),
+    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+  });
+  const title = t(`methods.${method}`);
+  const leading = <MethodIcon method={method} />;
+
+  if (linkedLabel === null) {
+    return (
+      <ListRow
+        leading={leading}
+        title={title}
+        subtitle={t('signInMethods.notAdded')}
+        trailing={
+          <Button
+            size="small"
+            variant="soft"
+            label={t('signInMethods.add')}
+            aria-label={t('signInMethods.addLabel', { method: title })}
+            isLoading={isPending}
+            onPress={() => runChange(onAdd)}
+          />
+        }
+      />
+    );
+  }
+
+  const isAddress = method === 'email' || method === 'phone';
+  return (
+    <>
+      <ListRow
+        leading={leading}
+        title={title}
+        subtitle={linkedLabel}
+        isDisabled={isPending}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={title}
+        actions={[
+          isAddress && {
+            label: t('signInMethods.change'),
+            icon: Pencil,
+            onPress: () => runChange(onAdd),
+          },
+          {
+            label: t('signInMethods.remove'),
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => runChange(() => confirmMethodRemoval(method)),
+          },
+        ]}
+      />
+    </>
+  );
+}

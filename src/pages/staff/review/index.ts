@@ -1,0 +1,2 @@
+export { StaffReviewPage } from './ui/StaffReviewPage';
+export { VerificationReviewPage } from './ui/VerificationReviewPage';
