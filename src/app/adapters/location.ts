@@ -39,8 +39,9 @@ async function getAccess(): Promise<LocationAccess> {
 
 /** iOS has no update interval: accuracy sets the power use, and deferral limits the wake-ups. */
 function buildIosOptions({ intervalMs, activity }: LocationRequest): Location.LocationTaskOptions {
+  const isLowPower = activity === 'rest' || activity === 'sos';
   return {
-    accuracy: activity === 'rest' ? Location.Accuracy.Balanced : Location.Accuracy.High,
+    accuracy: isLowPower ? Location.Accuracy.Balanced : Location.Accuracy.High,
     activityType:
       activity === 'drive'
         ? Location.ActivityType.AutomotiveNavigation
@@ -52,7 +53,10 @@ function buildIosOptions({ intervalMs, activity }: LocationRequest): Location.Lo
   };
 }
 
-function buildAndroidOptions({ intervalMs }: LocationRequest): Location.LocationTaskOptions {
+function buildAndroidOptions({
+  intervalMs,
+  activity,
+}: LocationRequest): Location.LocationTaskOptions {
   // A lower accuracy uses no GPS, and would never detect movement away from Wi-Fi and cell towers.
   const options = {
     accuracy: Location.Accuracy.High,
@@ -62,11 +66,12 @@ function buildAndroidOptions({ intervalMs }: LocationRequest): Location.Location
   // In the background, expo-location rejects `foregroundService`. Without that option it needs
   // background access, changes the request and leaves the running service in place.
   if (AppState.currentState !== 'active') return options;
+  const purpose = activity === 'sos' ? 'sos' : 'location';
   return {
     ...options,
     foregroundService: {
-      notificationTitle: i18n.t('location:service.title'),
-      notificationBody: i18n.t('location:service.body'),
+      notificationTitle: i18n.t(`${purpose}:service.title`),
+      notificationBody: i18n.t(`${purpose}:service.body`),
       notificationColor: THEME_COLORS.light.primary,
     },
   };
@@ -85,7 +90,10 @@ const location: LocationProvider = {
   getCurrentPosition: () =>
     new Promise((resolve) => {
       const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-      void Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+      void Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        mayShowUserSettingsDialog: false,
+      })
         .then(convertLocation, () => null)
         .then(resolve)
         .finally(() => clearTimeout(timer));

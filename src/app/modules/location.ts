@@ -1,5 +1,21 @@
+import {
+  pingOperation,
+  SharingBar,
+  sharingOperation,
+  startLocationSync,
+} from '@/features/share-location';
+
 import type { AppModule } from './app-module';
 
 export const locationModule: AppModule = {
-  screens: [],
+  screens: [
+    {
+      name: 'LiveMap',
+      path: 'events/:eventId/map',
+      getComponent: () => require('@/pages/location/live-map').LiveMapPage,
+    },
+  ],
+  outboxOperations: [sharingOperation, pingOperation],
+  subscribe: startLocationSync,
+  TopBar: SharingBar,
 };

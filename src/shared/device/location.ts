@@ -17,8 +17,8 @@ export type LocationAccess = 'denied' | 'servicesOff' | 'foreground' | 'backgrou
 
 export interface LocationRequest {
   intervalMs: number;
-  /** `rest` needs only enough accuracy to detect movement. */
-  activity: 'walk' | 'drive' | 'rest';
+  /** `rest` only detects movement, and `sos` only keeps the app running until an SOS is sent. */
+  activity: 'walk' | 'drive' | 'rest' | 'sos';
 }
 
 export type PositionHandler = (positions: DevicePosition[]) => Promise<void>;

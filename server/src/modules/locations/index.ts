@@ -2,7 +2,6 @@ import type { ServerModule } from '../../server-module.ts';
 import { locationRoutes } from './routes.ts';
 import { locationPingSocketEvent } from './schemas.ts';
 
-export { deleteUserLocations } from './member-repository.ts';
 export { removeOutliers, splitTrack, type TrackPoint } from './outliers.ts';
 export { insertPings, readTrack } from './ping-repository.ts';
 export { recordPings } from './ping-service.ts';

@@ -92,8 +92,3 @@ export function listActiveMembers(
 ): Promise<(MemberLocationRow & { isSignedOut: boolean })[]> {
   return getActiveMembersQuery(db).execute({ eventId });
 }
-
-/** Deletes the user's sharing state, pings and trails in every event. */
-export async function deleteUserLocations(db: Database, userId: string): Promise<void> {
-  await db.delete(memberLocations).where(eq(memberLocations.userId, userId));
-}

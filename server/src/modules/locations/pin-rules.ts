@@ -60,7 +60,8 @@ export function buildMemberLocation(
 
   const sharingEndTimes = listSharingIntervals(sharingChanges).flatMap((interval) => {
     if (interval.endAt === null && isSharing) return [];
-    const implicitEndAt = isSignedOut ? (ping?.at ?? interval.startAt) : now;
+    const lastActivityAt = ping && ping.at > interval.startAt ? ping.at : interval.startAt;
+    const implicitEndAt = isSignedOut ? lastActivityAt : now;
     return getEarlierInstant(interval.endAt ?? implicitEndAt, event.endAt);
   });
   return {

@@ -14,7 +14,7 @@ import { connectTestSocket } from '../../../test/support/test-socket.ts';
 
 const REQUEST_LIMIT = 30;
 const server = await startTestServer({
-  env: { RATE_LIMIT_REQUESTS_PER_MINUTE: `${REQUEST_LIMIT}` },
+  environment: { RATE_LIMIT_REQUESTS_PER_MINUTE: `${REQUEST_LIMIT}` },
 });
 
 function postSos(user, event, overrides = {}) {

@@ -1,0 +1,11 @@
+export { pingOperation, sharingOperation } from './model/operations';
+export { LOW_BATTERY_LEVEL } from './model/ping-schedule';
+export { deleteTrail, setTrackingMode } from './model/sharing-actions';
+export { useIsSharing, useTrackingMode } from './model/sharing-store';
+export { startLocationSync } from './model/start-location-sync';
+export { trackPositions } from './model/tracker';
+export { useOwnPosition } from './model/use-own-position';
+export { LocationMessageCard } from './ui/LocationMessageCard';
+export { ShareLocationSheet } from './ui/ShareLocationSheet';
+export { SharingBar } from './ui/SharingBar';
+export { SharingSwitch } from './ui/SharingSwitch';

@@ -1,0 +1,103 @@
+import Flag from 'lucide-react-native/icons/flag';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Place } from '@/shared/api';
+import type { MapPoint } from '@/shared/device';
+import { MapView, type MapLine, type MapMarker } from '@/shared/map';
+import { getMemberColor, useThemeColors } from '@/shared/ui';
+
+import type { MapMember } from '../model/map-members';
+import type { MapFocusState } from '../model/use-map-focus';
+import type { MemberTrail } from '../model/use-trails';
+import { MemberPin, PlacePin } from './map-pins';
+
+const MIN_TRAIL_WIDTH = 3;
+const MAX_TRAIL_WIDTH = 9;
+
+interface GroupMapProps {
+  members: MapMember[];
+  trails: MemberTrail[];
+  plannedRoute: MapPoint[][];
+  meetup: Place | null;
+  focus: MapFocusState;
+}
+
+/** Earlier trails are wider, so that each colour shows where the group took the same way. */
+function getTrailWidth(index: number, trailCount: number): number {
+  const step = Math.min(2, (MAX_TRAIL_WIDTH - MIN_TRAIL_WIDTH) / trailCount);
+  return MIN_TRAIL_WIDTH + step * (trailCount - 1 - index);
+}
+
+export function GroupMap({
+  members,
+  trails,
+  plannedRoute,
+  meetup,
+  focus,
+}: GroupMapProps): ReactNode {
+  const { t } = useTranslation(['location', 'sos']);
+  const colors = useThemeColors();
+  const { camera, followedUserId, sharedPoint, setFocus } = focus;
+
+  const trailLines = trails.flatMap(({ userId, segments }, index): MapLine | [] => {
+    const member = members.find(({ participant }) => participant.userId === userId);
+    if (!member) return [];
+    return {
+      id: userId,
+      segments,
+      color: getMemberColor(member.participant.joinIndex),
+      width: getTrailWidth(index, trails.length),
+    };
+  });
+  const routeLine = {
+    id: 'route',
+    segments: plannedRoute,
+    color: colors['foreground-muted'],
+    width: 3,
+    isDashed: true,
+  };
+
+  const markers = members.flatMap((member): MapMarker | [] => {
+    const {
+      participant: { userId, displayName },
+      point,
+      sos,
+      isOwn,
+    } = member;
+    if (!point) return [];
+    return {
+      id: userId,
+      position: point,
+      label: t(sos ? 'sos:marker' : 'member.pin', { name: isOwn ? t('member.you') : displayName }),
+      view: <MemberPin member={member} />,
+      zIndex: sos || userId === followedUserId ? 2 : 1,
+      onPress: () => setFocus({ kind: 'member', userId }),
+    };
+  });
+  if (meetup)
+    markers.push({
+      id: 'meetup',
+      position: meetup,
+      label: t('map.meetup', { label: meetup.label }),
+      view: <PlacePin icon={Flag} />,
+    });
+  if (sharedPoint)
+    markers.push({
+      id: 'sharedPoint',
+      position: sharedPoint,
+      label: t('map.sharedPoint'),
+      view: <PlacePin icon={MapPin} />,
+      zIndex: 3,
+    });
+
+  return (
+    <MapView
+      camera={camera}
+      lines={[routeLine, ...trailLines]}
+      markers={markers}
+      onUserGesture={() => setFocus({ kind: 'free' })}
+    />
+  );
+}

@@ -1,0 +1,133 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isSharingOpen, useEventLocations, useServerNow } from '@/entities/location';
+import { useParticipants } from '@/entities/participant';
+import { usePlannedRoute } from '@/entities/plan';
+import { SosButton, useSosAlerts } from '@/features/manage-sos';
+import { SharingSwitch, useIsSharing, useOwnPosition } from '@/features/share-location';
+import { useIsOnline, type Event } from '@/shared/api';
+import { combineQueries } from '@/shared/lib/combine-queries';
+import { MapSheetLayout } from '@/shared/map';
+import type { RootStackParamList } from '@/shared/navigation';
+import { useCurrentUserId } from '@/shared/session';
+import {
+  Banner,
+  Divider,
+  Header,
+  IconButton,
+  ListSkeleton,
+  OfflineBanner,
+  QueryState,
+} from '@/shared/ui';
+
+import { listMapMembers } from '../model/map-members';
+import { useMapFocus } from '../model/use-map-focus';
+import { useTrails } from '../model/use-trails';
+import { DeleteTrailButton } from './DeleteTrailButton';
+import { GroupMap } from './GroupMap';
+import { MemberList } from './MemberList';
+import { ModeToggle } from './ModeToggle';
+import { PastTripPanel } from './PastTripPanel';
+import { SharedPointRow } from './SharedPointRow';
+
+/** People can still be out after the planned end. */
+const SOS_GRACE_PERIOD_MS = 48 * 60 * 60_000;
+
+interface LiveMapProps {
+  event: Event;
+  params: RootStackParamList['LiveMap'];
+}
+
+/** The SOS button and the switch need only `event`, so they work when nothing else has loaded. */
+export function LiveMap({ event, params }: LiveMapProps): ReactNode {
+  const { t } = useTranslation(['location', 'common']);
+  const nowMs = useServerNow();
+  const isOnline = useIsOnline();
+  const isOpen = isSharingOpen(event, nowMs);
+  const isSharing = useIsSharing(event.id);
+  const query = combineQueries({
+    participants: useParticipants(event.id),
+    locations: useEventLocations(event.id),
+  });
+  const trails = useTrails(event.id);
+  const plannedRoute = usePlannedRoute(event.id);
+  const members = listMapMembers({
+    participants: query.data?.participants ?? [],
+    locations: query.data?.locations.members ?? [],
+    alerts: useSosAlerts().filter(({ eventId }) => eventId === event.id),
+    ownUserId: useCurrentUserId(),
+    ownPosition: useOwnPosition(isOpen),
+    nowMs,
+  });
+  const ownLocation = members.find(({ isOwn }) => isOwn)?.location;
+  const trailMembers = members.filter(
+    ({ participant, location }) =>
+      location?.lastPingAt || trails.some(({ userId }) => userId === participant.userId),
+  );
+  const focus = useMapFocus(params, {
+    members,
+    listContextPoints() {
+      const trailPoints = trails.flatMap(({ segments }) => segments.flat());
+      return trailPoints.length > 1
+        ? trailPoints
+        : [event.meetup ?? event.origin, ...plannedRoute.flat()];
+    },
+  });
+
+  return (
+    <MapSheetLayout
+      map={
+        <GroupMap
+          members={members}
+          trails={trails}
+          plannedRoute={plannedRoute}
+          meetup={event.meetup}
+          focus={focus}
+        />
+      }
+      header={
+        <>
+          <Header variant="floating" />
+          {isOpen && <ModeToggle event={event} />}
+        </>
+      }
+      controls={
+        <>
+          <IconButton
+            variant="floating"
+            icon={LocateFixed}
+            label={t('map.showEveryone')}
+            onPress={() => focus.setFocus({ kind: 'everyone' })}
+          />
+          {nowMs < Date.parse(event.endAt) + SOS_GRACE_PERIOD_MS && <SosButton event={event} />}
+        </>
+      }
+    >
+      {focus.sharedPoint && <SharedPointRow point={focus.sharedPoint} />}
+      {isOpen && (
+        <SharingSwitch event={event} isSharingOnServer={ownLocation?.isSharing ?? false} />
+      )}
+      <OfflineBanner message={t(isSharing ? 'map.offlineSharing' : 'map.offline')} />
+      {Boolean(query.data && query.error) && isOnline && (
+        <Banner
+          tone="warning"
+          message={t('map.loadFailed')}
+          action={{ label: t('common:actions.retry'), onPress: query.refetch }}
+        />
+      )}
+      {isOpen && <Divider />}
+      <QueryState isCompact query={query} skeleton={<ListSkeleton rowCount={3} />}>
+        {() =>
+          isOpen ? (
+            <MemberList members={members} focus={focus} nowMs={nowMs} />
+          ) : (
+            <PastTripPanel event={event} members={trailMembers} />
+          )
+        }
+      </QueryState>
+      {trailMembers.some(({ isOwn }) => isOwn) && <DeleteTrailButton eventId={event.id} />}
+    </MapSheetLayout>
+  );
+}
