@@ -1,4 +1,12 @@
 export const place = {
+  map: { attribution: '© GeoNames, Natural Earth' },
+  units: {
+    metres: '{{value}} m',
+    kilometres: '{{value}} km',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  },
   field: { placeholder: 'Choose a place' },
   search: {
     label: 'Search for a town or city',
@@ -20,6 +28,21 @@ export const place = {
     confirm: 'Use this place',
     change: 'Change',
     changeLabel: 'Change town',
+    movePin: 'Move the pin',
+  },
+  pin: {
+    action: 'Drop a pin on the map',
+    hint: 'Move the map to place the pin.',
+    confirm: 'Drop pin here',
+    defaultLabel: 'Dropped pin',
+    distanceFrom: '{{distance}} from {{town}}',
+  },
+  current: {
+    action: 'Use my location',
+    deniedTitle: 'Location access is off',
+    denied: 'Allow it in Settings to use where you are, or search for the place instead.',
+    servicesOff: 'Location is switched off on this phone. Turn it on, or search instead.',
+    noFix: "We couldn't find where you are. Try again outdoors, or search instead.",
   },
   clear: 'Remove {{label}}',
   errors: {},

@@ -1,3 +1,0 @@
-import type { MapAdapters } from '@/shared/device';
-
-export const previewMapAdapters: MapAdapters = {};

@@ -1,0 +1,5 @@
+import type { MapAdapters } from '@/shared/device';
+
+export const previewMapAdapters: MapAdapters = {
+  loadMapRenderer: async () => (await import('./renderer')).renderer,
+};

@@ -1,0 +1,5 @@
+import type { MapAdapters } from '@/shared/device';
+
+export const nativeMapAdapters: MapAdapters = {
+  loadMapRenderer: () => require('./renderer').loadRenderer(),
+};

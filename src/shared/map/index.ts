@@ -1,0 +1,5 @@
+export type { MapCamera, MapInsets } from './lib/camera';
+export { decodePolyline } from './lib/polyline';
+export type { MapLine } from './ui/LineLayer';
+export { MapSheetLayout } from './ui/MapSheetLayout';
+export { MapView, type MapMarker } from './ui/MapView';

@@ -1,0 +1,108 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, SCREEN_MARGIN, SHADOWS } from '../../config';
+import { useThemeColors } from '../../ui';
+import { MapInsetsContext } from './insets-context';
+
+const HEADER_HEIGHT = 60;
+/** The floating header covers only the corners, so the map's content can extend into it. */
+const MAP_TOP_INSET = 28;
+const COLLAPSED_SHEET_HEIGHT = 84;
+const DEFAULT_SNAP_INDEX = 1;
+
+interface MapSheetLayoutProps {
+  /** A MapView. */
+  map: ReactNode;
+  /** A floating Header, and any other absolutely positioned element. */
+  header: ReactNode;
+  /** Buttons in a row that stays above the sheet. */
+  controls?: ReactNode;
+  /** A BottomBar below the sheet. */
+  footer?: ReactNode;
+  /** The sheet's initial share of the window's height. */
+  sheetFraction?: number;
+  /** The content of the sheet. It is padded, spaced and scrollable. */
+  children: ReactNode;
+}
+
+/** The root of a page that has a full-screen map under a draggable sheet. */
+export function MapSheetLayout({
+  map,
+  header,
+  controls,
+  footer,
+  sheetFraction = 0.4,
+  children,
+}: MapSheetLayoutProps): ReactNode {
+  const colors = useThemeColors();
+  const safeArea = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const snapIndex = useSharedValue(DEFAULT_SNAP_INDEX);
+
+  const bottomPadding = footer ? 0 : safeArea.bottom;
+  const collapsedHeight = COLLAPSED_SHEET_HEIGHT + bottomPadding;
+  const defaultHeight = Math.round(windowHeight * sheetFraction);
+  const snapPoints = useMemo(
+    () => [collapsedHeight, defaultHeight, '100%'],
+    [collapsedHeight, defaultHeight],
+  );
+  const top = safeArea.top + MAP_TOP_INSET;
+  const bottom = isCollapsed ? collapsedHeight : defaultHeight;
+  const mapInsets = useMemo(() => ({ top, bottom }), [top, bottom]);
+
+  const controlsStyle = useAnimatedStyle(() => {
+    const progress = Math.max(0, Math.min(DEFAULT_SNAP_INDEX, snapIndex.value));
+    const sheetHeight = collapsedHeight + (defaultHeight - collapsedHeight) * progress;
+    return { transform: [{ translateY: -sheetHeight }] };
+  });
+
+  return (
+    <View className="flex-1 bg-background">
+      {header}
+      <View className="flex-1 overflow-hidden">
+        <MapInsetsContext value={mapInsets}>{map}</MapInsetsContext>
+        <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, controlsStyle]}>
+          <View
+            pointerEvents="box-none"
+            className="absolute bottom-8 left-4 right-4 flex-row items-end justify-between"
+          >
+            {controls}
+          </View>
+        </Animated.View>
+        <BottomSheet
+          index={DEFAULT_SNAP_INDEX}
+          snapPoints={snapPoints}
+          animatedIndex={snapIndex}
+          animateOnMount={false}
+          enableDynamicSizing={false}
+          topInset={safeArea.top + HEADER_HEIGHT}
+          onChange={(index) => setIsCollapsed(index === 0)}
+          // The default makes the whole sheet one accessibility element, which hides its controls.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundStyle={{
+            ...SHADOWS.floating,
+            backgroundColor: colors.background,
+            borderRadius: 0,
+            borderTopLeftRadius: RADII.sheet,
+            borderTopRightRadius: RADII.sheet,
+          }}
+          handleIndicatorStyle={{ width: 36, backgroundColor: colors['border-strong'] }}
+        >
+          <BottomSheetScrollView
+            contentContainerStyle={{ paddingBottom: bottomPadding + SCREEN_MARGIN }}
+          >
+            <View className="gap-3 px-4">{children}</View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+      {footer}
+    </View>
+  );
+}
