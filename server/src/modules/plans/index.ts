@@ -1,3 +1,8 @@
 import type { ServerModule } from '../../server-module.ts';
+import { planRoutes } from './routes.ts';
 
-export const plansModule: ServerModule = { routes: [] };
+export { planDistanceColumn } from './repository.ts';
+export { planInputSchema, type PlanInput } from './schemas.ts';
+export { loadPlan, savePlan, updatePlan } from './service.ts';
+
+export const plansModule: ServerModule = { routes: planRoutes };
