@@ -1,5 +1,14 @@
+import { startPlanSync } from '@/features/sync-plans';
+
 import type { AppModule } from './app-module';
 
 export const planModule: AppModule = {
-  screens: [],
+  screens: [
+    {
+      name: 'PlanMap',
+      path: 'events/:eventId/plan',
+      getComponent: () => require('@/pages/plan/plan-map').PlanMapPage,
+    },
+  ],
+  subscribe: startPlanSync,
 };

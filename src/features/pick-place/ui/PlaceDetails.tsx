@@ -1,3 +1,4 @@
+import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,18 +7,14 @@ import { View } from 'react-native';
 import { requestSchemas, type Place } from '@/shared/api';
 import { Button, ListRow, TextField } from '@/shared/ui';
 
-export interface PlaceSelection {
-  place: Place;
-  /** The town, or the label that the place had before this edit. */
-  title: string;
-  area?: string;
-  timezone?: string;
-}
+import type { PlaceSelection } from '../model/selection';
 
 interface PlaceDetailsProps {
   selection: PlaceSelection;
   actions?: ReactNode;
   onChangeTown(): void;
+  /** `label` is the text that the user has typed so far. */
+  onMovePin(label: string): void;
   onConfirm(place: Place): void;
 }
 
@@ -26,6 +23,7 @@ export function PlaceDetails({
   selection: { place, title, area },
   actions,
   onChangeTown,
+  onMovePin,
   onConfirm,
 }: PlaceDetailsProps): ReactNode {
   const { t } = useTranslation('place');
@@ -67,7 +65,15 @@ export function PlaceDetails({
         onSubmitEditing={submitLabel}
         maxLength={requestSchemas.createEventBodyOriginLabelMax}
       />
-      <Button label={t('details.confirm')} onPress={submitLabel} />
+      <View className="gap-2.5">
+        <Button label={t('details.confirm')} onPress={submitLabel} />
+        <Button
+          variant="secondary"
+          icon={MapIcon}
+          label={t('details.movePin')}
+          onPress={() => onMovePin(label)}
+        />
+      </View>
       {actions}
     </View>
   );

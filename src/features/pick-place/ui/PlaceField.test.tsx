@@ -1,17 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 
 import { createTimeoutError } from '@/shared/api';
-import { createTestEvent, renderApp } from '@test/support';
+import { createTestEvent, pressButton, renderApp } from '@test/support';
 
 const MARIENPLATZ = { label: 'Marienplatz', lat: 48.137, lng: 11.575 };
 const BOSTON = { label: 'Boston', lat: 42.36, lng: -71.06 };
 
 const requestSpy = jest.spyOn(axios, 'request');
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Opens the sheet of a place field in the form that edits an event. */
 async function openPlaceSheet(fieldName, eventOverrides = {}) {
@@ -146,5 +142,60 @@ describe('isExact', () => {
     await pressButton('Remove Marienplatz');
 
     expect(await screen.findByLabelText('Meetup point, Optional')).toBeOnTheScreen();
+  });
+});
+
+describe('map pin', () => {
+  const PIN_VIEWPORT = { center: { lat: 47.263, lng: 11.401 }, zoom: 12 };
+
+  async function movePin(app, buttonName) {
+    await pressButton(buttonName);
+    await screen.findByTestId('map-canvas');
+    await act(async () => undefined);
+    act(() => app.device.map.panTo(PIN_VIEWPORT));
+  }
+
+  it('stores the position of the pin with the name of the nearest town', async () => {
+    const { app, fetchEvent } = await openPlaceSheet(/^Meetup point/);
+    await movePin(app, 'Drop a pin on the map');
+    await screen.findByText('Innsbruck');
+
+    await pressButton('Drop pin here');
+    await pressButton('Use this place');
+    await pressButton(/^Save/);
+
+    await waitFor(async () =>
+      expect((await fetchEvent()).meetup).toEqual({ label: 'Innsbruck', ...PIN_VIEWPORT.center }),
+    );
+  });
+
+  it('keeps the label of a place whose pin is moved', async () => {
+    const { app } = await openPlaceSheet(/^Meetup point/, { meetup: MARIENPLATZ });
+    await movePin(app, 'Move the pin');
+
+    await pressButton('Drop pin here');
+
+    expect(await screen.findByLabelText('Name of the spot')).toHaveDisplayValue('Marienplatz');
+  });
+});
+
+describe('Use my location', () => {
+  it('selects the nearest town', async () => {
+    const { app } = await openPlaceSheet(/^Starting from/);
+    app.device.location.access = 'foreground';
+    app.device.location.position = { lat: 47.263, lng: 11.401, accuracyM: 10 };
+
+    await pressButton('Use my location');
+
+    expect(await screen.findByLabelText('Starting from, Innsbruck')).toBeOnTheScreen();
+  });
+
+  it('offers Settings when the permission is denied', async () => {
+    const { app } = await openPlaceSheet(/^Starting from/);
+    app.device.location.access = 'denied';
+
+    await pressButton('Use my location');
+
+    expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });
 });

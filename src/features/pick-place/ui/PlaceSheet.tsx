@@ -1,3 +1,4 @@
+import MapIcon from 'lucide-react-native/icons/map';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,11 @@ import type { Place, PlaceSearchResult } from '@/shared/api';
 import { ListRow, Sheet } from '@/shared/ui';
 
 import { formatResultArea, suggestSpotLabel } from '../model/search-result-text';
+import type { PlaceSelection } from '../model/selection';
 import type { SearchCenter } from '../model/use-place-search';
-import { PlaceDetails, type PlaceSelection } from './PlaceDetails';
+import { CurrentLocationRow } from './CurrentLocationRow';
+import { PinPicker } from './PinPicker';
+import { PlaceDetails } from './PlaceDetails';
 import { PlaceSearch } from './PlaceSearch';
 
 export interface PlacePickerProps {
@@ -18,7 +22,7 @@ export interface PlacePickerProps {
   onClear?(): void;
   /** Results close to this point rank higher. */
   near?: SearchCenter;
-  /** Adds a step that names a spot in the town, such as "Munich Central Station". */
+  /** Adds a map pin, and a step that names the spot, such as "Munich Central Station". */
   isExact?: boolean;
 }
 
@@ -26,6 +30,10 @@ interface PlaceSheetProps extends PlacePickerProps {
   isOpen: boolean;
   onClose(): void;
   title: string;
+}
+
+function renameSelection(selection: PlaceSelection, label: string): PlaceSelection {
+  return { ...selection, place: { ...selection.place, label } };
 }
 
 function PlacePicker({
@@ -40,6 +48,7 @@ function PlacePicker({
   const [selection, setSelection] = useState<PlaceSelection | null>(
     isExact && value ? { place: value, title: value.label } : null,
   );
+  const [isPinning, setIsPinning] = useState(false);
 
   function confirmPlace(place: Place, timezone?: string): void {
     onClose();
@@ -59,6 +68,31 @@ function PlacePicker({
     setSelection({ place, title: label, area: formatResultArea(result, []), timezone });
   }
 
+  function selectCurrentLocation(current: PlaceSelection): void {
+    if (isExact) setSelection(current);
+    else confirmPlace(current.place, current.timezone);
+  }
+
+  function startMovingPin(label: string): void {
+    setSelection(selection && renameSelection(selection, label));
+    setIsPinning(true);
+  }
+
+  function selectPin(pin: PlaceSelection): void {
+    setSelection(renameSelection(pin, selection?.place.label || pin.place.label));
+    setIsPinning(false);
+  }
+
+  if (isPinning) {
+    return (
+      <PinPicker
+        initialPoint={selection?.place ?? value ?? near}
+        onSelect={selectPin}
+        onCancel={() => setIsPinning(false)}
+      />
+    );
+  }
+
   const clearAction =
     value && onClear ? (
       <ListRow
@@ -76,13 +110,22 @@ function PlacePicker({
       selection={selection}
       actions={clearAction}
       onChangeTown={() => setSelection(null)}
+      onMovePin={startMovingPin}
       onConfirm={(place) => confirmPlace(place, selection.timezone)}
     />
   ) : (
     <PlaceSearch
       near={near ?? value}
       isExact={isExact}
-      actions={clearAction}
+      actions={
+        <>
+          <CurrentLocationRow isExact={isExact} onSelect={selectCurrentLocation} />
+          {isExact && (
+            <ListRow icon={MapIcon} title={t('pin.action')} onPress={() => setIsPinning(true)} />
+          )}
+          {clearAction}
+        </>
+      }
       onSelect={selectResult}
     />
   );
@@ -90,7 +133,13 @@ function PlacePicker({
 
 export function PlaceSheet({ isOpen, title, ...pickerProps }: PlaceSheetProps): ReactNode {
   return (
-    <Sheet isTall isOpen={isOpen} onClose={pickerProps.onClose} title={title}>
+    <Sheet
+      isTall
+      isContentDraggable={!pickerProps.isExact}
+      isOpen={isOpen}
+      onClose={pickerProps.onClose}
+      title={title}
+    >
       <PlacePicker {...pickerProps} />
     </Sheet>
   );

@@ -1,1 +1,3 @@
-export type PlanRoutes = Record<never, never>;
+export type PlanRoutes = {
+  PlanMap: { eventId: string };
+};

@@ -1,0 +1,1 @@
+export { startPlanSync } from './model/start-plan-sync';

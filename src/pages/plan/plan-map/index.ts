@@ -1,0 +1,1 @@
+export { PlanMapPage } from './ui/PlanMapPage';

@@ -1,0 +1,1 @@
+export { PlannerPage } from './ui/PlannerPage';

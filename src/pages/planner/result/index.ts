@@ -1,0 +1,1 @@
+export { PlannerResultPage } from './ui/PlannerResultPage';
