@@ -1,8 +1,11 @@
 import {
   getGetEventQueryKey,
+  getGetFeeTotalsQueryKey,
   getListEventsQueryKey,
+  getListFormerPaymentsQueryKey,
   getListInvitesQueryKey,
   getListParticipantsQueryKey,
+  getListReceivedInvitesQueryKey,
   invalidateQueries,
   subscribeToEventUpdates,
 } from '@/shared/api';
@@ -17,13 +20,20 @@ function subscribeToEvents(): Unsubscribe {
         getListEventsQueryKey(),
         getGetEventQueryKey(eventId),
         getListInvitesQueryKey(eventId),
+        getGetFeeTotalsQueryKey(eventId),
+        getListFormerPaymentsQueryKey(),
+        getListReceivedInvitesQueryKey(),
       ),
     ),
     subscribeToEventUpdates('participants', (eventId) =>
-      invalidateQueries(getListEventsQueryKey(), getListParticipantsQueryKey(eventId)),
+      invalidateQueries(
+        getListEventsQueryKey(),
+        getListParticipantsQueryKey(eventId),
+        getGetFeeTotalsQueryKey(eventId),
+      ),
     ),
     subscribeToEventUpdates('invites', (eventId) =>
-      invalidateQueries(getListInvitesQueryKey(eventId)),
+      invalidateQueries(getListInvitesQueryKey(eventId), getListReceivedInvitesQueryKey()),
     ),
   );
 }
@@ -60,6 +70,20 @@ export const eventModule: AppModule = {
       name: 'JoinEvent',
       path: 'join/:token',
       getComponent: () => require('@/pages/event/join-event').JoinEventPage,
+    },
+    {
+      name: 'Groups',
+      path: 'groups',
+      getComponent: () => require('@/pages/event/groups').GroupsPage,
+    },
+    {
+      name: 'GroupDetail',
+      getComponent: () => require('@/pages/event/group-detail').GroupDetailPage,
+    },
+    {
+      name: 'GroupForm',
+      options: { animation: 'slide_from_bottom' },
+      getComponent: () => require('@/pages/event/group-form').GroupFormPage,
     },
   ],
   subscribe: subscribeToEvents,

@@ -2,6 +2,7 @@ import { replaceEqualDeep, type UseInfiniteQueryResult } from '@tanstack/react-q
 
 import {
   getGetEventQueryKey,
+  getGetPlanQueryKey,
   getListEventsQueryKey,
   invalidateQueries,
   listEvents,
@@ -14,7 +15,7 @@ import {
 
 /** Copies a list item to its `getEvent` query, so that every listed event opens offline. */
 function cacheListedEvent(item: EventListItem): void {
-  const { participantCount, participantPreviews, balances, ...event } = item;
+  const { participantCount, participantPreviews, balances, distanceM, ...event } = item;
   // An updater that returns undefined skips the write, and with it the write to storage.
   queryClient.setQueryData(getGetEventQueryKey(event.id), (cachedEvent) =>
     replaceEqualDeep(cachedEvent, event) === cachedEvent ? undefined : event,
@@ -35,5 +36,5 @@ export function useEvents(): UseInfiniteQueryResult<EventListItem[], ApiError> {
 /** Applies the response of a write to the cache, without waiting for its socket event. */
 export function cacheSavedEvent(event: Event): void {
   queryClient.setQueryData(getGetEventQueryKey(event.id), event);
-  void invalidateQueries(getListEventsQueryKey());
+  void invalidateQueries(getListEventsQueryKey(), getGetPlanQueryKey(event.id));
 }

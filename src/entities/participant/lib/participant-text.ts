@@ -1,4 +1,4 @@
-import type { ParticipantPreview, ParticipantRole } from '@/shared/api';
+import type { Contact, ParticipantRole } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
 import { getCurrentUserId } from '@/shared/session';
 
@@ -6,7 +6,7 @@ export function getRoleLabel(role: ParticipantRole): string {
   return i18n.t(`event:roles.${role}`);
 }
 
-export function formatParticipantName({ userId, displayName }: ParticipantPreview): string {
+export function formatParticipantName({ userId, displayName }: Contact): string {
   return userId === getCurrentUserId()
     ? i18n.t('event:ownName', { name: displayName })
     : displayName;

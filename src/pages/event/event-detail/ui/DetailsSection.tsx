@@ -32,7 +32,11 @@ export function DetailsSection({ event }: { event: Event }): ReactNode {
     <View className="mt-2 gap-3">
       <SectionHeader
         title={t('detail.details')}
-        action={event.permissions.includes('editEvent') ? editAction : undefined}
+        action={
+          event.permissions.includes('editEvent') && event.status !== 'cancelled'
+            ? editAction
+            : undefined
+        }
       />
       <Card className="gap-3">
         <DetailRow label={t('detail.start')} value={formatEventDateTime(startAt, timezone)} />

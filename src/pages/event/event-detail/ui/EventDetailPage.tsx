@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EventPhaseBadge, EventScreen, EventScreenFallback } from '@/entities/event';
-import { useParticipants } from '@/entities/participant';
-import { hasErrorStatus, useGetEvent } from '@/shared/api';
+import { EventPhaseBadge, EventScreen } from '@/entities/event';
+import {
+  getGetPlanQueryKey,
+  getListParticipantsQueryKey,
+  hasErrorStatus,
+  invalidateQueries,
+  useGetEvent,
+} from '@/shared/api';
 import type { PageProps } from '@/shared/navigation';
 import { Banner, OfflineBanner } from '@/shared/ui';
 
@@ -11,16 +16,17 @@ import { DetailsSection } from './DetailsSection';
 import { EventHighlights } from './EventHighlights';
 import { EventMenu } from './EventMenu';
 import { EventShortcuts } from './EventShortcuts';
+import { Itinerary } from './Itinerary';
 import { ParticipantsSection } from './ParticipantsSection';
 import { PublishBar } from './PublishBar';
+import { UnavailableEvent } from './UnavailableEvent';
 
 export function EventDetailPage({ route }: PageProps<'EventDetail'>): ReactNode {
   const { t } = useTranslation('event');
   const eventQuery = useGetEvent(route.params.eventId);
-  const participantsQuery = useParticipants(route.params.eventId);
   const event = eventQuery.data;
   if (!event || hasErrorStatus(eventQuery.error, 404)) {
-    return <EventScreenFallback query={eventQuery} />;
+    return <UnavailableEvent eventId={route.params.eventId} query={eventQuery} />;
   }
 
   const isDraft = event.status === 'draft';
@@ -30,12 +36,22 @@ export function EventDetailPage({ route }: PageProps<'EventDetail'>): ReactNode 
       badge={<EventPhaseBadge event={event} />}
       headerActions={<EventMenu event={event} />}
       footer={isDraft && <PublishBar event={event} />}
-      onRefresh={() => Promise.all([eventQuery.refetch(), participantsQuery.refetch()])}
+      onRefresh={() =>
+        invalidateQueries(
+          eventQuery.queryKey,
+          getListParticipantsQueryKey(event.id),
+          getGetPlanQueryKey(event.id),
+        )
+      }
     >
       <OfflineBanner />
       {isDraft && <Banner tone="primary" message={t('detail.draftNotice')} />}
+      {event.status === 'cancelled' && (
+        <Banner tone="warning" message={t('detail.cancelledNotice')} />
+      )}
       <EventShortcuts event={event} />
       <EventHighlights event={event} />
+      <Itinerary event={event} />
       <DetailsSection event={event} />
       <ParticipantsSection event={event} />
     </EventScreen>

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatEventTime } from '@/entities/event';
-import { listActiveParticipants, useParticipants } from '@/entities/participant';
+import { FeeRow, getFee, listActiveParticipants, useParticipants } from '@/entities/participant';
 import type { Event } from '@/shared/api';
+import { useCurrentUserId } from '@/shared/session';
 import { AvatarStack, ListRow } from '@/shared/ui';
 
 export function EventHighlights({ event }: { event: Event }): ReactNode {
@@ -15,6 +16,9 @@ export function EventHighlights({ event }: { event: Event }): ReactNode {
   const navigation = useNavigation();
   const participants = listActiveParticipants(useParticipants(event.id).data ?? []);
   const organiser = participants.find((participant) => participant.role === 'organiser');
+  const currentUserId = useCurrentUserId();
+  const ownParticipant = participants.find(({ userId }) => userId === currentUserId);
+  const ownFee = ownParticipant && getFee(event, ownParticipant);
   const { meetup, origin, capacity } = event;
   const count = participants.length;
   const time = formatEventTime(event.startAt, event.timezone);
@@ -41,6 +45,7 @@ export function EventHighlights({ event }: { event: Event }): ReactNode {
           onPress={() => navigation.navigate('Participants', { eventId: event.id })}
         />
       )}
+      {ownFee && <FeeRow title={t('payments.ownFee')} fee={ownFee} />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -52,6 +53,11 @@ export function EventShortcuts({ event }: { event: Event }): ReactNode {
         icon={MessageCircle}
         count={unreadCount}
         onPress={() => navigation.navigate('Chat', { chatId })}
+      />
+      <Shortcut
+        label={t('detail.map')}
+        icon={MapIcon}
+        onPress={() => navigation.navigate('LiveMap', { eventId })}
       />
       <Shortcut
         label={t('detail.expenses')}

@@ -3,9 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { listActiveParticipants, ParticipantRow, useParticipants } from '@/entities/participant';
+import {
+  formatParticipantName,
+  getRoleLabel,
+  listActiveParticipants,
+  ParticipantAvatar,
+  useParticipants,
+} from '@/entities/participant';
 import type { Event } from '@/shared/api';
-import { ListSkeleton, QueryState, SectionHeader } from '@/shared/ui';
+import { ListRow, ListSkeleton, QueryState, SectionHeader } from '@/shared/ui';
 
 const MAX_ROW_COUNT = 6;
 
@@ -34,7 +40,12 @@ export function ParticipantsSection({ event }: { event: Event }): ReactNode {
             {listActiveParticipants(participants)
               .slice(0, MAX_ROW_COUNT)
               .map((participant) => (
-                <ParticipantRow key={participant.userId} participant={participant} />
+                <ListRow
+                  key={participant.userId}
+                  title={formatParticipantName(participant)}
+                  subtitle={getRoleLabel(participant.role)}
+                  leading={<ParticipantAvatar participant={participant} />}
+                />
               ))}
           </View>
         )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { cacheSavedEvent } from '@/entities/event';
+import { promptVerification } from '@/features/publish-event';
 import { useUpdateEvent, type Event } from '@/shared/api';
 import { getErrorMessage } from '@/shared/i18n';
 import { Banner, BottomBar, Button, showToast } from '@/shared/ui';
@@ -14,12 +15,17 @@ export function PublishBar({ event }: { event: Event }): ReactNode {
         cacheSavedEvent(publishedEvent);
         showToast(t('detail.published'), { tone: 'success' });
       },
+      onError({ code }) {
+        if (code === 'verification_required') void promptVerification({ isDraftKept: true });
+      },
     },
   });
 
   return (
     <BottomBar>
-      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      {error && error.code !== 'verification_required' && (
+        <Banner tone="danger" message={getErrorMessage(error)} />
+      )}
       <Button
         label={t('form.publish')}
         isLoading={isPending}

@@ -14,6 +14,7 @@ const values = {
   currency: 'EUR',
   isPaid: false,
   price: '',
+  plan: { days: [], agenda: [] },
 };
 
 it("reads the times on the wall clock of the event's time zone", () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { requestSchemas, type EventInput, type Place } from '@/shared/api';
+import { requestSchemas, type EventInput, type Place, type PlanInput } from '@/shared/api';
 import { getErrorMessage, i18n } from '@/shared/i18n';
 import { dayjs, isTimezoneSupported } from '@/shared/lib/dates';
 import { parseAmount } from '@/shared/lib/money';
@@ -37,6 +37,7 @@ const valuesSchema = z.object({
   currency: z.string(),
   isPaid: z.boolean(),
   price: z.string(),
+  plan: z.custom<PlanInput>(),
 });
 export type EventFormValues = z.infer<typeof valuesSchema>;
 

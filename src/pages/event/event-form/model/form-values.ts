@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-import type { Event, Place } from '@/shared/api';
+import type { Event, Place, PlanInput } from '@/shared/api';
 import {
   addDays,
   getCalendarDate,
@@ -9,29 +9,37 @@ import {
   parseInstant,
 } from '@/shared/lib/dates';
 import { formatAmountInput } from '@/shared/lib/money';
+import type { RootStackParamList } from '@/shared/navigation';
 
 import type { EventFormValues } from './form-schema';
 
-export function createDefaultValues(homePlace: Place | null): EventFormValues {
-  const startDate = addDays(getToday(), 1);
+export type EditableEvent = Event & { plan: PlanInput };
+export type EventDraft = NonNullable<RootStackParamList['EventForm']>['draft'];
+
+export function createDefaultValues(
+  homePlace: Place | null,
+  draft: EventDraft = {},
+): EventFormValues {
+  const startDate = draft.startDate ?? addDays(getToday(), 1);
   return {
-    title: '',
-    type: 'roadTrip',
-    origin: homePlace,
-    meetup: null,
+    title: draft.title ?? '',
+    type: draft.type ?? 'roadTrip',
+    origin: draft.origin ?? homePlace,
+    meetup: draft.meetup ?? null,
     startDate,
-    startTime: '09:00',
-    endDate: startDate,
-    endTime: '18:00',
-    timezone: getDeviceTimezone(),
-    capacity: '',
+    startTime: draft.startTime ?? '09:00',
+    endDate: draft.endDate ?? startDate,
+    endTime: draft.endTime ?? '18:00',
+    timezone: draft.timezone ?? getDeviceTimezone(),
+    plan: draft.plan ?? { days: [], agenda: [] },
+    capacity: String(draft.capacity ?? ''),
     currency: getLocales()[0].currencyCode ?? 'EUR',
     isPaid: false,
     price: '',
   };
 }
 
-export function convertToFormValues(event: Event): EventFormValues {
+export function convertToFormValues(event: EditableEvent): EventFormValues {
   const { title, type, origin, meetup, startAt, endAt, timezone, currency, isPaid } = event;
   return {
     title,
@@ -43,6 +51,7 @@ export function convertToFormValues(event: Event): EventFormValues {
     endDate: getCalendarDate(endAt, timezone),
     endTime: parseInstant(endAt, timezone).format('HH:mm'),
     timezone,
+    plan: event.plan,
     capacity: String(event.capacity ?? ''),
     currency,
     isPaid,

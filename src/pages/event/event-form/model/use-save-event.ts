@@ -1,4 +1,5 @@
 import { replaceEqualDeep, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { cacheSavedEvent } from '@/entities/event';
 import {
@@ -11,10 +12,10 @@ import {
 } from '@/shared/api';
 
 import { eventFormSchema } from './form-schema';
-import { convertToFormValues } from './form-values';
+import { convertToFormValues, type EditableEvent } from './form-values';
 
 /** Only changed fields are sent, so that a save keeps another organiser's concurrent edit. */
-function pickChanges({ id, status, ...fields }: EventInput, event: Event): EventChanges {
+function pickChanges({ id, status, ...fields }: EventInput, event: EditableEvent): EventChanges {
   // The form has no seconds, so the stored event is compared as the form would submit it.
   const storedFields = { ...event, ...eventFormSchema.safeParse(convertToFormValues(event)).data };
   const changedEntries = Object.entries(fields).filter(([field, value]) => {
@@ -25,18 +26,25 @@ function pickChanges({ id, status, ...fields }: EventInput, event: Event): Event
   return { ...Object.fromEntries(changedEntries), ...(isPublishing && { status }) };
 }
 
-async function saveEvent(input: EventInput, initialEvent: Event | undefined): Promise<Event> {
+async function saveNewEvent(input: EventInput, isRetry: boolean): Promise<Event> {
+  const event = await createEvent(input);
+  if (!isRetry) return event;
   // After a lost response, `createEvent` returns the first attempt, which can lack later edits.
-  const event = initialEvent ?? (await createEvent(input));
-  const changes = pickChanges(input, event);
-  if (!initialEvent && Object.keys(changes).length === 0) return event;
-  return updateEvent(event.id, changes);
+  const { id, status, ...fields } = input;
+  return updateEvent(id, { ...fields, status: event.status === 'draft' ? status : undefined });
 }
 
 /** Updates `initialEvent`, which is the event as the form loaded it, or creates an event. */
-export function useSaveEvent(initialEvent?: Event): UseMutationResult<Event, ApiError, EventInput> {
+export function useSaveEvent(
+  initialEvent?: EditableEvent,
+): UseMutationResult<Event, ApiError, EventInput> {
+  const attemptCountRef = useRef(0);
   return useMutation({
-    mutationFn: (input) => saveEvent(input, initialEvent),
+    mutationFn(input) {
+      if (initialEvent) return updateEvent(input.id, pickChanges(input, initialEvent));
+      attemptCountRef.current += 1;
+      return saveNewEvent(input, attemptCountRef.current > 1);
+    },
     onSuccess: cacheSavedEvent,
   });
 }

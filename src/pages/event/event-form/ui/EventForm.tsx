@@ -1,78 +1,38 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { useGetMe, type ApiError, type Event, type EventInput } from '@/shared/api';
-import { getErrorMessage } from '@/shared/i18n';
-import { useDiscardGuard } from '@/shared/navigation';
 import { Header, OfflineBanner, Screen } from '@/shared/ui';
 
-import { eventFormSchema } from '../model/form-schema';
-import { convertToFormValues, createDefaultValues } from '../model/form-values';
-import { useSaveEvent } from '../model/use-save-event';
+import { useEventForm, type EventFormOptions } from '../model/use-event-form';
+import { useInitialScroll } from '../model/use-initial-scroll';
 import { AdmissionFields } from './AdmissionFields';
 import { FormTextField } from './FormTextField';
 import { PlaceFields } from './PlaceFields';
+import { PlanField } from './PlanField';
 import { SaveBar } from './SaveBar';
 import { ScheduleFields } from './ScheduleFields';
 import { TypePicker } from './TypePicker';
 
-interface EventFormProps {
-  /** The event to edit. Only its value at the first render is used. */
-  event?: Event;
-  onSaved(event: Event): void;
+interface EventFormProps extends EventFormOptions {
+  /** The section that the form opens at. */
+  section?: 'plan';
 }
 
-export function EventForm({ event, onSaved }: EventFormProps): ReactNode {
+export function EventForm({ event, draft, section, onSaved }: EventFormProps): ReactNode {
   const { t } = useTranslation('event');
   const homePlace = useGetMe().data?.homePlace ?? null;
-  const [initialEvent] = useState(event);
-  const [eventId] = useState(() => event?.id ?? randomUUID());
+  const { form, eventId, ...saveBarProps } = useEventForm({ event, draft, onSaved });
   const [isTimezoneChosen, setIsTimezoneChosen] = useState(event !== undefined);
-  const form = useForm({
-    resolver: zodResolver(eventFormSchema),
-    defaultValues: event ? convertToFormValues(event) : createDefaultValues(homePlace),
-  });
-  const { isDirty, errors } = form.formState;
-  const { disableGuard } = useDiscardGuard(isDirty);
-  const mutation = useSaveEvent(initialEvent);
+  const { scrollRef, scrollToLayout } = useInitialScroll();
 
-  function handleSuccess(savedEvent: Event): void {
-    disableGuard();
-    onSaved(savedEvent);
-  }
-
-  function handleError(error: ApiError): void {
-    if (error.code !== 'capacity_too_low') return;
-    form.setError('capacity', { message: getErrorMessage(error) }, { shouldFocus: true });
-    mutation.reset();
-  }
-
-  function submitForm(status: EventInput['status']): void {
-    void form.handleSubmit((fields) =>
-      mutation.mutate(
-        { ...fields, id: eventId, status },
-        { onSuccess: handleSuccess, onError: handleError },
-      ),
-    )();
-  }
-
-  const saveErrorMessage = mutation.error ? getErrorMessage(mutation.error) : undefined;
-  const hasFieldErrors = Object.keys(errors).length > 0;
   return (
     <Screen
       isScrollable
+      scrollRef={scrollRef}
       header={<Header variant="close" title={t(event ? 'form.editTitle' : 'form.createTitle')} />}
-      footer={
-        <SaveBar
-          event={initialEvent}
-          errorMessage={hasFieldErrors ? t('form.problems.summary') : saveErrorMessage}
-          pendingStatus={mutation.isPending ? mutation.variables.status : undefined}
-          onSave={submitForm}
-        />
-      }
+      footer={<SaveBar {...saveBarProps} />}
     >
       <OfflineBanner message={t('offlineMessage')} />
       <FormProvider {...form}>
@@ -86,6 +46,9 @@ export function EventForm({ event, onSaved }: EventFormProps): ReactNode {
         <PlaceFields isTimezoneChosen={isTimezoneChosen} />
         <ScheduleFields onTimezoneChosen={() => setIsTimezoneChosen(true)} />
         <AdmissionFields />
+        <View onLayout={section === 'plan' ? scrollToLayout : undefined}>
+          <PlanField />
+        </View>
       </FormProvider>
     </Screen>
   );

@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestEvent, createTestUser, renderApp } from '@test/support';
+import { createTestEvent, createTestUser, pressButton, renderApp } from '@test/support';
 
 const MAY_DATES = { startAt: '2090-05-01T07:00:00.000Z', endAt: '2090-05-03T16:00:00.000Z' };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function pickDate(label, date) {
   await pressButton(new RegExp(`^${label}`));
@@ -88,6 +84,20 @@ describe('creating an event', () => {
     await pressButton('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('acceptance 5: keeps the paid event of an unverified user as a draft and prompts to verify', async () => {
+    const { user } = await openCreateForm();
+    await typeText('Title', 'Pottery');
+    fireEvent.press(screen.getByRole('switch'));
+    await typeText('Price per person', '45');
+
+    await pressButton('Create event');
+
+    expect(await screen.findByRole('button', { name: 'Get verified' })).toBeOnTheScreen();
+    expect((await user.api.get('/events')).items).toMatchObject([
+      { status: 'draft', priceMinor: 4500 },
+    ]);
   });
 
   it('saves a draft', async () => {

@@ -15,7 +15,7 @@ const june = createEvent('june', '2027-06-14', '2027-06-17');
 const may = createEvent('may', '2027-05-01', '2027-05-03');
 
 function listRowNames(events) {
-  return buildListRows(events, NOW_MS).map((row) => `${row.kind} ${row.key}`);
+  return buildListRows({ events }, NOW_MS).map((row) => `${row.kind} ${row.key}`);
 }
 
 it('puts the live event first and each other event in its section', () => {

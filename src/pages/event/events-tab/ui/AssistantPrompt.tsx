@@ -12,7 +12,7 @@ export function AssistantPrompt(): ReactNode {
 
   return (
     <Touchable
-      onPress={() => navigation.navigate('EventForm')}
+      onPress={() => navigation.navigate('Planner')}
       className="mx-4 mb-3.5 mt-1.5 min-h-12 flex-row items-center gap-3 rounded-full border border-border bg-card px-4 py-2"
       style={SHADOWS.card}
     >

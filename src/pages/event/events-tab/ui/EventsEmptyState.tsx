@@ -17,7 +17,7 @@ export function EventsEmptyState(): ReactNode {
       action={{
         label: t('list.empty.assistant'),
         icon: Sparkles,
-        onPress: () => navigation.navigate('EventForm'),
+        onPress: () => navigation.navigate('Planner'),
       }}
       secondaryAction={{
         label: t('list.empty.create'),

@@ -6,7 +6,7 @@ import { EventCover, EventPhaseBadge, type EventPhase } from '@/entities/event';
 import type { EventListItem } from '@/shared/api';
 import { AvatarStack, Card, Text } from '@/shared/ui';
 
-import { formatCardSubtitle } from '../model/card-text';
+import { formatHeroSubtitle } from '../model/card-text';
 import { EventBadges } from './EventBadges';
 
 export function HeroCard({ event, phase }: { event: EventListItem; phase: EventPhase }): ReactNode {
@@ -22,7 +22,7 @@ export function HeroCard({ event, phase }: { event: EventListItem; phase: EventP
           <View className="flex-1 gap-0.5">
             <Text variant="section">{event.title}</Text>
             <Text variant="label" color="foreground-muted">
-              {formatCardSubtitle(event, phase)}
+              {formatHeroSubtitle(event, phase)}
             </Text>
           </View>
           <AvatarStack people={event.participantPreviews} totalCount={event.participantCount} />

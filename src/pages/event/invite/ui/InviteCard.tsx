@@ -22,12 +22,12 @@ export function InviteCard({ event, invite }: { event: Event; invite: Invite }):
 
   return (
     <Card padding="none">
-      <EventCover event={event} className="h-44" />
+      <EventCover event={event} className="h-36" />
       <View
         accessible
         role="img"
         aria-label={t('invite.qrCode')}
-        className="-mt-20 self-center rounded-card bg-on-media p-4"
+        className="-mt-28 self-center rounded-card bg-on-media p-4"
         style={SHADOWS.floating}
       >
         <QRCode value={invite.url} size={QR_CODE_SIZE} />

@@ -1,10 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createTestEvent, renderApp } from '@test/support';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { createTestEvent, pressButton, renderApp } from '@test/support';
 
 async function listInvites(user, event) {
   const { items } = await user.api.get(`/events/${event.id}/invites`);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getEventPhase } from '@/entities/event';
 import { useGetEvent, useListInvites, type Event, type Invite } from '@/shared/api';
 import { getDevice } from '@/shared/device';
+import { combineQueries } from '@/shared/lib/combine-queries';
 import { useNow } from '@/shared/lib/use-now';
 import type { PageProps } from '@/shared/navigation';
 import {
@@ -19,7 +20,26 @@ import {
 } from '@/shared/ui';
 
 import { CreateLinkBar } from './CreateLinkBar';
+import { GroupInvites } from './GroupInvites';
 import { InviteLinks } from './InviteLinks';
+
+function isOpenLink(invite: Invite): boolean {
+  return !invite.targetGroupId;
+}
+
+function InviteSections({ event, invites }: { event: Event; invites: Invite[] }): ReactNode {
+  return (
+    <>
+      <InviteLinks event={event} invites={invites.filter(isOpenLink)} />
+      {event.permissions.includes('manageInvites') && (
+        <GroupInvites
+          eventId={event.id}
+          invites={invites.filter((invite) => !isOpenLink(invite))}
+        />
+      )}
+    </>
+  );
+}
 
 function InviteFooter({ event, invite }: { event: Event; invite?: Invite }): ReactNode {
   const { t } = useTranslation('event');
@@ -44,11 +64,11 @@ export function InvitePage({ route }: PageProps<'Invite'>): ReactNode {
   const nowMs = useNow();
   const eventQuery = useGetEvent(route.params.eventId);
   const invitesQuery = useListInvites(route.params.eventId);
+  const query = combineQueries({ event: eventQuery, invitePage: invitesQuery });
   const event = eventQuery.data;
-  const invites = invitesQuery.data?.items;
+  const invites = query.data?.invitePage.items;
   const phase = event && getEventPhase(event, nowMs);
   const header = <Header title={t('invite.title')} subtitle={event?.title} />;
-  const skeleton = <Skeleton shape="card" height={440} />;
 
   if (phase === 'draft' || phase === 'ended' || phase === 'cancelled') {
     return (
@@ -65,16 +85,12 @@ export function InvitePage({ route }: PageProps<'Invite'>): ReactNode {
     <Screen
       isScrollable
       header={header}
-      footer={event && invites && <InviteFooter event={event} invite={invites[0]} />}
-      onRefresh={invitesQuery.refetch}
+      footer={event && invites && <InviteFooter event={event} invite={invites.find(isOpenLink)} />}
+      onRefresh={query.refetch}
     >
       <OfflineBanner message={t('offlineMessage')} />
-      <QueryState query={eventQuery} skeleton={skeleton}>
-        {(loadedEvent) => (
-          <QueryState query={invitesQuery} skeleton={skeleton}>
-            {({ items }) => <InviteLinks event={loadedEvent} invites={items} />}
-          </QueryState>
-        )}
+      <QueryState query={query} skeleton={<Skeleton shape="card" height={380} />}>
+        {(data) => <InviteSections event={data.event} invites={data.invitePage.items} />}
       </QueryState>
     </Screen>
   );

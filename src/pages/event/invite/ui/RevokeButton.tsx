@@ -1,44 +1,37 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  getListInvitesQueryKey,
-  invalidateQueries,
-  useRevokeInvite,
-  type Invite,
-} from '@/shared/api';
-import { getErrorMessage } from '@/shared/i18n';
-import { Button, confirmAction, showToast } from '@/shared/ui';
+import { getListInvitesQueryKey, invalidateQueries, revokeInvite, type Invite } from '@/shared/api';
+import { runRequest } from '@/shared/lib/run-request';
+import { Button } from '@/shared/ui';
 
 export function RevokeButton({ invite }: { invite: Invite }): ReactNode {
   const { t } = useTranslation('event');
-  const { mutate, isPending } = useRevokeInvite({
-    mutation: {
-      async onSuccess() {
-        showToast(t('invite.revoked'), { tone: 'success' });
-        await invalidateQueries(getListInvitesQueryKey(invite.eventId));
-      },
-      onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
-    },
-  });
+  const { id, eventId, targetGroupName: name } = invite;
 
-  async function confirmRevocation(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('invite.revokeTitle'),
-      message: t('invite.revokeMessage'),
-      confirmLabel: t('invite.revokeConfirm'),
-      isDestructive: true,
+  function requestRevocation(): void {
+    void runRequest({
+      confirmation: {
+        title: t('invite.revokeTitle'),
+        message: t('invite.revokeMessage'),
+        confirmLabel: t('invite.revokeConfirm'),
+        isDestructive: true,
+      },
+      async send() {
+        await revokeInvite(eventId, id);
+        void invalidateQueries(getListInvitesQueryKey(eventId));
+      },
+      successMessage: t('invite.revoked'),
     });
-    if (isConfirmed) mutate({ id: invite.eventId, inviteId: invite.id });
   }
 
   return (
     <Button
       size="small"
       variant="dangerText"
-      label={t('invite.revoke')}
-      isLoading={isPending}
-      onPress={() => void confirmRevocation()}
+      label={t(name ? 'invite.revokeConfirm' : 'invite.revoke')}
+      aria-label={name ? t('invite.revokeGroupLabel', { name }) : undefined}
+      onPress={requestRevocation}
     />
   );
 }

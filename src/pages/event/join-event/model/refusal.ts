@@ -6,6 +6,7 @@ export const REFUSALS = {
   invite_revoked: { titleKey: 'join.expiredTitle', illustration: 'expiredInvite' },
   event_cancelled: { titleKey: 'join.expiredTitle', illustration: 'expiredInvite' },
   invite_not_found: { titleKey: 'join.invalidTitle', illustration: 'search' },
+  not_in_group: { titleKey: 'join.groupOnlyTitle', illustration: 'people' },
   event_full: { titleKey: 'join.fullTitle', illustration: 'people' },
   participant_removed: { titleKey: 'join.removedTitle', illustration: 'expiredInvite' },
 } as const;

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
-import { createTestEvent, createTestUser, renderApp } from '@test/support';
+import { createTestEvent, createTestUser, pressButton, renderApp } from '@test/support';
 
 async function openInvite({ event, organiser }, user) {
   const invite = await organiser.api.post(`/events/${event.id}/invites`, { id: randomUUID() });
@@ -13,7 +13,7 @@ async function openInvite({ event, organiser }, user) {
 it('joins the event and opens it', async () => {
   await openInvite(await createTestEvent(), await createTestUser('Noor'));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Join event' }));
+  await pressButton('Join event');
 
   expect(await screen.findByText('Noor (you)')).toBeOnTheScreen();
 });
@@ -51,7 +51,7 @@ it('tells a removed participant why they cannot join', async () => {
   await organiser.api.delete(`/events/${event.id}/participants/${members[0].id}`);
   await openInvite({ event, organiser }, members[0]);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Join event' }));
+  await pressButton('Join event');
 
   expect(await screen.findByText("You can't rejoin")).toBeOnTheScreen();
 });

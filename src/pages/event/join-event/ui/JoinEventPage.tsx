@@ -6,6 +6,7 @@ import { EventScreen, EventScreenFallback, useEvents } from '@/entities/event';
 import {
   getListChatsQueryKey,
   getListEventsQueryKey,
+  getListReceivedInvitesQueryKey,
   invalidateQueries,
   TRANSIENT_QUERY_OPTIONS,
   useAcceptInvite,
@@ -30,7 +31,12 @@ function JoinPreview({ token, onOpenEvent }: JoinPreviewProps): ReactNode {
   const previewQuery = usePreviewInvite(token, { query: TRANSIENT_QUERY_OPTIONS });
   const { mutate, isPending, error } = useAcceptInvite({
     mutation: {
-      onSuccess: () => void invalidateQueries(getListEventsQueryKey(), getListChatsQueryKey()),
+      onSuccess: () =>
+        void invalidateQueries(
+          getListEventsQueryKey(),
+          getListChatsQueryKey(),
+          getListReceivedInvitesQueryKey(),
+        ),
     },
   });
 

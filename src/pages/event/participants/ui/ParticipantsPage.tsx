@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listActiveParticipants, ParticipantRow, useParticipants } from '@/entities/participant';
-import { useGetEvent, type Participant } from '@/shared/api';
-import { SCREEN_MARGIN } from '@/shared/config';
+import { useParticipants } from '@/entities/participant';
+import { AddGuestSheet } from '@/features/manage-guests';
+import { useGetEvent } from '@/shared/api';
+import { combineQueries } from '@/shared/lib/combine-queries';
 import type { PageProps } from '@/shared/navigation';
 import {
   BottomBar,
@@ -15,62 +15,54 @@ import {
   OfflineBanner,
   QueryState,
   Screen,
-  useRefreshControl,
 } from '@/shared/ui';
 
-import { canRemoveParticipant } from '../model/removal';
-import { RemoveButton } from './RemoveButton';
+import { ParticipantList } from './ParticipantList';
 
 export function ParticipantsPage({ route, navigation }: PageProps<'Participants'>): ReactNode {
   const { t } = useTranslation('event');
   const { eventId } = route.params;
-  const { data: event } = useGetEvent(eventId);
-  const query = useParticipants(eventId);
-  const refreshControl = useRefreshControl(query.refetch);
-  const canManage = event?.permissions.includes('manageParticipants');
-
-  function renderParticipant(participant: Participant): ReactElement {
-    const isRemovable = event && canRemoveParticipant(event, participant);
-    return (
-      <ParticipantRow
-        participant={participant}
-        trailing={
-          isRemovable && <RemoveButton key={participant.userId} participant={participant} />
-        }
-      />
-    );
-  }
+  const eventQuery = useGetEvent(eventId);
+  const query = combineQueries({ event: eventQuery, participants: useParticipants(eventId) });
+  const [isGuestSheetOpen, setIsGuestSheetOpen] = useState(false);
+  const canManage = eventQuery.data?.permissions.includes('manageParticipants');
 
   return (
     <Screen
       header={
         <Header
           title={t(canManage ? 'participants.manageTitle' : 'participants.title')}
-          subtitle={event?.title}
+          subtitle={eventQuery.data?.title}
         />
       }
       footer={
-        <BottomBar>
+        <BottomBar className="flex-row flex-wrap">
+          {canManage && (
+            <Button
+              variant="secondary"
+              label={t('participants.addGuest')}
+              onPress={() => setIsGuestSheetOpen(true)}
+              className="grow"
+            />
+          )}
           <Button
             label={t('invite.title')}
             icon={UserPlus}
             onPress={() => navigation.navigate('Invite', { eventId })}
+            className="grow"
           />
         </BottomBar>
       }
     >
       <OfflineBanner message={t('offlineMessage')} className="mx-4 mb-2" />
       <QueryState query={query} skeleton={<ListSkeleton leadingShape="circle" className="px-4" />}>
-        {(participants) => (
-          <FlashList
-            data={listActiveParticipants(participants)}
-            keyExtractor={(participant) => participant.userId}
-            renderItem={({ item }) => renderParticipant(item)}
-            refreshControl={refreshControl}
-            contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN }}
-          />
-        )}
+        {(data) => <ParticipantList {...data} />}
       </QueryState>
+      <AddGuestSheet
+        eventId={eventId}
+        isOpen={isGuestSheetOpen}
+        onClose={() => setIsGuestSheetOpen(false)}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,2 @@
+export { useGroups } from './api/use-groups';
+export { GroupRow } from './ui/GroupRow';

@@ -1,0 +1,1 @@
+export { promptVerification } from './model/prompt-verification';

@@ -1,0 +1,1 @@
+export { GroupFormPage } from './ui/GroupFormPage';

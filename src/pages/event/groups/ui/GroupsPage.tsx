@@ -1,0 +1,78 @@
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GroupRow, useGroups } from '@/entities/group';
+import type { GroupListItem } from '@/shared/api';
+import { SCREEN_MARGIN } from '@/shared/config';
+import type { PageProps } from '@/shared/navigation';
+import {
+  AvatarStack,
+  BottomBar,
+  Button,
+  EmptyState,
+  Header,
+  ListSkeleton,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  useRefreshControl,
+} from '@/shared/ui';
+
+export function GroupsPage({ navigation }: PageProps<'Groups'>): ReactNode {
+  const { t } = useTranslation('event');
+  const query = useGroups();
+  const refreshControl = useRefreshControl(query.refetch);
+  const isEmpty = query.data?.length === 0;
+
+  function renderGroup(group: GroupListItem): ReactElement {
+    const people = group.memberPreviews.map((member, joinIndex) => ({ ...member, joinIndex }));
+    return (
+      <GroupRow
+        group={group}
+        trailing={<AvatarStack people={people} totalCount={group.memberCount} />}
+        onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={isEmpty}
+      header={<Header title={t('groups.title')} />}
+      footer={
+        <BottomBar>
+          <Button
+            label={t('groups.create')}
+            icon={Plus}
+            onPress={() => navigation.navigate('GroupForm')}
+          />
+        </BottomBar>
+      }
+    >
+      <OfflineBanner message={t('offlineMessage')} className="mx-4 mb-2" />
+      <QueryState query={query} skeleton={<ListSkeleton className="px-4" />}>
+        {(groups) =>
+          isEmpty ? (
+            <EmptyState
+              illustration="people"
+              title={t('groups.emptyTitle')}
+              message={t('groups.emptyMessage')}
+            />
+          ) : (
+            <FlashList
+              data={groups}
+              keyExtractor={(group) => group.id}
+              renderItem={({ item }) => renderGroup(item)}
+              onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
+              maintainVisibleContentPosition={{ disabled: true }}
+              refreshControl={refreshControl}
+              contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN }}
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

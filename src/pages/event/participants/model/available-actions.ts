@@ -1,0 +1,53 @@
+import type { Event, Participant } from '@/shared/api';
+
+export type ActionName =
+  | 'recordPayment'
+  | 'completeRefund'
+  | 'changeRefund'
+  | 'withdrawRefund'
+  | 'shareClaimLink'
+  | 'promote'
+  | 'demote'
+  | 'handOver'
+  | 'readmit'
+  | 'refund'
+  | 'remove';
+
+/** Decides what the menu of `participant` offers the user. The server enforces the rules. */
+export function listAvailableActions(event: Event, participant: Participant): ActionName[] {
+  const { role, paymentStatus, isPlaceholder } = participant;
+  const canManage = event.permissions.includes('manageParticipants');
+  const canManagePayments = event.permissions.includes('managePayments');
+  const canChangeRoles = event.permissions.includes('changeRoles');
+
+  const isActive = participant.status === 'active';
+  const isCancelled = event.status === 'cancelled';
+  const isOrganiser = role === 'organiser';
+  const isRefundPending = paymentStatus === 'refundPending';
+  const isOutranked = role !== 'coOrganiser' || canChangeRoles || !isActive;
+  const isAssignable = canChangeRoles && isActive && !isOrganiser && !isPlaceholder;
+  const isRefundable = canManagePayments && isOutranked;
+  const isFeeOpen =
+    event.isPaid && !isCancelled && (paymentStatus === 'none' || paymentStatus === 'paid');
+
+  const availability: Record<ActionName, boolean> = {
+    recordPayment: canManagePayments && isFeeOpen && isActive && !isOrganiser,
+    completeRefund: isRefundable && isRefundPending,
+    changeRefund: isRefundable && isRefundPending,
+    withdrawRefund: isRefundable && isRefundPending && !isCancelled,
+    shareClaimLink: canManage && isActive && isPlaceholder,
+    promote: isAssignable && role !== 'coOrganiser',
+    demote: isAssignable && role === 'coOrganiser',
+    handOver: isAssignable,
+    readmit: canManage && !isActive && !participant.hasLeft && !isCancelled,
+    refund: isRefundable && paymentStatus === 'paid',
+    remove:
+      canManage &&
+      isActive &&
+      !isOrganiser &&
+      isOutranked &&
+      paymentStatus !== 'paid' &&
+      !isRefundPending,
+  };
+  return (Object.keys(availability) as ActionName[]).filter((name) => availability[name]);
+}
