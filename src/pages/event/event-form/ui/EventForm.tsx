@@ -22,7 +22,6 @@ interface EventFormProps extends EventFormOptions {
 
 export function EventForm({ event, draft, section, onSaved }: EventFormProps): ReactNode {
   const { t } = useTranslation('event');
-  const homePlace = useGetMe().data?.homePlace ?? null;
   const { form, eventId, ...saveBarProps } = useEventForm({ event, draft, onSaved });
   const [isTimezoneChosen, setIsTimezoneChosen] = useState(event !== undefined);
   const { scrollRef, scrollToLayout } = useInitialScroll();
