@@ -77,3 +77,16 @@ test('scrolls to the end when the user sends from further up', async ({ openPhon
 
   await expect(getMessage(page, 'Caught up')).toBeInViewport({ ratio: 1 });
 });
+
+test('keeps the end visible when the list shrinks by the height of a keyboard', async ({
+  openPhone,
+}) => {
+  const { user, path } = await createLongChat();
+  const { page } = await openPhone({ user, path });
+  await expect(getMessage(page, 'Message 150')).toBeInViewport();
+  await page.getByRole('textbox', { name: 'Message' }).pressSequentially('Typing', { delay: 50 });
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(getMessage(page, 'Message 150')).toBeInViewport({ ratio: 1 });
+});

@@ -3,7 +3,7 @@ import { i18n } from '@/shared/i18n';
 import { formatTime } from '@/shared/lib/dates';
 import { formatMoney } from '@/shared/lib/money';
 
-type EventTopic = 'title' | 'dates' | 'origin' | 'meetup' | 'price' | 'capacity';
+type EventTopic = 'title' | 'dates' | 'origin' | 'meetup' | 'price' | 'capacity' | 'plan';
 
 const TOPICS_BY_EVENT_FIELD: Record<string, EventTopic> = {
   title: 'title',
@@ -15,6 +15,7 @@ const TOPICS_BY_EVENT_FIELD: Record<string, EventTopic> = {
   isPaid: 'price',
   priceMinor: 'price',
   capacity: 'capacity',
+  plan: 'plan',
 };
 
 function describeEventUpdate(name: string, fields: string[]): string {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
@@ -88,6 +90,19 @@ describe('reading', () => {
 
     expect(await screen.findByText('At 9')).toBeOnTheScreen();
     expect(screen.getByText('This message was deleted')).toBeOnTheScreen();
+  });
+
+  it('pins an SOS that is raised while the chat is open', async () => {
+    const { event, mira, jonas, path } = await createTestChat();
+    await renderApp({ user: mira, path });
+    await screen.findByText('Jonas joined');
+
+    await jonas.api.post(`/events/${event.id}/sos`, {
+      id: randomUUID(),
+      at: new Date().toISOString(),
+    });
+
+    expect(await screen.findByText('Pinned', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('opens a chat offline that was never opened before', async () => {

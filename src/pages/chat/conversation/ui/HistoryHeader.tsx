@@ -25,5 +25,5 @@ export function HistoryHeader({ history }: { history: MessageHistory }): ReactNo
     );
   }
 
-  return <View className="min-h-12 justify-center px-6">{renderState()}</View>;
+  return <View className="min-h-14 justify-center px-6 pt-3">{renderState()}</View>;
 }

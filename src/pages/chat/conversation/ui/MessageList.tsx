@@ -35,6 +35,7 @@ export function MessageList({ rows, history }: MessageListProps): ReactNode {
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const [unreadIndex] = useState(() => rows.findIndex((row) => row.hasUnreadDivider));
   const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const hasLayout = useRef(false);
   const lastEntryId = rows.at(-1)?.entry?.id ?? 0;
   const revealedEntryId = useRef(lastEntryId);
 
@@ -45,8 +46,14 @@ export function MessageList({ rows, history }: MessageListProps): ReactNode {
     listRef.current?.scrollToEnd({ animated: true });
   }, [lastEntryId]);
 
+  // FlashList alone stops following the end when the keyboard takes more than its threshold.
+  function keepEndVisible(): void {
+    if (hasLayout.current && !isScrolledUp) listRef.current?.scrollToEnd({ animated: false });
+    hasLayout.current = true;
+  }
+
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={keepEndVisible}>
       <FlashList
         ref={listRef}
         testID="message-list"

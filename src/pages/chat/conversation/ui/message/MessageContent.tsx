@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MediaMessage, useIsMediaCancelled } from '@/features/chat-media';
+import { LocationMessageCard } from '@/features/share-location';
 import { Text } from '@/shared/ui';
 
 import { ChatContext } from '../../model/chat-context';
@@ -31,7 +32,7 @@ function PlaceholderBubble({ row, text }: { row: MessageRow; text: string }): Re
 export function MessageContent({ row }: { row: MessageRow }): ReactNode {
   const { t } = useTranslation('chat');
   const { message, isOwn } = row;
-  const { blockedUserIds } = use(ChatContext);
+  const { eventId, blockedUserIds } = use(ChatContext);
   const { openMenu, accessibilityProps } = useMenuTrigger(message);
   const isCancelled = useIsMediaCancelled(message);
   const isBlocked = blockedUserIds?.has(message.senderId);
@@ -58,6 +59,15 @@ export function MessageContent({ row }: { row: MessageRow }): ReactNode {
             </View>
           </MediaMessage>
         </Bubble>
+      );
+    case 'location':
+      return (
+        <LocationMessageCard
+          eventId={eventId}
+          message={message}
+          status={<MessageStatus row={row} color="foreground-muted" />}
+          onLongPress={openMenu}
+        />
       );
     case 'poll':
       return <PollCard row={row} poll={message.payload} />;

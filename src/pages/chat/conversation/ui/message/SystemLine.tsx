@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Flag from 'lucide-react-native/icons/flag';
@@ -10,12 +11,13 @@ import Siren from 'lucide-react-native/icons/siren';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { SystemMessage, SystemPayload } from '@/shared/api';
-import type { IconComponent } from '@/shared/ui';
+import { Touchable, type IconComponent } from '@/shared/ui';
 
+import { ChatContext } from '../../model/chat-context';
 import { useSystemMessageText } from '../../model/use-system-message-text';
 import { IconCaption } from '../IconCaption';
 
@@ -43,15 +45,28 @@ const ICONS_BY_TYPE: Partial<Record<SystemPayload['type'], IconComponent>> = {
 };
 
 export function SystemLine({ message }: { message: SystemMessage }): ReactNode {
+  const navigation = useNavigation();
+  const { eventId } = use(ChatContext);
   const getText = useSystemMessageText();
+  const { payload } = message;
 
+  const caption = (
+    <IconCaption
+      icon={ICONS_BY_TYPE[payload.type] ?? Info}
+      text={getText(message)}
+      color={payload.type === 'sosRaised' ? 'danger' : undefined}
+    />
+  );
+
+  if (!('expenseId' in payload)) return <View className="px-5 pb-0.5 pt-2.5">{caption}</View>;
   return (
-    <View className="px-5 pb-0.5 pt-2.5">
-      <IconCaption
-        icon={ICONS_BY_TYPE[message.payload.type] ?? Info}
-        text={getText(message)}
-        color={message.payload.type === 'sosRaised' ? 'danger' : undefined}
-      />
-    </View>
+    <Touchable
+      onPress={() =>
+        navigation.navigate('ExpenseDetail', { eventId, expenseId: payload.expenseId })
+      }
+      className="min-h-11 justify-center px-5 pt-2"
+    >
+      {caption}
+    </Touchable>
   );
 }

@@ -10,19 +10,28 @@ import { MessageFooter } from './MessageFooter';
 import { SendFailure } from './SendFailure';
 
 const AVATAR_SIZE = 28;
+const AVATAR_COLUMN_WIDTH = 36;
 
 /** Places a message on its sender's side, with the avatar beside the last message of a group. */
 export function UserMessage({ row }: { row: MessageRow }): ReactNode {
   const { message, entry, isOwn, isGroupStart, isGroupEnd } = row;
   const getPerson = usePersonLookup();
+  const alignmentClassName = isOwn ? 'items-end pl-4' : 'items-start pr-8';
 
   return (
-    <View className={`flex-row items-end gap-2 ${isGroupStart ? 'pt-2.5' : 'pt-0.5'}`}>
-      <View style={{ width: AVATAR_SIZE }}>
-        {!isOwn && isGroupEnd && <Avatar {...getPerson(message.senderId)} size={AVATAR_SIZE} />}
-      </View>
-      <View className={`flex-1 ${isOwn ? 'items-end pl-4' : 'items-start pr-8'}`}>
+    <View
+      className={isGroupStart ? 'pt-2.5' : 'pt-0.5'}
+      style={{ paddingLeft: AVATAR_COLUMN_WIDTH }}
+    >
+      <View className={alignmentClassName}>
+        {!isOwn && isGroupEnd && (
+          <View className="absolute bottom-0" style={{ left: -AVATAR_COLUMN_WIDTH }}>
+            <Avatar {...getPerson(message.senderId)} size={AVATAR_SIZE} />
+          </View>
+        )}
         <MessageContent row={row} />
+      </View>
+      <View className={alignmentClassName}>
         <MessageFooter message={message} />
         {entry && <SendFailure entry={entry} />}
       </View>
