@@ -23,6 +23,7 @@ it.each(['/data/files/clip.mp4', 'file:///data/files/clip.mp4'])(
       endTime: 4000,
       outputExt: 'mp4',
       enablePreciseTrimming: true,
+      speed: 1.001,
     });
   },
 );

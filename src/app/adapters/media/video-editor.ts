@@ -5,6 +5,12 @@ import type { VideoEditor } from '@/shared/device';
 
 import { mediaEncoder } from './media-encoder';
 
+/**
+ * At speed 1 the library copies the audio stream, and FFmpeg then keeps the audio from the
+ * keyframe before the cut, hidden by an edit list. Any other speed re-encodes the audio.
+ */
+const AUDIO_REENCODING_SPEED = 1.001;
+
 let lastExtraction: Promise<unknown> = Promise.resolve();
 
 /** The library returns a URI on iOS and a path on Android. */
@@ -46,6 +52,7 @@ export const videoEditor: VideoEditor = {
       endTime: endMs,
       outputExt: 'mp4',
       enablePreciseTrimming: true,
+      speed: AUDIO_REENCODING_SPEED,
     };
     const { outputPath } = await trim(uri, options);
     return convertToUri(outputPath);

@@ -18,7 +18,7 @@ export async function registerDevice(): Promise<void> {
     .catch(ignoreFailure);
 }
 
-/** The server deletes the token with the session, but it does not hear of an offline sign-out. */
+/** The server deletes the token with the session, but it can be unreachable at sign-out. */
 function revokeTokenIfSignedOut(): void {
   if (!getSession())
     getDevice()
