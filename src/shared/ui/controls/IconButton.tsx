@@ -10,7 +10,7 @@ const VARIANTS = {
   primary: { className: 'h-11 w-11 rounded-full bg-primary', color: 'on-primary' },
   surface: { className: 'h-11 w-11 rounded-full bg-surface', color: 'foreground' },
   /** Over a cover or a map. */
-  floating: { className: 'h-11 w-11 rounded-full bg-card', color: 'foreground' },
+  floating: { className: 'h-11 w-11 rounded-full bg-raised', color: 'foreground' },
   /** Beside a Button, at the same height. */
   outline: {
     className: 'h-[52px] w-[52px] rounded-control border border-border-strong bg-card',
