@@ -97,6 +97,7 @@ describe('personal data', () => {
 
     await deleteAccount(ben);
 
+    await waitForJobs(server);
     const { items } = await getMessagePage(ana, event.chatId);
     expect(items.map(({ body }) => body)).toContain('See you there');
     expect(items.filter(({ media }) => media)).toEqual([]);

@@ -1,4 +1,5 @@
 import type { ServerModule } from '../../server-module.ts';
+import { eraseMessagesJob } from './erase-messages-job.ts';
 import { accountRoutes } from './routes.ts';
 
-export const accountsModule: ServerModule = { routes: accountRoutes };
+export const accountsModule: ServerModule = { routes: accountRoutes, jobs: [eraseMessagesJob] };
