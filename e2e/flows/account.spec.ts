@@ -4,7 +4,7 @@ test('signs in by phone, completes the profile and signs out', async ({ openPhon
   const { page, restartApp } = await openPhone();
 
   await page.getByLabel('Phone number').fill('07700 900123');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
   await expect(page.getByLabel('6-digit code')).toBeFocused();
   await page.keyboard.type(await getSignInCode('+447700900123'));
   await page.getByLabel('Display name').fill('Mira');
@@ -25,7 +25,7 @@ test('offers a retry when the code request times out', async ({ openPhone }) => 
   const releaseRequests = await holdRequests('POST /auth/request-code');
   await page.getByRole('radio', { name: 'Email' }).click();
   await page.getByLabel('Email address').fill(createEmailAddress());
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
   await expect(page.getByText(/That took too long/)).toBeVisible({ timeout: 60_000 });
   await releaseRequests();
 

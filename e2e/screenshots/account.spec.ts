@@ -3,7 +3,7 @@ import { createEmailAddress, createTestUser, demo, expect, getDemoUser, test } f
 async function submitEmail(page, address = createEmailAddress()) {
   await page.getByRole('radio', { name: 'Email' }).click();
   await page.getByLabel('Email address').fill(address);
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
 }
 
 test('sign-in', async ({ createPhone }) => {
@@ -24,7 +24,7 @@ test('sign-in', async ({ createPhone }) => {
 
   await page.getByRole('radio', { name: /^India/ }).click();
   await page.getByLabel('Phone number').fill('98765');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
   await expect(page.getByRole('alert')).toBeVisible();
   await phone.capture('account-sign-in-invalid');
 

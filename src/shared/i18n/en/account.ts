@@ -95,10 +95,10 @@ export const account = {
   notifications: {
     title: 'Notifications',
     messages: { title: 'Messages', subtitle: "In chats that you haven't muted" },
-    events: { title: 'Events', subtitle: 'Invites and changes to your events' },
+    events: { title: 'Events', subtitle: 'Invites, changes and refunds' },
     expenses: { title: 'Money', subtitle: 'Expenses and payments' },
     calls: { title: 'Calls', subtitle: 'When a group call starts' },
-    sosNote: 'These switches never silence an SOS from your group.',
+    sosNote: 'These switches never silence an SOS.',
   },
   blocks: {
     title: 'Blocked people',
@@ -189,11 +189,13 @@ export const account = {
     uses: {
       places: 'Towns and cities, adapted',
       map: 'Roads, regions and the map',
+      relief: 'Shaded relief',
       elevation: 'Elevation',
       receipts: 'Reading receipts',
       font: 'The typeface',
       video: 'Trimming videos',
     },
+    seeText: 'See the licence text',
     publicDomain: 'Public domain',
   },
   signOut: {

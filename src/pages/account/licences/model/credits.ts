@@ -7,6 +7,12 @@ export const CREDITS = [
     url: 'https://www.geonames.org/about.html',
   },
   { name: 'Natural Earth', use: 'map', licence: null, url: 'https://www.naturalearthdata.com/' },
+  {
+    name: 'Matplotlib Basemap',
+    use: 'relief',
+    licence: 'MIT',
+    url: 'https://github.com/matplotlib/basemap',
+  },
   { name: 'NOAA ETOPO5', use: 'elevation', licence: null, url: 'https://www.ncei.noaa.gov/' },
   { name: 'Inter', use: 'font', licence: 'OFL-1.1', url: 'https://rsms.me/inter/' },
   {

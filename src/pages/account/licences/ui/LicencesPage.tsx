@@ -56,7 +56,7 @@ export function LicencesPage(): ReactNode {
         renderItem={({ item }) => (
           <ListRow
             title={item.name}
-            subtitle={item.licence}
+            subtitle={item.licence || t('licences.seeText')}
             onPress={item.text ? () => setSelectedPackage(item) : undefined}
           />
         )}
