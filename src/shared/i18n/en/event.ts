@@ -205,7 +205,7 @@ export const event = {
     create: 'New group',
     edit: 'Edit group',
     emptyTitle: 'No groups yet',
-    emptyMessage: 'Save the people you often plan with, and invite them all in one tap.',
+    description: 'Save the people you often plan with, and invite them all in one tap.',
     owner: 'Owner',
     name: 'Group name',
     namePlaceholder: 'Sunday riders',

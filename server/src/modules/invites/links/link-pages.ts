@@ -8,7 +8,7 @@ import type { InvitePreview } from '../schemas.ts';
 import type { LinkPage } from './render-page.ts';
 
 const REASONS_BY_ERROR_CODE: Record<string, string> = {
-  invite_expired: 'This event has already ended.',
+  invite_expired: 'This event has already ended. Ask the organiser for a link to the next one.',
   invite_revoked: 'The organiser has revoked this link. Ask them for a new one.',
   claim_used: 'This link has already been used.',
   event_cancelled: 'The organiser has cancelled this event.',

@@ -11,12 +11,14 @@ import {
   AvatarStack,
   BottomBar,
   Button,
+  Card,
   EmptyState,
   Header,
   ListSkeleton,
   OfflineBanner,
   QueryState,
   Screen,
+  Text,
   useRefreshControl,
 } from '@/shared/ui';
 
@@ -29,11 +31,13 @@ export function GroupsPage({ navigation }: PageProps<'Groups'>): ReactNode {
   function renderGroup(group: GroupListItem): ReactElement {
     const people = group.memberPreviews.map((member, joinIndex) => ({ ...member, joinIndex }));
     return (
-      <GroupRow
-        group={group}
-        trailing={<AvatarStack people={people} totalCount={group.memberCount} />}
-        onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
-      />
+      <Card padding="rows" className="mb-2.5">
+        <GroupRow
+          group={group}
+          trailing={<AvatarStack people={people} totalCount={group.memberCount} />}
+          onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
+        />
+      </Card>
     );
   }
 
@@ -58,13 +62,18 @@ export function GroupsPage({ navigation }: PageProps<'Groups'>): ReactNode {
             <EmptyState
               illustration="people"
               title={t('groups.emptyTitle')}
-              message={t('groups.emptyMessage')}
+              message={t('groups.description')}
             />
           ) : (
             <FlashList
               data={groups}
               keyExtractor={(group) => group.id}
               renderItem={({ item }) => renderGroup(item)}
+              ListHeaderComponent={
+                <Text color="foreground-muted" className="pb-4 pt-1">
+                  {t('groups.description')}
+                </Text>
+              }
               onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
               maintainVisibleContentPosition={{ disabled: true }}
               refreshControl={refreshControl}
