@@ -1,4 +1,12 @@
-import { demo, expect, getDemoUser, test, type Phone } from '../support';
+import {
+  demo,
+  expect,
+  getDemoUser,
+  getVisibleText,
+  pressButton,
+  test,
+  type Phone,
+} from '../support';
 
 const ROAD_TRIP_PATH = `/events/${demo.events.roadTrip.id}`;
 const EXTREMES_PATH = `/events/${demo.events.extremes.id}`;
@@ -73,6 +81,49 @@ test('list with an unsent expense', async ({ openPhone }) => {
   await phone.capture('expense-list-rejected');
 });
 
+test('household', async ({ openPhone }) => {
+  const phone = await openPhone({
+    user: getDemoUser('mira'),
+    path: `/events/${demo.events.household.id}/expenses`,
+  });
+
+  async function captureAndGoBack(name: string, expectedText: string | RegExp) {
+    await expect(getVisibleText(phone, expectedText).first()).toBeVisible();
+    await phone.capture(`expense-${name}`);
+    await pressButton(phone, 'Back');
+  }
+
+  await pressButton(phone, /^Jonas \+/);
+  await captureAndGoBack('balance', 'Paid for expenses');
+  await pressButton(phone, 'More options');
+  await expect(getVisibleText(phone, 'Export as CSV')).toBeInViewport();
+  await phone.capture('expense-menu');
+  await pressButton(phone, 'Spending by category');
+  await captureAndGoBack('spending', 'Bills');
+  await pressButton(phone, 'More options');
+  await pressButton(phone, 'Repeating expenses');
+  await pressButton(phone, /^Internet Every month/);
+  await captureAndGoBack('detail', 'Repeats');
+  await captureAndGoBack('repeating', /^Each repeat/);
+
+  await pressButton(phone, 'Search expenses');
+  await phone.page.getByRole('textbox', { name: 'Search expenses' }).fill('er');
+  await expect(getVisibleText(phone, 'Pizza night')).toBeHidden();
+  await phone.capture('expense-search');
+  await pressButton(phone, 'Close search');
+
+  await pressButton(phone, 'More options');
+  await pressButton(phone, /^Add a guest/);
+  await expect(getVisibleText(phone, 'Export as CSV')).toBeHidden();
+  await phone.capture('expense-add-guest');
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  await pressButton(phone, 'Settle up');
+  await pressButton(phone, 'Mark as paid');
+  await expect(getVisibleText(phone, 'Save payment')).toBeInViewport();
+  await phone.capture('expense-settle-up-payment');
+});
+
 test('form', async ({ openPhone }) => {
   const phone = await openPhone({ user: getDemoUser('mira'), path: `${ROAD_TRIP_PATH}/expenses` });
   const { page } = phone;
@@ -93,6 +144,12 @@ test('form', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Currency' }).click();
   await expect(page.getByRole('radio', { name: 'USD' })).toBeInViewport();
   await phone.capture('expense-form-currency');
+
+  await page.getByRole('radio', { name: 'CHF' }).click();
+  await page.getByRole('radio', { name: 'Equally' }).click();
+  await page.getByRole('switch', { name: 'Convert to EUR' }).click();
+  await page.getByLabel('1 CHF in EUR').fill('1.07');
+  await phone.capture('expense-form-conversion');
 });
 
 test('form empty and invalid', async ({ openPhone }) => {

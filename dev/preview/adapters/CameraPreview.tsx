@@ -17,7 +17,7 @@ export function CameraPreview({ onReady }: CameraPreviewProps): ReactNode {
   useEffect(() => onReady({ takePicture }), [onReady]);
 
   return (
-    <View className="absolute inset-0 items-center justify-center bg-hero px-16">
+    <View className="absolute inset-0 items-center justify-center bg-hero" style={{ padding: 64 }}>
       <Text color="on-hero-muted" className="text-center">
         A phone shows its camera here. In the browser, the shutter opens a file.
       </Text>

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { Readable } from 'node:stream';
 
 import dayjs from 'dayjs';
 
@@ -13,6 +15,8 @@ import { listActiveUserIds } from '../../src/modules/access/index.ts';
 import { addLedgerRecords } from '../../src/modules/expenses/index.ts';
 import { saveRecurrence } from '../../src/modules/expenses/recurrences/repository.ts';
 import { getNextDate } from '../../src/modules/expenses/recurrences/schedule.ts';
+import { attachMedia, createUpload } from '../../src/modules/media/service.ts';
+import { storeUploadContent } from '../../src/modules/media/upload-content.ts';
 import demo from './demo.json' with { type: 'json' };
 
 /** An expense in which every participant has the share `shareMinor`. */
@@ -33,6 +37,11 @@ type DemoSettlement = [
   status: SettlementRow['status'],
 ];
 
+const RECEIPT_KEY = '00000000-0000-4000-8500-000000000001';
+const EXTRA_FIELDS_BY_TITLE: Record<string, Partial<NewExpenseRow>> = {
+  'Dinner at the brewery': { receiptKey: RECEIPT_KEY },
+  'Vacuum cleaner': { originalAmountMinor: 10_999, originalCurrency: 'GBP' },
+};
 const MONTHLY_TITLES = ['Electricity', 'Internet'];
 const LONG_TITLE = 'Charter flight, three coaches and the whole lakeside hotel for the entire week';
 
@@ -45,7 +54,7 @@ const EXPENSES_BY_EVENT_ID: Record<string, DemoExpense[]> = {
   ],
   [demo.events.pastTrip.id]: [
     [41, 'mira', 'Lakeside cabin', 'lodging', 6000],
-    [41, 'jonas', 'Dinner at the brewery', 'food', 3200],
+    [41, 'jonas', 'Dinner at the brewery', 'food', 2160],
     [40, 'priya', 'Boat hire', 'activities', 1200],
     [40, 'leo', 'Train home', 'transport', 2400],
   ],
@@ -66,12 +75,13 @@ const EXPENSES_BY_EVENT_ID: Record<string, DemoExpense[]> = {
 
 const SETTLEMENTS_BY_EVENT_ID: Record<string, DemoSettlement[]> = {
   [demo.events.pastTrip.id]: [
-    [39, 'leo', 'mira', 3200, 'confirmed'],
-    [37, 'priya', 'mira', 8000, 'confirmed'],
+    [39, 'leo', 'mira', 2160, 'confirmed'],
+    [38, 'jonas', 'mira', 3120, 'confirmed'],
+    [37, 'priya', 'mira', 6960, 'confirmed'],
   ],
   [demo.events.roadTrip.id]: [
     [0, 'jonas', 'priya', 2080, 'proposed'],
-    [0, 'leo', 'mira', 5000, 'paid'],
+    [0, 'leo', 'mira', 7760, 'paid'],
   ],
   [demo.events.household.id]: [[2, 'priya', 'jonas', 1040, 'disputed']],
 };
@@ -92,6 +102,7 @@ function buildExpense(eventId: string, userIds: string[], demoExpense: DemoExpen
     splits: userIds.map((userId) => ({ userId, amountMinor: shareMinor })),
     date: dayjs().subtract(ageDays, 'day').format('YYYY-MM-DD'),
     recurrenceId: MONTHLY_TITLES.includes(title) ? id : null,
+    ...EXTRA_FIELDS_BY_TITLE[title],
   };
 }
 
@@ -110,7 +121,17 @@ function buildSettlement(eventId: string, demoSettlement: DemoSettlement): NewSe
   };
 }
 
+async function uploadReceipt(context: ServerContext): Promise<void> {
+  const content = await readFile(new URL('receipt.jpg', import.meta.url));
+  const ownerId = demo.users.jonas.id;
+  const upload = { id: RECEIPT_KEY, purpose: 'receipt' as const, eventId: demo.events.pastTrip.id };
+  await createUpload(context, ownerId, { ...upload, mime: 'image/jpeg', bytes: content.length });
+  await storeUploadContent(context, ownerId, RECEIPT_KEY, { stream: Readable.from(content) });
+  await attachMedia(context, { ...upload, key: RECEIPT_KEY, ownerId });
+}
+
 export async function seedExpenses(context: ServerContext): Promise<void> {
+  await uploadReceipt(context);
   for (const [eventId, demoExpenses] of Object.entries(EXPENSES_BY_EVENT_ID)) {
     const userIds = await listActiveUserIds(context.db, eventId);
     const expenses = demoExpenses.map((expense) => buildExpense(eventId, userIds, expense));

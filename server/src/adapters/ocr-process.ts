@@ -1,13 +1,9 @@
 // The child process of ocr-engine.ts. It answers each image with its text lines. Any failure ends
 // the process, and the parent starts another for the next image.
-import { constants, setPriority } from 'node:os';
-
 import Ocr from '@gutenye/ocr-node';
 
-setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
-
 // By default, ONNX Runtime takes every core and keeps its peak memory allocated.
-const ocrPromise = Ocr.create({ onnxOptions: { intraOpNumThreads: 2, enableCpuMemArena: false } });
+const ocrPromise = Ocr.create({ onnxOptions: { intraOpNumThreads: 1, enableCpuMemArena: false } });
 
 async function recognizeImage(image: Buffer): Promise<void> {
   const ocr = await ocrPromise;
@@ -15,5 +11,11 @@ async function recognizeImage(image: Buffer): Promise<void> {
   process.send?.(lines.map((line) => line.text));
 }
 
-process.on('message', (image: Buffer) => void recognizeImage(image));
+// OpenCV's handler for an uncaught error would print megabytes of its minified source.
+function exitWithError(error: Error): void {
+  console.error(`OCR failed: ${error.message}`);
+  process.exit(1);
+}
+
+process.on('message', (image: Buffer) => void recognizeImage(image).catch(exitWithError));
 process.on('disconnect', () => process.exit());

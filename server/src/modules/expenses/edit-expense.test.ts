@@ -30,7 +30,7 @@ async function createExpense(overrides) {
 }
 
 async function uploadReceipt(event, user) {
-  const content = await readFile(new URL('../../../test/fixtures/receipt.jpg', import.meta.url));
+  const content = await readFile(new URL('../../../dev/demo/receipt.jpg', import.meta.url));
   const upload = {
     id: randomUUID(),
     purpose: 'receipt',

@@ -8,7 +8,7 @@ import { createTestUser } from '../../../test/support/test-user.ts';
 
 const server = await startTestServer();
 const user = await createTestUser(server);
-const receipt = await readFile(new URL('../../../test/fixtures/receipt.jpg', import.meta.url));
+const receipt = await readFile(new URL('../../../dev/demo/receipt.jpg', import.meta.url));
 const blankImage = await sharp({
   create: { width: 64, height: 8, channels: 3, background: 'white' },
 })

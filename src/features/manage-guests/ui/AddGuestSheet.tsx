@@ -29,8 +29,8 @@ function AddGuestForm({ eventId, onClose }: Omit<AddGuestSheetProps, 'isOpen'>):
   });
   const { mutate, isPending, error } = useAddGuest({
     mutation: {
-      onSuccess(_result, { data }) {
-        void invalidateQueries(getListParticipantsQueryKey(eventId));
+      async onSuccess(_result, { data }) {
+        await invalidateQueries(getListParticipantsQueryKey(eventId));
         showToast(t('guests.added', { name: data.displayName.trim() }), { tone: 'success' });
         onClose();
       },

@@ -47,6 +47,7 @@ export function PaymentActions({ payment }: { payment: Payment }): ReactNode {
     return actions;
   }
 
+  const mainVariant = status === 'paid' || isSender ? 'primary' : 'soft';
   const errorBanner = error && <Banner tone="danger" message={getErrorMessage(error)} />;
   return (
     <>
@@ -57,7 +58,7 @@ export function PaymentActions({ payment }: { payment: Payment }): ReactNode {
             key={action.label}
             {...action}
             size="small"
-            variant={index === 0 ? 'primary' : 'secondary'}
+            variant={index === 0 ? mainVariant : 'secondary'}
             isDisabled={isPending}
             className="grow"
           />

@@ -34,7 +34,7 @@ export const eventBalancesSchema = z
     balances: z.array(balanceSchema),
     transfers: z.array(transferSchema).describe('Excludes the settlements that are marked paid.'),
     lastSettledAt: instantSchema
-      .nullable()
+      .optional()
       .describe('When a settlement was last paid or confirmed.'),
   })
   .meta({ id: 'EventBalances' });

@@ -28,14 +28,13 @@ export async function getBalances(
   const { payments, lastSettledAt } = await getSettlementSummary(context.db, eventId);
   const transfers = calculateTransfers(applyPayments(balances, payments));
   if (membership.participant.status === 'active') {
-    return { ...membership, balances, transfers, lastSettledAt };
+    return { ...membership, balances, transfers, lastSettledAt: lastSettledAt ?? undefined };
   }
 
   return {
     ...membership,
     balances: balances.filter((balance) => balance.userId === userId),
     transfers: transfers.filter(({ fromId, toId }) => fromId === userId || toId === userId),
-    lastSettledAt: null,
   };
 }
 

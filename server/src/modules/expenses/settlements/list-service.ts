@@ -4,22 +4,26 @@ import { getBalances } from '../balances/service.ts';
 import { requireLedgerMember } from '../ledger-access.ts';
 import { listVisibleSettlementRows, type SettlementScope } from './list-repository.ts';
 import { loadPartyLookup, serializeSettlement } from './parties.ts';
-import { findMatchingTransfer } from './proposals.ts';
-import { listProposals } from './repository.ts';
+import { getUncoveredAmount } from './proposals.ts';
+import { listUnpaidSettlements } from './repository.ts';
 import { listActorSides, listAllowedStatuses } from './rules.ts';
 import { settlementSortKeySchema, type Settlement, type SettlementPlan } from './schemas.ts';
 
-/** The transfers that have no settlement yet. */
+/** The transfers, less the amounts that a proposed or disputed settlement already stands for. */
 export async function getSettlementPlan(
   context: ServerContext,
   userId: string,
   eventId: string,
 ): Promise<SettlementPlan> {
   const { event, participant, transfers } = await getBalances(context, userId, eventId);
-  const proposals = await listProposals(context.db, eventId);
+  const unpaidSettlements = await listUnpaidSettlements(context.db, eventId);
   const newTransfers = transfers
-    .filter((transfer) => !findMatchingTransfer(proposals, transfer))
-    .map((transfer) => ({ ...transfer, eventId }));
+    .map((transfer) => ({
+      ...transfer,
+      eventId,
+      amountMinor: getUncoveredAmount(transfer, unpaidSettlements),
+    }))
+    .filter((transfer) => transfer.amountMinor > 0);
   const getParties = await loadPartyLookup(context, newTransfers);
 
   return {

@@ -4,15 +4,26 @@ import { listBalances } from '../balances/repository.ts';
 import type { Transfer } from '../balances/schemas.ts';
 import { getSettlementSummary, listProposals, replaceProposalAmounts } from './repository.ts';
 
+function hasSameParties(first: Transfer, second: Transfer): boolean {
+  return (
+    first.fromId === second.fromId &&
+    first.toId === second.toId &&
+    first.currency === second.currency
+  );
+}
+
 /** Finds the transfer with the same sender, recipient and currency as `target`. */
 export function findMatchingTransfer(
   transfers: Transfer[],
   target: Transfer,
 ): Transfer | undefined {
-  return transfers.find(
-    ({ fromId, toId, currency }) =>
-      fromId === target.fromId && toId === target.toId && currency === target.currency,
-  );
+  return transfers.find((transfer) => hasSameParties(transfer, target));
+}
+
+export function getUncoveredAmount(transfer: Transfer, settlements: Transfer[]): number {
+  return settlements
+    .filter((settlement) => hasSameParties(settlement, transfer))
+    .reduce((restMinor, settlement) => restMinor - settlement.amountMinor, transfer.amountMinor);
 }
 
 export async function listOpenTransfers(

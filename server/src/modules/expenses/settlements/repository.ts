@@ -58,6 +58,18 @@ export function listProposals(db: Database, eventId: string): Promise<Settlement
   return getProposalsQuery(db).execute({ eventId });
 }
 
+const getUnpaidQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(settlements)
+    .where(and(isEventSettlement, inArray(settlements.status, ['proposed', 'disputed'])))
+    .prepare('list_unpaid_settlements'),
+);
+
+export function listUnpaidSettlements(db: Database, eventId: string): Promise<SettlementRow[]> {
+  return getUnpaidQuery(db).execute({ eventId });
+}
+
 /** Also finds a withdrawn settlement. */
 export async function findSettlement(db: Database, id: string): Promise<SettlementRow | undefined> {
   const [row] = await db.select().from(settlements).where(eq(settlements.id, id));

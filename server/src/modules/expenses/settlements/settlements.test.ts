@@ -224,6 +224,14 @@ describe('lists', () => {
 });
 
 describe('GET /events/{id}/settlement-plan', () => {
+  it('omits the amount that a disputed settlement stands for', async () => {
+    const { event, ben } = await createSettlement('disputed', 1000);
+
+    const { body } = await ben.api.get(`/events/${event.id}/settlement-plan`);
+
+    expect(body.transfers[0]).toMatchObject({ fromId: ben.id, amountMinor: 2000 });
+  });
+
   it('names only their own counterparts to a removed participant', async () => {
     const { event, ana, ben, cleo } = await createTestLedger(server);
     await createTestExpense(event, ana, { [ana.id]: 3000, [ben.id]: 3000, [cleo.id]: 3000 });

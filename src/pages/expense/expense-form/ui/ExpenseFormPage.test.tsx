@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestEvent, renderApp } from '@test/support';
+import { createTestEvent, pressButton, renderApp } from '@test/support';
 
-async function press(role, name) {
+async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -15,13 +15,13 @@ async function openForm({ amount = '100.00', title = 'Groceries' } = {}) {
   const { event, organiser, members } = await createTestEvent({ memberNames: ['Jonas', 'Priya'] });
   const app = await renderApp({ user: organiser, path: `/events/${event.id}/expenses` });
   await screen.findByText('No expenses yet');
-  await press('button', 'Add expense');
+  await pressButton('Add expense');
   await screen.findByLabelText('Amount');
   enterText('Amount', amount);
   enterText('Title', title);
 
   async function saveExpense() {
-    await press('button', 'Save expense');
+    await pressButton('Save expense');
     await screen.findByText(/^Group total/);
     const { items } = await organiser.api.get(`/events/${event.id}/expenses`);
     return items[0];
@@ -42,7 +42,7 @@ it('acceptance 9: splits 100.00 into 33.34, 33.33 and 33.33 and updates the bala
 it('previews the shares of the included people', async () => {
   await openForm({ amount: '86,41' });
 
-  await press('checkbox', /^Priya/);
+  await pressControl('checkbox', /^Priya/);
 
   expect(screen.getByRole('checkbox', { name: 'You, €43.21' })).toBeChecked();
   expect(screen.getByRole('checkbox', { name: 'Jonas, €43.20' })).toBeChecked();
@@ -52,13 +52,13 @@ it('previews the shares of the included people', async () => {
 
 it('saves the picked payer, currency, category and date', async () => {
   const { members, saveExpense } = await openForm({ amount: '500' });
-  await press('button', /Paid by you/);
-  await press('radio', /Jonas/);
-  await press('button', 'Currency, EUR');
-  await press('radio', /JPY/);
-  await press('button', 'Category, Groceries');
-  await press('radio', 'Health');
-  await press('button', 'Date, Today');
+  await pressButton(/Paid by you/);
+  await pressControl('radio', /Jonas/);
+  await pressButton('Currency, EUR');
+  await pressControl('radio', /JPY/);
+  await pressButton('Category, Groceries');
+  await pressControl('radio', 'Health');
+  await pressButton('Date, Today');
   fireEvent.changeText(screen.getByTestId('date-picker'), '2026-07-03');
 
   const expense = await saveExpense();
@@ -74,7 +74,7 @@ it('saves the picked payer, currency, category and date', async () => {
 
 it('shows the amount that is left to assign in an exact split', async () => {
   await openForm();
-  await press('radio', 'Exact');
+  await pressControl('radio', 'Exact');
 
   enterText('Amount for Jonas', '99.99');
 
@@ -83,7 +83,7 @@ it('shows the amount that is left to assign in an exact split', async () => {
 
 it('saves an exact split without the people who have no amount', async () => {
   const { members, saveExpense } = await openForm();
-  await press('radio', 'Exact');
+  await pressControl('radio', 'Exact');
   enterText('Amount for Jonas', '70');
   enterText('Amount for Priya', '30');
 
@@ -97,8 +97,8 @@ it('saves an exact split without the people who have no amount', async () => {
 
 it('saves a split by shares with each shareCount', async () => {
   const { saveExpense } = await openForm();
-  await press('radio', 'Shares');
-  await press('button', 'Increase shares for Jonas');
+  await pressControl('radio', 'Shares');
+  await pressButton('Increase shares for Jonas');
 
   const expense = await saveExpense();
 
@@ -109,10 +109,51 @@ it('saves a split by shares with each shareCount', async () => {
   ]);
 });
 
+async function convertFromYen() {
+  await pressButton('Currency, EUR');
+  await pressControl('radio', /JPY/);
+  await pressControl('switch', /Convert to EUR/);
+  enterText('1 JPY in EUR', '0.0062');
+}
+
+it('converts at a typed rate and keeps the original amount', async () => {
+  const { saveExpense } = await openForm({ amount: '10000' });
+  await convertFromYen();
+
+  expect(await saveExpense()).toMatchObject({
+    amountMinor: 6200,
+    currency: 'EUR',
+    originalAmountMinor: 10_000,
+    originalCurrency: 'JPY',
+  });
+});
+
+it('offers the last rate for the next expense in that currency', async () => {
+  const { saveExpense } = await openForm({ amount: '10000' });
+  await convertFromYen();
+  await saveExpense();
+
+  await pressButton('Add expense');
+  await pressButton('Currency, EUR');
+  await pressControl('radio', /JPY/);
+
+  expect(screen.getByLabelText('1 JPY in EUR')).toHaveDisplayValue('0.0062');
+});
+
+it('starts a repeating expense', async () => {
+  const { saveExpense } = await openForm();
+  await pressButton(/^Repeat/);
+  await pressControl('radio', 'Every month');
+
+  const expense = await saveExpense();
+
+  expect(expense.recurrenceId).toBe(expense.id);
+});
+
 it('shows the cause beside each invalid field', async () => {
   await openForm({ amount: '12.3456', title: ' ' });
 
-  await press('button', 'Save expense');
+  await pressButton('Save expense');
 
   expect(await screen.findByText('EUR amounts have at most 2 decimals.')).toBeOnTheScreen();
   expect(screen.getByText('Say what it was for.')).toBeOnTheScreen();
@@ -121,7 +162,7 @@ it('shows the cause beside each invalid field', async () => {
 it('asks before it discards what was typed', async () => {
   await openForm();
 
-  await press('button', 'Close');
+  await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -129,7 +170,7 @@ it('asks before it discards what was typed', async () => {
 it('keeps an expense saved offline across a restart and sends it on reconnect', async () => {
   const { app } = await openForm();
   await app.setOnline(false);
-  await press('button', 'Save expense');
+  await pressButton('Save expense');
   await screen.findByText('Waiting to send');
 
   await app.restart();

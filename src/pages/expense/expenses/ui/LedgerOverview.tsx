@@ -50,9 +50,9 @@ export function LedgerOverview({ event, participants }: LedgerOverviewProps): Re
   );
 
   // Unsent expenses are listed even if nothing else about the event's costs is cached.
-  if (!query.data && list.unsentCount > 0) return content;
+  const data = list.unsentCount > 0 ? list.items : query.data;
   return (
-    <QueryState query={query} skeleton={<ExpensesSkeleton />}>
+    <QueryState query={{ ...query, data }} skeleton={<ExpensesSkeleton />}>
       {() => content}
     </QueryState>
   );
