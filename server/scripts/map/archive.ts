@@ -21,8 +21,9 @@ export async function writeArchive(outputPath: string, tileset: Tileset): Promis
   const writer = new S2PMTilesWriter(output, tileset.tileType, tileset.compression);
   const tileCount = zxyToTileId(tileset.maxZoom + 1, 0, 0);
   for (let tileId = 0; tileId < tileCount; tileId++) {
-    const tile = await tileset.renderTile(...tileIdToZxy(tileId));
-    if (tile) await writer.writeTile(tileId, tile);
+    const coordinates = tileIdToZxy(tileId);
+    const tile = await tileset.renderTile(...coordinates);
+    if (tile) await writer.writeTileXYZ(...coordinates, tile);
   }
   await writer.commit({ name: tileset.name });
 

@@ -70,7 +70,7 @@ function indexLayers(layers: Layers, zoom: number): [string, GeoJSONVT][] {
     const features = allFeatures.filter(
       ({ properties }) => zoom === MAX_ZOOM || properties?.minZoom <= zoom,
     );
-    const tolerance = zoom === MAX_ZOOM && name !== 'urban' ? 2 : 6;
+    const tolerance = zoom === MAX_ZOOM && name !== 'urban' ? 3 : 8;
     return [name, new GeoJSONVT({ type: 'FeatureCollection', features }, { tolerance })];
   });
 }

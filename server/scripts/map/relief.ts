@@ -3,8 +3,8 @@ import sharp from 'sharp';
 
 import type { Tileset } from './archive.ts';
 
-/** The source is 10,800 pixels wide, which 32 tiles of this size cover. */
-const TILE_SIZE = 384;
+/** The source is 10,800 pixels wide, about as wide as 32 tiles of this size. */
+const TILE_SIZE = 320;
 const MAX_ZOOM = 5;
 const CHANNEL_COUNT = 3;
 
@@ -36,7 +36,7 @@ export async function createReliefTileset(imagePath: string): Promise<Tileset> {
     const size = TILE_SIZE * 2 ** zoom;
     return sharp(images[zoom], { raw: { width: size, height: size, channels: CHANNEL_COUNT } })
       .extract({ left: x * TILE_SIZE, top: y * TILE_SIZE, width: TILE_SIZE, height: TILE_SIZE })
-      .jpeg({ quality: 78, mozjpeg: true })
+      .jpeg({ quality: 70, mozjpeg: true })
       .toBuffer();
   }
 

@@ -1,4 +1,4 @@
-export type { MapCamera, MapInsets } from './lib/camera';
+export type { MapCamera } from './lib/camera';
 export { decodePolyline } from './lib/polyline';
 export type { MapLine } from './ui/LineLayer';
 export { MapSheetLayout } from './ui/MapSheetLayout';

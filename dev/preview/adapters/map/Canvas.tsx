@@ -24,7 +24,9 @@ export function Canvas(props: MapCanvasProps): ReactNode {
       attributionControl: false,
       dragRotate: false,
       touchPitch: false,
+      // Headless Chromium renders in software, where each frame and pixel is expensive.
       fadeDuration: 0,
+      pixelRatio: Math.min(devicePixelRatio, 1.5),
     });
     newMap.touchZoomRotate.disableRotation();
     newMap.on('style.load', () => setMap(newMap));

@@ -79,7 +79,9 @@ function PlacePicker({
   }
 
   function selectPin(pin: PlaceSelection): void {
-    setSelection(renameSelection(pin, selection?.place.label || pin.place.label));
+    // A saved or typed label stays. A label that only names the previous town does not.
+    const isTownLabel = selection?.area !== undefined && selection.place.label === selection.title;
+    setSelection(selection && !isTownLabel ? renameSelection(pin, selection.place.label) : pin);
     setIsPinning(false);
   }
 

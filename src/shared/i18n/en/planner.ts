@@ -64,6 +64,7 @@ export const planner = {
     destination: 'Destination',
     via: 'Stop on the way',
     groupSize: 'Group size',
+    groupSizeLimit: 'Optional, up to {{count}}',
     isRoundTrip: 'Include the way home',
   },
   draft: { badge: 'Draft', adjust: 'Adjust', use: 'Use draft' },

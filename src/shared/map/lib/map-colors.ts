@@ -3,7 +3,7 @@ const lightColors = {
   urban: '#E6DACB',
   water: '#BFDAEA',
   river: '#A9CDE2',
-  majorRoad: '#E3B884',
+  majorRoad: '#DDAE74',
   minorRoad: '#FFFFFF',
   grid: '#E0E3DB',
   label: '#555D59',

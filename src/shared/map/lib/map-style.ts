@@ -1,8 +1,4 @@
-import type {
-  LayerSpecification,
-  RasterLayerSpecification,
-  StyleSpecification,
-} from '@maplibre/maplibre-react-native';
+import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
 
 import type { ColorScheme } from '../../config';
 import type { MapAssetUrls } from '../../device';
@@ -15,14 +11,9 @@ export const TOWN_LABEL_LAYER_ID = 'town-labels';
 const FADE_START_ZOOM = 10;
 const FADE_END_ZOOM = 11.5;
 
-const RELIEF_PAINT: Record<ColorScheme, RasterLayerSpecification['paint']> = {
-  light: { 'raster-opacity': fadeOut(0.72), 'raster-saturation': -0.05 },
-  dark: {
-    'raster-opacity': fadeOut(0.9),
-    'raster-saturation': -0.1,
-    'raster-brightness-max': 0.22,
-  },
-};
+/** The relief has about 4 km to a pixel, and blurs beyond this zoom. */
+const RELIEF_FADE_START_ZOOM = 7;
+const RELIEF_MAX_BRIGHTNESS = { light: 1, dark: 0.3 };
 
 type ZoomInterpolation = ['interpolate', ['linear'], ['zoom'], number, number, number, number];
 
@@ -49,7 +40,11 @@ function buildLayers(colorScheme: ColorScheme): LayerSpecification[] {
       type: 'raster',
       source: 'relief',
       maxzoom: FADE_END_ZOOM,
-      paint: RELIEF_PAINT[colorScheme],
+      paint: {
+        'raster-opacity': interpolateByZoom([RELIEF_FADE_START_ZOOM, 0.6], [FADE_END_ZOOM, 0]),
+        'raster-brightness-max': RELIEF_MAX_BRIGHTNESS[colorScheme],
+        'raster-fade-duration': 0,
+      },
     },
     {
       id: 'urban',
@@ -97,7 +92,7 @@ function buildLayers(colorScheme: ColorScheme): LayerSpecification[] {
       layout,
       paint: {
         'line-color': colors.majorRoad,
-        'line-width': interpolateByZoom([4, 0.4], [10, 2.4]),
+        'line-width': interpolateByZoom([4, 0.6], [10, 2.4]),
         'line-opacity': fadeOut(0.9),
       },
     },
@@ -153,6 +148,7 @@ export function buildMapStyle(
 ): StyleSpecification {
   return {
     version: 8,
+    transition: { duration: 0 },
     glyphs: assetUrls.glyphs,
     sources: {
       basemap: { type: 'vector', url: assetUrls.basemap },

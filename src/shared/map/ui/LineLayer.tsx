@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactNode } from 'react';
 
 import type { MapLineProps, MapPoint, MapRenderer } from '../../device';
+import { wrapLng } from '../lib/camera';
 import { TOWN_DOT_LAYER_ID, TOWN_LABEL_LAYER_ID } from '../lib/map-style';
 
 const LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
@@ -18,6 +19,12 @@ export interface MapLine {
   isDashed?: boolean;
 }
 
+/** Longitudes continue past 180, so that a line across the antimeridian takes the short way. */
+function convertToPositions(points: readonly MapPoint[]): number[][] {
+  const firstLng = points[0]!.lng;
+  return points.map(({ lat, lng }) => [firstLng + wrapLng(lng - firstLng), lat]);
+}
+
 export const LineLayer = memo(function LineLayer({
   Line,
   id,
@@ -31,9 +38,7 @@ export const LineLayer = memo(function LineLayer({
     (): MapLineProps['geometry'] => ({
       type: 'MultiLineString',
       // MapLibre Native rejects the whole geometry if a segment has fewer than two points.
-      coordinates: segments
-        .filter((points) => points.length > 1)
-        .map((points) => points.map(({ lat, lng }) => [lng, lat])),
+      coordinates: segments.filter((points) => points.length > 1).map(convertToPositions),
     }),
     [segments],
   );

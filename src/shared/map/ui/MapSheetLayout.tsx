@@ -11,6 +11,7 @@ import { MapInsetsContext } from './insets-context';
 const HEADER_HEIGHT = 60;
 /** The floating header covers only the corners, so the map's content can extend into it. */
 const MAP_TOP_INSET = 28;
+const CONTROLS_HEIGHT = 72;
 const COLLAPSED_SHEET_HEIGHT = 84;
 const DEFAULT_SNAP_INDEX = 1;
 
@@ -52,13 +53,14 @@ export function MapSheetLayout({
     [collapsedHeight, defaultHeight],
   );
   const top = safeArea.top + MAP_TOP_INSET;
-  const bottom = isCollapsed ? collapsedHeight : defaultHeight;
-  const mapInsets = useMemo(() => ({ top, bottom }), [top, bottom]);
+  const sheetHeight = isCollapsed ? collapsedHeight : defaultHeight;
+  const bottom = sheetHeight + (controls ? CONTROLS_HEIGHT : 0);
+  const mapInsets = useMemo(() => ({ top, bottom, sheetHeight }), [top, bottom, sheetHeight]);
 
   const controlsStyle = useAnimatedStyle(() => {
     const progress = Math.max(0, Math.min(DEFAULT_SNAP_INDEX, snapIndex.value));
-    const sheetHeight = collapsedHeight + (defaultHeight - collapsedHeight) * progress;
-    return { transform: [{ translateY: -sheetHeight }] };
+    const offsetY = collapsedHeight + (defaultHeight - collapsedHeight) * progress;
+    return { transform: [{ translateY: -offsetY }] };
   });
 
   return (

@@ -112,7 +112,7 @@ function LoadedMap({
           </Marker>
         ))}
       </Canvas>
-      <MapLegend viewport={viewport ?? initialViewport} bottom={insets.bottom} />
+      <MapLegend viewport={viewport ?? initialViewport} bottom={insets.sheetHeight} />
     </>
   );
 }

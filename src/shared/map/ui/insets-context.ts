@@ -1,5 +1,4 @@
 import { createContext } from 'react';
 
-import type { MapInsets } from '../lib/camera';
-
-export const MapInsetsContext = createContext<MapInsets>({ top: 0, bottom: 0 });
+/** The camera's insets, and the height of the sheet, above which the legend is drawn. */
+export const MapInsetsContext = createContext({ top: 0, bottom: 0, sheetHeight: 0 });

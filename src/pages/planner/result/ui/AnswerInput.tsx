@@ -1,3 +1,4 @@
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,10 +10,17 @@ import {
   type AssistantSummary,
 } from '@/shared/api';
 import { getToday } from '@/shared/lib/dates';
-import { DateTimeField } from '@/shared/ui';
+import { DateTimeField, ListRow, Stepper, TextField } from '@/shared/ui';
 
 import { isJourney } from '../model/answers';
-import { CountRow } from './CountRow';
+
+const MAX_DAY_COUNT = requestSchemas.draftPlanBodyAnswersDayCountMax;
+const MAX_GROUP_SIZE = requestSchemas.draftPlanBodyAnswersGroupSizeMax;
+
+function parseGroupSize(text: string): number | undefined {
+  const groupSize = Number.parseInt(text, 10);
+  return groupSize >= 1 ? Math.min(groupSize, MAX_GROUP_SIZE) : undefined;
+}
 
 interface AnswerInputProps {
   question: Pick<AssistantQuestion, 'field' | 'subject' | 'minDayCount'>;
@@ -68,25 +76,34 @@ export function AnswerInput({
           onChange={(place) => onChange({ via: [{ subject: subject ?? place.label, place }] })}
         />
       );
-    case 'dayCount':
+    case 'dayCount': {
+      const title = summary.type === 'workshop' ? t('inputs.sessionCount') : label;
+      const value = answers.dayCount ?? Math.min(minDayCount, MAX_DAY_COUNT);
       return (
-        <CountRow
-          label={summary.type === 'workshop' ? t('inputs.sessionCount') : label}
-          max={requestSchemas.draftPlanBodyAnswersDayCountMax}
-          value={
-            answers.dayCount ??
-            Math.min(minDayCount, requestSchemas.draftPlanBodyAnswersDayCountMax)
+        <ListRow
+          title={title}
+          trailing={
+            <Stepper
+              label={title}
+              min={1}
+              max={MAX_DAY_COUNT}
+              value={value}
+              onChange={(dayCount) => onChange({ dayCount })}
+            />
           }
-          onChange={(dayCount) => onChange({ dayCount })}
         />
       );
+    }
     case 'groupSize':
       return (
-        <CountRow
+        <TextField
+          icon={Users}
+          inputMode="numeric"
+          enterKeyHint="done"
           label={label}
-          max={requestSchemas.draftPlanBodyAnswersGroupSizeMax}
-          value={answers.groupSize ?? 1}
-          onChange={(groupSize) => onChange({ groupSize })}
+          placeholder={t('inputs.groupSizeLimit', { count: MAX_GROUP_SIZE })}
+          value={answers.groupSize?.toString() ?? ''}
+          onChangeText={(text) => onChange({ groupSize: parseGroupSize(text) })}
         />
       );
   }

@@ -53,20 +53,19 @@ export function QuestionCard({
           {isOptional && (
             <Chip
               label={t('options.skip')}
-              isSelected={!answers}
+              isSelected={!answers?.groupSize}
               onPress={() => onChange(undefined)}
             />
           )}
         </View>
       )}
-      {(!isOptional || answers) && (
-        <AnswerInput
-          question={question}
-          summary={summary}
-          answers={answers ?? {}}
-          onChange={onChange}
-        />
-      )}
+
+      <AnswerInput
+        question={question}
+        summary={summary}
+        answers={answers ?? {}}
+        onChange={onChange}
+      />
       {hasError && (
         <Text role="alert" variant="label" color="danger">
           {t('questions.required')}
