@@ -19,12 +19,10 @@ import {
 } from '../support/location';
 
 const { roadTrip, pastTrip, extremes } = demo.events;
-const MAP_RENDER_DELAY_MS = 2000;
 const ON_THE_TRAIL = buildGeolocationOptions(47.4312, 11.2868);
 
 async function captureMap(phone: Phone, name: string, text: string | RegExp) {
   await expect(getVisibleText(phone, text).first()).toBeVisible();
-  await phone.page.waitForTimeout(MAP_RENDER_DELAY_MS);
   await phone.capture(name);
 }
 
@@ -66,6 +64,8 @@ test('location-road-trip', async ({ openPhone }) => {
     path: `/events/${roadTrip.id}/map`,
     ...buildGeolocationOptions(47.83, 12.05),
   });
+  await captureMap(phone, 'location-map-not-sharing', /^No signal/);
+
   await phone.page.getByRole('switch').click();
   await captureMap(phone, 'location-map', /^Moving · \d+ km/);
 

@@ -22,9 +22,9 @@ const STOPS = [
 
 /** `pingCount` sets how far a driver has come. One with `signalAgeMs` sends no further pings. */
 const DRIVERS = [
-  { userId: demo.users.jonas.id, pingCount: 240, batteryLevel: 0.64, signalAgeMs: 0 },
-  { userId: demo.users.priya.id, pingCount: 85, batteryLevel: 0.14, signalAgeMs: 12 * 60_000 },
-  { userId: demo.users.leo.id, pingCount: 200, batteryLevel: 0.91, signalAgeMs: 0 },
+  { userId: demo.users.jonas.id, pingCount: 265, batteryLevel: 0.64, signalAgeMs: 0 },
+  { userId: demo.users.priya.id, pingCount: 65, batteryLevel: 0.14, signalAgeMs: 12 * 60_000 },
+  { userId: demo.users.leo.id, pingCount: 125, batteryLevel: 0.91, signalAgeMs: 0 },
 ];
 
 function buildRoad(): Waypoint[] {

@@ -13,6 +13,9 @@ const MIN_GAP_M = 3000;
 
 const toCoordinates = ([lat, lng]: TrailPoint): Coordinates => ({ lat, lng });
 
+/** To the precision of an encoded polyline, which keeps a stored chunk small. */
+const roundDegrees = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;
+
 /** A stretch that was travelled without a recording, which is not drawn. */
 function isGap(from: TrailPoint, to: TrailPoint): boolean {
   return (
@@ -31,8 +34,8 @@ function simplifySegment(segment: TrailPoint[], toleranceM: number): TrailPoint[
 
 export function buildChunkSegments(track: TrackPoint[]): TrailPoint[][] {
   const points = removeOutliers(track).map(({ lat, lng, timeMs }): TrailPoint => [
-    lat,
-    lng,
+    roundDegrees(lat),
+    roundDegrees(lng),
     timeMs,
   ]);
   return splitTrack(points, isGap).map((segment) => simplifySegment(segment, TOLERANCE_M));

@@ -7,6 +7,9 @@ import type { RootStackParamList } from '@/shared/navigation';
 import type { MapMember } from './map-members';
 
 const MAX_FIT_ZOOM = 16;
+/** Fractions of the fitted height, which keep pins clear of the header and the SOS button. */
+const TOP_PADDING = 0.12;
+const BOTTOM_PADDING = 0.36;
 
 type Params = RootStackParamList['LiveMap'];
 
@@ -30,6 +33,18 @@ export interface MapFocusState {
 function parseSharedPoint(params: Params): MapPoint | undefined {
   const point = { lat: Number(params.lat), lng: Number(params.lng) };
   return Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : undefined;
+}
+
+function buildFitCamera(points: MapPoint[]): MapCamera | null {
+  const [firstPoint] = points;
+  if (!firstPoint) return null;
+  const north = points.reduce((max, { lat }) => Math.max(max, lat), firstPoint.lat);
+  const south = points.reduce((min, { lat }) => Math.min(min, lat), firstPoint.lat);
+  const paddingPoints = [
+    { lat: north + (north - south) * TOP_PADDING, lng: firstPoint.lng },
+    { lat: south - (north - south) * BOTTOM_PADDING, lng: firstPoint.lng },
+  ];
+  return { kind: 'fit', points: [...points, ...paddingPoints], maxZoom: MAX_FIT_ZOOM };
 }
 
 function getInitialFocus(params: Params): MapFocus {
@@ -56,16 +71,11 @@ export function useMapFocus(
         : members.find(({ participant }) => participant.userId === followedUserId)?.point;
     const ownPoint = members.find(({ isOwn }) => isOwn)?.point;
     // A target from a message or an SOS opens together with the user's own position.
-    if (center && ownPoint && !hasChoice)
-      return { kind: 'fit', points: [center, ownPoint], maxZoom: MAX_FIT_ZOOM };
+    if (center && ownPoint && !hasChoice) return buildFitCamera([center, ownPoint]);
     if (center) return { kind: 'center', center };
 
     const pins = members.flatMap(({ point }) => point ?? []);
-    return {
-      kind: 'fit',
-      points: pins.length > 1 ? pins : [...pins, ...listContextPoints()],
-      maxZoom: MAX_FIT_ZOOM,
-    };
+    return buildFitCamera(pins.length > 1 ? pins : [...pins, ...listContextPoints()]);
   }
 
   return {

@@ -47,14 +47,16 @@ export function LiveMap({ event, params }: LiveMapProps): ReactNode {
   const isOnline = useIsOnline();
   const isOpen = isSharingOpen(event, nowMs);
   const isSharing = useIsSharing(event.id);
+  const participantsQuery = useParticipants(event.id);
   const query = combineQueries({
-    participants: useParticipants(event.id),
+    participants: participantsQuery,
     locations: useEventLocations(event.id),
   });
+  const hasFailed = Boolean(query.error) && isOnline;
   const trails = useTrails(event.id);
   const plannedRoute = usePlannedRoute(event.id);
   const members = listMapMembers({
-    participants: query.data?.participants ?? [],
+    participants: participantsQuery.data ?? [],
     locations: query.data?.locations.members ?? [],
     alerts: useSosAlerts().filter(({ eventId }) => eventId === event.id),
     ownUserId: useCurrentUserId(),
@@ -110,7 +112,7 @@ export function LiveMap({ event, params }: LiveMapProps): ReactNode {
         <SharingSwitch event={event} isSharingOnServer={ownLocation?.isSharing ?? false} />
       )}
       <OfflineBanner message={t(isSharing ? 'map.offlineSharing' : 'map.offline')} />
-      {Boolean(query.data && query.error) && isOnline && (
+      {hasFailed && (
         <Banner
           tone="warning"
           message={t('map.loadFailed')}
@@ -118,15 +120,17 @@ export function LiveMap({ event, params }: LiveMapProps): ReactNode {
         />
       )}
       {isOpen && <Divider />}
-      <QueryState isCompact query={query} skeleton={<ListSkeleton rowCount={3} />}>
-        {() =>
-          isOpen ? (
-            <MemberList members={members} focus={focus} nowMs={nowMs} />
-          ) : (
-            <PastTripPanel event={event} members={trailMembers} />
-          )
-        }
-      </QueryState>
+      {(query.data || !hasFailed) && (
+        <QueryState isCompact query={query} skeleton={<ListSkeleton rowCount={3} />}>
+          {() =>
+            isOpen ? (
+              <MemberList members={members} focus={focus} nowMs={nowMs} />
+            ) : (
+              <PastTripPanel event={event} members={trailMembers} />
+            )
+          }
+        </QueryState>
+      )}
       {trailMembers.some(({ isOwn }) => isOwn) && <DeleteTrailButton eventId={event.id} />}
     </MapSheetLayout>
   );

@@ -1,4 +1,4 @@
-import Pause from 'lucide-react-native/icons/pause';
+import Moon from 'lucide-react-native/icons/moon';
 import Siren from 'lucide-react-native/icons/siren';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -10,7 +10,7 @@ import type { MapMember } from '../model/map-members';
 
 const BADGES = {
   sos: { icon: Siren, className: 'bg-danger', color: 'on-danger' },
-  resting: { icon: Pause, className: 'bg-inverse', color: 'on-inverse' },
+  resting: { icon: Moon, className: 'bg-inverse', color: 'on-inverse' },
   noSignal: { icon: WifiOff, className: 'bg-warning', color: 'background' },
   moving: null,
   locating: null,

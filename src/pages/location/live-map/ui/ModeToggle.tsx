@@ -31,7 +31,7 @@ export function ModeToggle({ event }: { event: Event }): ReactNode {
       <View
         role="radiogroup"
         aria-label={t('mode.label')}
-        className="flex-row rounded-full bg-card px-1"
+        className="flex-row rounded-full bg-raised px-1"
         style={SHADOWS.control}
       >
         {MODES.map(({ mode, icon }) => {
@@ -46,7 +46,7 @@ export function ModeToggle({ event }: { event: Event }): ReactNode {
               className="h-11 py-1"
             >
               <View
-                className={`flex-1 flex-row items-center gap-1.5 rounded-full px-4 ${isSelected ? 'bg-inverse' : 'bg-card'}`}
+                className={`flex-1 flex-row items-center gap-1.5 rounded-full px-4 ${isSelected ? 'bg-inverse' : 'bg-raised'}`}
               >
                 <Icon icon={icon} size={16} color={color} />
                 <Text variant="label" weight="semibold" color={color} maxFontSizeMultiplier={1.2}>
