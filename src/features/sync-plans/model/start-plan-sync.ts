@@ -1,6 +1,7 @@
 import { matchQuery, type InfiniteData } from '@tanstack/react-query';
 
 import {
+  getGetImportedRouteQueryOptions,
   getGetPlanQueryKey,
   getGetPlanQueryOptions,
   getListEventsQueryKey,
@@ -20,6 +21,7 @@ function prefetchPlans({ pages }: InfiniteData<EventPage>): void {
     .filter(({ status }) => status === 'published' || status === 'draft');
   for (const { id } of openEvents.slice(-MAX_PREFETCH_COUNT).reverse()) {
     void queryClient.prefetchQuery(getGetPlanQueryOptions(id));
+    void queryClient.prefetchQuery(getGetImportedRouteQueryOptions(id));
   }
 }
 
