@@ -36,6 +36,10 @@ const configSchema = z.object({
   ).optional(),
   APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
   PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  STUN_URLS: createListSchema(z.string().regex(/^stuns?:[^\s/]+$/)).optional(),
+  TURN_URLS: createListSchema(z.string().regex(/^turns?:[^\s/]+$/)).optional(),
+  TURN_SECRET: z.string().optional(),
+  ICE_TRANSPORT_POLICY: z.enum(['all', 'relay']).default('all'),
 });
 
 const productionConfigSchema = configSchema.extend({
@@ -48,6 +52,11 @@ const productionConfigSchema = configSchema.extend({
   GOOGLE_IOS_CLIENT_ID: z.string().optional(),
   GOOGLE_ANDROID_CLIENT_ID: z.string().optional(),
   MEDIA_DIRECTORY: z.string().default('storage/media'),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
 });
 
 /** The settings that `createServer` reads. */
@@ -60,9 +69,17 @@ type Environment = Record<string, string | undefined>;
 /** A start-up failure whose message is complete without a stack trace. */
 export class ConfigError extends Error {}
 
-function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
+function parseEnvironment<Output extends Config>(
+  schema: z.ZodType<Output>,
+  environment: Environment,
+): Output {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = schema.safeParse(variables);
+  const result = schema
+    .refine((config) => !config.TURN_URLS || config.TURN_SECRET, { path: ['TURN_SECRET'] })
+    .refine((config) => config.ICE_TRANSPORT_POLICY === 'all' || config.TURN_URLS, {
+      path: ['TURN_URLS'],
+    })
+    .safeParse(variables);
   if (result.success) return result.data;
 
   const problems = result.error.issues.map((issue) => {

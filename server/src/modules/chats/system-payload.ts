@@ -39,6 +39,8 @@ export const systemPayloadSchema = z
     z.object({ type: z.literal('guestClaimed') }),
     z.object({ type: z.literal('sosRaised'), sosId: idSchema, at: instantSchema }),
     z.object({ type: z.enum(['sosResponded', 'sosResolved']), sosId: idSchema, userId: idSchema }),
+    z.object({ type: z.literal('callStarted') }),
+    z.object({ type: z.literal('callEnded'), durationS: z.int() }),
   ])
   .meta({ id: 'SystemPayload' });
 export type SystemPayload = z.infer<typeof systemPayloadSchema>;

@@ -3,6 +3,7 @@ import type { EventRow, ParticipantRow } from '../../db/tables/events.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { emitToUsers, joinEventRoom, leaveEventRoom } from '../../realtime/rooms.ts';
 import { emitEventUpdate, eventUpdateSocketEvent } from '../access/index.ts';
+import { removeCallMember } from '../calls/index.ts';
 import { postSystemMessage } from '../chats/index.ts';
 import { endLocationSharing } from '../locations/index.ts';
 import { buildCarriedOverPayment } from './payments/rules.ts';
@@ -96,6 +97,7 @@ export async function deactivateParticipant(
   });
   leaveEventRoom(context, event.id, userId);
   await endLocationSharing(context, event.id, userId);
+  await removeCallMember(context, event, userId);
   await postSystemMessage(context, event, actorId, { type: 'participantRemoved', userId });
 }
 
