@@ -1,3 +1,7 @@
 import type { ServerModule } from '../../server-module.ts';
+import { importedRouteRoutes } from './imported-route/routes.ts';
+import { tripHistoryRoutes } from './routes.ts';
 
-export const tripHistoryModule: ServerModule = { routes: [] };
+export const tripHistoryModule: ServerModule = {
+  routes: [...tripHistoryRoutes, ...importedRouteRoutes],
+};
