@@ -1,3 +1,3 @@
 export function createFakeViewCaptureAdapters() {
-  return {};
+  return { captureView: jest.fn(async () => 'file:///cache/view.png') };
 }

@@ -1,1 +1,4 @@
-export type HistoryRoutes = Record<never, never>;
+export type HistoryRoutes = {
+  Replay: { eventId: string };
+  TripSummary: { eventId: string };
+};

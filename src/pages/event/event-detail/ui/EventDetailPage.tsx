@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EventPhaseBadge, EventScreen } from '@/entities/event';
+import { EventPhaseBadge, EventScreen, getEventPhase } from '@/entities/event';
+import { TripHistoryButtons } from '@/features/review-trip';
 import {
   getGetPlanQueryKey,
   getListParticipantsQueryKey,
@@ -9,6 +10,7 @@ import {
   invalidateQueries,
   useGetEvent,
 } from '@/shared/api';
+import { useNow } from '@/shared/lib/use-now';
 import type { PageProps } from '@/shared/navigation';
 import { Banner, OfflineBanner } from '@/shared/ui';
 
@@ -23,6 +25,7 @@ import { UnavailableEvent } from './UnavailableEvent';
 
 export function EventDetailPage({ route }: PageProps<'EventDetail'>): ReactNode {
   const { t } = useTranslation('event');
+  const nowMs = useNow();
   const eventQuery = useGetEvent(route.params.eventId);
   const event = eventQuery.data;
   if (!event || hasErrorStatus(eventQuery.error, 404)) {
@@ -50,6 +53,7 @@ export function EventDetailPage({ route }: PageProps<'EventDetail'>): ReactNode 
         <Banner tone="warning" message={t('detail.cancelledNotice')} />
       )}
       <EventShortcuts event={event} />
+      {getEventPhase(event, nowMs) === 'ended' && <TripHistoryButtons eventId={event.id} />}
       <EventHighlights event={event} />
       <Itinerary event={event} />
       <DetailsSection event={event} />

@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { buildWaypointMarkers } from '@/features/exchange-gpx';
 import type { Place } from '@/shared/api';
 import type { MapPoint } from '@/shared/device';
 import { MapView, type MapLine, type MapMarker } from '@/shared/map';
@@ -20,6 +21,7 @@ interface GroupMapProps {
   members: MapMember[];
   trails: MemberTrail[];
   plannedRoute: MapPoint[][];
+  waypoints: Place[];
   meetup: Place | null;
   focus: MapFocusState;
 }
@@ -34,6 +36,7 @@ export function GroupMap({
   members,
   trails,
   plannedRoute,
+  waypoints,
   meetup,
   focus,
 }: GroupMapProps): ReactNode {
@@ -96,7 +99,7 @@ export function GroupMap({
     <MapView
       camera={camera}
       lines={[routeLine, ...trailLines]}
-      markers={markers}
+      markers={[...buildWaypointMarkers(waypoints), ...markers]}
       onUserGesture={() => setFocus({ kind: 'free' })}
     />
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { isSharingOpen, useEventLocations, useServerNow } from '@/entities/location';
 import { useParticipants } from '@/entities/participant';
 import { usePlannedRoute } from '@/entities/plan';
+import { GpxButton, useImportedRoute } from '@/features/exchange-gpx';
 import { SosButton, useSosAlerts } from '@/features/manage-sos';
 import { SharingSwitch, useIsSharing, useOwnPosition } from '@/features/share-location';
 import { useIsOnline, type Event } from '@/shared/api';
@@ -54,7 +55,9 @@ export function LiveMap({ event, params }: LiveMapProps): ReactNode {
   });
   const hasFailed = Boolean(query.error) && isOnline;
   const trails = useTrails(event.id);
-  const plannedRoute = usePlannedRoute(event.id);
+  const itineraryRoute = usePlannedRoute(event.id);
+  const { lines: importedLines, waypoints } = useImportedRoute(event.id);
+  const plannedRoute = importedLines.length > 0 ? importedLines : itineraryRoute;
   const members = listMapMembers({
     participants: participantsQuery.data ?? [],
     locations: query.data?.locations.members ?? [],
@@ -72,8 +75,10 @@ export function LiveMap({ event, params }: LiveMapProps): ReactNode {
     members,
     listContextPoints() {
       const trailPoints = trails.flatMap(({ segments }) => segments.flat());
-      return trailPoints.length > 1
-        ? trailPoints
+      if (trailPoints.length > 1) return trailPoints;
+      const importedPoints = [...importedLines.flat(), ...waypoints];
+      return importedPoints.length > 0
+        ? importedPoints
         : [event.meetup ?? event.origin, ...plannedRoute.flat()];
     },
   });
@@ -85,13 +90,14 @@ export function LiveMap({ event, params }: LiveMapProps): ReactNode {
           members={members}
           trails={trails}
           plannedRoute={plannedRoute}
+          waypoints={waypoints}
           meetup={event.meetup}
           focus={focus}
         />
       }
       header={
         <>
-          <Header variant="floating" />
+          <Header variant="floating" actions={<GpxButton event={event} />} />
           {isOpen && <ModeToggle event={event} />}
         </>
       }

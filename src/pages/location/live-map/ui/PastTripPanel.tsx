@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TripHistoryButtons } from '@/features/review-trip';
 import type { Event } from '@/shared/api';
 import { Avatar, Text } from '@/shared/ui';
 
@@ -27,6 +28,7 @@ export function PastTripPanel({ event, members }: PastTripPanelProps): ReactNode
           {members.length > 0 ? t('map.trailCount', { count: members.length }) : t('map.noTrails')}
         </Text>
       </View>
+      <TripHistoryButtons eventId={event.id} />
       <View className="flex-row flex-wrap gap-2">
         {members.map(({ participant, isOwn }) => (
           <View

@@ -1,0 +1,1 @@
+export { TripHistoryButtons } from './ui/TripHistoryButtons';

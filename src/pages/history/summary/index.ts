@@ -1,0 +1,1 @@
+export { TripSummaryPage } from './ui/TripSummaryPage';
