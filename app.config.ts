@@ -62,6 +62,9 @@ const config: ExpoConfig = {
     })),
     permissions: [
       'android.permission.POST_NOTIFICATIONS',
+      // A call uses headsets, and the service in modules/call-service.
+      'android.permission.BLUETOOTH_CONNECT',
+      'android.permission.FOREGROUND_SERVICE_MICROPHONE',
       // expo-task-manager schedules persisted jobs.
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],

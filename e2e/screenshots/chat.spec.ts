@@ -73,7 +73,7 @@ test('chat menus and side chat', async ({ createPhone }) => {
   await captureSheet(phone, 'chat-message-menu');
   await page.getByRole('button', { name: 'See who voted' }).click();
   await captureSheet(phone, 'chat-poll-votes');
-  await page.getByRole('button', { name: 'Chat options' }).click();
+  await page.getByRole('button', { name: 'Over the Alps to Venice' }).click();
   await captureSheet(phone, 'chat-options');
 
   await page.getByTestId('message-list').evaluate((list) => (list.scrollTop -= 380));

@@ -1,3 +1,5 @@
 import type { CallAdapters } from '@/shared/device';
 
-export const nativeCallAdapters: CallAdapters = {};
+export const nativeCallAdapters: CallAdapters = {
+  openCallAudio: () => require('./native-call-audio').openCallAudio(),
+};

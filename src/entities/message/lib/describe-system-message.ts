@@ -1,6 +1,7 @@
 import type { SystemMessage } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
 import { formatTime } from '@/shared/lib/dates';
+import { formatDuration } from '@/shared/lib/measurements';
 import { formatMoney } from '@/shared/lib/money';
 
 type EventTopic = 'title' | 'dates' | 'origin' | 'meetup' | 'price' | 'capacity' | 'plan';
@@ -38,6 +39,7 @@ export function describeSystemMessage(
     case 'sosResolved':
     case 'expensesImported':
     case 'guestClaimed':
+    case 'callStarted':
       return i18n.t(`chat:system.${payload.type}`, { name });
     case 'participantReadmitted':
     case 'participantPromoted':
@@ -51,6 +53,10 @@ export function describeSystemMessage(
         : i18n.t('chat:system.participantRemoved', { name, subject: getName(payload.userId) });
     case 'sosRaised':
       return i18n.t('chat:system.sosRaised', { name, time: formatTime(payload.at) });
+    case 'callEnded':
+      return payload.durationS < 60
+        ? i18n.t('chat:system.shortCallEnded', { seconds: payload.durationS })
+        : i18n.t('chat:system.callEnded', { duration: formatDuration(payload.durationS) });
     case 'eventUpdated':
       return describeEventUpdate(name, payload.fields);
     case 'expenseAdded':

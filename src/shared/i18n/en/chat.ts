@@ -177,12 +177,15 @@ export const chat = {
     sosRaised: '{{name}} raised an SOS at {{time}}',
     sosResponded: '{{name}} set off to help {{subject}}',
     sosResolved: '{{name}} marked the SOS as resolved',
+    callStarted: '{{name}} started a call',
+    callEnded: 'Call ended · {{duration}}',
+    shortCallEnded: 'Call ended · {{seconds}} sec',
     unsupported: 'Update Wayfolk to see this',
   },
   errors: {
     chat_not_found: "You're no longer in this chat.",
     message_not_found: 'This message is no longer available.',
     message_not_editable: 'You can only edit your own messages.',
-    message_not_deletable: 'Only its sender or an organiser can delete this message.',
+    message_not_deletable: 'Only its sender or the organiser can delete this message.',
   },
 } as const;

@@ -1,1 +1,4 @@
-export type CallRoutes = Record<never, never>;
+export type CallRoutes = {
+  /** Opening the screen does not join, so a link cannot turn the microphone on. */
+  Call: { eventId: string };
+};

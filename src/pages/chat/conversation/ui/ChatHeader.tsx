@@ -1,19 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlbumButton } from '@/features/chat-media';
+import { CallButton } from '@/features/group-call';
 import type { Chat } from '@/shared/api';
 import { Header } from '@/shared/ui';
 
 import { ChatContext } from '../model/chat-context';
-import { ChatOptionsButton } from './ChatOptionsButton';
+import { ChatOptionsSheet } from './ChatOptionsSheet';
 
 const MAX_LISTED_NAME_COUNT = 6;
 
 export function ChatHeader({ chat }: { chat: Chat }): ReactNode {
   const { t } = useTranslation('chat');
-  const navigation = useNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { participants } = use(ChatContext);
   const names = participants
     .filter(({ status, isPlaceholder }) => status === 'active' && !isPlaceholder)
@@ -23,24 +23,23 @@ export function ChatHeader({ chat }: { chat: Chat }): ReactNode {
       ? t('conversation.peopleCount', { count: names.length })
       : names.join(', ');
 
-  function openEvent(): void {
-    navigation.navigate('EventDetail', { eventId: chat.eventId }, { pop: true });
-  }
-
   if (chat.parentChatId)
     return <Header hasDivider title={t('sideChat.title')} subtitle={chat.title} />;
   return (
-    <Header
-      hasDivider
-      title={chat.title}
-      subtitle={subtitle}
-      onTitlePress={openEvent}
-      actions={
-        <>
-          <AlbumButton chatId={chat.id} />
-          <ChatOptionsButton chat={chat} onOpenEvent={openEvent} />
-        </>
-      }
-    />
+    <>
+      <Header
+        hasDivider
+        title={chat.title}
+        subtitle={subtitle}
+        onTitlePress={() => setIsSheetOpen(true)}
+        actions={
+          <>
+            <AlbumButton chatId={chat.id} />
+            <CallButton eventId={chat.eventId} />
+          </>
+        }
+      />
+      <ChatOptionsSheet chat={chat} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
   );
 }

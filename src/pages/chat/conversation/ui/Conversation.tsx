@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { useParticipants } from '@/entities/participant';
+import { CallBanner } from '@/features/group-call';
 import { useBlockedUserIds } from '@/features/moderate-message';
 import { NotificationPrompt } from '@/features/push-notifications';
 import type { Chat, Message } from '@/shared/api';
@@ -58,6 +59,7 @@ export function Conversation({ chat }: { chat: Chat }): ReactNode {
         ) : (
           <PinnedMessageBar chat={chat} />
         )}
+        <CallBanner eventId={chat.eventId} />
         <OfflineBanner className="mx-3 my-2" />
         <ChangeFailureBanner chatId={chat.id} />
         <NotificationPrompt />

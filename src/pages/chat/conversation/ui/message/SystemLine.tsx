@@ -4,6 +4,8 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Flag from 'lucide-react-native/icons/flag';
 import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Phone from 'lucide-react-native/icons/phone';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -42,6 +44,8 @@ const ICONS_BY_TYPE: Partial<Record<SystemPayload['type'], IconComponent>> = {
   sosRaised: Siren,
   sosResponded: Navigation,
   sosResolved: ShieldCheck,
+  callStarted: Phone,
+  callEnded: PhoneOff,
 };
 
 export function SystemLine({ message }: { message: SystemMessage }): ReactNode {

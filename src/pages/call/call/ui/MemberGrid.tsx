@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { CallMember } from '@/shared/api';
+
+import type { MemberStatus } from '../model/member-status';
+import { MemberTile } from './MemberTile';
+
+const MAX_LARGE_TILE_COUNT = 4;
+/** At the default text size. A narrower third would break the longest status. */
+const MIN_THREE_COLUMN_WIDTH = 360;
+
+interface MemberGridProps {
+  members: CallMember[];
+  getStatus(member: CallMember): MemberStatus;
+}
+
+export function MemberGrid({ members, getStatus }: MemberGridProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = members.length > MAX_LARGE_TILE_COUNT;
+  const hasThreeColumns = isCompact && width / fontScale >= MIN_THREE_COLUMN_WIDTH;
+
+  return (
+    <View className="-m-1 flex-row flex-wrap justify-center">
+      {members.map((member) => (
+        <View key={member.userId} className={`p-1 ${hasThreeColumns ? 'w-[33.3%]' : 'w-1/2'}`}>
+          <MemberTile member={member} status={getStatus(member)} isCompact={isCompact} />
+        </View>
+      ))}
+    </View>
+  );
+}
