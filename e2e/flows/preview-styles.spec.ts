@@ -8,7 +8,9 @@ for (const [colorScheme, expectedColor] of [
   test(`the preview applies the ${colorScheme} theme`, async ({ openPhone }) => {
     const { page } = await openPhone({ colorScheme });
 
-    const buttonFill = page.getByRole('button', { name: 'Continue' }).locator('.bg-primary');
+    const buttonFill = page
+      .getByRole('button', { name: 'Continue', exact: true })
+      .locator('.bg-primary');
 
     await expect(buttonFill).toHaveCSS('background-color', expectedColor);
   });

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 
 import { parseConfig } from '../src/config.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
-import { importPlaces } from '../src/modules/geo/index.ts';
+import { importPlaces, preloadGeoData } from '../src/modules/geo/index.ts';
 import { runUntilSignal } from '../src/process-lifecycle.ts';
 import { createDevServer } from './create-dev-server.ts';
 import { createDatabaseIfMissing, DATABASE_URL } from './databases.ts';
@@ -33,6 +33,7 @@ await runUntilSignal(async () => {
     mediaDirectory: fileURLToPath(new URL('../storage/media', import.meta.url)),
     onCode: (address, code) => console.log(`Sign-in code for ${address}: ${code}`),
   });
+  await preloadGeoData(server.context);
   await seedDemoData(server.context);
   await startLiveTrip(server.context);
 

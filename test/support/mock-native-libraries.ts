@@ -33,3 +33,10 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
 }));
+
+// Artwork makes up most of a screen's elements and no screen test inspects it, so a drawing renders
+// without its shapes. artwork.test.tsx renders them.
+jest.mock('react-native-svg', () => {
+  const { EmptySvg: Svg } = require('./empty-svg');
+  return { ...jest.requireActual('react-native-svg'), __esModule: true, default: Svg, Svg };
+});

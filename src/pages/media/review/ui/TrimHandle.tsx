@@ -51,7 +51,8 @@ export function TrimHandle({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // iOS does not derive its adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label={t(isStart ? 'review.trimStart' : 'review.trimEnd')}
         aria-valuemin={0}
         aria-valuemax={durationMs}
