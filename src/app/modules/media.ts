@@ -1,7 +1,7 @@
 import { startAlbumSync } from '@/entities/media';
 import { cancelMediaOperation, sendMediaOperation } from '@/features/chat-media';
 import { combineSubscriptions } from '@/shared/lib/subscriptions';
-import { deleteUnusedLocalFiles } from '@/shared/media';
+import { deleteUnusedLocalFiles } from '@/shared/media-files';
 
 import type { AppModule } from './app-module';
 

@@ -5,7 +5,7 @@ import {
   updateExpense,
   type ExpenseInput,
 } from '@/shared/api';
-import { uploadImage, type LocalImage } from '@/shared/media';
+import { uploadImage, type LocalImage } from '@/shared/media-files';
 import type { OutboxOperation } from '@/shared/outbox';
 
 import { cacheExpense, invalidateLedger, removeCachedExpense } from './expense-queries';

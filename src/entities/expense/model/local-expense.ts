@@ -1,5 +1,5 @@
 import type { Expense, ExpenseInput } from '@/shared/api';
-import type { LocalImage } from '@/shared/media';
+import type { LocalImage } from '@/shared/media-files';
 import type { OutboxEntry } from '@/shared/outbox';
 
 import type { ExpenseChange } from '../api/expense-operations';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getMediaSource, useLocalFileUri } from '@/shared/media';
+import { getMediaSource, useLocalFileUri } from '@/shared/media-files';
 
 interface ReceiptImageProps extends Pick<
   ImageProps,

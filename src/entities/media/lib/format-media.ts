@@ -1,5 +1,5 @@
 import { i18n } from '@/shared/i18n';
-import { isVideoMime } from '@/shared/media';
+import { isVideoMime } from '@/shared/media-files';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MediaRef } from '@/shared/api';
-import { useTransferredBytes } from '@/shared/media';
+import { useTransferredBytes } from '@/shared/media-files';
 import { ProgressBar, Text } from '@/shared/ui';
 
 /** A percentage bar along the bottom of its parent, while `media` is being downloaded. */

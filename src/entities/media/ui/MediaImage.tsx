@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { MediaRef } from '@/shared/api';
-import { isVideoMime, useMediaFile } from '@/shared/media';
+import { isVideoMime, useMediaFile } from '@/shared/media-files';
 
 import { convertToJpegUri } from '../lib/format-media';
 

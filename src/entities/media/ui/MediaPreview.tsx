@@ -2,7 +2,7 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
 import type { MediaRef } from '@/shared/api';
-import { isVideoMime } from '@/shared/media';
+import { isVideoMime } from '@/shared/media-files';
 
 import { formatVideoTime, getMediaLabel } from '../lib/format-media';
 import { DownloadProgress } from './DownloadProgress';

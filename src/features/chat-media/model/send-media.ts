@@ -8,7 +8,7 @@ import {
   uploadFile,
   type LocalImage,
   type LocalVideo,
-} from '@/shared/media';
+} from '@/shared/media-files';
 import { outbox, type OutboxEntry, type OutboxOperation } from '@/shared/outbox';
 
 export interface OutgoingMedia {

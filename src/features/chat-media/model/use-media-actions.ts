@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { Chat } from '@/shared/api';
 import { getDevice, type MediaPickerOptions, type MediaPickerSource } from '@/shared/device';
 import { getErrorMessage, i18n } from '@/shared/i18n';
-import { pickAssets } from '@/shared/media';
+import { pickAssets } from '@/shared/media-files';
 import { confirmAction, showToast, type SheetAction } from '@/shared/ui';
 
 const LIBRARY_OPTIONS: MediaPickerOptions = {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { convertToJpegUri, formatMegabytes, getMediaLabel, MediaBadge } from '@/entities/media';
-import { useLocalFileUri, useTransferredBytes } from '@/shared/media';
+import { useLocalFileUri, useTransferredBytes } from '@/shared/media-files';
 import type { OutboxEntry } from '@/shared/outbox';
 import { IconButton, ProgressRing } from '@/shared/ui';
 

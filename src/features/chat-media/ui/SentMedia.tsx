@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getMediaLabel, MediaBadge, MediaPreview, PlayMark } from '@/entities/media';
 import type { AlbumItem } from '@/shared/api';
-import { isVideoMime, useMediaFile } from '@/shared/media';
+import { isVideoMime, useMediaFile } from '@/shared/media-files';
 import { Touchable } from '@/shared/ui';
 
 interface SentMediaProps {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { MediaPickerOptions, MediaPickerSource } from '@/shared/device';
 import { getErrorMessage } from '@/shared/i18n';
-import { pickImage, type LocalImage } from '@/shared/media';
+import { pickImage, type LocalImage } from '@/shared/media-files';
 import { showToast } from '@/shared/ui';
 
 interface PhotoPicker {

@@ -8,7 +8,7 @@ import {
   updateMe,
   type ProfileInput,
 } from '@/shared/api';
-import { uploadImage, type LocalImage } from '@/shared/media';
+import { uploadImage, type LocalImage } from '@/shared/media-files';
 
 export type PhotoChange =
   { kind: 'none' } | { kind: 'remove' } | { kind: 'replace'; image: LocalImage };

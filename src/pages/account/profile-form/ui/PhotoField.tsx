@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePhotoPicker } from '@/features/pick-photo';
-import { useLocalFileUri } from '@/shared/media';
+import { useLocalFileUri } from '@/shared/media-files';
 import { ActionSheet, Avatar, Icon, PermissionNotice, Text, Touchable } from '@/shared/ui';
 
 import type { PhotoChange } from '../model/save-profile';

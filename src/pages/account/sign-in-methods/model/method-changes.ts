@@ -1,4 +1,4 @@
-import { requestCredential } from '@/features/social-sign-in';
+import { requestCredential } from '@/features/verify-identity';
 import {
   getGetLinkedMethodsQueryKey,
   linkAddress,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AddressFields, useAddressForm } from '@/features/verify-address';
+import { AddressFields, useAddressForm } from '@/features/verify-identity';
 import type { PageProps } from '@/shared/navigation';
 import { BottomBar, Button, Header, Screen } from '@/shared/ui';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CodeScreen } from '@/features/verify-address';
+import { CodeScreen } from '@/features/verify-identity';
 import type { CodeSubmission } from '@/shared/api';
 import type { PageProps } from '@/shared/navigation';
 import { showToast } from '@/shared/ui';

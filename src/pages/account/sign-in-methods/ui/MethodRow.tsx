@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ProviderLogo } from '@/features/social-sign-in';
+import { ProviderLogo } from '@/features/verify-identity';
 import type { SignInMethod } from '@/shared/api';
 import { getErrorMessage } from '@/shared/i18n';
 import { ActionSheet, Button, IconTile, ListRow, showToast } from '@/shared/ui';

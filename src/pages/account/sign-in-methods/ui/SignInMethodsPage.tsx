@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { filterSupportedProviders } from '@/features/social-sign-in';
-import { formatAddress } from '@/features/verify-address';
+import { filterSupportedProviders, formatAddress } from '@/features/verify-identity';
 import {
   CodeChannel,
   SocialProvider,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { startRevocationSync } from '@/features/manage-session';
-import { AddressFields, RequestErrorBanner, useAddressForm } from '@/features/verify-address';
+import { AddressFields, RequestErrorBanner, useAddressForm } from '@/features/verify-identity';
 import { TRANSIENT_QUERY_OPTIONS, useGetSignInMethods, type CodeChannel } from '@/shared/api';
 import type { PageProps } from '@/shared/navigation';
 import { useOutboxEntryCount } from '@/shared/outbox';

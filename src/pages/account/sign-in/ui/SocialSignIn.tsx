@@ -8,8 +8,8 @@ import {
   filterSupportedProviders,
   ProviderLogo,
   requestCredential,
-} from '@/features/social-sign-in';
-import { RequestErrorBanner } from '@/features/verify-address';
+  RequestErrorBanner,
+} from '@/features/verify-identity';
 import { signInWithProvider, type ApiError, type ProviderConfig } from '@/shared/api';
 import { Spinner, Text, Touchable } from '@/shared/ui';
 

@@ -7,7 +7,7 @@ import {
   queryClient,
   submitVerification,
 } from '@/shared/api';
-import { deleteLocalFile, uploadImage, type LocalImage } from '@/shared/media';
+import { deleteLocalFile, uploadImage, type LocalImage } from '@/shared/media-files';
 
 interface VerificationDetails {
   legalName: string;

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePhotoPicker } from '@/features/pick-photo';
-import { useLocalFileUri, type LocalImage } from '@/shared/media';
+import { useLocalFileUri, type LocalImage } from '@/shared/media-files';
 import { Button, Field, Icon, PermissionNotice, Text } from '@/shared/ui';
 
 const PREVIEW_STYLE = { height: 170, alignSelf: 'stretch' } as const;

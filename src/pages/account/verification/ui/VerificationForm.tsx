@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { requestSchemas, type VerificationRequest } from '@/shared/api';
 import { getErrorMessage } from '@/shared/i18n';
-import type { LocalImage } from '@/shared/media';
+import type { LocalImage } from '@/shared/media-files';
 import { useDiscardGuard } from '@/shared/navigation';
 import {
   Banner,

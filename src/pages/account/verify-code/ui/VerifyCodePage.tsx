@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { startSession } from '@/features/manage-session';
-import { CodeScreen } from '@/features/verify-address';
+import { CodeScreen } from '@/features/verify-identity';
 import { verifyCode, type CodeSubmission } from '@/shared/api';
 import type { PageProps } from '@/shared/navigation';
 

@@ -4,7 +4,7 @@ import type { LocalExpense } from '@/entities/expense';
 import type { ExpenseCategory, Participant, RepeatInterval, SplitMode } from '@/shared/api';
 import { getToday } from '@/shared/lib/dates';
 import { formatAmountInput } from '@/shared/lib/money';
-import type { LocalImage } from '@/shared/media';
+import type { LocalImage } from '@/shared/media-files';
 
 import type { ConversionInput } from './conversion';
 

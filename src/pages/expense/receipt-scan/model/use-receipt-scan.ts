@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { TRANSIENT_QUERY_OPTIONS, type ReceiptScan } from '@/shared/api';
-import { sendLocalFile, type LocalImage } from '@/shared/media';
+import { sendLocalFile, type LocalImage } from '@/shared/media-files';
 
 export function useReceiptScan(image: LocalImage, currency: string): UseQueryResult<ReceiptScan> {
   return useQuery({

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ReceiptImage } from '@/entities/expense';
 import { ZoomableView } from '@/entities/media';
 import { formatAmountInput } from '@/shared/lib/money';
-import type { LocalImage } from '@/shared/media';
+import type { LocalImage } from '@/shared/media-files';
 import { BottomBar, Button, DateTimeField, Header, Screen, TextField } from '@/shared/ui';
 
 import { useReceiptScan } from '../model/use-receipt-scan';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/shared/i18n';
-import { pickImage, type LocalImage } from '@/shared/media';
+import { pickImage, type LocalImage } from '@/shared/media-files';
 import type { PageProps, RootStackParamList } from '@/shared/navigation';
 import {
   BottomBar,

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getDevice, type CameraSession } from '@/shared/device';
-import { importImage, type LocalImage } from '@/shared/media';
+import { importImage, type LocalImage } from '@/shared/media-files';
 import { IconButton, Spinner, Text, Touchable } from '@/shared/ui';
 
 const CORNER_CLASS_NAMES = [

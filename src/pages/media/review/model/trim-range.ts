@@ -1,5 +1,5 @@
 import type { PickedVideo, TimeRange } from '@/shared/device';
-import { MAX_VIDEO_BYTES } from '@/shared/media';
+import { MAX_VIDEO_BYTES } from '@/shared/media-files';
 
 const MIN_CLIP_DURATION_MS = 1000;
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { sendMediaMessage } from '@/features/chat-media';
 import { getDevice, type PickedAsset, type TimeRange } from '@/shared/device';
-import { importImage, importVideo } from '@/shared/media';
+import { importImage, importVideo } from '@/shared/media-files';
 import type { RootStackParamList } from '@/shared/navigation';
 
 import { isClipTooLarge } from './trim-range';

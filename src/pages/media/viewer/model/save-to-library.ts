@@ -1,7 +1,7 @@
 import type { MediaRef } from '@/shared/api';
 import { getDevice } from '@/shared/device';
 import { i18n } from '@/shared/i18n';
-import { fetchMediaFile } from '@/shared/media';
+import { fetchMediaFile } from '@/shared/media-files';
 import { confirmAction, showToast } from '@/shared/ui';
 
 async function offerLibrarySettings(): Promise<void> {

@@ -8,7 +8,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DownloadProgress } from '@/entities/media';
-import { isVideoMime } from '@/shared/media';
+import { isVideoMime } from '@/shared/media-files';
 import type { PageProps } from '@/shared/navigation';
 import { IconButton, Text } from '@/shared/ui';
 

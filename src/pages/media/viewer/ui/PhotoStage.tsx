@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { MediaImage, ZoomableView } from '@/entities/media';
 import type { MediaRef } from '@/shared/api';
-import { useMediaFile } from '@/shared/media';
+import { useMediaFile } from '@/shared/media-files';
 
 import { LoadFailure } from './LoadFailure';
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { MediaImage } from '@/entities/media';
 import type { MediaRef } from '@/shared/api';
 import { getDevice } from '@/shared/device';
-import { getMediaSource, useMediaFile } from '@/shared/media';
+import { getMediaSource, useMediaFile } from '@/shared/media-files';
 
 import { LoadFailure } from './LoadFailure';
 

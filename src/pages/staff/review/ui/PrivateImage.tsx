@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getMediaSource } from '@/shared/media';
+import { getMediaSource } from '@/shared/media-files';
 import { Banner, Spinner } from '@/shared/ui';
 
 const DEFAULT_ASPECT_RATIO = 1.6;

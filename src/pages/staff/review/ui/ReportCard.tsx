@@ -13,7 +13,7 @@ import {
 import { getDevice } from '@/shared/device';
 import { getErrorMessage } from '@/shared/i18n';
 import { formatAge } from '@/shared/lib/dates';
-import { getMediaSource, isVideoMime } from '@/shared/media';
+import { getMediaSource, isVideoMime } from '@/shared/media-files';
 import { Badge, Button, Card, confirmAction, showToast, Text } from '@/shared/ui';
 
 import { PrivateImage } from './PrivateImage';

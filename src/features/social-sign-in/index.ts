@@ -1,2 +1,0 @@
-export { filterSupportedProviders, requestCredential } from './model/credential';
-export { ProviderLogo } from './ui/ProviderLogo';
