@@ -1,5 +1,8 @@
 import { demo, expect, getDemoUser, pressButton, test, type Phone } from '../support';
 
+// Headless Chromium renders the map in software.
+test.slow();
+
 async function scrollToHeading({ page }: Phone, name: string) {
   await page
     .getByRole('heading', { name, exact: true })
@@ -47,7 +50,7 @@ test('agenda', async ({ openPhone }) => {
   await scrollToHeading(phone, 'Agenda');
   await phone.capture('plan-agenda');
 
-  await pressButton(phone, 'Edit');
+  await page.getByRole('button', { name: 'Edit' }).first().click();
   await page.getByRole('button', { name: /^Welcome and coffee/ }).click();
   await scrollToHeading(phone, 'Agenda');
   await phone.capture('plan-editor-agenda');

@@ -1,5 +1,8 @@
 import { expect, getDemoUser, pressButton, test, type Phone } from '../support';
 
+// Headless Chromium renders the map in software.
+test.slow();
+
 async function submitDescription(phone: Phone, text: string) {
   await phone.page.getByLabel('Describe your plan').fill(text);
   await pressButton(phone, 'Draft my plan');

@@ -39,9 +39,9 @@ function buildLayers(colorScheme: ColorScheme): LayerSpecification[] {
       id: 'relief',
       type: 'raster',
       source: 'relief',
-      maxzoom: FADE_END_ZOOM,
+      maxzoom: FADE_START_ZOOM,
       paint: {
-        'raster-opacity': interpolateByZoom([RELIEF_FADE_START_ZOOM, 0.6], [FADE_END_ZOOM, 0]),
+        'raster-opacity': interpolateByZoom([RELIEF_FADE_START_ZOOM, 0.6], [FADE_START_ZOOM, 0]),
         'raster-brightness-max': RELIEF_MAX_BRIGHTNESS[colorScheme],
         'raster-fade-duration': 0,
       },
