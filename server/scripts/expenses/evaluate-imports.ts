@@ -9,7 +9,7 @@ import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import dayjs from 'dayjs';
 
-import { postBytes } from '../../bench/expenses/post-bytes.ts';
+import { postBytes } from '../../bench/support/post-bytes.ts';
 import { createBenchEvent, createBenchUser } from '../../bench/support/bench-client.ts';
 import { runWithBenchServer, type BenchServer } from '../../bench/support/bench-server.ts';
 import { getDecimalCount } from '../../src/money.ts';

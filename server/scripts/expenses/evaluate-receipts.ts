@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
-import { postBytes } from '../../bench/expenses/post-bytes.ts';
+import { postBytes } from '../../bench/support/post-bytes.ts';
 import { createBenchUser } from '../../bench/support/bench-client.ts';
 import { runWithBenchServer } from '../../bench/support/bench-server.ts';
 import { measureLatency, summarizeLatency } from '../../bench/support/latency.ts';

@@ -22,7 +22,7 @@ export const expenseFileRoutes = [
   }),
   defineRoute({
     operationId: 'importExpenses',
-    summary: 'Import a Splitwise CSV export completely or not at all, as an organiser',
+    summary: 'Import a Splitwise CSV export completely or not at all, as the organiser',
     method: 'post',
     path: '/events/{id}/expense-imports',
     access: 'profile',

@@ -1,6 +1,11 @@
 import type { ServerContext } from '../../context.ts';
 import type { NewExpenseRow, NewSettlementRow } from '../../db/tables/expenses.ts';
-import { listExpenseEntries, listSettlementEntries } from './balances/ledger-entries.ts';
+import {
+  listExpenseEntries,
+  listSettlementEntries,
+  sumEntries,
+  type LedgerEntry,
+} from './balances/ledger-entries.ts';
 import { postLedgerEntries } from './post-ledger-entries.ts';
 import { insertExpenses } from './repository.ts';
 import { insertSettlements } from './settlements/repository.ts';
@@ -19,12 +24,17 @@ export async function addLedgerRecords(
   eventId: string,
   { expenses, settlements }: LedgerRecords,
 ): Promise<void> {
+  let entries: LedgerEntry[] = [];
   for (let index = 0; index < Math.max(expenses.length, settlements.length); index += BATCH_SIZE) {
-    await insertExpenses(context.db, expenses.slice(index, index + BATCH_SIZE));
-    await insertSettlements(context.db, settlements.slice(index, index + BATCH_SIZE));
+    const expenseBatch = expenses.slice(index, index + BATCH_SIZE);
+    const settlementBatch = settlements.slice(index, index + BATCH_SIZE);
+    await insertExpenses(context.db, expenseBatch);
+    await insertSettlements(context.db, settlementBatch);
+    entries = sumEntries([
+      ...entries,
+      ...expenseBatch.flatMap(listExpenseEntries),
+      ...settlementBatch.flatMap(listSettlementEntries),
+    ]);
   }
-  await postLedgerEntries(context, eventId, [
-    ...expenses.flatMap(listExpenseEntries),
-    ...settlements.flatMap(listSettlementEntries),
-  ]);
+  await postLedgerEntries(context, eventId, entries);
 }

@@ -23,7 +23,7 @@ export function requireEditPermission({ userId, role }: ParticipantRow, expense:
   if (!isOwnExpense && !hasPermission(role, 'moderateContent')) {
     throw new ForbiddenError(
       'expense_not_editable',
-      `only the author, the payer or an organiser can change expense ${expense.id}`,
+      `only the author, the payer or the organiser can change expense ${expense.id}`,
     );
   }
 }

@@ -58,7 +58,7 @@ export const expenseRoutes = [
   }),
   defineRoute({
     operationId: 'updateExpense',
-    summary: 'Replace an expense, as its author, its payer or an organiser',
+    summary: 'Replace an expense, as its author, its payer or the organiser',
     method: 'put',
     path: '/expenses/{id}',
     access: 'profile',
@@ -80,7 +80,7 @@ export const expenseRoutes = [
   }),
   defineRoute({
     operationId: 'deleteExpense',
-    summary: 'Delete an expense, as its author, its payer or an organiser',
+    summary: 'Delete an expense, as its author, its payer or the organiser',
     method: 'delete',
     path: '/expenses/{id}',
     access: 'profile',

@@ -14,7 +14,7 @@ import { addGuest, getClaimLink } from './service.ts';
 export const guestRoutes = [
   defineRoute({
     operationId: 'addGuest',
-    summary: 'Add someone without the app by name, as an organiser',
+    summary: 'Add someone without the app by name, as the organiser',
     method: 'post',
     path: '/events/{id}/guests',
     access: 'profile',
@@ -25,7 +25,7 @@ export const guestRoutes = [
   }),
   defineRoute({
     operationId: 'getClaimLink',
-    summary: "Get a guest's single-use claim link, as an organiser",
+    summary: "Get a guest's single-use claim link, as the organiser",
     method: 'get',
     path: '/events/{id}/guests/{userId}/claim-link',
     access: 'profile',

@@ -304,7 +304,8 @@ export const expense = {
     settlement_transition_invalid: 'This payment has just changed. Check it and try again.',
     transfer_not_planned: 'The balances have just changed. Check them and try again.',
     expense_deleted: 'This expense was deleted before your change arrived.',
-    expense_not_editable: 'Only the person who added or paid this, or an organiser, can change it.',
+    expense_not_editable:
+      'Only the person who added or paid this, or the organiser, can change it.',
     expense_not_found: 'This expense is no longer available.',
     ledger_limit_exceeded: "This event's expenses have reached the largest total Wayfolk can hold.",
     payer_not_participant: "The person who paid isn't part of this event.",

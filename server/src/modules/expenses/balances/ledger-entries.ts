@@ -40,3 +40,14 @@ export function listSettlementEntries(
 export function reverseEntries(entries: LedgerEntry[]): LedgerEntry[] {
   return entries.map((entry) => ({ ...entry, amountMinor: -entry.amountMinor }));
 }
+
+/** Returns one entry for each running total that `entries` change. */
+export function sumEntries(entries: LedgerEntry[]): LedgerEntry[] {
+  const sumsByKey = new Map<string, LedgerEntry>();
+  for (const entry of entries) {
+    const key = entry.userId + entry.currency + entry.total;
+    const amountMinor = entry.amountMinor + (sumsByKey.get(key)?.amountMinor ?? 0);
+    sumsByKey.set(key, { ...entry, amountMinor });
+  }
+  return [...sumsByKey.values()];
+}

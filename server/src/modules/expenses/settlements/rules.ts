@@ -20,7 +20,7 @@ const TRANSITIONS: Record<SettlementStatus | 'new', Record<Side, SettlementStatu
   confirmed: { sender: [], recipient: ['disputed'] },
 };
 
-/** The sides that `actor` acts for. An organiser also acts for a party without an account. */
+/** The sides that `actor` acts for. The organiser also acts for a party without an account. */
 export function listActorSides(actor: Actor, parties: Record<Side, Party>): Side[] {
   const isOrganiser = actor.status === 'active' && hasPermission(actor.role, 'managePayments');
   return (['sender', 'recipient'] as const).filter(
