@@ -1,4 +1,4 @@
-import type { LocalImage } from '../../media';
+import type { LocalImage } from '../../media-files';
 
 /** A photo, with the values that the user confirmed beside it. */
 export interface ScannedReceipt {
