@@ -17,7 +17,7 @@ const MAX_SUBURB_POPULATION_RATIO = 0.25;
 export type RankedPlace = SourcePlace & Pick<PlaceRow, 'id' | 'importance' | 'fame' | 'isSuburb'>;
 
 /** 6 km for 100,000 inhabitants, 14 km for a million and 33 km for ten million. */
-function estimateCityRadiusM(population: number): number {
+export function estimateCityRadiusM(population: number): number {
   return 6000 * (population / MIN_CITY_POPULATION) ** 0.37;
 }
 

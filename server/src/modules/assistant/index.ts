@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module.ts';
+import { assistantRoutes } from './routes.ts';
 
-export const assistantModule: ServerModule = { routes: [] };
+export const assistantModule: ServerModule = { routes: assistantRoutes };

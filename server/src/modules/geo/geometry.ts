@@ -75,3 +75,53 @@ export function isInsidePolygon({ lat, lng }: Coordinates, rings: Coordinates[][
   }
   return isInside;
 }
+
+export function calculateLengthM(line: Coordinates[]): number {
+  return listSegments(line).reduce((sum, [start, end]) => sum + calculateDistanceM(start, end), 0);
+}
+
+/** A point on a line. `offset` is the index of its segment plus the fraction along that segment. */
+export interface LinePoint {
+  point: Coordinates;
+  offset: number;
+}
+
+/** Returns the point of `line` that is nearest to `target`. `line` has at least two points. */
+export function projectOntoLine(
+  target: Coordinates,
+  line: Coordinates[],
+): LinePoint & { distanceM: number } {
+  const lngScale = Math.cos(target.lat * RADIANS_PER_DEGREE);
+  let nearest = { index: 0, fraction: 0, squaredDistance: Infinity };
+  for (let index = 0; index < line.length - 1; index++) {
+    const start = line[index]!;
+    const end = line[index + 1]!;
+    const targetX = (target.lng - start.lng) * lngScale;
+    const targetY = target.lat - start.lat;
+    const endX = (end.lng - start.lng) * lngScale;
+    const endY = end.lat - start.lat;
+    const projection = (targetX * endX + targetY * endY) / (endX ** 2 + endY ** 2 || 1);
+    const fraction = Math.max(0, Math.min(1, projection));
+    const squaredDistance = (targetX - endX * fraction) ** 2 + (targetY - endY * fraction) ** 2;
+    if (squaredDistance < nearest.squaredDistance) nearest = { index, fraction, squaredDistance };
+  }
+  const { index, fraction } = nearest;
+  const point = interpolatePoint(line[index]!, line[index + 1]!, fraction);
+  return { point, offset: index + fraction, distanceM: calculateDistanceM(target, point) };
+}
+
+/** Returns the part of `line` from `start` to `end`, reversed if `end` comes first. */
+export function sliceLine(line: Coordinates[], start: LinePoint, end: LinePoint): Coordinates[] {
+  if (start.offset > end.offset) return sliceLine(line, end, start).reverse();
+  return [
+    start.point,
+    ...line.slice(Math.floor(start.offset) + 1, Math.ceil(end.offset)),
+    end.point,
+  ];
+}
+
+export function getLineBoundingBox(line: Coordinates[]): BoundingBox {
+  const lats = line.map(({ lat }) => lat);
+  const lngs = line.map(({ lng }) => lng);
+  return [Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats)];
+}

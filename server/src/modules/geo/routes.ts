@@ -1,6 +1,15 @@
 import { defineRoute } from '../../http/define-route.ts';
+import { getNearestTown } from './places/nearest-town.ts';
 import { searchPlaces } from './places/search-places.ts';
-import { placeSearchPageSchema, placeSearchQuerySchema } from './schemas.ts';
+import { getDirections } from './roads/directions.ts';
+import {
+  coordinatesQuerySchema,
+  directionsQuerySchema,
+  directionsSchema,
+  nearestPlaceSchema,
+  placeSearchPageSchema,
+  placeSearchQuerySchema,
+} from './schemas.ts';
 
 export const geoRoutes = [
   defineRoute({
@@ -15,5 +24,25 @@ export const geoRoutes = [
       const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
       return { items: await searchPlaces(context, query, near), nextCursor: null };
     },
+  }),
+  defineRoute({
+    operationId: 'getNearestPlace',
+    summary: 'Get the town that is nearest to a point',
+    method: 'get',
+    path: '/places/nearest',
+    access: 'session',
+    query: coordinatesQuerySchema,
+    response: nearestPlaceSchema,
+    handle: ({ context, query }) => getNearestTown(context, query),
+  }),
+  defineRoute({
+    operationId: 'getDirections',
+    summary: 'Get the fastest drive between two points, each given as lat,lng',
+    method: 'get',
+    path: '/directions',
+    access: 'session',
+    query: directionsQuerySchema,
+    response: directionsSchema,
+    handle: ({ query }) => getDirections(query.origin, query.destination),
   }),
 ];

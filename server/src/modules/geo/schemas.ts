@@ -36,3 +36,41 @@ const placeSearchResultSchema = z
 export type PlaceSearchResult = z.infer<typeof placeSearchResultSchema>;
 
 export const placeSearchPageSchema = createPageSchema(placeSearchResultSchema, 'PlaceSearchPage');
+
+export const coordinatesQuerySchema = z.object({
+  lat: latitudeParameterSchema,
+  lng: longitudeParameterSchema,
+});
+
+export const nearestPlaceSchema = z
+  .object({ ...placeSearchResultSchema.shape, distanceM: z.int() })
+  .meta({ id: 'NearestPlace' });
+
+const coordinatePairSchema = z
+  .string()
+  .max(60)
+  .regex(/^[^,]+,[^,]+$/, 'expected lat,lng')
+  .transform((pair): z.input<typeof coordinatesQuerySchema> => {
+    const [lat, lng] = pair.split(',');
+    return { lat, lng };
+  })
+  .pipe(coordinatesQuerySchema);
+
+export const directionsQuerySchema = z.object({
+  origin: coordinatePairSchema,
+  destination: coordinatePairSchema,
+});
+
+export const directionsSchema = z
+  .object({
+    distanceM: z.int(),
+    durationS: z.int(),
+    polyline: z
+      .string()
+      .describe(
+        'Encoded with 5 decimals. The first and last segments are straight lines to the road network.',
+      ),
+    hasFerry: z.boolean(),
+  })
+  .meta({ id: 'Directions' });
+export type Directions = z.infer<typeof directionsSchema>;

@@ -3,7 +3,6 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../db/connection.ts';
 import { MAX_TRIGRAM_PLACE_ID } from '../../../db/tables/places.ts';
 import { EARTH_RADIUS_M, type Coordinates } from '../geometry.ts';
-import type { PlaceSearchResult } from '../schemas.ts';
 import {
   DISSIMILARITY_PENALTY,
   DISTANCE_PENALTY,
@@ -14,6 +13,7 @@ import {
   WORD_PREFIX_PENALTY,
 } from './ranking.ts';
 import type { SearchTerm } from './search-terms.ts';
+import { TOWN_COLUMNS, type Town } from './town-repository.ts';
 
 /** A short prefix matches many thousands of names. Only the most important ones are scored. */
 const MAX_PREFIX_MATCH_COUNT = 500;
@@ -22,7 +22,11 @@ const MAX_CODE_POINT = '\u{10FFFF}';
 const SHORT_PREFIX_PATTERN = /^[a-z]{1,2}$/;
 const IS_IN_TRIGRAM_INDEX = sql`kind = 'primary' and place_id <= ${MAX_TRIGRAM_PLACE_ID}`;
 
-export type PlaceMatch = PlaceSearchResult & { score: number };
+export type PlaceMatch = Town & {
+  score: number;
+  /** Whether only the name of the place's region or country matched. */
+  isAreaMatch: boolean;
+};
 
 interface MatchOptions {
   normalizedQuery: string;
@@ -55,7 +59,7 @@ async function listRankedMatches(
       union all
       select *, null from (${inexactMatches}) as inexact_matches
     )
-    select places.name as label, district, region, country, lat, lng, timezone,
+    select ${TOWN_COLUMNS}, bool_and(kind = 'area') as "isAreaMatch",
       importance
         - min(penalty + case kind when 'primary' then 0 else ${SECONDARY_NAME_PENALTY}::real end)
         - ${near ? buildDistancePenalty(near) : 0} as score
@@ -94,5 +98,19 @@ export function listSimilarMatches(db: Database, options: MatchOptions): Promise
     options,
     sql`select place_id, kind, ${DISSIMILARITY_PENALTY} * (name <-> ${normalizedQuery})
       from place_names where name % ${normalizedQuery} and ${IS_IN_TRIGRAM_INDEX}`,
+  );
+}
+
+/** Lists the places with a name that equals one of `terms` or has `normalizedQuery` as its first words. */
+export function listWordMatches(db: Database, options: MatchOptions): Promise<PlaceMatch[]> {
+  const prefix = `${options.normalizedQuery} `;
+  // "LA" is not short for La Paz.
+  const isArticle = SHORT_PREFIX_PATTERN.test(options.normalizedQuery);
+  return listRankedMatches(
+    db,
+    options,
+    sql`select place_id, kind, ${WORD_PREFIX_PENALTY}::real from place_names
+      where name ~>~ ${prefix} and name ~<~ ${prefix + MAX_CODE_POINT} and kind = 'primary'
+      order by place_id limit ${isArticle ? 0 : options.limit}`,
   );
 }

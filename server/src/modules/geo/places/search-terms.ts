@@ -38,24 +38,26 @@ function listTypoVariants(name: string): string[] {
   return [...variants];
 }
 
-/** Interprets `query` as a name, as a name followed by its area, and as a name with one typo. */
-export function buildSearchTerms(query: string): SearchTerm[] {
+/** Interprets `query` as a name, and as a name followed by its area. */
+export function buildExactTerms(query: string): SearchTerm[] {
   const words = foldText(query).split(' ');
   const qualifiedTerms = words.slice(1).map((_, index) => ({
     name: normalizePlaceName(words.slice(0, index + 1).join(' ')),
     areaQuery: buildAreaQuery(words.slice(index + 1).join(' ')),
     penalty: QUALIFIER_PENALTY,
   }));
+  return [{ name: normalizePlaceName(query), penalty: 0 }, ...qualifiedTerms];
+}
 
+/** Interprets `query` as a name with one typo, optionally followed by a comma and its area. */
+export function buildTypoTerms(query: string): SearchTerm[] {
   const [nameText = '', ...areaTexts] = query.split(',');
   const areaQuery = buildAreaQuery(areaTexts.join(' '));
-  const typoTerms = listTypoVariants(normalizePlaceName(nameText)).map((name) => ({
+  return listTypoVariants(normalizePlaceName(nameText)).map((name) => ({
     name,
     areaQuery,
     penalty: TYPO_PENALTY,
   }));
-
-  return [{ name: normalizePlaceName(query), penalty: 0 }, ...qualifiedTerms, ...typoTerms];
 }
 
 /** Lists each run of words in `query`, so that "Munich Central Station" finds Munich. */

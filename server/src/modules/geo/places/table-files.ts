@@ -1,6 +1,6 @@
 import { getTableName, type Table } from 'drizzle-orm';
 
-import { getDataFilePath } from '../data-directory.ts';
+import { getDataFilePath } from '../data-files.ts';
 
 /**
  * A table's file is Brotli-compressed CSV. Its header row and its columns follow the order of the

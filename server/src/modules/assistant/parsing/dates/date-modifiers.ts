@@ -1,0 +1,51 @@
+import type { ManipulateType } from 'dayjs';
+
+import { getWeekdayInWeek, getWeekdayOnOrAfter, MONDAY, SATURDAY } from '../../calendar.ts';
+import type { Scanner } from '../scanner.ts';
+import { NUMBER, parseNumber, parseWeekday, pattern, WEEKDAY } from '../vocabulary.ts';
+import type { DateMatch } from './date-match.ts';
+
+const OFFSET_PATTERN = pattern`\b(${NUMBER}|an?|the) (day|week|month)s? (from|after|before|on) (?:the )?$`;
+const ADJACENT_DAY_PATTERN = pattern`\b(${WEEKDAY}|weekend) (after|before) (?:the )?$`;
+const PERIOD_BEFORE_PATTERN = pattern`\b(week|weekend) (of|starting|beginning|commencing) (?:on )?(?:the )?$`;
+const PERIOD_AFTER_PATTERN = pattern`^ (?:long )?weekend\b(?! (?:trip|getaway|road|trek|hike))`;
+
+function moveToWeekend(match: DateMatch): DateMatch {
+  if (match.end) return match;
+  // The weekend of a Monday holiday is the one before it.
+  return {
+    ...match,
+    start: getWeekdayOnOrAfter(match.start.subtract(2, 'day'), SATURDAY),
+    impliedDayCount: 2,
+  };
+}
+
+/** Applies "two weeks after", "the Friday before" or "the weekend of" in `text` to `match`. */
+export function applyDateModifiers(match: DateMatch, text: string, scanner: Scanner): DateMatch {
+  const prefix = text.slice(0, match.startIndex);
+  const offset = OFFSET_PATTERN.exec(prefix);
+  const adjacentDay = ADJACENT_DAY_PATTERN.exec(prefix);
+  const period = PERIOD_BEFORE_PATTERN.exec(prefix);
+  const startIndex = (offset ?? adjacentDay ?? period)?.index;
+  if (startIndex === undefined) {
+    return PERIOD_AFTER_PATTERN.test(text.slice(match.endIndex)) ? moveToWeekend(match) : match;
+  }
+
+  scanner.consumeRange(startIndex, match.startIndex);
+  const modified = { ...match, startIndex, repeatUnit: undefined };
+  if (offset) {
+    const [, count = '', unit = '', direction = ''] = offset;
+    const amount = parseNumber(count.replace(/^the$/i, '1')) * (/before/i.test(direction) ? -1 : 1);
+    return { ...modified, start: match.start.add(amount, unit.toLowerCase() as ManipulateType) };
+  }
+  if (adjacentDay) {
+    const [, dayName = '', direction = ''] = adjacentDay;
+    const isWeekend = /weekend/i.test(dayName);
+    const searchStart = match.start.add(/before/i.test(direction) ? -7 : 1, 'day');
+    const start = getWeekdayOnOrAfter(searchStart, isWeekend ? SATURDAY : parseWeekday(dayName));
+    return { ...modified, start, impliedDayCount: isWeekend ? 2 : undefined };
+  }
+  if (/weekend/i.test(period![1]!)) return moveToWeekend(modified);
+  const start = /of/i.test(period![2]!) ? getWeekdayInWeek(match.start, MONDAY) : match.start;
+  return { ...modified, start, impliedDayCount: 7 };
+}

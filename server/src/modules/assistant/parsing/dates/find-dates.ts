@@ -1,0 +1,77 @@
+import type { ParsedComponents } from 'chrono-node';
+import { casual as chrono } from 'chrono-node/en';
+import type { Dayjs } from 'dayjs';
+
+import { createDate } from '../../calendar.ts';
+import { MASK, type Scanner } from '../scanner.ts';
+import { DAY_OF_MONTH, MONTH, pattern, WEEKDAY } from '../vocabulary.ts';
+import type { DateContext, DateMatch, DateRule } from './date-match.ts';
+import { RULES_AFTER_CHRONO, RULES_BEFORE_CHRONO } from './date-rules.ts';
+
+/** Hidden from chrono-node, which would merge them into a date without checking that they agree. */
+const HIDDEN_PATTERN = new RegExp(pattern`\b(?:${WEEKDAY}|after|before|from|next|this)\b`, 'gi');
+const ACCEPTED_PATTERN = pattern`\b${MONTH}(?![a-z])|\d${MONTH}|^in (?!a few|several).*(?:day|week|month|year)`;
+const LIST_SEPARATOR = '(?:,? and |, ?| ?& ?)(?:the )?';
+const DAYS_BEFORE_PATTERN = pattern`(?<!${MONTH} )\b(?:${DAY_OF_MONTH}${LIST_SEPARATOR})+$`;
+const DAYS_AFTER_PATTERN = pattern`(?<=\b${MONTH} ${DAY_OF_MONTH})(?:${LIST_SEPARATOR}${DAY_OF_MONTH}\b(?! (?:of )?${MONTH}))+`;
+
+function applyRule(scanner: Scanner, rule: DateRule, context: DateContext): DateMatch[] {
+  return [...scanner.text.matchAll(new RegExp(rule.expression, 'gi'))].flatMap((match) => {
+    const value = rule.resolve(match.slice(1), context);
+    if (!value) return [];
+    const endIndex = match.index + match[0].length;
+    scanner.consumeRange(match.index, endIndex);
+    return { ...value, startIndex: match.index, endIndex };
+  });
+}
+
+function toDate(components: ParsedComponents): Dayjs {
+  return createDate(components.get('year')!, components.get('month')!, components.get('day')!)!;
+}
+
+/** Reads the days of `list`, such as "6, 13 and ", in the month of `date`. */
+function readListedDays(list: RegExpExecArray | null, date: Dayjs): DateMatch[] {
+  return [...(list?.[0].matchAll(/\d+[a-z]*/gi) ?? [])].flatMap(({ 0: day, index }) => {
+    const start = createDate(date.year(), date.month() + 1, parseInt(day));
+    const startIndex = list!.index + index;
+    return start ? { start, startIndex, endIndex: startIndex + day.length } : [];
+  });
+}
+
+/** Reads dates with a month's name, ranges and lists of them, and "in 3 weeks". */
+function applyChrono(scanner: Scanner, { today }: DateContext): DateMatch[] {
+  // chrono-node would read the 13 of "March 6, 13 and 20" as a year.
+  const daysAfter = scanner.consume(DAYS_AFTER_PATTERN);
+  // Each replacement keeps the length, so that the indexes of the results stay valid.
+  const text = scanner.text
+    .replace(HIDDEN_PATTERN, (word) => MASK.repeat(word.length))
+    .replace(/(?<=[a-z])[.,/](?= ?\d)/gi, ' ')
+    .replace(/\bin(?= 20\d\d\b)/gi, '  ')
+    .replace(/a fortnight/gi, (phrase) => '2 weeks'.padStart(phrase.length));
+  const referenceDate = new Date(today.year(), today.month(), today.date());
+
+  return chrono
+    .parse(text, referenceDate, { forwardDate: true })
+    .filter((result) => ACCEPTED_PATTERN.test(result.text))
+    .filter((result) => result.start.isCertain('day') || /(month|year)s?$/i.test(result.text))
+    .flatMap(({ index: startIndex, text: phrase, start: startComponents, end }) => {
+      const start = toDate(startComponents);
+      const endIndex = startIndex + phrase.length;
+      const daysBefore = DAYS_BEFORE_PATTERN.exec(scanner.text.slice(0, startIndex));
+      scanner.consumeRange(daysBefore?.index ?? startIndex, endIndex);
+      return [
+        ...readListedDays(daysBefore, start),
+        { start, end: end ? toDate(end) : undefined, startIndex, endIndex },
+        ...readListedDays(daysAfter?.index === endIndex ? daysAfter : null, start),
+      ];
+    });
+}
+
+/** Consumes every phrase that names a day, and returns them in the order of the text. */
+export function findDates(scanner: Scanner, context: DateContext): DateMatch[] {
+  return [
+    ...RULES_BEFORE_CHRONO.flatMap((rule) => applyRule(scanner, rule, context)),
+    ...applyChrono(scanner, context),
+    ...RULES_AFTER_CHRONO.flatMap((rule) => applyRule(scanner, rule, context)),
+  ].sort((first, second) => first.startIndex - second.startIndex);
+}

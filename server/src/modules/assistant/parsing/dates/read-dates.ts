@@ -1,0 +1,94 @@
+import type { Dayjs } from 'dayjs';
+
+import { getWeekdayInWeek, getWeekdayOnOrAfter } from '../../calendar.ts';
+import type { Scanner } from '../scanner.ts';
+import { pattern, RANGE_WORD } from '../vocabulary.ts';
+import type { DateContext, DateMatch, DateValue } from './date-match.ts';
+import { applyDateModifiers } from './date-modifiers.ts';
+import { findDates } from './find-dates.ts';
+import { readVaguePeriod, type VaguePeriod } from './vague-dates.ts';
+
+const RANGE_GAP_PATTERN = pattern`(?:^[ |.]*${RANGE_WORD}|\b(?:till?|until|back|home|return\w*|end\w*|finish\w*))(?: (?:on|by))?(?: the)? ?$`;
+const LIST_GAP_PATTERN = pattern`^(?:,|,? and| ?&)(?: on)?(?: the)? ?$`;
+const ADJACENT_GAP_PATTERN = pattern`^[ ,|(]*(?:on |the )?$`;
+
+export interface DateReading extends Partial<DateValue> {
+  /** Every day of a list such as "6, 13 and 20 March". */
+  listedDates?: Dayjs[];
+  /** The text names several days, and does not say how they relate. */
+  conflictingDates?: Dayjs[];
+  vaguePeriod?: VaguePeriod;
+  /** The weekday asked for within `vaguePeriod`, as in "a Saturday in March". */
+  weekday?: number;
+}
+
+/** Joins a weekday and the date beside it, as in "Friday 5 March" or "Saturday in two weeks". */
+function mergeWeekday(first: DateMatch, second: DateMatch, text: string): DateMatch | undefined {
+  const [weekday, date] = first.repeatUnit === 'week' ? [first, second] : [second, first];
+  const isAdjacent = ADJACENT_GAP_PATTERN.test(text.slice(first.endIndex, second.startIndex));
+  if (!isAdjacent || weekday.repeatUnit !== 'week' || date.repeatUnit === 'week') return undefined;
+
+  const start = getWeekdayInWeek(date.start, weekday.start.day());
+  const namesWeek = /week/i.test(text.slice(date.startIndex, date.endIndex));
+  if (!namesWeek && !start.isSame(date.start)) return undefined;
+  return { start, end: date.end, startIndex: first.startIndex, endIndex: second.endIndex };
+}
+
+function mergeMatches(matches: DateMatch[], text: string): DateMatch[] {
+  const merged: DateMatch[] = [];
+  for (const match of matches) {
+    const previous = merged.at(-1);
+    const isModifier = previous && previous.startIndex >= match.startIndex;
+    const replacement = isModifier ? match : previous && mergeWeekday(previous, match, text);
+    if (replacement) merged.pop();
+    merged.push(replacement ?? match);
+  }
+  return merged;
+}
+
+/** In "next Friday to Sunday", the Sunday is the one after that Friday. */
+function resolveRangeEnd(start: Dayjs, { start: end, repeatUnit }: DateMatch): Dayjs {
+  if (repeatUnit === 'week') return getWeekdayOnOrAfter(start.add(1, 'day'), end.day());
+  const unit = repeatUnit ?? 'year';
+  return end.isBefore(start) ? end.add(Math.ceil(start.diff(end, unit, true)), unit) : end;
+}
+
+export function readDates(scanner: Scanner, context: DateContext): DateReading {
+  const { text } = scanner;
+  const matches = mergeMatches(
+    findDates(scanner, context).map((match) => applyDateModifiers(match, text, scanner)),
+    text,
+  );
+  const vaguePeriod = readVaguePeriod(scanner, context.today);
+  const [first, second] = matches;
+  if (!first) return { vaguePeriod };
+  if (first.repeatUnit === 'week' && vaguePeriod?.start)
+    return { vaguePeriod, weekday: first.start.day() };
+  if (!second) return first;
+
+  const gaps = matches
+    .slice(1)
+    .map((match, index) => text.slice(matches[index]!.endIndex, match.startIndex));
+  const isBetween = /between (the )?$/i.test(text.slice(0, first.startIndex));
+  if (matches.length === 2 && (isBetween || RANGE_GAP_PATTERN.test(gaps[0]!))) {
+    return { start: first.start, end: resolveRangeEnd(first.start, second) };
+  }
+  if (
+    gaps.every((gap) => LIST_GAP_PATTERN.test(gap)) &&
+    (first.repeatUnit !== 'week' || second.repeatUnit)
+  ) {
+    const laterDates = matches
+      .slice(1)
+      .map((match) => (match.repeatUnit ? resolveRangeEnd(first.start, match) : match.start));
+    const listedDates = listDistinctDates([first.start, ...laterDates]);
+    return { start: listedDates[0], end: listedDates.at(-1), listedDates };
+  }
+  const dates = listDistinctDates(matches.map(({ start }) => start));
+  return dates.length === 1 ? first : { conflictingDates: dates };
+}
+
+function listDistinctDates(dates: Dayjs[]): Dayjs[] {
+  return [...new Map(dates.map((date) => [date.valueOf(), date])).values()].sort((first, second) =>
+    first.diff(second),
+  );
+}

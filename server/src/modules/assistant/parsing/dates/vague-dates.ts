@@ -1,0 +1,44 @@
+import type { Dayjs } from 'dayjs';
+
+import { getWeekdayInWeek, MONDAY } from '../../calendar.ts';
+import type { Scanner } from '../scanner.ts';
+import { NUMBER, pattern } from '../vocabulary.ts';
+import { MONTH_PHRASE, resolveMonth } from './date-match.ts';
+
+const PART = '(?:(early|beginning of|start of|mid|middle of|late|later|end of)[ -](?:in )?)';
+/** Without a preposition, "may", "march" and "Jan" are more likely other words. */
+const MONTH_PATTERN = pattern`\b(?:(?:in|during|for) (?:the )?${PART}?|${PART}|(?!(?:may|march|mar|jan)\b(?![ ,/-]+20)))(${MONTH_PHRASE})\b(?!'s| del)`;
+const WEEK_PATTERN = pattern`\b${PART}?(?:(this|current|the)|next|coming) week\b`;
+/** Seasons depend on the hemisphere, and these holidays on the country or a lunar calendar. */
+const UNDATED_PATTERN = pattern`\b(?:in )?((?:(?:this|next|the) )?(?:spring|summer|autumn|winter(?! park)|monsoon|diwali|holi|eid|new year'?s?|christmas|easter)|(?:this|next|the) (?:fall|year|holidays)|(?:within|next) (?:${NUMBER}|an?|few) (?:day|week|month)s?|a few (?:days|weeks|months)|soon|some ?time)\b`;
+
+/** A period in which the event starts on an unknown day. */
+export interface VaguePeriod {
+  phrase: string;
+  start?: Dayjs;
+  end?: Dayjs;
+}
+
+function getFirstDayOfPart(part = ''): number {
+  if (/^mid/i.test(part)) return 10;
+  return /^(late|end)/i.test(part) ? 18 : 1;
+}
+
+export function readVaguePeriod(scanner: Scanner, today: Dayjs): VaguePeriod | undefined {
+  const monthMatch = scanner.consume(MONTH_PATTERN);
+  const weekMatch = scanner.consume(WEEK_PATTERN);
+  const undatedPhrase = scanner.consume(UNDATED_PATTERN)?.[1];
+  if (monthMatch) {
+    const month = resolveMonth(monthMatch[3]!, today);
+    return {
+      phrase: monthMatch[0].replace(/^(in|during|for) /i, ''),
+      start: month.date(getFirstDayOfPart(monthMatch[1] ?? monthMatch[2])),
+      end: month.date(month.daysInMonth()),
+    };
+  }
+  if (weekMatch) {
+    const start = getWeekdayInWeek(today.add(weekMatch[2] ? 0 : 1, 'week'), MONDAY);
+    return { phrase: weekMatch[0], start, end: start.add(6, 'day') };
+  }
+  return undatedPhrase ? { phrase: undatedPhrase } : undefined;
+}

@@ -1,0 +1,59 @@
+import type { Scanner } from './scanner.ts';
+import { NUMBER, parseNumber, pattern, WEEKDAY } from './vocabulary.ts';
+
+const UNIT_DAY_COUNTS: Record<string, number> = { d: 1, n: 1, w: 7, f: 14, m: 30 };
+const METRES_PER_MILE = 1609;
+
+const UNIT = String.raw`(?:(?:day|night|week|wk|fortnight|month)s?|(?<=\d)[dnw])`;
+const AMOUNT_PATTERN = pattern`\b(for |over )?(?:about |around )?(?:${NUMBER} ?(?:-|to|or) ?(?=\d))?(${NUMBER}|a few|an?|all|the whole)[ -]?(?:full |whole |nice )?(${UNIT})(?:[ -]long)?(?![a-z])`;
+const IDIOM_DAY_COUNTS: [RegExp, number][] = [
+  [pattern`\bweek-? ?long\b`, 7],
+  [pattern`\bovernight(?:er)?\b(?! (?:in|at|stop))`, 2],
+  [
+    pattern`\b(?:day(?=[ -](?:trip|hike|trek|walk|ride|tour|out))|(?:full|same|single)[ -]day|for the day)\b`,
+    1,
+  ],
+];
+/** The amount is a distance from another date, as in "in 3 days" or "two weeks after Easter". */
+const OFFSET_PREFIX_PATTERN = pattern`\b(?:in|within|next|coming|last|past|every|(?:once|twice|times|km|miles)) $`;
+const OFFSET_SUFFIX_PATTERN = pattern`^(?:'s?)? (?:time|ago|later|after|before|from (?:now|today|tomorrow))\b`;
+const WEEKDAY_OFFSET_SUFFIX_PATTERN = pattern`^ (?:from|on) ${WEEKDAY}\b(?!,? \d)`;
+/** "Chicago to Denver in 5 days" gives the length of the trip. */
+const ROUTE_PREFIX_PATTERN = pattern`\bto (?!go|leave|start)[^|;,.]+ in $`;
+const DISTANCE_PATTERN = pattern`(?<!within |under |[\d.,])\b(\d{1,4}(?:[.,]\d)?)[ -]?(k|kms?|kilomet(?:re|er)s?|mi|miles?)\b(?! (?:a|per) day| away)`;
+
+function isDateOffset(text: string, match: RegExpExecArray): boolean {
+  const [phrase, preposition, , unit = ''] = match;
+  if (preposition) return false;
+  const prefix = text.slice(0, match.index);
+  const suffix = text.slice(match.index + phrase.length);
+  if (OFFSET_SUFFIX_PATTERN.test(suffix)) return true;
+  if (/^w/i.test(unit) && WEEKDAY_OFFSET_SUFFIX_PATTERN.test(suffix)) return true;
+  return (
+    OFFSET_PREFIX_PATTERN.test(prefix) && !(/^d/i.test(unit) && ROUTE_PREFIX_PATTERN.test(prefix))
+  );
+}
+
+/** Reads "4 days", "3 nights", "a week" or "2N/3D" as a number of days. */
+export function readDayCount(scanner: Scanner): number | undefined {
+  const { text } = scanner;
+  const amounts = [...text.matchAll(new RegExp(AMOUNT_PATTERN, 'gi'))].filter(
+    (match) => !isDateOffset(text, match),
+  );
+  const dayCounts = amounts.map(({ 0: phrase, 2: amount = '', 3: unit = '', index }) => {
+    scanner.consumeRange(index, index + phrase.length);
+    const count = parseNumber(amount.replace(/a few/i, '3').replace(/all|the whole/i, '1'));
+    const unitLetter = unit.charAt(0).toLowerCase();
+    return count * UNIT_DAY_COUNTS[unitLetter]! + (unitLetter === 'n' ? 1 : 0);
+  });
+  // The others are parts of the whole, as in "5 days with 2 nights in Rome".
+  if (dayCounts.length > 0) return Math.max(...dayCounts) || undefined;
+  return IDIOM_DAY_COUNTS.find(([expression]) => scanner.consume(expression))?.[1];
+}
+
+export function readDistanceM(scanner: Scanner): number | undefined {
+  const [, amount, unit = ''] = scanner.consume(DISTANCE_PATTERN) ?? [];
+  return (
+    Number(amount?.replace(',', '.')) * (/^m/i.test(unit) ? METRES_PER_MILE : 1000) || undefined
+  );
+}

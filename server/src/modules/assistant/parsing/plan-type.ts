@@ -1,0 +1,48 @@
+import type { PlanType } from '../schemas.ts';
+import type { Scanner } from './scanner.ts';
+import { pattern } from './vocabulary.ts';
+
+export const CONFERENCE_WORD =
+  '(?:conference|symposium|convention|congress|(?<!the |to )summit(?! (?:trek|hike|of)))';
+const WORKSHOP_WORD = `(?:${CONFERENCE_WORD}|work ?shops?|(?<!of |golf )course|(?:master)?class(?:es)?(?! (?:trip|reunion))|seminar|training(?! hike)|boot ?camp|hackathon|lessons?|tutorial)`;
+export const TREK_WORD =
+  '(?:trek(?:s|king)?|treck|hik(?:es?|ing)|backpacking|(?:bush|hill ?)?walk(?:ing)?|tramp(?:ing)?|hut[ -]to[ -]hut|climb(?:ing)?)';
+export const ROAD_TRIP_WORD =
+  '(?:road[ -]?trip(?:ping)?|(?:self-)?driv(?:e|ing)|rid(?:e|ing)|by car|(?:car|bike|motorbike|motorcycle|camper ?van|van|rv) (?:trip|tour))';
+export const JOURNEY_WORD = '(?:trip|getaway|tour(?:ing)?|escape|journey|excursion|safari)';
+
+const TYPE_PATTERNS: [PlanType, RegExp][] = [
+  ['workshop', pattern`\b(?:${TREK_WORD} |${ROAD_TRIP_WORD} )?${WORKSHOP_WORD}\b`],
+  ['trek', pattern`\b${TREK_WORD}\b(?! tour)`],
+  ['roadTrip', pattern`\b${ROAD_TRIP_WORD}\b`],
+  [
+    'family',
+    pattern`\bfamily (?:reunion|gathering|get-together|dinner|lunch|picnic|holiday|vacation|weekend|visit|day|christmas|party)\b`,
+  ],
+  [
+    'other',
+    pattern`\b(?:(?<!for |after |before )(?:dinner|lunch|brunch)|party(?! of)|wedding|picnic|bbq|barbecue|reunion|concert|festival|(?:games?|movie|quiz) night|drinks|potluck|housewarming|offsite|retreat|fly(?:ing)?|flight)\b(?! (?:${TREK_WORD}|${ROAD_TRIP_WORD}))`,
+  ],
+];
+const JOURNEY_PATTERN = pattern`\b(?:${JOURNEY_WORD}|one[ -]way|via|and back|from [a-z]+)\b|^[^\d]{3,30} to [a-z]`;
+const FAMILY_PATTERN = pattern`\bfamily\b`;
+const ONE_WAY_PATTERN = pattern`\b(?:one[ -]?way|no return|not coming back|fly(?:ing)? (?:back|home))\b`;
+const ROUND_TRIP_PATTERN = pattern`\b(?:round[ -]?trip|return trip|(?:there )?and (?:back|return)|loop)\b`;
+
+/** Returns the type that the text names first. */
+export function findStatedType(text: string): PlanType | undefined {
+  return TYPE_PATTERNS.map(([type, expression]) => ({ type, index: text.search(expression) }))
+    .filter(({ index }) => index >= 0)
+    .sort((first, second) => first.index - second.index)[0]?.type;
+}
+
+/** For a text that names no type and comes with no hint. */
+export function inferType(text: string): PlanType {
+  if (JOURNEY_PATTERN.test(text)) return 'roadTrip';
+  return FAMILY_PATTERN.test(text) ? 'family' : 'other';
+}
+
+export function readIsRoundTrip(scanner: Scanner): boolean | undefined {
+  if (scanner.consume(ONE_WAY_PATTERN)) return false;
+  return scanner.consume(ROUND_TRIP_PATTERN) ? true : undefined;
+}

@@ -1,0 +1,54 @@
+import { SATURDAY } from '../calendar.ts';
+import type { Scanner } from './scanner.ts';
+import { NUMBER, parseNumber, parseWeekday, pattern, WEEKDAY } from './vocabulary.ts';
+
+const SUNDAY = 0;
+const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];
+
+const DAY_NAME = `(?:${WEEKDAY}|weekend|weekday)`;
+const DAY_LIST = String.raw`${DAY_NAME}s?(?:(?:,? and |, ?| ?[&/] ?)${DAY_NAME}s?)*`;
+const COUNTED_PATTERN = pattern`(?<!in |[\d/.:-])\b(?:for |over )?(${NUMBER}) (?:consecutive |(alternate) )?((?=\w+(?:day|end)s)${DAY_LIST})\b(?! from now)`;
+const REPEATED_PATTERN = pattern`\b(?:(?:every|each) (other |second )?|(alternate) |(?<!${NUMBER} )(?=\w+(?:day|end)s\b))(${DAY_LIST})\b`;
+const INTERVAL_PATTERN = pattern`\b(?:(fortnightly|biweekly|every (?:other|two|2) weeks?)|weekly|every week|once a week)\b`;
+const SESSION_COUNT_PATTERN = pattern`\b(?:for |over )?(${NUMBER})[ |-]+(?:sessions?|classes|lessons|parts?)\b`;
+const WEEKDAY_PATTERN = new RegExp(WEEKDAY, 'gi');
+
+export interface Recurrence {
+  /** Empty for the weekday of the first session. */
+  weekdays: number[];
+  intervalWeeks: number;
+}
+
+/** Rewrites "Monday evenings" as "Mondays evening", so that the weekday alone shows the repetition. */
+export function pluralizeWeekdays(text: string): string {
+  return text.replace(/day (morning|afternoon|evening|night)s\b/gi, 'days $1');
+}
+
+function parseWeekdays(list: string): number[] {
+  if (/weekend/i.test(list)) return [SATURDAY, SUNDAY];
+  if (/weekday/i.test(list)) return WORKING_WEEKDAYS;
+  return [...new Set(list.match(WEEKDAY_PATTERN)?.map(parseWeekday))];
+}
+
+/** Reads "three Saturdays", "every other Tuesday", "weekly" and "6 sessions". */
+export function readRecurrence(scanner: Scanner): {
+  recurrence?: Recurrence;
+  sessionCount?: number;
+} {
+  const interval = scanner.consume(INTERVAL_PATTERN);
+  const counted = scanner.consume(COUNTED_PATTERN);
+  const repeated = scanner.consume(REPEATED_PATTERN);
+  const sessionCountText = scanner.consume(SESSION_COUNT_PATTERN)?.[1];
+
+  const weekdays = parseWeekdays(counted?.[3] ?? repeated?.[3] ?? '');
+  const isFortnightly = Boolean(interval?.[1] ?? counted?.[2] ?? repeated?.[1] ?? repeated?.[2]);
+  const weekSessionCount = counted?.[1] ? parseNumber(counted[1]) * weekdays.length : undefined;
+  return {
+    recurrence:
+      interval || weekdays.length > 0
+        ? { weekdays, intervalWeeks: isFortnightly ? 2 : 1 }
+        : undefined,
+    sessionCount:
+      (sessionCountText ? parseNumber(sessionCountText) : weekSessionCount) || undefined,
+  };
+}

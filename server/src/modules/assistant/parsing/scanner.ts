@@ -1,0 +1,36 @@
+/** Replaces each character of a consumed phrase, so that the indexes of the others do not change. */
+export const MASK = '|';
+
+/** Text from which each parsing step consumes its phrases, so that no later step misreads them. */
+export interface Scanner {
+  readonly text: string;
+  /** Consumes the first match of `expression`. */
+  consume(expression: RegExp): RegExpExecArray | null;
+  consumeRange(start: number, end: number): void;
+}
+
+export function createScanner(input: string): Scanner {
+  let text = input
+    .normalize('NFKC')
+    .replace(/[‘’]/g, "'")
+    .replace(/[\u2010-\u2015]/g, '-')
+    .replace(/→|➡|-+>/g, ' to ')
+    .replace(/[\r\n]+|\p{Extended_Pictographic}|\p{Variation_Selector}/gu, ' ; ')
+    .replace(/\s+/g, ' ');
+
+  function consumeRange(start: number, end: number): void {
+    text = text.slice(0, start) + MASK.repeat(end - start) + text.slice(end);
+  }
+
+  return {
+    get text() {
+      return text;
+    },
+    consume(expression) {
+      const match = expression.exec(text);
+      if (match) consumeRange(match.index, match.index + match[0].length);
+      return match;
+    },
+    consumeRange,
+  };
+}

@@ -1,0 +1,56 @@
+import type { ServerContext } from '../../../context.ts';
+import type { Place } from '../../../http/schemas.ts';
+import {
+  calculateDistanceM,
+  getRoutePoint,
+  listTownsAround,
+  projectOntoLine,
+  type Route,
+} from '../../geo/index.ts';
+import { buildCandidates } from '../places/appeal.ts';
+
+const SAMPLE_SPACING_M = 18_000;
+const MAX_SAMPLE_COUNT = 150;
+const TOWNS_PER_SAMPLE = 3;
+const MAX_HIGHLIGHT_OFFSET_M = 30_000;
+
+/** A place beside a route. */
+export interface CorridorStop extends Place {
+  appeal: number;
+  /** Worth a visit of its own, and not only a break. */
+  isSight: boolean;
+  /** The driving time from the start of the route to the point nearest to the place. */
+  routeHours: number;
+  offsetM: number;
+}
+
+export async function listCorridorStops(
+  context: ServerContext,
+  route: Route,
+): Promise<CorridorStop[]> {
+  const sampleCount = Math.min(MAX_SAMPLE_COUNT, Math.ceil(route.distanceM / SAMPLE_SPACING_M));
+  const samples = Array.from({ length: sampleCount }, (_, index) =>
+    getRoutePoint(route, (route.durationS * (index + 0.5)) / sampleCount),
+  );
+  const radiusM = (0.65 * route.distanceM) / sampleCount;
+  const candidates = await buildCandidates(
+    context,
+    await listTownsAround(context.db, samples, radiusM, TOWNS_PER_SAMPLE),
+    ({ town }) =>
+      calculateDistanceM(route.points[0]!, town) <= route.distanceM &&
+      samples.some((sample) => calculateDistanceM(sample, town) <= MAX_HIGHLIGHT_OFFSET_M),
+  );
+
+  return candidates.map((candidate) => {
+    const { offset, distanceM } = projectOntoLine(candidate, route.points);
+    const startS = route.points[Math.floor(offset)]!.durationS;
+    const endS = route.points[Math.ceil(offset)]!.durationS;
+    const routeHours = (startS + (endS - startS) * (offset % 1)) / 3600;
+    return {
+      ...candidate,
+      isSight: candidate.highlight !== undefined,
+      routeHours,
+      offsetM: distanceM,
+    };
+  });
+}

@@ -1,0 +1,38 @@
+import type { Place } from '../../../http/schemas.ts';
+import {
+  calculateDistanceM,
+  findRoute,
+  listSegments,
+  type Coordinates,
+  type Route,
+} from '../../geo/index.ts';
+
+/** Two stops closer than this count as the same place. */
+const SAME_PLACE_DISTANCE_M = 6000;
+
+export type DriveStop = Place & { isSight?: boolean };
+
+export interface DriveDay {
+  purpose: 'travel' | 'dayTrip' | 'excursion' | 'afternoonExcursion' | 'rest' | 'homeward';
+  /** From where the day starts to where it ends. */
+  stops: DriveStop[];
+  routes: Route[];
+}
+
+/** Returns undefined unless a road joins each stop to the next. */
+export function findRoutes(stops: Coordinates[]): Route[] | undefined {
+  const routes = listSegments(stops).map(([from, to]) => findRoute(from, to));
+  return routes.every((route) => route !== undefined) ? routes : undefined;
+}
+
+export function sumHours(routes: Route[]): number {
+  return routes.reduce((sum, route) => sum + route.durationS, 0) / 3600;
+}
+
+export function isSamePlace(first: Coordinates, second: Coordinates): boolean {
+  return calculateDistanceM(first, second) < SAME_PLACE_DISTANCE_M;
+}
+
+export function isVisited(place: Coordinates, visitedPlaces: Coordinates[]): boolean {
+  return visitedPlaces.some((visited) => isSamePlace(place, visited));
+}

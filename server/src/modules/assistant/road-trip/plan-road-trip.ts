@@ -1,0 +1,147 @@
+import type { ServerContext } from '../../../context.ts';
+import type { Place } from '../../../http/schemas.ts';
+import { calculateDistanceM, listHighlights } from '../../geo/index.ts';
+import { sortByScore } from '../places/appeal.ts';
+import { toPlace } from '../places/place-options.ts';
+import type { Targets } from '../places/resolve-targets.ts';
+import type { Plan, PlanInput } from '../plan.ts';
+import { isQuestion } from '../questions.ts';
+import { MAX_DAY_COUNT, type Question } from '../schemas.ts';
+import {
+  allocateDays,
+  countDriveDays,
+  getMinDayCount,
+  proposeDayCount,
+  type DayAllocation,
+} from './allocate-days.ts';
+import { chooseDestination } from './choose-destination.ts';
+import { findRoutes, isSamePlace, sumHours, type DriveDay } from './drive-day.ts';
+import { buildNoRoadQuestion, buildTooFewDaysQuestion } from './problems.ts';
+import { planStayDays } from './stay-days.ts';
+import { scheduleDays } from './timetable.ts';
+import { planTravelDays } from './travel-days.ts';
+
+/** A longer stay in one town runs out of day trips, and becomes a tour. */
+const MAX_SINGLE_BASE_DAY_COUNT = 6;
+/** Leaves room for the detours to breaks on the way home. */
+const RETURN_MARGIN_HOURS = 0.75;
+
+function namesArea({ region, landscape }: Targets): boolean {
+  return region !== undefined || landscape !== undefined;
+}
+
+/** In a loop such as "Munich to Munich via Salzburg", the last via point is the destination. */
+function openLoop({ origin, targets }: PlanInput): Targets {
+  if (!targets.place || !isSamePlace(targets.place, origin)) return targets;
+  const vias = targets.vias.filter(({ places }) => !isSamePlace(places[0]!, origin));
+  return { ...targets, place: vias.at(-1)?.places[0], vias: vias.slice(0, -1) };
+}
+
+async function planDays(
+  context: ServerContext,
+  { origin, targets }: PlanInput,
+  waypoints: Place[],
+  allocation: DayAllocation,
+): Promise<DriveDay[]> {
+  const { outboundDayCount, stayDayCount, returnDayCount } = allocation;
+  const days = await planTravelDays(context, waypoints, outboundDayCount, []);
+  const listVisitedPlaces = (): Place[] => days.flatMap(({ stops }) => stops);
+
+  const stay = {
+    base: waypoints.at(-1)!,
+    home: returnDayCount > 0 ? origin : undefined,
+    dayCount: stayDayCount + outboundDayCount - days.length,
+    targets,
+    isTour: namesArea(targets) || stayDayCount > MAX_SINGLE_BASE_DAY_COUNT,
+    canReturnFrom(place: Place) {
+      if (returnDayCount === 0) return true;
+      const routes = findRoutes([place, origin]);
+      return (
+        routes !== undefined &&
+        countDriveDays(sumHours(routes) + RETURN_MARGIN_HOURS) <= returnDayCount
+      );
+    },
+  };
+  days.push(...(await planStayDays(context, stay, listVisitedPlaces())));
+  if (returnDayCount === 0) return days;
+
+  const lastBase = listVisitedPlaces().at(-1)!;
+  const returnDays = await planTravelDays(
+    context,
+    [lastBase, origin],
+    returnDayCount,
+    listVisitedPlaces(),
+  );
+  const restDay: DriveDay = { purpose: 'rest', stops: [lastBase], routes: [] };
+  return [
+    ...days,
+    ...Array.from({ length: returnDayCount - returnDays.length }, () => restDay),
+    ...returnDays.map((day) => ({ ...day, purpose: 'homeward' as const })),
+  ];
+}
+
+async function planDayTrip(context: ServerContext, waypoints: Place[]): Promise<DriveDay[]> {
+  const days = await planTravelDays(context, [...waypoints, waypoints[0]!], 1, []);
+  return days.map((day) => ({ ...day, purpose: 'dayTrip' }));
+}
+
+async function getDestinationName(
+  context: ServerContext,
+  targets: Targets,
+  destination: Place,
+): Promise<string> {
+  if (targets.region?.towns.some((town) => isSamePlace(town, destination)))
+    return targets.region.name;
+  const highlights = targets.landscape ? await listHighlights(context) : [];
+  return (
+    highlights.find(({ town }) => isSamePlace(town, destination))?.region.names[0] ??
+    destination.label
+  );
+}
+
+export async function planRoadTrip(
+  context: ServerContext,
+  planInput: PlanInput,
+): Promise<Plan | Question> {
+  const input = { ...planInput, targets: openLoop(planInput) };
+  const { parsed, answers, origin, targets } = input;
+  const isRoundTrip = answers.isRoundTrip ?? parsed.isRoundTrip ?? true;
+  const choice = await chooseDestination(context, input, isRoundTrip);
+  if (isQuestion(choice)) return choice;
+
+  const { destination, alternatives } = choice;
+  const viaPlaces = targets.vias.map(
+    ({ places }) =>
+      sortByScore(
+        places,
+        (place) => -calculateDistanceM(origin, place) - calculateDistanceM(place, destination),
+      )[0]!,
+  );
+  const waypoints = [origin, ...viaPlaces, destination];
+  const outboundRoutes = findRoutes(waypoints);
+  const returnRoutes = isRoundTrip ? findRoutes([destination, origin]) : [];
+  if (!outboundRoutes || !returnRoutes)
+    return buildNoRoadQuestion(context, input, viaPlaces, destination);
+
+  const journey = {
+    outboundHours: sumHours(outboundRoutes),
+    returnHours: sumHours(returnRoutes),
+    viaCount: viaPlaces.length,
+  };
+  const dayCount =
+    input.dayCount ?? Math.min(MAX_DAY_COUNT, proposeDayCount(journey, namesArea(targets)));
+  if (dayCount < getMinDayCount(journey))
+    return buildTooFewDaysQuestion(context, input, journey, destination);
+
+  const days =
+    dayCount === 1 && isRoundTrip
+      ? await planDayTrip(context, waypoints)
+      : await planDays(context, input, waypoints, allocateDays(journey, dayCount));
+  return {
+    title: `${origin.label} to ${await getDestinationName(context, targets, destination)}`,
+    destination: toPlace(destination),
+    isRoundTrip,
+    alternatives,
+    days: scheduleDays(days, parsed.times.startMinutes),
+  };
+}
