@@ -42,9 +42,6 @@ test('history-past-trip', async ({ openPhone }) => {
 
   await pressButton(phone, 'Summary');
   await captureState(phone, 'history-summary', 'Moving time');
-  const download = phone.page.waitForEvent('download');
-  await pressButton(phone, 'Share as a picture');
-  await (await download).saveAs('screenshots/history-picture.png');
 
   await pressButton(phone, 'Back');
   await pressButton(phone, 'Replay');
@@ -130,4 +127,16 @@ test('history-extremes', async ({ openPhone }) => {
   }
   const phone = await openPhone({ user: organiser, path: `/events/${event.id}/summary` });
   await captureState(phone, 'history-summary-extremes', 'Moving time');
+});
+
+test('history-picture', async ({ openPhone }) => {
+  const phone = await openPhone({
+    user: getDemoUser('mira'),
+    path: `/events/${pastTrip.id}/summary`,
+  });
+  // The preview draws the picture on the main thread.
+  phone.page.setDefaultTimeout(60_000);
+  const download = phone.page.waitForEvent('download');
+  await pressButton(phone, 'Share as a picture');
+  await (await download).saveAs('screenshots/history-picture.png');
 });

@@ -6,8 +6,9 @@ import {
   type ImportedRoute,
 } from '@/shared/api';
 import { getDevice, type PickedDocument } from '@/shared/device';
-import { i18n } from '@/shared/i18n';
+import { getErrorMessage, i18n } from '@/shared/i18n';
 import { runRequest, showErrorToast } from '@/shared/lib/run-request';
+import { showToast } from '@/shared/ui';
 
 import { buildRoute } from '../lib/build-route';
 import { GpxError } from '../lib/gpx-error';
@@ -43,6 +44,11 @@ export async function importRoute(eventId: string): Promise<void> {
       queryClient.setQueryData(getGetImportedRouteQueryKey(eventId), result);
     },
     successMessage: i18n.t('history:gpx.imported'),
+    onError: (error) =>
+      showToast(getErrorMessage(error), {
+        tone: 'error',
+        action: { label: i18n.t('common:actions.retry'), onPress: () => void importRoute(eventId) },
+      }),
   });
 }
 

@@ -66,7 +66,7 @@ it('removes the imported route after a confirmation', async () => {
   await pressButton('Remove');
 
   await screen.findByText('Route removed');
-  await waitFor(() => expect(device.map.listLines()).toEqual([]));
+  await waitFor(() => expect(device.map.listLines().length).toBe(0));
 });
 
 it('refuses a file above 10 MB without reading it', async () => {

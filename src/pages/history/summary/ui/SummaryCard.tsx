@@ -27,7 +27,7 @@ export function SummaryCard({ event, summary, members }: SummaryCardProps): Reac
 
   return (
     <View className="overflow-hidden rounded-sheet bg-surface">
-      <EventCover event={event} className="h-32 items-start p-3">
+      <EventCover event={event} className="h-40 items-start p-3">
         <View className="rounded-full bg-card py-1 pl-1.5 pr-2.5">
           <Logo size={18} />
         </View>

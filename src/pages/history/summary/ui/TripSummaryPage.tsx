@@ -72,7 +72,7 @@ function SummarySkeleton(): ReactNode {
   return (
     <View className="gap-3 p-4">
       <Skeleton shape="card" height={390} />
-      <ListSkeleton rowCount={3} />
+      <ListSkeleton rowCount={3} leadingShape="circle" leadingSize={32} />
     </View>
   );
 }
