@@ -11,7 +11,7 @@ export const call = {
   memberCount_other: '{{count}} people',
   waiting: {
     title: 'Waiting for others',
-    message: 'The group can see your call in the chat. You can use the rest of the app meanwhile.',
+    message: 'The group can join from the chat. The call goes on if you leave this screen.',
   },
   empty: {
     title: 'No one is on a call',

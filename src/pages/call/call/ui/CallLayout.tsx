@@ -8,7 +8,7 @@ import { useCallTimer } from '@/features/group-call';
 import { useGetEvent, type Call } from '@/shared/api';
 import { Badge, Header, Screen, Text } from '@/shared/ui';
 
-const COVER_HEIGHT = 132;
+const COVER_HEIGHT = 148;
 
 interface CallLayoutProps {
   eventId: string;
@@ -50,7 +50,7 @@ export function CallLayout({
       footer={footer}
     >
       <View className="bg-surface" style={{ height: insets.top + COVER_HEIGHT }}>
-        {event && <EventCover event={event} className="flex-1" />}
+        {event && <EventCover event={event} className="-mt-6 flex-1" />}
       </View>
       <View className="-mt-6 grow gap-4 rounded-t-sheet bg-background px-4 pt-5">
         <View className="items-center gap-0.5">
