@@ -1,5 +1,5 @@
-export type { MapCamera } from './lib/camera';
-export { decodePolyline } from './lib/polyline';
-export type { MapLine } from './ui/LineLayer';
-export { MapSheetLayout } from './ui/MapSheetLayout';
-export { MapView, type MapMarker } from './ui/MapView';
+export type { MapCamera } from './geometry/camera';
+export { decodePolyline } from './geometry/polyline';
+export type { MapLine } from './views/LineLayer';
+export { MapSheetLayout } from './views/MapSheetLayout';
+export { MapView, type MapMarker } from './views/MapView';

@@ -1,8 +1,8 @@
 import { memo, useMemo, type ReactNode } from 'react';
 
 import type { MapLineProps, MapPoint, MapRenderer } from '../../device';
-import { wrapLng } from '../lib/camera';
-import { TOWN_DOT_LAYER_ID, TOWN_LABEL_LAYER_ID } from '../lib/map-style';
+import { wrapLng } from '../geometry/camera';
+import { TOWN_DOT_LAYER_ID, TOWN_LABEL_LAYER_ID } from '../style/map-style';
 
 const LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
 /** In line widths. */

@@ -20,7 +20,7 @@ export type MapCamera =
   | { kind: 'center'; center: MapPoint; zoom?: number };
 
 /** The heights that other elements cover at the map's edges. */
-export interface MapInsets {
+interface MapInsets {
   top: number;
   bottom: number;
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { MapViewport } from '../../device';
 import { formatDistance } from '../../lib/measurements';
 import { Text } from '../../ui';
-import { calculateScale } from '../lib/camera';
+import { calculateScale } from '../geometry/camera';
 
 const MAX_SCALE_WIDTH = 64;
 
