@@ -13,7 +13,7 @@ import { outbox } from '@/shared/outbox';
 import { appModules } from '../modules';
 
 /** Sends what is queued, and refetches what may have changed while no socket events arrived. */
-function synchronize(): void {
+function synchronizeWithServer(): void {
   void outbox.flush();
   void queryClient.invalidateQueries();
 }
@@ -22,12 +22,12 @@ function synchronize(): void {
 export function startRealtimeSync(): Unsubscribe {
   return combineSubscriptions(
     ...appModules.flatMap((appModule) => appModule.subscribe?.() ?? []),
-    subscribeToSocket('connect', synchronize),
+    subscribeToSocket('connect', synchronizeWithServer),
     onlineManager.subscribe((isOnline) => (isOnline ? reconnectSocket() : suspendSocket())),
     focusManager.subscribe((isFocused) => {
       if (!isFocused || !onlineManager.isOnline()) return;
       reconnectSocket();
-      synchronize();
+      synchronizeWithServer();
     }),
     connectSocket(),
   );

@@ -46,18 +46,26 @@ describe('POST /events/{id}/expenses', () => {
 
   it('returns 422 when the payer is not a participant', async () => {
     const { event, ana } = await createTestLedger(server);
-    const outsider = await createTestUser(server);
+    const nonParticipant = await createTestUser(server);
 
-    const response = await postExpense(ana, event, buildExpenseInput(outsider, { [ana.id]: 100 }));
+    const response = await postExpense(
+      ana,
+      event,
+      buildExpenseInput(nonParticipant, { [ana.id]: 100 }),
+    );
 
     expect(response).toMatchObject({ status: 422, body: { code: 'payer_not_participant' } });
   });
 
   it('returns 422 when a split names a non-participant', async () => {
     const { event, ana } = await createTestLedger(server);
-    const outsider = await createTestUser(server);
+    const nonParticipant = await createTestUser(server);
 
-    const response = await postExpense(ana, event, buildExpenseInput(ana, { [outsider.id]: 100 }));
+    const response = await postExpense(
+      ana,
+      event,
+      buildExpenseInput(ana, { [nonParticipant.id]: 100 }),
+    );
 
     expect(response).toMatchObject({ status: 422, body: { code: 'split_user_not_participant' } });
   });
@@ -242,9 +250,9 @@ describe('access', () => {
   it('returns 404 on every route when the caller is not a participant', async () => {
     const { event, ana, ben } = await createTestLedger(server);
     const expense = await createTestExpense(event, ana, { [ben.id]: 500 });
-    const outsider = await createTestUser(server);
+    const nonParticipant = await createTestUser(server);
 
-    expect(await listStatuses(outsider, event, expense)).toEqual([404, 404, 404, 404]);
+    expect(await listStatuses(nonParticipant, event, expense)).toEqual([404, 404, 404, 404]);
   });
 
   it('returns 404 on every route to a removed participant without a balance', async () => {

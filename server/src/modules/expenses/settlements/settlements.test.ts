@@ -88,9 +88,9 @@ describe('status changes', () => {
 
   it('returns 404 when the caller is not a participant', async () => {
     const { path } = await createSettlement('paid');
-    const outsider = await createTestUser(server);
+    const nonParticipant = await createTestUser(server);
 
-    const response = await outsider.api.patch(path).send({ status: 'confirmed' });
+    const response = await nonParticipant.api.patch(path).send({ status: 'confirmed' });
 
     expect(response.status).toBe(404);
   });
@@ -247,9 +247,9 @@ describe('GET /events/{id}/settlement-plan', () => {
 
   it('returns 404 when the caller is not a participant', async () => {
     const { event } = await createTestLedger(server);
-    const outsider = await createTestUser(server);
+    const nonParticipant = await createTestUser(server);
 
-    const response = await outsider.api.get(`/events/${event.id}/settlement-plan`);
+    const response = await nonParticipant.api.get(`/events/${event.id}/settlement-plan`);
 
     expect(response.status).toBe(404);
   });
