@@ -2,10 +2,8 @@ import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { createAdapter as createRedisAdapter } from '@socket.io/redis-streams-adapter';
 import express, { type RequestHandler } from 'express';
 import helmet from 'helmet';
-import { Redis } from 'ioredis';
 import type { Logger } from 'pino';
 import { Server as SocketServer } from 'socket.io';
 
@@ -21,6 +19,7 @@ import { createRequestLogger } from './http/request-logger.ts';
 import { startJobRunner } from './jobs/start-job-runner.ts';
 import { serverModules } from './modules/index.ts';
 import { acceptSockets } from './realtime/accept-sockets.ts';
+import { attachRedisAdapter, connectRedis } from './realtime/redis.ts';
 
 const SHUTDOWN_GRACE_PERIOD_MS = 10_000;
 /** Longer than the 60 s idle timeout of common proxies, so that the proxy closes first. */
@@ -52,8 +51,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ru
   const jobs = modules.flatMap((serverModule) => serverModule.jobs ?? []);
 
   const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
-  const redis = config.REDIS_URL ? new Redis(config.REDIS_URL) : undefined;
-  redis?.on('error', (error) => logger.warn({ error }, 'redis connection lost'));
+  const redis = config.REDIS_URL ? await connectRedis(config.REDIS_URL, logger) : undefined;
   const limitRequest = createRequestLimiter(config.RATE_LIMIT_REQUESTS_PER_MINUTE, redis);
 
   const app = express();
@@ -65,8 +63,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ru
     serveClient: false,
     // WebSocket alone needs no sticky sessions behind a load balancer.
     transports: ['websocket'],
-    adapter: redis && createRedisAdapter(redis),
   });
+  if (redis) attachRedisAdapter(socketServer, redis);
   const context = { config, logger, adapters, socketServer, pool, db: getDatabase(pool) };
 
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
@@ -79,8 +77,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ru
   app.use(createErrorHandler(logger));
   acceptSockets(context, socketHandlers, limitRequest);
 
-  const jobRunner = await startJobRunner(context, jobs);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+  const jobRunner = startJobRunner(context, jobs);
 
   return {
     port: (httpServer.address() as AddressInfo).port,

@@ -4,7 +4,12 @@ import type { Logger } from 'pino';
 
 import { ConfigError } from '../config.ts';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+/** TCP keepalive detects a database host that went down without closing its connections. */
+const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 30_000,
+};
 
 export type Database = NodePgDatabase;
 
@@ -24,7 +29,7 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...CONNECTION_OPTIONS,
   });
   const logConnectionError = (error: Error): void =>
     logger.warn({ error }, 'database connection lost');
@@ -41,8 +46,10 @@ export async function runWithClient<Result>(
 ): Promise<Result> {
   const client = new pg.Client({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...CONNECTION_OPTIONS,
   });
+  // `action` sees a lost connection as a failed query.
+  client.on('error', () => undefined);
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new ConfigError(
       `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). Start it, or set DATABASE_URL.`,

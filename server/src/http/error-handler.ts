@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 
+import { isDatabaseFullError, isDatabaseUnavailableError } from '../db/errors.ts';
 import {
   ApiError,
   ConflictError,
@@ -27,7 +28,13 @@ function convertToApiError(error: LibraryError): ApiError {
   if (error.status && error.status < 500) {
     return new ValidationError('malformed_request', error.message);
   }
-  if (error.code === 'ENOSPC') {
+  if (isDatabaseUnavailableError(error)) {
+    return new UnavailableError(
+      'database_unavailable',
+      'the database is unreachable or overloaded',
+    );
+  }
+  if (error.code === 'ENOSPC' || isDatabaseFullError(error)) {
     return new UnavailableError('storage_full', 'the server has no disk space left');
   }
   if (error.cause?.code === FOREIGN_KEY_VIOLATION_SQLSTATE) {

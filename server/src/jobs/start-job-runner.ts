@@ -1,9 +1,29 @@
-import { Logger as WorkerLogger, parseCronItems, run, type Runner } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { Logger as WorkerLogger, runTaskList, type WorkerEvents } from 'graphile-worker';
 
 import type { ServerContext } from '../context.ts';
+import { runWithClient } from '../db/connection.ts';
 import type { Job } from './define-job.ts';
+import { enqueueScheduledJobs } from './scheduled-jobs.ts';
+import { acquireWorkerLocks, unlockOrphanedJobs } from './worker-locks.ts';
 
 const JOB_CONCURRENCY = 4;
+const MAINTENANCE_INTERVAL_MS = 5_000;
+const RESTART_DELAY_MS = 2_000;
+
+interface Workers {
+  ids: string[];
+  /** graphile-worker does not replace a worker that a database error ended. */
+  hasFailed(): boolean;
+  stop(): Promise<void>;
+}
+
+interface JobRunner {
+  /** Waits for the running jobs. */
+  stop(): Promise<void>;
+}
 
 async function runJob(context: ServerContext, job: Job, payload: unknown): Promise<void> {
   try {
@@ -15,21 +35,70 @@ async function runJob(context: ServerContext, job: Job, payload: unknown): Promi
   }
 }
 
-/** Runs queued jobs. The runner is woken by LISTEN/NOTIFY, so a job does not wait for a poll. */
-export function startJobRunner(context: ServerContext, jobs: Job[]): Promise<Runner> {
-  const cronItems = jobs.flatMap(({ name, schedule }) =>
-    schedule ? [{ task: name, match: schedule }] : [],
-  );
-  return run({
-    pgPool: context.pool,
-    concurrency: JOB_CONCURRENCY,
-    noHandleSignals: true,
-    logger: new WorkerLogger(() => (level, message) => {
-      if (level === 'error') context.logger.warn({ source: 'job-runner' }, message);
-    }),
-    taskList: Object.fromEntries(
-      jobs.map((job) => [job.name, (payload: unknown) => runJob(context, job, payload)]),
-    ),
-    parsedCronItems: parseCronItems(cronItems),
+function startWorkers(context: ServerContext, jobs: Job[]): Workers {
+  const ids: string[] = [];
+  let hasFailed = false;
+  const events: WorkerEvents = new EventEmitter();
+  events.on('worker:create', ({ worker }) => ids.push(worker.workerId));
+  events.on('worker:getJob:error', () => (hasFailed = true));
+  events.on('worker:fatalError', () => (hasFailed = true));
+
+  const logger = new WorkerLogger(() => (level, message) => {
+    if (level === 'error') context.logger.warn({ source: 'job-runner' }, message);
   });
+  const taskList = Object.fromEntries(
+    jobs.map((job) => [job.name, (payload: unknown) => runJob(context, job, payload)]),
+  );
+  const options = { concurrency: JOB_CONCURRENCY, noHandleSignals: true, events, logger };
+  const workerPool = runTaskList(options, taskList, context.pool);
+  return { ids, hasFailed: () => hasFailed, stop: () => workerPool.gracefulShutdown() };
+}
+
+function sleepUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> {
+  return sleep(delayMs, undefined, { signal }).catch(() => undefined);
+}
+
+/** Runs one set of workers until `signal` aborts or a database error occurs. */
+function runWorkers(context: ServerContext, jobs: Job[], signal: AbortSignal): Promise<void> {
+  return runWithClient(context.config.DATABASE_URL, async (lockClient) => {
+    const workers = startWorkers(context, jobs);
+    try {
+      await acquireWorkerLocks(lockClient, workers.ids);
+      while (!signal.aborted && !workers.hasFailed()) {
+        // Throws if the connection, and with it the locks, was lost.
+        await lockClient.query('select 1');
+        await unlockOrphanedJobs(context.pool);
+        await enqueueScheduledJobs(context.pool, jobs, new Date());
+        await sleepUnlessAborted(MAINTENANCE_INTERVAL_MS, signal);
+      }
+    } finally {
+      await workers.stop();
+    }
+  });
+}
+
+/**
+ * Runs queued and scheduled jobs, and restarts its workers after a database error. The workers are
+ * woken by LISTEN/NOTIFY, so a job does not wait for a poll.
+ */
+export function startJobRunner(context: ServerContext, jobs: Job[]): JobRunner {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+
+  async function superviseWorkers(): Promise<void> {
+    while (!signal.aborted) {
+      await runWorkers(context, jobs, signal).catch((error: unknown) =>
+        context.logger.warn({ error }, 'job runner failed and will restart'),
+      );
+      await sleepUnlessAborted(RESTART_DELAY_MS, signal);
+    }
+  }
+
+  const completion = superviseWorkers();
+  return {
+    stop() {
+      abortController.abort();
+      return completion;
+    },
+  };
 }

@@ -63,6 +63,8 @@ export const common = {
     profile_incomplete: 'Finish setting up your profile first.',
     rate_limited: 'Too many attempts. Wait a moment, then try again.',
     staff_required: 'Only Wayfolk staff can do that.',
+    database_unavailable: 'Wayfolk is unavailable right now. Please try again in a moment.',
+    storage_unavailable: 'Photos and videos are unavailable right now. Please try again later.',
     storage_full: "Wayfolk can't store anything more right now. Please try again later.",
   },
 } as const;
