@@ -87,6 +87,15 @@ describe('syncMessages', () => {
 
     expect(await getSettledSequences()).toEqual([899, 900]);
   });
+
+  it('drops the messages that a database restore lost', async () => {
+    await loadFirstMessage();
+    listMessages.mockResolvedValue({ items: [], revision: 1_000_000, nextCursor: null });
+
+    await syncMessages(CHAT_ID, 1_000_000);
+
+    expect(await getSettledSequences()).toEqual([]);
+  });
 });
 
 describe('retainMessageCaches', () => {

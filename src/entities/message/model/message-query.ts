@@ -53,7 +53,10 @@ async function fetchMessageCache(chatId: string): Promise<MessageCache> {
     const changes = await listMessages(chatId, { afterRevision, limit: MAX_PAGE_SIZE });
     // Read again, because socket events can change the cache during the request.
     const cache = getMessageCache(chatId);
-    if (cache && changes.nextCursor === null) return mergeChanges(cache, afterRevision, changes);
+    // Revisions are counted, because a database restore skips them to invalidate every cache.
+    const isComplete =
+      changes.nextCursor === null && changes.revision - afterRevision <= MAX_PAGE_SIZE;
+    if (cache && isComplete) return mergeChanges(cache, afterRevision, changes);
   }
   return createMessageCache(await listMessages(chatId, { limit: getFirstPageSize(chatId) }));
 }
