@@ -40,9 +40,9 @@ async function createTrip(...tracks) {
 describe.each(['summary', 'replay', 'pings'])('access to %s', (name) => {
   it('returns 404 when the caller is not a participant', async () => {
     const { event } = await createTrip();
-    const outsider = await createTestUser(server);
+    const nonParticipant = await createTestUser(server);
 
-    await outsider.api.get(`/events/${event.id}/${name}`).expect(404);
+    await nonParticipant.api.get(`/events/${event.id}/${name}`).expect(404);
   });
 
   it("omits a removed member's track", async () => {

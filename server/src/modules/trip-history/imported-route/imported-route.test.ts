@@ -41,9 +41,9 @@ it('returns 403 when a member changes the route', async () => {
 
 it('returns 404 when the caller is not a participant', async () => {
   const { path } = await createEventWithRoute();
-  const outsider = await createTestUser(server);
+  const nonParticipant = await createTestUser(server);
 
-  await outsider.api.get(path).expect(404);
+  await nonParticipant.api.get(path).expect(404);
 });
 
 it('returns null after a deletion', async () => {
