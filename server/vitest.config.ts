@@ -1,8 +1,9 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     include: ['{src,dev,test,scripts}/**/*.test.ts'],
+    exclude: [...defaultExclude, 'test/system/**'],
     // Each test file has its own server and database, so files can share the loaded modules.
     isolate: false,
     testTimeout: 30_000,

@@ -41,7 +41,8 @@ export function spawnProductionServer(environment: NodeJS.ProcessEnv): Productio
   childProcess.stdout.on('data', appendOutput);
   childProcess.stderr.on('data', appendOutput);
   const exitCode = once(childProcess, 'close').then(() => childProcess.exitCode);
-  const findPort = (): string | undefined => output.match(/"port":(\d+)/)?.[1];
+  let port: string | undefined;
+  const findPort = (): string | undefined => (port ??= output.match(/"port":(\d+)/)?.[1]);
 
   return {
     pid: childProcess.pid,

@@ -1,0 +1,1 @@
+export { buildProductionServer as setup } from '../../dev/production-process.ts';
