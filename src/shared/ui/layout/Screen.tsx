@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '../../config';
 import { useBottomClearance } from './bottom-clearance';
 import { useRefreshControl } from './refresh-control';
+import { TopBarLayoutContext } from './top-bar-layout';
 
 /** The space below the caret that keeps the field's box and its error visible. */
 const CARET_CLEARANCE = 56;
@@ -68,13 +69,14 @@ function ScrollableBody({
 
 function FixedBody({ children, footer, contentClassName = '' }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const topBar = use(TopBarLayoutContext);
 
-  // The keyboard covers the home bar, so the negative offset hides the padding reserved for it.
+  // The keyboard covers the home bar, so the offset subtracts the padding reserved for it.
+  // `automaticOffset` would omit the top bar if the screen is laid out before it is in the window.
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      automaticOffset
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={topBar.y + topBar.height - insets.bottom}
       style={{ flex: 1 }}
     >
       <View className={`flex-1 ${contentClassName}`}>{children}</View>

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from '../../config';
 import { IconButton } from '../controls/IconButton';
+import { TopBarLayoutContext } from '../layout/top-bar-layout';
 import { Text } from '../primitives/Text';
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './sheet-parts';
 
@@ -59,6 +60,8 @@ function OpenSheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // Below a top bar `insets.top` is 0, but a sheet is positioned in the whole window.
+  const windowTopInset = insets.top + use(TopBarLayoutContext).y;
   const modalRef = useRef<BottomSheetModal>(null);
 
   useCloseOnNavigation(onClose);
@@ -107,7 +110,7 @@ function OpenSheet({
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
-      topInset={insets.top + SCREEN_MARGIN}
+      topInset={windowTopInset + SCREEN_MARGIN}
       enableContentPanningGesture={isContentDraggable}
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}

@@ -6,10 +6,19 @@ import {
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Keeps VoiceOver's focus off the screen behind the sheet. */
+import { useSheetStackEntry } from './sheet-stack';
+
+/** Keeps VoiceOver's focus inside the sheet, and TalkBack's out of a sheet that is covered. */
 export function SheetContainer({ children }: PropsWithChildren): ReactNode {
+  const { isCovered } = useSheetStackEntry();
+
   return (
-    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+    <View
+      accessibilityViewIsModal
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
       {children}
     </View>
   );
