@@ -9,11 +9,17 @@ import { HomeTabs } from './HomeTabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a drag anywhere goes back, which conflicts with maps, sliders and the photo viewer.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootStack(): ReactNode {
   const currentStatus = useSessionStatus();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {currentStatus === 'ready' && <Stack.Screen name="Home" component={HomeTabs} />}
       {screens
         .filter(({ sessionStatus = 'ready' }) => sessionStatus === currentStatus)
