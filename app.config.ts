@@ -48,6 +48,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Auto Backup would copy cached chats, locations and the outbox to the user's cloud account.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

@@ -43,6 +43,9 @@ async function checkAndroidProject(projectDirectory: string, linkHost: string): 
     .map((element) => element.$['android:name'].replace('android.permission.', ''));
   assert.deepEqual(new Set(permissions), EXPECTED_ANDROID_PERMISSIONS);
 
+  const application = Manifest.getMainApplicationOrThrow(androidManifest);
+  assert.equal(application.$['android:allowBackup'], 'false');
+
   const intentFilters = Manifest.getMainActivityOrThrow(androidManifest)['intent-filter'] ?? [];
   const linkPathPrefixes = intentFilters
     .flatMap((intentFilter) => intentFilter.data ?? [])
