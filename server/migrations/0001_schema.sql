@@ -44,6 +44,24 @@ CREATE TABLE "social_identities" (
 	CONSTRAINT "social_identities_provider_subject_pk" PRIMARY KEY("provider","subject")
 );
 --> statement-breakpoint
+CREATE TABLE "call_members" (
+	"event_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid,
+	"is_muted" boolean DEFAULT false NOT NULL,
+	"joined_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"heartbeat_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "call_members_event_id_id_pk" PRIMARY KEY("event_id","id"),
+	CONSTRAINT "call_members_event_user_unique" UNIQUE("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "calls" (
+	"event_id" uuid PRIMARY KEY NOT NULL,
+	"started_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "chat_mutes" (
 	"chat_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -203,6 +221,13 @@ CREATE TABLE "guests" (
 	"claim_token" text NOT NULL,
 	"claimed_by_id" uuid,
 	CONSTRAINT "guests_claim_token_unique" UNIQUE("claim_token")
+);
+--> statement-breakpoint
+CREATE TABLE "imported_routes" (
+	"event_id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"polylines" jsonb NOT NULL,
+	"waypoints" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -412,6 +437,10 @@ CREATE TABLE "verification_requests" (
 );
 --> statement-breakpoint
 ALTER TABLE "social_identities" ADD CONSTRAINT "social_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_members" ADD CONSTRAINT "call_members_event_id_calls_event_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."calls"("event_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_members" ADD CONSTRAINT "call_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_members" ADD CONSTRAINT "call_members_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_mutes" ADD CONSTRAINT "chat_mutes_chat_id_chats_id_fk" FOREIGN KEY ("chat_id") REFERENCES "public"."chats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_mutes" ADD CONSTRAINT "chat_mutes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chats" ADD CONSTRAINT "chats_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -439,6 +468,7 @@ ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "guests" ADD CONSTRAINT "guests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "guests" ADD CONSTRAINT "guests_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "guests" ADD CONSTRAINT "guests_claimed_by_id_users_id_fk" FOREIGN KEY ("claimed_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_routes" ADD CONSTRAINT "imported_routes_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_target_group_id_groups_id_fk" FOREIGN KEY ("target_group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -465,6 +495,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "verification_requests" ADD CONSTRAINT "verification_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_requests" ADD CONSTRAINT "verification_requests_decider_id_users_id_fk" FOREIGN KEY ("decider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "social_identities_user_id_index" ON "social_identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "chat_mutes_user_id_index" ON "chat_mutes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "chats_event_id_index" ON "chats" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "chats_parent_chat_id_index" ON "chats" USING btree ("parent_chat_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_chat_id_sequence_index" ON "messages" USING btree ("chat_id","sequence");--> statement-breakpoint
@@ -472,6 +503,7 @@ CREATE UNIQUE INDEX "messages_chat_id_revision_index" ON "messages" USING btree 
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "messages_album_index" ON "messages" USING btree ("chat_id","sent_at") WHERE media is not null;--> statement-breakpoint
 CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("chat_id","sequence") WHERE is_pinned;--> statement-breakpoint
+CREATE INDEX "read_markers_user_id_index" ON "read_markers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "participants_user_id_index" ON "participants" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "participants_active_index" ON "participants" USING btree ("event_id","join_index","user_id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "expenses_list_index" ON "expenses" USING btree ("event_id","date","sequence");--> statement-breakpoint
@@ -482,13 +514,17 @@ CREATE INDEX "recurrences_due_index" ON "recurrences" USING btree ("next_date");
 CREATE INDEX "settlements_event_index" ON "settlements" USING btree ("event_id","status");--> statement-breakpoint
 CREATE INDEX "settlements_open_index" ON "settlements" USING btree ("event_id") WHERE status <> 'confirmed' and withdrawn_at is null;--> statement-breakpoint
 CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "groups_owner_id_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "guests_event_index" ON "guests" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "invites_event_id_index" ON "invites" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "invites_author_id_index" ON "invites" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "invites_target_group_id_index" ON "invites" USING btree ("target_group_id");--> statement-breakpoint
 CREATE INDEX "member_locations_user_id_index" ON "member_locations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_event_id_index" ON "media" USING btree ("event_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_open_index" ON "reports" USING btree ("message_id","reporter_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "reports_message_id_index" ON "reports" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_media_key_index" ON "reports" USING btree ("media_key");--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
@@ -498,6 +534,7 @@ CREATE INDEX "places_position_index" ON "places" USING gist (point("lng", "lat")
 CREATE INDEX "agenda_items_event_id_day_index_index" ON "agenda_items" USING btree ("event_id","day_index");--> statement-breakpoint
 CREATE INDEX "sos_alerts_event_id_resolved_at_index" ON "sos_alerts" USING btree ("event_id","resolved_at");--> statement-breakpoint
 CREATE INDEX "sos_alerts_user_id_index" ON "sos_alerts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sos_responses_user_id_index" ON "sos_responses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verification_requests_user_id_index" ON "verification_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verification_requests_status_created_at_index" ON "verification_requests" USING btree ("status","created_at");

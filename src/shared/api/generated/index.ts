@@ -21,3 +21,5 @@ export * from './endpoints/sos';
 export * from './endpoints/plans';
 export * from './endpoints/expense-files';
 export * from './endpoints/receipts';
+export * from './endpoints/calls';
+export * from './endpoints/trip-history';
