@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Siren from 'lucide-react-native/icons/siren';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatRecentTime } from '@/entities/location';
 import { getErrorMessage } from '@/shared/i18n';
@@ -22,7 +22,6 @@ function AlertHeading({ alert }: { alert: SosAlert }): ReactNode {
 
   useEffect(() => {
     triggerHaptic('warning');
-    AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
   return (

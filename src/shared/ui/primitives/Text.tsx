@@ -13,6 +13,7 @@ import {
   type TextVariant,
 } from '../../config';
 import { useThemeColors } from '../theme/color-scheme';
+import { AlertText } from './AlertText';
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
@@ -38,9 +39,13 @@ export function Text({
 }: TextProps): ReactNode {
   const colors = useThemeColors();
   const { weight: variantWeight, maxScale, ...metrics } = TEXT_VARIANTS[variant];
+  const liveRegion = textProps['aria-live'];
+  const TextComponent = textProps.role === 'alert' ? AlertText : NativeText;
 
   return (
-    <NativeText
+    <TextComponent
+      // React Native maps `aria-live` on a View, but not on a Text.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={maxScale}
       {...textProps}
       style={[
