@@ -2,6 +2,8 @@ import { find as findLinks } from 'linkifyjs';
 
 /** Other schemes, such as `file:`, stay text. */
 const OPENABLE_URL_PATTERN = /^(https?|mailto):/i;
+/** A domain's dot or a scheme's colon. Text without one skips the tokeniser. */
+const LINK_SEPARATOR_PATTERN = /[.:]\S/;
 
 interface TextSegment {
   text: string;
@@ -9,9 +11,12 @@ interface TextSegment {
 }
 
 export function splitLinks(text: string): TextSegment[] {
+  const links = LINK_SEPARATOR_PATTERN.test(text)
+    ? findLinks(text, { defaultProtocol: 'https' })
+    : [];
   const segments: TextSegment[] = [];
   let startIndex = 0;
-  for (const link of findLinks(text, { defaultProtocol: 'https' })) {
+  for (const link of links) {
     if (!OPENABLE_URL_PATTERN.test(link.href)) continue;
     segments.push(
       { text: text.slice(startIndex, link.start) },

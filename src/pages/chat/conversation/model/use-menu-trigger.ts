@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityProps } from 'react-native';
 
@@ -6,17 +6,24 @@ import type { Message } from '@/shared/api';
 import { triggerHaptic } from '@/shared/lib/haptics';
 
 import { ChatContext } from './chat-context';
+import { openLink } from './open-link';
+import { splitLinks } from './split-links';
 
 interface MenuTrigger {
   /** Undefined for a message without content, which has no menu. */
   openMenu?(): void;
-  /** Offers the menu to screen readers, as an action of the element that takes these props. */
+  /** Offers the menu and the links as actions. VoiceOver cannot focus a link inside the element. */
   accessibilityProps: AccessibilityProps;
 }
 
 export function useMenuTrigger(message: Message): MenuTrigger {
   const { t } = useTranslation('chat');
   const { openSheet } = use(ChatContext);
+  const linkActions = useMemo(
+    () =>
+      splitLinks(message.body).flatMap(({ text, url }) => (url ? { name: url, label: text } : [])),
+    [message.body],
+  );
 
   function openMenu(): void {
     triggerHaptic('selection');
@@ -28,8 +35,9 @@ export function useMenuTrigger(message: Message): MenuTrigger {
     openMenu,
     accessibilityProps: {
       accessible: true,
-      accessibilityActions: [{ name: 'openMenu', label: t('menu.title') }],
-      onAccessibilityAction: openMenu,
+      accessibilityActions: [{ name: 'openMenu', label: t('menu.title') }, ...linkActions],
+      onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
+        actionName === 'openMenu' ? openMenu() : openLink(actionName),
     },
   };
 }

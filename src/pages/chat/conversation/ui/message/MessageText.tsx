@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
-import { i18n } from '@/shared/i18n';
-import { showToast, Text } from '@/shared/ui';
+import { Text } from '@/shared/ui';
 
 import type { MessageRow } from '../../model/message-rows';
+import { openLink } from '../../model/open-link';
 import { splitLinks } from '../../model/split-links';
 import { MessageStatus } from './MessageStatus';
-
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showToast(i18n.t('chat:message.linkFailed'), { tone: 'error' }));
-}
 
 /** A message's text or caption with tappable links, followed by its time. */
 export function MessageText({ row }: { row: MessageRow }): ReactNode {
