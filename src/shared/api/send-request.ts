@@ -14,10 +14,13 @@ const REQUEST_TIMEOUT_MS = 15_000;
 /** The error type of the generated hooks. */
 export type ErrorType<Body> = ApiError & Body;
 
-function convertToApiError({ response, code }: AxiosError): ApiError {
+function convertToApiError({ response, code }: AxiosError, hasTimeoutElapsed: boolean): ApiError {
   if (response && response.status >= 400)
     return createResponseError(response.status, response.data);
-  return code === AxiosError.ETIMEDOUT ? createTimeoutError() : createOfflineError();
+  // On Android, React Native reports an elapsed timeout as a network error.
+  return code === AxiosError.ETIMEDOUT || hasTimeoutElapsed
+    ? createTimeoutError()
+    : createOfflineError();
 }
 
 /** For requests that do not go through `sendRequest`, such as images and streamed uploads. */
@@ -36,6 +39,7 @@ export async function sendRequest<Result>(
     ...request.headers,
     ...overrides?.headers,
   };
+  const startedAtMs = Date.now();
   try {
     const response = await axios.request<Result>({
       baseURL: getDevice().apiUrl,
@@ -49,7 +53,8 @@ export async function sendRequest<Result>(
   } catch (error) {
     if (isCancel(error) || !isAxiosError(error)) throw error;
 
-    const apiError = convertToApiError(error);
+    const timeoutMs = error.config?.timeout || Infinity;
+    const apiError = convertToApiError(error, Date.now() - startedAtMs >= timeoutMs);
     const isCurrentSession = headers.Authorization === getAuthorizationHeaders().Authorization;
     if (apiError.code === 'not_signed_in' && isCurrentSession) await removeSession();
     throw apiError;
