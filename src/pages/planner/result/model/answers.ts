@@ -1,6 +1,17 @@
-import type { AssistantAnswers, AssistantOption, EventType } from '@/shared/api';
+import {
+  requestSchemas,
+  type AssistantAnswers,
+  type AssistantOption,
+  type EventType,
+} from '@/shared/api';
 import { i18n } from '@/shared/i18n';
 import { formatWeekdayDate } from '@/shared/lib/dates';
+
+export const MAX_DAY_COUNT = requestSchemas.draftPlanBodyAnswersDayCountMax;
+
+export function getInitialDayCount(minDayCount = 1): number {
+  return Math.min(minDayCount, MAX_DAY_COUNT);
+}
 
 /** For the other types, the origin is the town of the venue. */
 export function isJourney(type: EventType): boolean {

@@ -12,9 +12,8 @@ import {
 import { getToday } from '@/shared/lib/dates';
 import { DateTimeField, ListRow, Stepper, TextField } from '@/shared/ui';
 
-import { isJourney } from '../model/answers';
+import { getInitialDayCount, isJourney, MAX_DAY_COUNT } from '../model/answers';
 
-const MAX_DAY_COUNT = requestSchemas.draftPlanBodyAnswersDayCountMax;
 const MAX_GROUP_SIZE = requestSchemas.draftPlanBodyAnswersGroupSizeMax;
 
 function parseGroupSize(text: string): number | undefined {
@@ -31,7 +30,7 @@ interface AnswerInputProps {
 
 /** The free input for one field of the answers. */
 export function AnswerInput({
-  question: { field, subject, minDayCount = 1 },
+  question: { field, subject, minDayCount },
   summary,
   answers,
   onChange,
@@ -78,7 +77,7 @@ export function AnswerInput({
       );
     case 'dayCount': {
       const title = summary.type === 'workshop' ? t('inputs.sessionCount') : label;
-      const value = answers.dayCount ?? Math.min(minDayCount, MAX_DAY_COUNT);
+      const value = answers.dayCount ?? getInitialDayCount(minDayCount);
       return (
         <ListRow
           title={title}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { AssistantAnswers, AssistantQuestion, AssistantSummary } from '@/shared/api';
 import { BottomBar, Button, Header, Icon, Screen, Text } from '@/shared/ui';
 
-import { mergeAnswers } from '../model/answers';
+import { getInitialDayCount, mergeAnswers } from '../model/answers';
 import { QuestionCard } from './QuestionCard';
 import { RequestBubble } from './RequestBubble';
 
@@ -17,6 +17,12 @@ interface QuestionsScreenProps {
   onSubmit(answers: AssistantAnswers): void;
 }
 
+/** The day stepper always shows a value, so that value counts as an answer. */
+function getInitialAnswers(question: AssistantQuestion): AssistantAnswers | undefined {
+  if (question.field !== 'dayCount') return undefined;
+  return { dayCount: getInitialDayCount(question.minDayCount) };
+}
+
 export function QuestionsScreen({
   text,
   questions,
@@ -25,7 +31,7 @@ export function QuestionsScreen({
 }: QuestionsScreenProps): ReactNode {
   const { t } = useTranslation(['planner', 'common']);
   const [answersByIndex, setAnswersByIndex] = useState<Partial<Record<number, AssistantAnswers>>>(
-    {},
+    () => ({ ...questions.map(getInitialAnswers) }),
   );
   const [isSubmitted, setIsSubmitted] = useState(false);
 
