@@ -6,7 +6,8 @@ import type { CallMember } from '@/shared/api';
 import type { MemberStatus } from '../model/member-status';
 import { MemberTile } from './MemberTile';
 
-const MAX_LARGE_TILE_COUNT = 4;
+/** A shorter window has room for only one row of large tiles. */
+const MIN_TWO_ROW_HEIGHT = 840;
 /** At the default text size. A narrower third would break the longest status. */
 const MIN_THREE_COLUMN_WIDTH = 360;
 
@@ -16,8 +17,9 @@ interface MemberGridProps {
 }
 
 export function MemberGrid({ members, getStatus }: MemberGridProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = members.length > MAX_LARGE_TILE_COUNT;
+  const { width, height, fontScale } = useWindowDimensions();
+  const maxLargeTileCount = height >= MIN_TWO_ROW_HEIGHT ? 4 : 2;
+  const isCompact = members.length > maxLargeTileCount;
   const hasThreeColumns = isCompact && width / fontScale >= MIN_THREE_COLUMN_WIDTH;
 
   return (
