@@ -2,7 +2,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { requestSchemas, type Place } from '@/shared/api';
 import { Button, ListRow, TextField } from '@/shared/ui';
@@ -36,8 +36,9 @@ export function PlaceDetails({
     if (trimmedLabel) onConfirm({ ...place, label: trimmedLabel });
   }
 
+  // On a small phone the keyboard covers the buttons, so the content scrolls.
   return (
-    <View className="gap-4 px-4">
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-12">
       <ListRow
         icon={MapPin}
         title={title}
@@ -75,6 +76,6 @@ export function PlaceDetails({
         />
       </View>
       {actions}
-    </View>
+    </ScrollView>
   );
 }
