@@ -58,12 +58,25 @@ async function createTrek() {
   return { event, mira, jonas, priya, leo, path: `/events/${event.id}/map` };
 }
 
+/** The demo pings age during a screenshot run, until their members show as "No signal". */
+async function repeatDemoPings() {
+  for (const { id, api } of [getDemoUser('jonas'), getDemoUser('leo')]) {
+    const { members, serverTime } = await api.get(`/events/${roadTrip.id}/locations`);
+    const { position } = members.find(({ userId }) => userId === id);
+    await api.post(`/events/${roadTrip.id}/pings`, { pings: [{ ...position, at: serverTime }] });
+  }
+}
+
 test('location-road-trip', async ({ openPhone }) => {
+  await repeatDemoPings();
   const phone = await openPhone({
     user: getDemoUser('mira'),
     path: `/events/${roadTrip.id}/map`,
+    reducedMotion: 'reduce',
     ...buildGeolocationOptions(47.83, 12.05),
   });
+  // Software WebGL renders the relief slowly.
+  phone.page.setDefaultTimeout(60_000);
   await captureMap(phone, 'location-map-not-sharing', /^No signal/);
 
   await phone.page.getByRole('switch').click();

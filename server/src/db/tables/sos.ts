@@ -38,7 +38,7 @@ export const sosResponses = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     at: instant().notNull().default(NOW),
   },
-  (table) => [primaryKey({ columns: [table.sosId, table.userId] })],
+  (table) => [primaryKey({ columns: [table.sosId, table.userId] }), index().on(table.userId)],
 );
 
 export type SosRow = typeof sosAlerts.$inferSelect;

@@ -52,13 +52,24 @@ export async function updateMember(
   await db.update(memberLocations).set(changes).where(isMember).execute({ eventId, userId });
 }
 
-export async function listMemberIds(db: Database, eventId: string): Promise<string[]> {
-  const rows = await db
-    .select({ userId: memberLocations.userId })
-    .from(memberLocations)
-    .where(eq(memberLocations.eventId, eventId))
-    .orderBy(memberLocations.userId);
-  return rows.map(({ userId }) => userId);
+/** Makes a switch-off at `at` the last change of `userId`, or of every member of the event. */
+export async function appendSwitchOff(
+  db: Database,
+  eventId: string,
+  userId: string | undefined,
+  at: string,
+): Promise<void> {
+  const change = sql`${JSON.stringify({ at, isSharing: false })}::jsonb`;
+  const earlierChanges = sql`jsonb_path_query_array(${memberLocations.sharingChanges}, '$[*] ? (@.at < $at)', ${change})`;
+  await db
+    .update(memberLocations)
+    .set({ sharingChanges: sql`${earlierChanges} || ${change}` })
+    .where(
+      and(
+        eq(memberLocations.eventId, eventId),
+        userId ? eq(memberLocations.userId, userId) : undefined,
+      ),
+    );
 }
 
 const getActiveMembersQuery = definePreparedQuery((db) =>

@@ -4,9 +4,8 @@ import type { Caller } from '../../http/authentication.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { emitEventUpdate, requireParticipant } from '../access/index.ts';
 import {
+  appendSwitchOff,
   listActiveMembers,
-  listMemberIds,
-  lockMember,
   lockOrInsertMember,
   updateMember,
 } from './member-repository.ts';
@@ -46,23 +45,13 @@ export async function setLocationSharing(
 }
 
 /** Switches sharing off for `userId`, or for everyone in the event. It checks no access. */
-export function endLocationSharing(
+export async function endLocationSharing(
   context: ServerContext,
   eventId: string,
   userId?: string,
 ): Promise<void> {
-  return runTransaction(context, async (context) => {
-    const at = new Date().toISOString();
-    for (const memberId of userId ? [userId] : await listMemberIds(context.db, eventId)) {
-      const member = await lockMember(context.db, { eventId, userId: memberId });
-      if (!member) continue;
-      const pastChanges = member.sharingChanges.filter((change) => change.at < at);
-      await updateMember(context.db, member, {
-        sharingChanges: addSharingChange(pastChanges, { at, isSharing: false }),
-      });
-    }
-    emitEventUpdate(context, eventId, 'locations');
-  });
+  await appendSwitchOff(context.db, eventId, userId, new Date().toISOString());
+  emitEventUpdate(context, eventId, 'locations');
 }
 
 export async function getEventLocations(
