@@ -17,3 +17,12 @@ export function formatDecimal(amountMinor: number, currency: string): `${number}
   const fraction = decimalCount > 0 ? `.${digits.slice(integerLength)}` : '';
   return `${amountMinor < 0 ? '-' : ''}${digits.slice(0, integerLength)}${fraction}` as `${number}`;
 }
+
+/** 165984 in EUR is "€1,659.84". */
+export function formatMoney(amountMinor: number, currency: string): string {
+  return new Intl.NumberFormat('en', {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: getDecimalCount(currency),
+  }).format(formatDecimal(amountMinor, currency));
+}

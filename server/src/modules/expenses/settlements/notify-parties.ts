@@ -1,20 +1,15 @@
 import type { ServerContext } from '../../../context.ts';
 import type { SettlementRow } from '../../../db/tables/expenses.ts';
-import { formatDecimal, getDecimalCount } from '../../../money.ts';
+import { formatMoney } from '../../../money.ts';
 import { emitToUsers } from '../../../realtime/rooms.ts';
 import { eventUpdateSocketEvent, type Membership } from '../../access/index.ts';
 import { createPushService } from '../../notifications/index.ts';
 import type { Parties } from './parties.ts';
 
 function describeSettlement(settlement: SettlementRow, parties: Parties): string {
-  const { amountMinor, currency } = settlement;
   const sender = parties.sender.displayName;
   const recipient = parties.recipient.displayName;
-  const amount = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: getDecimalCount(currency),
-  }).format(formatDecimal(amountMinor, currency));
+  const amount = formatMoney(settlement.amountMinor, settlement.currency);
 
   if (settlement.withdrawnAt) return `${amount} from ${sender} to ${recipient} was withdrawn`;
   return {

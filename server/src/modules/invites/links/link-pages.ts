@@ -1,7 +1,6 @@
-import currencyCodes from 'currency-codes';
-
 import type { ServerContext } from '../../../context.ts';
 import { ApiError } from '../../../http/errors.ts';
+import { formatMoney } from '../../../money.ts';
 import { previewClaim } from '../../guests/index.ts';
 import { previewInvite } from '../join-service.ts';
 import type { InvitePreview } from '../schemas.ts';
@@ -20,14 +19,7 @@ function formatDates({ startAt, endAt, timezone }: InvitePreview): string {
 }
 
 function formatPrice({ isPaid, priceMinor, currency }: InvitePreview): string {
-  if (!isPaid) return 'Free';
-  const decimalCount = currencyCodes.code(currency)?.digits ?? 2;
-  const formatter = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: decimalCount,
-  });
-  return `${formatter.format(priceMinor / 10 ** decimalCount)} per person`;
+  return isPaid ? `${formatMoney(priceMinor, currency)} per person` : 'Free';
 }
 
 export function buildRefusalPage(error: unknown): LinkPage {
