@@ -23,6 +23,7 @@ export { EmptyState } from './feedback/EmptyState';
 export { ErrorState } from './feedback/ErrorState';
 export { LoadingState } from './feedback/LoadingState';
 export { OfflineBanner } from './feedback/OfflineBanner';
+export { PermissionCard } from './feedback/PermissionCard';
 export { PermissionNotice } from './feedback/PermissionNotice';
 export { ProgressBar } from './feedback/ProgressBar';
 export { ProgressRing } from './feedback/ProgressRing';

@@ -1,14 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { getDevice } from '../../device';
-import { Card } from '../content/Card';
-import { IconTile } from '../content/IconTile';
-import { Button, type ButtonAction } from '../controls/Button';
+import type { ButtonAction } from '../controls/Button';
 import type { IconComponent } from '../primitives/Icon';
-import { Text } from '../primitives/Text';
+import { PermissionCard } from './PermissionCard';
 
 interface PermissionNoticeProps {
   title: string;
@@ -29,30 +26,13 @@ export function PermissionNotice({
   const { t } = useTranslation();
 
   return (
-    <Card className="gap-3">
-      <View className="flex-row gap-3">
-        <IconTile icon={icon} tone="warning" />
-        <View className="flex-1 gap-0.5">
-          <Text role="heading" weight="semibold">
-            {title}
-          </Text>
-          <Text variant="label" color="foreground-muted">
-            {message}
-          </Text>
-        </View>
-      </View>
-      <View className="-mb-1 flex-row flex-wrap gap-x-2">
-        <Button
-          size="small"
-          variant="soft"
-          label={t('actions.openSettings')}
-          onPress={() => void getDevice().openSettings()}
-          className="grow"
-        />
-        {fallbackAction && (
-          <Button {...fallbackAction} size="small" variant="secondary" className="grow" />
-        )}
-      </View>
-    </Card>
+    <PermissionCard
+      icon={icon}
+      tone="warning"
+      title={title}
+      message={message}
+      action={{ label: t('actions.openSettings'), onPress: () => void getDevice().openSettings() }}
+      secondaryAction={fallbackAction}
+    />
   );
 }
