@@ -44,24 +44,23 @@ function createLimit(context: ServerContext, subject: string, rule: LimitRule): 
   });
   const key = hashToken(subject);
 
-  async function refund(): Promise<void> {
-    await limiter.reward(key);
-  }
-
-  async function consume(): Promise<void> {
-    try {
-      await limiter.consume(key);
-    } catch (rejection) {
-      if (!(rejection instanceof RateLimiterRes)) throw rejection;
-      throw new RateLimitError(
-        rule.errorCode,
-        `the limit is ${rule.maxCount} ${rule.unit} in ${rule.windowS / HOUR_S} h`,
-        Math.ceil(rejection.msBeforeNext / 1000),
-      );
-    }
-  }
-
-  return { consume, refund };
+  return {
+    async consume() {
+      try {
+        await limiter.consume(key);
+      } catch (rejection) {
+        if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        throw new RateLimitError(
+          rule.errorCode,
+          `the limit is ${rule.maxCount} ${rule.unit} in ${rule.windowS / HOUR_S} h`,
+          Math.ceil(rejection.msBeforeNext / 1000),
+        );
+      }
+    },
+    async refund() {
+      await limiter.reward(key);
+    },
+  };
 }
 
 /** An IPv6 subscriber controls a whole /64 network, so it counts as one address. */

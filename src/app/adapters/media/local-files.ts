@@ -3,12 +3,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { LocalFiles } from '@/shared/device';
 
 /** Under the document directory, because the system can empty the cache directory at any time. */
-function getDirectory(): Directory {
+function getUploadDirectory(): Directory {
   return new Directory(Paths.document, 'uploads');
 }
 
 function getFile(fileName: string): File {
-  return new File(getDirectory(), fileName);
+  return new File(getUploadDirectory(), fileName);
 }
 
 function deleteIfExists(file: File): void {
@@ -17,7 +17,7 @@ function deleteIfExists(file: File): void {
 
 export const localFiles: LocalFiles = {
   async importFile(temporaryUri, fileName) {
-    getDirectory().create({ idempotent: true });
+    getUploadDirectory().create({ idempotent: true });
     const file = getFile(fileName);
     await new File(temporaryUri).move(file);
     return file.size;
@@ -28,7 +28,7 @@ export const localFiles: LocalFiles = {
     return file.exists ? file.uri : null;
   },
   async listFileNames() {
-    const directory = getDirectory();
+    const directory = getUploadDirectory();
     return directory.exists ? directory.list().map(({ name }) => name) : [];
   },
   deleteFile: async (fileName) => deleteIfExists(getFile(fileName)),

@@ -4,14 +4,14 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { MediaCache } from '@/shared/device';
 
 /** The system evicts files from the cache directory when the phone is short of storage. */
-function getDirectory(): Directory {
+function ensureCacheDirectory(): Directory {
   const directory = new Directory(Paths.cache, 'media');
   directory.create({ idempotent: true });
   return directory;
 }
 
 const moveFile: MediaCache['moveFile'] = async (sourceUri, fileName) => {
-  const file = new File(getDirectory(), fileName);
+  const file = new File(ensureCacheDirectory(), fileName);
   await new File(sourceUri).move(file, { overwrite: true });
   return file.uri;
 };
@@ -19,12 +19,12 @@ const moveFile: MediaCache['moveFile'] = async (sourceUri, fileName) => {
 export const mediaCache: MediaCache = {
   moveFile,
   async getFileUri(fileName) {
-    const file = new File(getDirectory(), fileName);
+    const file = new File(ensureCacheDirectory(), fileName);
     return file.exists ? file.uri : null;
   },
   async downloadFile(fileName, { uri, headers, signal, onProgress }) {
     // Android writes directly to the destination, and leaves the partial file after a failure.
-    const partialFile = new File(getDirectory(), `${randomUUID()}.partial`);
+    const partialFile = new File(ensureCacheDirectory(), `${randomUUID()}.partial`);
     try {
       await File.downloadFileAsync(uri, partialFile, {
         headers,
@@ -36,5 +36,5 @@ export const mediaCache: MediaCache = {
       if (partialFile.exists) partialFile.delete();
     }
   },
-  deleteAllFiles: async () => getDirectory().delete(),
+  deleteAllFiles: async () => ensureCacheDirectory().delete(),
 };

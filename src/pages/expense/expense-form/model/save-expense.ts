@@ -22,7 +22,7 @@ function serializeAmounts({ payerId, currency, splits }: ExpenseInput): string {
   ].join();
 }
 
-export function changesBalances(original: ExpenseInput, expense: ExpenseInput): boolean {
+export function hasBalanceChange(original: ExpenseInput, expense: ExpenseInput): boolean {
   return serializeAmounts(original) !== serializeAmounts(expense);
 }
 

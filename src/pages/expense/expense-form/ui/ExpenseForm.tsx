@@ -25,7 +25,7 @@ import {
 
 import { convertToFormValues, createFormValues } from '../model/form-values';
 import { resolveExpenseForm } from '../model/resolve-form';
-import { changesBalances, isNewExpense, saveExpense } from '../model/save-expense';
+import { hasBalanceChange, isNewExpense, saveExpense } from '../model/save-expense';
 import { useScannedReceipt } from '../model/use-scanned-receipt';
 import { AmountField } from './AmountField';
 import { ConversionCard } from './ConversionCard';
@@ -68,7 +68,7 @@ export function ExpenseForm({ event, participants, original }: ExpenseFormProps)
   });
 
   async function submitExpense(expense: ExpenseInput): Promise<void> {
-    const needsCheck = original !== undefined && changesBalances(original, expense);
+    const needsCheck = original !== undefined && hasBalanceChange(original, expense);
     if (needsCheck && !(await confirmSettledChange(original, balancesQuery.data))) return;
     saveMutation.mutate({ eventId: event.id, expense, values: form.getValues(), original });
   }
