@@ -6,5 +6,5 @@ export { getApiUrl } from './environment';
 export { test } from './fixtures';
 export type { Phone } from './phone';
 export { createTestEvent, createTestInvite } from './test-event';
-export { createEmailAddress, createTestUser, getSignInCode, type TestUser } from './test-user';
+export { createEmailAddress, createTestUser, getSignInCode } from './test-user';
 export { addExpense, getVisibleText, pressButton, sendMessage, signUp } from './user-actions';

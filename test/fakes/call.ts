@@ -1,4 +1,4 @@
-export function createFakePeerConnection() {
+function createFakePeerConnection() {
   const listeners = {};
   const connection = {
     connectionState: 'new',

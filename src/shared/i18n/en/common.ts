@@ -14,7 +14,6 @@ export const common = {
     remove: 'Remove',
     retry: 'Retry',
     save: 'Save',
-    search: 'Search',
     undo: 'Undo',
   },
   tabs: {
