@@ -1,5 +1,5 @@
 export { createFakeDevice } from '../fakes';
-export { pressButton } from './actions';
+export { pickDate, pressButton } from './actions';
 export { renderApp } from './render-app';
 export {
   createTestEvent,

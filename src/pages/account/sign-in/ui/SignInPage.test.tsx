@@ -28,7 +28,7 @@ describe('phone', () => {
 
   it('reads a national number with the picked country', async () => {
     await renderApp();
-    fireEvent.press(await screen.findByRole('button', { name: /^Country code/ }));
+    await pressButton(/^Country code/);
     fireEvent.changeText(screen.getByLabelText('Search countries'), 'canad');
     fireEvent.press(await screen.findByRole('radio', { name: /Canada/ }));
 
@@ -89,7 +89,7 @@ describe('email', () => {
     );
 
     await submitEmail(recipient.address);
-    fireEvent.press(await screen.findByRole('button', { name: 'Enter code' }));
+    await pressButton('Enter code');
 
     expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
   });
@@ -157,7 +157,7 @@ describe('connection', () => {
       .mockRejectedValueOnce(new AxiosError('timeout', AxiosError.ETIMEDOUT));
     await submitEmail(createEmailAddress());
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText('Check your email')).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import axios, { AxiosError } from 'axios';
 import * as Haptics from 'expo-haptics';
 
 import { outbox } from '@/shared/outbox';
-import { createTestUser, renderApp } from '@test/support';
+import { createTestUser, pressButton, renderApp } from '@test/support';
 import { createTestChat } from '@test/support/test-chat';
 
 jest.mock('expo-haptics', () => ({
@@ -190,7 +190,7 @@ describe('sending', () => {
     failRequests('post', '/messages', 422);
     await sendMessage('Hello');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+    await pressButton('Edit');
 
     await waitFor(() => expect(screen.queryByText('Hello')).not.toBeOnTheScreen());
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
@@ -208,7 +208,7 @@ describe('sending', () => {
     await screen.findByText("Not sent. You're no longer in this chat.");
 
     fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Discard message' }));
+    await pressButton('Discard message');
 
     await waitFor(() => expect(screen.queryByText('Wait for me')).not.toBeOnTheScreen());
   });

@@ -1,13 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestEvent, createTestUser, pressButton, renderApp } from '@test/support';
+import { createTestEvent, createTestUser, pickDate, pressButton, renderApp } from '@test/support';
 
 const MAY_DATES = { startAt: '2090-05-01T07:00:00.000Z', endAt: '2090-05-03T16:00:00.000Z' };
-
-async function pickDate(label, date) {
-  await pressButton(new RegExp(`^${label}`));
-  fireEvent.changeText(screen.getByTestId('date-picker'), date);
-}
 
 async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -35,7 +30,7 @@ describe('creating an event', () => {
     const { user } = await openCreateForm();
     await typeText('Title', 'Songkran');
     fireEvent.press(screen.getByRole('radio', { name: 'Family' }));
-    await pickDate('Start date', '2090-04-13');
+    await pickDate(/^Start date/, '2090-04-13');
     await pressButton(/^Time zone/);
     await typeText('Search by city or country', 'thailand');
     fireEvent.press(await screen.findByText('Bangkok'));
@@ -113,7 +108,7 @@ describe('creating an event', () => {
 describe('editing an event', () => {
   it("acceptance 4: moves the invite's expiry when the end moves 2 days later", async () => {
     await openEditForm(MAY_DATES);
-    await pickDate('End date', '2090-05-05');
+    await pickDate(/^End date/, '2090-05-05');
 
     await pressButton('Save changes');
     await pressButton('Invite');
@@ -124,7 +119,7 @@ describe('editing an event', () => {
   it('keeps the length of the event when the start moves', async () => {
     await openEditForm(MAY_DATES);
 
-    await pickDate('Start date', '2090-05-08');
+    await pickDate(/^Start date/, '2090-05-08');
 
     expect(await screen.findByRole('button', { name: /^End date, Wed 10 May/ })).toBeOnTheScreen();
   });

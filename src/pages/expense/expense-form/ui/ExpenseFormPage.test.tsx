@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestEvent, pressButton, renderApp } from '@test/support';
+import { createTestEvent, pickDate, pressButton, renderApp } from '@test/support';
 
 async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -58,8 +58,7 @@ it('saves the picked payer, currency, category and date', async () => {
   await pressControl('radio', /JPY/);
   await pressButton('Category, Groceries');
   await pressControl('radio', 'Health');
-  await pressButton('Date, Today');
-  fireEvent.changeText(screen.getByTestId('date-picker'), '2026-07-03');
+  await pickDate('Date, Today', '2026-07-03');
 
   const expense = await saveExpense();
 

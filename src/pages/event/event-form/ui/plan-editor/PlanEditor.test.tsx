@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, renderApp } from '@test/support';
+import { pickDate, pressButton, renderApp } from '@test/support';
 import { createPlannedEvent } from '@test/support/test-plan';
 
 async function openEditor(overrides) {
@@ -10,11 +10,6 @@ async function openEditor(overrides) {
   });
   await renderApp({ user: organiser, path: `/event-form/${event.id}` });
   return { fetchPlan };
-}
-
-async function pickDate(fieldName, date) {
-  await pressButton(fieldName);
-  fireEvent.changeText(screen.getByTestId('date-picker'), date);
 }
 
 it('saves an added stop after moving it up', async () => {
