@@ -4,5 +4,7 @@ module.exports = {
   ...iosProject,
   displayName: 'system',
   testMatch: ['<rootDir>/test/system/*.test.ts'],
+  // `jest.isolateModules` would share a storage mock that a setup file has already loaded.
+  setupFilesAfterEnv: [],
   testTimeout: 600_000,
 };

@@ -1,4 +1,3 @@
-import { createFakeDevice } from '../fakes';
 import { startFaultProxy } from './fault-proxy';
 
 /** Loads a separate copy of the app, with its own storage, session, cache, outbox and socket. */
@@ -19,6 +18,7 @@ function loadAppModules() {
       ...require('@/shared/device'),
       ...require('@/shared/outbox'),
       ...require('@/shared/session'),
+      ...require('../fakes'),
     };
   });
   return appModules;
@@ -41,7 +41,7 @@ function mountQueries(app, event) {
 export async function startAppClient({ url, event }, user) {
   const app = loadAppModules();
   const proxy = await startFaultProxy(url);
-  const device = { ...createFakeDevice(), apiUrl: proxy.url };
+  const device = { ...app.createFakeDevice(), apiUrl: proxy.url };
   let queries;
   let stopRealtimeSync;
 
