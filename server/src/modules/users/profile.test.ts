@@ -93,14 +93,12 @@ describe('PUT /me', () => {
   it('ignores the fields that a user cannot set', async () => {
     const { api, email } = await createTestUser(server);
 
-    const { body } = await api
-      .put('/me')
-      .send({
-        displayName: 'Mira',
-        isStaff: true,
-        verification: 'verified',
-        email: 'other@example.com',
-      });
+    const { body } = await api.put('/me').send({
+      displayName: 'Mira',
+      isStaff: true,
+      verification: 'verified',
+      email: 'other@example.com',
+    });
 
     expect(body).toMatchObject({ isStaff: false, verification: 'none', email });
   });

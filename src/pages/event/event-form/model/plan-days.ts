@@ -56,13 +56,11 @@ export function createNextDay(days: EditableDay[], eventStartTime: string): Edit
 
   const previousDay = days.at(-2);
   const interval = previousDay ? lastDay.dayOffset - previousDay.dayOffset : 1;
-  const stops = lastDay.stops
-    .slice(-1)
-    .map((stop): PlanStop => ({
-      ...stop,
-      kind: stop.kind === 'venue' ? 'venue' : 'start',
-      time: null,
-    }));
+  const stops = lastDay.stops.slice(-1).map((stop): PlanStop => ({
+    ...stop,
+    kind: stop.kind === 'venue' ? 'venue' : 'start',
+    time: null,
+  }));
   return {
     dayOffset: lastDay.dayOffset + interval,
     startTime: lastDay.startTime,
