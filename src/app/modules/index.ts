@@ -8,7 +8,6 @@ import { historyModule } from './history';
 import { locationModule } from './location';
 import { mediaModule } from './media';
 import { notificationModule } from './notification';
-import { placeModule } from './place';
 import { planModule } from './plan';
 import { plannerModule } from './planner';
 import { sosModule } from './sos';
@@ -21,7 +20,6 @@ export const appModules: AppModule[] = [
   expenseModule,
   accountModule,
   mediaModule,
-  placeModule,
   planModule,
   plannerModule,
   notificationModule,

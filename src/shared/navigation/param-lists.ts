@@ -9,11 +9,8 @@ import type { ExpenseRoutes } from './routes/expense';
 import type { HistoryRoutes } from './routes/history';
 import type { LocationRoutes } from './routes/location';
 import type { MediaRoutes } from './routes/media';
-import type { NotificationRoutes } from './routes/notification';
-import type { PlaceRoutes } from './routes/place';
 import type { PlanRoutes } from './routes/plan';
 import type { PlannerRoutes } from './routes/planner';
-import type { SosRoutes } from './routes/sos';
 import type { StaffRoutes } from './routes/staff';
 
 export type TabParamList = {
@@ -31,11 +28,8 @@ export type RootStackParamList = HomeRoutes &
   EventRoutes &
   ExpenseRoutes &
   MediaRoutes &
-  PlaceRoutes &
   PlanRoutes &
   PlannerRoutes &
-  NotificationRoutes &
-  SosRoutes &
   CallRoutes &
   LocationRoutes &
   StaffRoutes &

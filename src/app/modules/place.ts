@@ -1,5 +1,0 @@
-import type { AppModule } from './app-module';
-
-export const placeModule: AppModule = {
-  screens: [],
-};

@@ -1,1 +1,0 @@
-export type NotificationRoutes = Record<never, never>;

@@ -1,1 +1,0 @@
-export type PlaceRoutes = Record<never, never>;
