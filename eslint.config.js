@@ -86,6 +86,17 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
+    // `require` resolves the asset types that metro.config.js adds, and keeps WebRTC, the camera
+    // and MapLibre off the start-up path.
+    files: ['src/app/adapters/{call,camera}.ts', 'src/app/adapters/map/{asset-urls,index}.ts'],
+    rules: {
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['\\.(pmtiles|pbf)$', '^\\./(native-call-audio|native-camera|renderer)$'] },
+      ],
+    },
+  },
+  {
     // These run in Node, where Metro does not inline `process.env`.
     files: ['e2e/**', 'scripts/**'],
     rules: { 'expo/no-dynamic-env-var': 'off' },

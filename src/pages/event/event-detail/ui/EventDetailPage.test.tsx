@@ -94,7 +94,7 @@ describe('the menu', () => {
   });
 
   it('offers to cancel an event that cannot be deleted', async () => {
-    const { event, organiser, members } = await createPaidTestEvent();
+    const { event, organiser } = await createPaidTestEvent();
     await chooseAction(organiser, event, 'Delete event');
     fireEvent.press(await screen.findByLabelText('Delete event'));
 
