@@ -17,13 +17,7 @@ export type Permission = (typeof PERMISSIONS)[number];
 /** What each role may do beyond what every active participant may do. */
 const PERMISSIONS_BY_ROLE: Record<Role, Permission[]> = {
   organiser: [...PERMISSIONS],
-  coOrganiser: [
-    'editEvent',
-    'manageInvites',
-    'manageParticipants',
-    'managePayments',
-    'moderateContent',
-  ],
+  coOrganiser: ['editEvent', 'manageInvites'],
   member: [],
   guest: [],
   familyMember: [],

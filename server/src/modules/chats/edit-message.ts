@@ -56,7 +56,7 @@ export async function deleteMessage(
   if (message.kind === 'system' || !isAllowed) {
     throw new ForbiddenError(
       'message_not_deletable',
-      'only its sender or an organiser can delete a user message',
+      'only its sender or the organiser can delete a user message',
     );
   }
   return eraseMessage(context, messageId);

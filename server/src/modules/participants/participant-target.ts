@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import type { ServerContext } from '../../context.ts';
-import type { EventRow, ParticipantRow } from '../../db/tables/events.ts';
+import type { EventRow } from '../../db/tables/events.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { requireOrganiser, type PERMISSIONS } from '../access/index.ts';
 import { findParticipant, type ParticipantProfileRow } from './repository.ts';
@@ -12,7 +12,6 @@ export type TargetKey = z.infer<typeof participantParamsSchema>;
 
 interface TargetAccess {
   event: EventRow;
-  actor: ParticipantRow;
   /** Can have the status `removed`. */
   target: ParticipantProfileRow;
 }
@@ -34,6 +33,6 @@ export async function requireTarget(
   key: TargetKey,
   permission: (typeof PERMISSIONS)[number],
 ): Promise<TargetAccess> {
-  const { event, participant } = await requireOrganiser(context, key.id, callerId, permission);
-  return { event, actor: participant, target: await loadParticipant(context, key.id, key.userId) };
+  const { event } = await requireOrganiser(context, key.id, callerId, permission);
+  return { event, target: await loadParticipant(context, key.id, key.userId) };
 }

@@ -1,6 +1,5 @@
 import type { EventRow, ParticipantRow } from '../../db/tables/events.ts';
-import { ConflictError, ForbiddenError } from '../../http/errors.ts';
-import { hasPermission } from '../access/index.ts';
+import { ConflictError } from '../../http/errors.ts';
 
 export const MAX_PARTICIPANT_COUNT = 500;
 
@@ -10,15 +9,6 @@ export function getJoiningRole(eventType: EventRow['type']): ParticipantRow['rol
 
 export function getParticipantLimit(event: EventRow): number {
   return event.capacity ?? MAX_PARTICIPANT_COUNT;
-}
-
-export function requireRemovableRole(target: ParticipantRow, actor: ParticipantRow): void {
-  if (target.role === 'organiser') {
-    throw new ForbiddenError('organiser_not_removable', 'the organiser cannot be removed');
-  }
-  if (target.role === 'coOrganiser' && !hasPermission(actor.role, 'changeRoles')) {
-    throw new ForbiddenError('permission_denied', `role ${actor.role} cannot remove a coOrganiser`);
-  }
 }
 
 export function requireNotCancelled(event: EventRow): void {

@@ -9,7 +9,7 @@ import { runWithEventLock } from './event-lock.ts';
 import { changeParticipant, deactivateParticipant, reactivateParticipant } from './membership.ts';
 import { loadParticipant, requireTarget, type TargetKey } from './participant-target.ts';
 import { selectParticipants, type ParticipantProfileRow } from './repository.ts';
-import { requireNotCancelled, requireRemovableRole } from './rules.ts';
+import { requireNotCancelled } from './rules.ts';
 import { participantCursorSchema, type Participant } from './schemas.ts';
 
 function serializeParticipant(row: ParticipantProfileRow, viewer: ParticipantRow): Participant {
@@ -66,16 +66,10 @@ export function removeParticipant(
   return runWithEventLock(context, key.id, async (context) => {
     if (key.userId === callerId) return leaveEvent(context, callerId, key.id);
 
-    const { event, actor, target } = await requireTarget(
-      context,
-      callerId,
-      key,
-      'manageParticipants',
-    );
+    const { event, target } = await requireTarget(context, callerId, key, 'manageParticipants');
     // Someone who left just before their removal must not be able to rejoin.
     if (target.status === 'removed') return changeParticipant(context, target, { hasLeft: false });
 
-    requireRemovableRole(target, actor);
     if (target.paymentStatus === 'paid' || target.paymentStatus === 'refundPending') {
       throw new ConflictError('refund_required', `paymentStatus is ${target.paymentStatus}`);
     }

@@ -180,14 +180,13 @@ describe('refunds', () => {
     expect(await getMember()).toMatchObject({ paymentStatus: 'paid', amountPaidMinor: 2000 });
   });
 
-  it('returns 403 when a co-organiser refunds another, because that removes them', async () => {
+  it("hides another participant's payment from a co-organiser", async () => {
     const { event, organiser, members } = await createPaidEvent(2);
-    for (const member of members)
-      await putRole(organiser, event, member, 'coOrganiser').expect(204);
+    await putRole(organiser, event, members[1], 'coOrganiser').expect(204);
 
-    const response = await putRefund(members[1], event, members[0], 5000, 'refundPending');
+    const participant = await getTestParticipant(members[1], event, members[0]);
 
-    expect(response.status).toBe(403);
+    expect(participant).not.toHaveProperty('paymentStatus');
   });
 
   it('makes every paid participant refundPending when the event is cancelled', async () => {

@@ -6,7 +6,7 @@ import { createPushService } from '../../notifications/index.ts';
 import { runWithEventLock } from '../event-lock.ts';
 import { changeParticipant, deactivateParticipant, emitParticipantsUpdate } from '../membership.ts';
 import { requireTarget, type TargetKey } from '../participant-target.ts';
-import { requireNotCancelled, requireRemovableRole } from '../rules.ts';
+import { requireNotCancelled } from '../rules.ts';
 import { markFeesRefundPending, selectFeeTotals, selectFormerPayments } from './repository.ts';
 import { buildPayment, requirePaymentStatus, validatePayment, validateRefund } from './rules.ts';
 import {
@@ -62,14 +62,11 @@ export function recordRefund(
   refund: RefundInput,
 ): Promise<void> {
   return runWithEventLock(context, key.id, async (context) => {
-    const { event, actor, target } = await requireTarget(context, callerId, key, 'managePayments');
+    const { event, target } = await requireTarget(context, callerId, key, 'managePayments');
     const { amountMinor, status } = refund;
     const isReplay = target.paymentStatus === status && target.refundAmountMinor === amountMinor;
     if (isReplay) return;
 
-    // An organiser who paid before a handover stays in the event after their refund.
-    const endsInRemoval = target.status === 'active' && target.role !== 'organiser';
-    if (endsInRemoval) requireRemovableRole(target, actor);
     validateRefund(target, refund);
 
     await changeParticipant(context, target, {
@@ -85,7 +82,8 @@ export function recordRefund(
         path: `/events/${event.id}`,
       },
     );
-    if (status === 'refunded' && endsInRemoval) {
+    // An organiser who paid before a handover stays in the event after their refund.
+    if (status === 'refunded' && target.status === 'active' && target.role !== 'organiser') {
       await deactivateParticipant(context, event, target, callerId);
     }
   });

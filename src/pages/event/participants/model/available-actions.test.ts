@@ -2,28 +2,32 @@ import { listAvailableActions } from './available-actions';
 
 const PERMISSIONS = {
   member: [],
-  coOrganiser: ['manageParticipants', 'managePayments'],
+  coOrganiser: ['editEvent', 'manageInvites'],
   organiser: ['manageParticipants', 'managePayments', 'changeRoles'],
 };
 const paid = { isPaid: true };
 
 it.each([
   ['member', paid, {}, []],
+  ['coOrganiser', paid, {}, []],
   ['organiser', {}, {}, ['promote', 'handOver', 'remove']],
   ['organiser', {}, { role: 'coOrganiser' }, ['demote', 'handOver', 'remove']],
   ['organiser', paid, { role: 'organiser' }, []],
   ['organiser', {}, { role: 'guest', isPlaceholder: true }, ['shareClaimLink', 'remove']],
-  ['coOrganiser', {}, {}, ['remove']],
-  ['coOrganiser', {}, { role: 'coOrganiser' }, []],
-  ['coOrganiser', {}, { status: 'removed' }, ['readmit']],
-  ['coOrganiser', paid, {}, ['recordPayment', 'remove']],
-  ['coOrganiser', paid, { paymentStatus: 'paid' }, ['recordPayment', 'refund']],
-  ['coOrganiser', paid, { paymentStatus: 'paid', status: 'removed', hasLeft: true }, ['refund']],
+  ['organiser', {}, { status: 'removed' }, ['readmit']],
+  ['organiser', paid, {}, ['recordPayment', 'promote', 'handOver', 'remove']],
   [
-    'coOrganiser',
+    'organiser',
+    paid,
+    { paymentStatus: 'paid' },
+    ['recordPayment', 'promote', 'handOver', 'refund'],
+  ],
+  ['organiser', paid, { paymentStatus: 'paid', status: 'removed', hasLeft: true }, ['refund']],
+  [
+    'organiser',
     { status: 'cancelled' },
     { paymentStatus: 'refundPending' },
-    ['completeRefund', 'changeRefund'],
+    ['completeRefund', 'changeRefund', 'promote', 'handOver'],
   ],
 ])(
   'offers a %s in the event %j for the participant %j: %j',

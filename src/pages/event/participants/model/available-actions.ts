@@ -24,30 +24,22 @@ export function listAvailableActions(event: Event, participant: Participant): Ac
   const isCancelled = event.status === 'cancelled';
   const isOrganiser = role === 'organiser';
   const isRefundPending = paymentStatus === 'refundPending';
-  const isOutranked = role !== 'coOrganiser' || canChangeRoles || !isActive;
   const isAssignable = canChangeRoles && isActive && !isOrganiser && !isPlaceholder;
-  const isRefundable = canManagePayments && isOutranked;
   const isFeeOpen =
     event.isPaid && !isCancelled && (paymentStatus === 'none' || paymentStatus === 'paid');
 
   const availability: Record<ActionName, boolean> = {
     recordPayment: canManagePayments && isFeeOpen && isActive && !isOrganiser,
-    completeRefund: isRefundable && isRefundPending,
-    changeRefund: isRefundable && isRefundPending,
-    withdrawRefund: isRefundable && isRefundPending && !isCancelled,
+    completeRefund: canManagePayments && isRefundPending,
+    changeRefund: canManagePayments && isRefundPending,
+    withdrawRefund: canManagePayments && isRefundPending && !isCancelled,
     shareClaimLink: canManage && isActive && isPlaceholder,
     promote: isAssignable && role !== 'coOrganiser',
     demote: isAssignable && role === 'coOrganiser',
     handOver: isAssignable,
     readmit: canManage && !isActive && !participant.hasLeft && !isCancelled,
-    refund: isRefundable && paymentStatus === 'paid',
-    remove:
-      canManage &&
-      isActive &&
-      !isOrganiser &&
-      isOutranked &&
-      paymentStatus !== 'paid' &&
-      !isRefundPending,
+    refund: canManagePayments && paymentStatus === 'paid',
+    remove: canManage && isActive && !isOrganiser && paymentStatus !== 'paid' && !isRefundPending,
   };
   return (Object.keys(availability) as ActionName[]).filter((name) => availability[name]);
 }
