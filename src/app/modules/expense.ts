@@ -3,6 +3,7 @@ import {
   invalidateLedger,
   useWaitingSettlements,
 } from '@/entities/expense';
+import { LedgerSync } from '@/features/sync-expenses';
 import { subscribeToEventUpdates } from '@/shared/api';
 import { combineSubscriptions } from '@/shared/lib/subscriptions';
 
@@ -80,4 +81,5 @@ export const expenseModule: AppModule = {
       subscribeToEventUpdates('event', invalidateLedger),
       subscribeToEventUpdates('participants', invalidateLedger),
     ),
+  Overlay: LedgerSync,
 };

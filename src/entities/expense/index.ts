@@ -2,6 +2,7 @@ export { changeExpenseOperation } from './api/expense-operations';
 export {
   invalidateLedger,
   useExpensePages,
+  useMyBalances,
   useRecurrences,
   useWaitingSettlements,
   type ExpenseFilter,

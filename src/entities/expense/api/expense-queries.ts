@@ -13,6 +13,7 @@ import {
   getListWaitingSettlementsQueryKey,
   invalidateQueries,
   listExpenses,
+  listMyBalances,
   listRecurrences,
   listWaitingSettlements,
   queryClient,
@@ -20,6 +21,7 @@ import {
   type Expense,
   type ExpensePage,
   type ListExpensesParams,
+  type MyEventBalance,
   type Recurrence,
   type Settlement,
 } from '@/shared/api';
@@ -39,6 +41,13 @@ export function useExpensePages(
     queryKey: getListExpensesQueryKey(eventId, filter),
     fetchPage: (cursor, signal) => listExpenses(eventId, { ...filter, cursor }, undefined, signal),
     isTransient: filter !== undefined,
+  });
+}
+
+export function useMyBalances(): UseInfiniteQueryResult<MyEventBalance[]> {
+  return usePagedQuery({
+    queryKey: getListMyBalancesQueryKey(),
+    fetchPage: (cursor, signal) => listMyBalances({ cursor }, undefined, signal),
   });
 }
 

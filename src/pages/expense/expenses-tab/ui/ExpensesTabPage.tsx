@@ -3,13 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LedgerList, useWaitingSettlements } from '@/entities/expense';
-import {
-  getListMyBalancesQueryKey,
-  listMyBalances,
-  useGetMyBalanceTotals,
-  usePagedQuery,
-} from '@/shared/api';
+import { LedgerList, useMyBalances, useWaitingSettlements } from '@/entities/expense';
+import { useGetMyBalanceTotals } from '@/shared/api';
 import { combineQueries } from '@/shared/lib/combine-queries';
 import {
   EmptyState,
@@ -40,10 +35,7 @@ function TabSkeleton(): ReactNode {
 export function ExpensesTabPage(): ReactNode {
   const { t } = useTranslation('expense');
   const navigation = useNavigation();
-  const eventsQuery = usePagedQuery({
-    queryKey: getListMyBalancesQueryKey(),
-    fetchPage: (cursor, signal) => listMyBalances({ cursor }, undefined, signal),
-  });
+  const eventsQuery = useMyBalances();
   const totalsQuery = useGetMyBalanceTotals();
   const query = combineQueries({
     events: eventsQuery,

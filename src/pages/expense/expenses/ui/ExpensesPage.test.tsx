@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { changeExpenseOperation } from '@/entities/expense';
+import { getGetBalancesQueryKey, queryClient } from '@/shared/api';
 import { outbox } from '@/shared/outbox';
 import { createTestUser, pressButton, renderApp } from '@test/support';
 import { createTestExpense, createTestLedger, createTestPayment } from '@test/support/test-expense';
@@ -46,6 +47,20 @@ describe('Expenses', () => {
     fireEvent.press(await screen.findByRole('radio', { name: 'JPY' }));
 
     expect(screen.getByText('−¥5,000')).toBeOnTheScreen();
+  });
+
+  it('shows the expenses of an event that was never opened while offline', async () => {
+    const { event, mira, path } = await createTestLedger();
+    const app = await renderApp({ user: mira });
+    await waitFor(() => {
+      expect(queryClient.getQueryData(getGetBalancesQueryKey(event.id))).toBeDefined();
+      expect(queryClient.isFetching()).toBe(0);
+    });
+    await app.setOnline(false);
+
+    await app.restart(path);
+
+    expect(await screen.findByText('Groceries')).toBeOnTheScreen();
   });
 
   it('lists an expense once while its entry is still queued after a lost response', async () => {

@@ -1,0 +1,1 @@
+export { LedgerSync } from './ui/LedgerSync';
