@@ -61,6 +61,8 @@ export const common = {
     permission_denied: "You don't have permission to do that.",
     profile_incomplete: 'Finish setting up your profile first.',
     rate_limited: 'Too many attempts. Wait a moment, then try again.',
+    resource_deleted: 'That has just been deleted.',
+    write_conflict: 'Someone else changed this at the same moment. Please try again.',
     staff_required: 'Only Wayfolk staff can do that.',
     database_unavailable: 'Wayfolk is unavailable right now. Please try again in a moment.',
     storage_unavailable: 'Photos and videos are unavailable right now. Please try again later.',

@@ -78,5 +78,5 @@ export const planner = {
     message: "{{reason}} We've kept what we understood so far.",
     edit: 'Edit manually',
   },
-  errors: {},
+  errors: { too_many_stops: 'A plan can have at most {{limit}} stops on the way.' },
 } as const;
