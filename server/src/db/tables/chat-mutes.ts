@@ -1,4 +1,4 @@
-import { pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 
 import { chats } from './chats.ts';
 import { users } from './users.ts';
@@ -13,5 +13,5 @@ export const chatMutes = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
   },
-  (table) => [primaryKey({ columns: [table.chatId, table.userId] })],
+  (table) => [primaryKey({ columns: [table.chatId, table.userId] }), index().on(table.userId)],
 );

@@ -103,7 +103,7 @@ export const readMarkers = pgTable(
      */
     readCount: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.chatId, table.userId] })],
+  (table) => [primaryKey({ columns: [table.chatId, table.userId] }), index().on(table.userId)],
 );
 
 export type ChatRow = typeof chats.$inferSelect;

@@ -3,14 +3,18 @@ import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, NOW } from '../columns.ts';
 import { users } from './users.ts';
 
-export const groups = pgTable('groups', {
-  id: uuid().primaryKey(),
-  ownerId: uuid()
-    .notNull()
-    .references(() => users.id),
-  name: text().notNull(),
-  createdAt: instant().notNull().default(NOW),
-});
+export const groups = pgTable(
+  'groups',
+  {
+    id: uuid().primaryKey(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    name: text().notNull(),
+    createdAt: instant().notNull().default(NOW),
+  },
+  (table) => [index().on(table.ownerId)],
+);
 
 /** Includes the owner. */
 export const groupMembers = pgTable(

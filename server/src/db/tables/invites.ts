@@ -22,7 +22,11 @@ export const invites = pgTable(
     revoked: boolean().notNull().default(false),
     createdAt: instant().notNull().default(NOW),
   },
-  (table) => [index().on(table.eventId), index().on(table.targetGroupId)],
+  (table) => [
+    index().on(table.eventId),
+    index().on(table.authorId),
+    index().on(table.targetGroupId),
+  ],
 );
 
 export type InviteRow = typeof invites.$inferSelect;

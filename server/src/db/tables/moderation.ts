@@ -37,6 +37,7 @@ export const reports = pgTable(
       .on(table.messageId, table.reporterId)
       .where(sql`status = 'open'`),
     index().on(table.messageId),
+    index().on(table.reporterId),
     index().on(table.mediaKey),
   ],
 );

@@ -1,4 +1,5 @@
-import { and, eq, getTableColumns, inArray, isNull, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../db/connection.ts';
 import { messages } from '../../db/tables/chats.ts';
@@ -10,26 +11,39 @@ import type { UserDataRule } from './user-data.ts';
 
 export type OtherParticipant = ParticipantRow & { isPlaceholder: boolean };
 
+/** Includes the events from which the user was removed. */
+function matchUserEvents(eventIdColumn: PgColumn, userId: string): SQL {
+  return sql`${eventIdColumn} in (select event_id from ${participants} where user_id = ${userId})`;
+}
+
+function matchUserRows(rule: UserDataRule, userId: string): SQL | undefined {
+  return and(
+    rule.eventIdColumn && matchUserEvents(rule.eventIdColumn, userId),
+    rule.getCondition?.(userId) ?? eq(rule.column, userId),
+  );
+}
+
 export function selectUserRows(
   db: Database,
-  { column, omittedColumns = [], getCondition }: UserDataRule,
+  rule: UserDataRule,
   userId: string,
 ): Promise<Record<string, unknown>[]> {
+  const { column, omittedColumns = [] } = rule;
   const fields = Object.entries(getTableColumns(column.table)).filter(
     ([, field]) => !omittedColumns.includes(field),
   );
   return db
     .select(Object.fromEntries(fields))
     .from(column.table)
-    .where(getCondition?.(userId) ?? eq(column, userId));
+    .where(matchUserRows(rule, userId));
 }
 
 export async function deleteUserRows(
   db: Database,
-  { column }: UserDataRule,
+  rule: UserDataRule,
   userId: string,
 ): Promise<void> {
-  await db.delete(column.table).where(eq(column, userId));
+  await db.delete(rule.column.table).where(matchUserRows(rule, userId));
 }
 
 export function selectOtherParticipants(
@@ -72,5 +86,8 @@ export async function listMediaAndLocationMessageIds(
 
 export async function detachReceipts(db: Database, userId: string): Promise<void> {
   const ownKeys = db.select({ key: media.key }).from(media).where(eq(media.ownerId, userId));
-  await db.update(expenses).set({ receiptKey: null }).where(inArray(expenses.receiptKey, ownKeys));
+  await db
+    .update(expenses)
+    .set({ receiptKey: null })
+    .where(and(matchUserEvents(expenses.eventId, userId), inArray(expenses.receiptKey, ownKeys)));
 }

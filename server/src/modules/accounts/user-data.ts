@@ -1,7 +1,8 @@
-import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { socialIdentities } from '../../db/tables/auth.ts';
+import { callMembers } from '../../db/tables/calls.ts';
 import { chatMutes } from '../../db/tables/chat-mutes.ts';
 import { messages, readMarkers } from '../../db/tables/chats.ts';
 import { events, participants } from '../../db/tables/events.ts';
@@ -26,6 +27,8 @@ export interface UserDataRule {
   exportName?: string;
   /** Secrets, and other people's data. */
   omittedColumns?: PgColumn[];
+  /** Limits the search to the user's events, in a large table without an index on `column`. */
+  eventIdColumn?: PgColumn;
   /** Replaces the condition `column = userId`. */
   getCondition?(userId: string): SQL | undefined;
 }
@@ -40,12 +43,6 @@ function matchOwnExpense(userId: string): SQL | undefined {
     eq(expenses.authorId, userId),
     and(matchActiveEvent(expenses.eventId, userId), or(eq(expenses.payerId, userId), hasShare)),
   );
-}
-
-/** Names the events too, because the only index of the pings starts with the event. */
-function matchOwnPings(userId: string): SQL | undefined {
-  const eventIds = sql`(select event_id from ${memberLocations} where user_id = ${userId})`;
-  return and(inArray(locationPings.eventId, eventIds), eq(locationPings.userId, userId));
 }
 
 /** Has a rule for every column that refers to a user. A test compares it with the database. */
@@ -86,11 +83,20 @@ export const USER_DATA_RULES: UserDataRule[] = [
   },
   { column: reports.resolverId },
   { column: media.ownerId, exportName: 'media', omittedColumns: [media.objectKey, media.metadata] },
-  { column: expenses.authorId, exportName: 'expenses', getCondition: matchOwnExpense },
+  {
+    column: expenses.authorId,
+    exportName: 'expenses',
+    eventIdColumn: expenses.eventId,
+    getCondition: matchOwnExpense,
+  },
   { column: expenses.payerId },
   { column: ledgerTotals.userId, exportName: 'balances' },
-  { column: settlements.fromId, exportName: 'settlementsSent' },
-  { column: settlements.toId, exportName: 'settlementsReceived' },
+  { column: settlements.fromId, exportName: 'settlementsSent', eventIdColumn: settlements.eventId },
+  {
+    column: settlements.toId,
+    exportName: 'settlementsReceived',
+    eventIdColumn: settlements.eventId,
+  },
   { column: settlements.authorId },
   { column: guests.userId },
   { column: guests.claimedById },
@@ -98,10 +104,11 @@ export const USER_DATA_RULES: UserDataRule[] = [
     column: locationPings.userId,
     isErased: true,
     exportName: 'locationPings',
-    getCondition: matchOwnPings,
+    eventIdColumn: locationPings.eventId,
   },
-  { column: trailChunks.userId, isErased: true },
+  { column: trailChunks.userId, isErased: true, eventIdColumn: trailChunks.eventId },
   { column: memberLocations.userId, isErased: true, exportName: 'locationSharing' },
   { column: sosAlerts.userId, exportName: 'sosAlerts' },
   { column: sosResponses.userId, isErased: true, exportName: 'sosResponses' },
+  { column: callMembers.userId },
 ];
