@@ -22,6 +22,14 @@ it('returns 401 for an unknown bearer token', async () => {
   expect(response).toMatchObject({ status: 401, body: { code: 'not_signed_in' } });
 });
 
+it('forbids caching of a response', async () => {
+  const user = await createTestUser(server);
+
+  const response = await user.api.get('/me').expect(200);
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});
+
 it('returns 422 for malformed JSON', async () => {
   const user = await createTestUser(server);
 

@@ -45,6 +45,8 @@ function createRouteHandler(
   const readBody = createBodyReader(route);
 
   return async (request, response) => {
+    // iOS would keep a cacheable response on disk after sign-out. A handler can override this.
+    response.set('Cache-Control', 'no-store');
     const caller = await authorizeRequest(context, route, request);
     await limitRequest(`${route.rateLimitBucket ?? 'general'}:${caller?.userId ?? request.ip}`);
     await readBody?.(request, response);

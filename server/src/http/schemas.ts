@@ -26,8 +26,8 @@ export const instantSchema = z.string().meta({ format: 'date-time' });
 /** An instant in a request. It is normalised to UTC, so that instants compare as strings. */
 export const instantInputSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine((value) => SUPPORTED_YEAR_PATTERN.test(value), SUPPORTED_YEAR_MESSAGE)
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => new Date(value).toISOString())
+  .refine((value) => SUPPORTED_YEAR_PATTERN.test(value), SUPPORTED_YEAR_MESSAGE);
 
 export const calendarDateSchema = z.iso
   .date()
