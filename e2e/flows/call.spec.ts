@@ -79,3 +79,17 @@ test('restarts ICE behind the return bar after a change of network', async ({ cr
   await expect.poll(getIceUsername, { timeout: 60_000 }).not.toBe(firstIceUsername);
   await expectAudioBetween(mira, jonas);
 });
+
+test('connects after the first offers are lost', async ({ createPhone }) => {
+  const phones = await openChats(createPhone, ['Mira', 'Jonas']);
+  const [mira, jonas] = phones;
+  await pressButton(mira, 'Start a call');
+  await expect(getVisibleText(jonas, 'Call in progress')).toBeVisible();
+  const restoreSocket = await jonas.blockSocket();
+  await pressButton(jonas, 'Join the call with Mira');
+  for (const phone of phones) await expect(getVisibleText(phone, 'Connecting…')).toBeVisible();
+
+  await restoreSocket();
+
+  await expectAudioBetween(mira, jonas);
+});
