@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../context.ts';
 import type { Caller } from '../../http/authentication.ts';
 import { createPushService } from '../notifications/index.ts';
-import { findUnmutedUserIds, type ChatAccess } from './chat-repository.ts';
+import type { ChatAccess } from './chat-repository.ts';
 import type { Message } from './schemas.ts';
 
 function describeMessage(message: Message): string {
@@ -23,14 +23,14 @@ function describeMessage(message: Message): string {
   }
 }
 
-/** Notifies every active participant, except the sender and those who muted the chat. */
+/** Notifies `userIds`, except the sender. */
 export async function sendMessagePush(
   context: ServerContext,
   sender: Caller,
   { chat, title }: ChatAccess,
   message: Message,
+  userIds: string[],
 ): Promise<void> {
-  const userIds = await findUnmutedUserIds(context.db, chat);
   await createPushService(context).send(
     userIds.filter((userId) => userId !== sender.userId),
     chat.parentChatId ? `Side chat · ${title}` : title,

@@ -7,6 +7,7 @@ import type { Caller } from '../../http/authentication.ts';
 import { IdConflictError } from '../../http/errors.ts';
 import { emitToEvent } from '../../realtime/rooms.ts';
 import { requireChatAccess } from './chat-access.ts';
+import { findUnmutedUserIds } from './chat-repository.ts';
 import { buildMessageContent } from './message-content.ts';
 import { sendMessagePush } from './message-push.ts';
 import { findMessage, insertMessage, type NewMessage } from './message-repository.ts';
@@ -35,13 +36,15 @@ export async function postMessage(
   const senderId = caller.userId;
   const access = await requireChatAccess(context, chatId, senderId);
   const { eventId, parentChatId } = access.chat;
+  // This is read before the transaction, to shorten the time for which the chat is locked.
+  const unmutedUserIds = await findUnmutedUserIds(context.db, access.chat);
   try {
     return await runTransaction(context, async (context) => {
       const content = await buildMessageContent(context, eventId, senderId, input);
       const newMessage = { ...input, ...content, chatId, senderId };
       const message = await appendMessage(context, eventId, newMessage);
       if (parentChatId) await incrementReplyCount(context, { id: parentChatId, eventId }, chatId);
-      await sendMessagePush(context, caller, access, message);
+      await sendMessagePush(context, caller, access, message, unmutedUserIds);
       return message;
     });
   } catch (error) {

@@ -1,9 +1,9 @@
-import { and, desc, eq, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, max, ne, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../../db/connection.ts';
 import { definePreparedQuery, getFirstRow } from '../../../db/queries.ts';
 import { events, participants } from '../../../db/tables/events.ts';
-import { ledgerTotals } from '../../../db/tables/expenses.ts';
+import { ledgerTotals, settlements } from '../../../db/tables/expenses.ts';
 import type { LedgerEntry } from './ledger-entries.ts';
 import type {
   Balance,
@@ -11,7 +11,16 @@ import type {
   CurrencyBalance,
   EventBalanceSortKey,
   MyEventBalance,
+  Transfer,
 } from './schemas.ts';
+
+interface LedgerState {
+  /** Ordered by currency, then by join order. */
+  balances: Balance[];
+  /** The settlements that are marked paid and not yet confirmed. */
+  payments: Transfer[];
+  lastSettledAt: string | null;
+}
 
 const isParticipantTotal = and(
   eq(ledgerTotals.eventId, participants.eventId),
@@ -89,27 +98,60 @@ export async function addToLedgerTotals(
   return getFirstRow(await query.execute({ eventId, entries: JSON.stringify(entries) }));
 }
 
-const getBalancesQuery = definePreparedQuery((db) =>
+const balancesColumn = sql<Balance[]>`(
+  select coalesce(
+    json_agg(
+      json_build_object(
+        'userId', user_id,
+        'currency', currency,
+        'amountMinor', balance_minor,
+        'paidMinor', paid_minor,
+        'shareMinor', share_minor,
+        'sentMinor', sent_minor,
+        'receivedMinor', received_minor
+      )
+      order by currency, join_index
+    ),
+    '[]'
+  )
+  from ${ledgerTotals} join ${participants} using (event_id, user_id)
+  where event_id = ${sql.placeholder('eventId')} and ${isUsedTotal}
+)`;
+
+const paymentsColumn = sql<Transfer[]>`coalesce(
+  json_agg(
+    json_build_object(
+      'fromId', ${settlements.fromId},
+      'toId', ${settlements.toId},
+      'currency', ${settlements.currency},
+      'amountMinor', ${settlements.amountMinor}
+    )
+    order by ${settlements.sequence}
+  ) filter (where ${settlements.status} = 'paid'),
+  '[]'
+)`;
+
+const getLedgerStateQuery = definePreparedQuery((db) =>
   db
     .select({
-      userId: ledgerTotals.userId,
-      currency: ledgerTotals.currency,
-      amountMinor: ledgerTotals.balanceMinor,
-      paidMinor: ledgerTotals.paidMinor,
-      shareMinor: ledgerTotals.shareMinor,
-      sentMinor: ledgerTotals.sentMinor,
-      receivedMinor: ledgerTotals.receivedMinor,
+      balances: balancesColumn,
+      payments: paymentsColumn,
+      lastSettledAt: max(settlements.updatedAt),
     })
-    .from(ledgerTotals)
-    .innerJoin(participants, isParticipantTotal)
-    .where(and(eq(ledgerTotals.eventId, sql.placeholder('eventId')), isUsedTotal))
-    .orderBy(ledgerTotals.currency, participants.joinIndex)
-    .prepare('list_balances'),
+    .from(settlements)
+    .where(
+      and(
+        eq(settlements.eventId, sql.placeholder('eventId')),
+        inArray(settlements.status, ['paid', 'confirmed']),
+        isNull(settlements.withdrawnAt),
+      ),
+    )
+    .prepare('get_ledger_state'),
 );
 
-/** Ordered by currency, then by join order. */
-export function listBalances(db: Database, eventId: string): Promise<Balance[]> {
-  return getBalancesQuery(db).execute({ eventId });
+/** Reads one snapshot, so that a payment that is being confirmed is counted exactly once. */
+export async function getLedgerState(db: Database, eventId: string): Promise<LedgerState> {
+  return getFirstRow(await getLedgerStateQuery(db).execute({ eventId }));
 }
 
 export async function countUserTotals(

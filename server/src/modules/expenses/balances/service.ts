@@ -2,11 +2,10 @@ import type { ServerContext } from '../../../context.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../../http/pagination.ts';
 import type { Membership } from '../../access/index.ts';
 import { requireLedgerMember } from '../ledger-access.ts';
-import { getSettlementSummary } from '../settlements/repository.ts';
 import { applyPayments, calculateTransfers } from './calculate-transfers.ts';
 import {
   countOpenBalances,
-  listBalances,
+  getLedgerState,
   listEventBalanceRows,
   sumUserBalances,
 } from './repository.ts';
@@ -24,8 +23,7 @@ export async function getBalances(
   eventId: string,
 ): Promise<Membership & EventBalances> {
   const membership = await requireLedgerMember(context, eventId, userId);
-  const balances = await listBalances(context.db, eventId);
-  const { payments, lastSettledAt } = await getSettlementSummary(context.db, eventId);
+  const { balances, payments, lastSettledAt } = await getLedgerState(context.db, eventId);
   const transfers = calculateTransfers(applyPayments(balances, payments));
   if (membership.participant.status === 'active') {
     return { ...membership, balances, transfers, lastSettledAt: lastSettledAt ?? undefined };

@@ -1,8 +1,8 @@
 import type { ServerContext } from '../../../context.ts';
 import { applyPayments, calculateTransfers } from '../balances/calculate-transfers.ts';
-import { listBalances } from '../balances/repository.ts';
+import { getLedgerState } from '../balances/repository.ts';
 import type { Transfer } from '../balances/schemas.ts';
-import { getSettlementSummary, listProposals, replaceProposalAmounts } from './repository.ts';
+import { listProposals, replaceProposalAmounts } from './repository.ts';
 
 function hasSameParties(first: Transfer, second: Transfer): boolean {
   return (
@@ -30,8 +30,7 @@ export async function listOpenTransfers(
   context: ServerContext,
   eventId: string,
 ): Promise<Transfer[]> {
-  const balances = await listBalances(context.db, eventId);
-  const { payments } = await getSettlementSummary(context.db, eventId);
+  const { balances, payments } = await getLedgerState(context.db, eventId);
   return calculateTransfers(applyPayments(balances, payments));
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, max, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import { NOW } from '../../../db/columns.ts';
 import type { Database } from '../../../db/connection.ts';
@@ -8,43 +8,12 @@ import {
   type NewSettlementRow,
   type SettlementRow,
 } from '../../../db/tables/expenses.ts';
-import type { Transfer } from '../balances/schemas.ts';
 import type { SettlementUpdate } from './schemas.ts';
 
 const isEventSettlement = and(
   eq(settlements.eventId, sql.placeholder('eventId')),
   isNull(settlements.withdrawnAt),
 );
-
-const getSummaryQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      lastSettledAt: max(settlements.updatedAt),
-      payments: sql<Transfer[]>`coalesce(
-        json_agg(
-          json_build_object(
-            'fromId', ${settlements.fromId},
-            'toId', ${settlements.toId},
-            'currency', ${settlements.currency},
-            'amountMinor', ${settlements.amountMinor}
-          )
-          order by ${settlements.sequence}
-        ) filter (where ${settlements.status} = 'paid'),
-        '[]'
-      )`,
-    })
-    .from(settlements)
-    .where(and(isEventSettlement, inArray(settlements.status, ['paid', 'confirmed'])))
-    .prepare('get_settlement_summary'),
-);
-
-/** `payments` are the settlements that are marked paid and not yet confirmed. */
-export async function getSettlementSummary(
-  db: Database,
-  eventId: string,
-): Promise<{ payments: Transfer[]; lastSettledAt: string | null }> {
-  return getFirstRow(await getSummaryQuery(db).execute({ eventId }));
-}
 
 const getProposalsQuery = definePreparedQuery((db) =>
   db
