@@ -31,5 +31,14 @@ const storedRoads = roads.map(({ line, ...road }): StoredRoad => ({
   polyline: encodePolyline(line),
 }));
 
-await writeCompressedJson(LAND_MASK_FILE_NAME, landMask);
+// The server's straight lines are longer than the gaps closed above, so glaciers also block them.
+const glaciers = await readNaturalEarthLayer(
+  directories.naturalEarth,
+  'physical/ne_10m_glaciated_areas',
+);
+const iceFreeLandMask = buildLandMask(
+  [...land, ...lakes, ...glaciers].flatMap(({ lines }) => lines),
+);
+
+await writeCompressedJson(LAND_MASK_FILE_NAME, iceFreeLandMask);
 await writeCompressedJson(ROADS_FILE_NAME, storedRoads);

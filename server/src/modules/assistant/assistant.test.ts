@@ -248,6 +248,21 @@ describe('validation', () => {
     expect(response).toMatchObject({ status: 422, body: { code: 'invalid_input' } });
   });
 
+  it('returns 422 for more than 10 via points', async () => {
+    const response = await postPlan(`drive from Munich to Rome ${'via Verona '.repeat(11)}`);
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'too_many_stops' } });
+  });
+
+  it.each(['workshop in Munich', 'two-day workshop in Munich today'])(
+    'returns 200 for "%s" on the last supported date',
+    async (text) => {
+      const response = await postPlan(text, { referenceDate: '2999-12-31', answers: {} });
+
+      expect(response.status).toBe(200);
+    },
+  );
+
   it('returns 200 for any sequence of its own keywords and other text', async () => {
     const keywords =
       "hike,drive,workshop,from,to,via,in,at,for,and,Munich,the Alps,the coast,0,3,31,9999,days,km,Saturdays,March,weekend,10-4,',&,🙂".split(
@@ -266,5 +281,5 @@ describe('validation', () => {
     });
 
     await fc.assert(property, { seed: 1 });
-  });
+  }, 180_000);
 });

@@ -1,5 +1,6 @@
 import type { Dayjs } from 'dayjs';
 
+import { calendarDateSchema } from '../../http/schemas.ts';
 import { formatDate, FRIDAY, getWeekdayOnOrAfter, SATURDAY } from './calendar.ts';
 import type { ParsedRequest } from './parsing/parse-request.ts';
 import type { Schedule } from './schedule.ts';
@@ -18,8 +19,10 @@ export function isQuestion(result: object | undefined): result is Question {
   return result !== undefined && 'reason' in result;
 }
 
-function toDateOption(date: Dayjs): Option {
-  return { answers: { startDate: formatDate(date) } };
+/** Returns no option for a date that the API would not accept as an answer. */
+function toDateOptions(date: Dayjs): Option[] {
+  const startDate = formatDate(date);
+  return calendarDateSchema.safeParse(startDate).success ? [{ answers: { startDate } }] : [];
 }
 
 /** Offers each day of a short period, and otherwise the usual starting weekday of each week. */
@@ -55,14 +58,14 @@ function findStartDateQuestion(
 
   const field = 'startDate';
   const { conflictingDates, vaguePeriod } = parsed.dates;
-  const options = suggestDates(parsed, schedule.dayCount ?? 1, today).map(toDateOption);
+  const options = suggestDates(parsed, schedule.dayCount ?? 1, today).flatMap(toDateOptions);
   if (start) return { field, reason: 'past', options };
   if (conflictingDates) {
     const futureDates = conflictingDates.filter((date) => !date.isBefore(today));
     return {
       field,
       reason: 'ambiguous',
-      options: futureDates.slice(0, DATE_OPTION_COUNT).map(toDateOption),
+      options: futureDates.slice(0, DATE_OPTION_COUNT).flatMap(toDateOptions),
     };
   }
   return {

@@ -14,6 +14,7 @@ import { directionsSchema } from '../geo/index.ts';
 export const MAX_DAY_COUNT = 30;
 export const MAX_GROUP_SIZE = 500;
 export const MAX_VIA_COUNT = 10;
+export const MAX_SUBJECT_LENGTH = 200;
 export const MAX_TITLE_LENGTH = 80;
 
 function isLocale(tag: string): boolean {
@@ -33,7 +34,12 @@ const answersSchema = z
     origin: placeSchema,
     destination: placeSchema,
     via: z
-      .array(z.object({ subject: createTextSchema(1, 200), place: placeSchema.optional() }))
+      .array(
+        z.object({
+          subject: createTextSchema(1, MAX_SUBJECT_LENGTH),
+          place: placeSchema.optional(),
+        }),
+      )
       .max(MAX_VIA_COUNT)
       .describe("One entry for each question's subject. Without a place, the stop is left out."),
     startDate: calendarDateSchema,
@@ -99,7 +105,7 @@ const summarySchema = z
     title: z.string(),
     timezone: z.string(),
     origin: placeSchema.optional(),
-    startDate: calendarDateSchema.optional(),
+    startDate: z.iso.date().optional(),
     startTime: timeOfDaySchema.optional(),
     dayCount: z.int().optional(),
     groupSize: z.int().optional(),
@@ -124,7 +130,7 @@ export type DraftLeg = z.infer<typeof legSchema>;
 const daySchema = z
   .object({
     dayIndex: z.int(),
-    date: calendarDateSchema,
+    date: z.iso.date(),
     startTime: timeOfDaySchema,
     stops: z.array(stopSchema),
     legs: z.array(legSchema).describe('legs[i] joins stops[i] and stops[i + 1]'),

@@ -30,7 +30,7 @@ export { findRoute } from './roads/find-route.ts';
 export { hasLandConnection } from './roads/road-network.ts';
 export { getRoutePoint, joinRoutes, toDirections, type Route } from './roads/route.ts';
 export { sumTravelCosts } from './roads/travel-model.ts';
-export { directionsSchema, type Directions } from './schemas.ts';
+export { directionsSchema } from './schemas.ts';
 export { listTreks, type Trek } from './treks/trek-catalog.ts';
 export { estimateWalk, findTrekDirections } from './treks/walking.ts';
 

@@ -33,7 +33,6 @@ const placeSearchResultSchema = z
     timezone: z.string(),
   })
   .meta({ id: 'PlaceSearchResult' });
-export type PlaceSearchResult = z.infer<typeof placeSearchResultSchema>;
 
 export const placeSearchPageSchema = createPageSchema(placeSearchResultSchema, 'PlaceSearchPage');
 

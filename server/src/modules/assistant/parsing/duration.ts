@@ -1,26 +1,26 @@
 import type { Scanner } from './scanner.ts';
-import { NUMBER, parseNumber, pattern, WEEKDAY } from './vocabulary.ts';
+import { NUMBER, parseNumber, buildPattern, WEEKDAY } from './vocabulary.ts';
 
 const UNIT_DAY_COUNTS: Record<string, number> = { d: 1, n: 1, w: 7, f: 14, m: 30 };
 const METRES_PER_MILE = 1609;
 
 const UNIT = String.raw`(?:(?:day|night|week|wk|fortnight|month)s?|(?<=\d)[dnw])`;
-const AMOUNT_PATTERN = pattern`\b(for |over )?(?:about |around )?(?:${NUMBER} ?(?:-|to|or) ?(?=\d))?(${NUMBER}|a few|an?|all|the whole)[ -]?(?:full |whole |nice )?(${UNIT})(?:[ -]long)?(?![a-z])`;
+const AMOUNT_PATTERN = buildPattern`\b(for |over )?(?:about |around )?(?:${NUMBER} ?(?:-|to|or) ?(?=\d))?(${NUMBER}|a few|an?|all|whole|full(?= week))[ -]?(?:full |whole |nice )?(${UNIT})(?:[ -]long)?(?![a-z])`;
 const IDIOM_DAY_COUNTS: [RegExp, number][] = [
-  [pattern`\bweek-? ?long\b`, 7],
-  [pattern`\bovernight(?:er)?\b(?! (?:in|at|stop))`, 2],
+  [buildPattern`\bweek-? ?long\b`, 7],
+  [buildPattern`\bovernight(?:er)?\b(?! (?:in|at|stop))`, 2],
   [
-    pattern`\b(?:day(?=[ -](?:trip|hike|trek|walk|ride|tour|out))|(?:full|same|single)[ -]day|for the day)\b`,
+    buildPattern`\b(?:day(?=[ -](?:trip|hike|trek|walk|ride|tour|out))|(?:full|same|single)[ -]day|for the day)\b`,
     1,
   ],
 ];
 /** The amount is a distance from another date, as in "in 3 days" or "two weeks after Easter". */
-const OFFSET_PREFIX_PATTERN = pattern`\b(?:in|within|next|coming|last|past|every|(?:once|twice|times|km|miles)) $`;
-const OFFSET_SUFFIX_PATTERN = pattern`^(?:'s?)? (?:time|ago|later|after|before|from (?:now|today|tomorrow))\b`;
-const WEEKDAY_OFFSET_SUFFIX_PATTERN = pattern`^ (?:from|on) ${WEEKDAY}\b(?!,? \d)`;
+const OFFSET_PREFIX_PATTERN = buildPattern`\b(?:in|within|next|coming|last|past|every|(?:once|twice|times|km|miles)) $`;
+const OFFSET_SUFFIX_PATTERN = buildPattern`^(?:'s?)? (?:time|ago|later|after|before|from (?:now|today|tomm?orr?ow|tmrw?))\b`;
+const WEEKDAY_OFFSET_SUFFIX_PATTERN = buildPattern`^ (?:from|on) ${WEEKDAY}\b(?!,? \d)`;
 /** "Chicago to Denver in 5 days" gives the length of the trip. */
-const ROUTE_PREFIX_PATTERN = pattern`\bto (?!go|leave|start)[^|;,.]+ in $`;
-const DISTANCE_PATTERN = pattern`(?<!within |under |[\d.,])\b(\d{1,4}(?:[.,]\d)?)[ -]?(k|kms?|kilomet(?:re|er)s?|mi|miles?)\b(?! (?:a|per) day| away)`;
+const ROUTE_PREFIX_PATTERN = buildPattern`\bto (?!go|leave|start)[^|;,.]+ in $`;
+const DISTANCE_PATTERN = buildPattern`(?<!within |under |[\d.,])\b(\d{1,4}(?:[.,]\d)?)[ -]?(k|kms?|kilomet(?:re|er)s?|mi|miles?)\b(?! (?:a|per) day| away)`;
 
 function isDateOffset(text: string, match: RegExpExecArray): boolean {
   const [phrase, preposition, , unit = ''] = match;
@@ -42,7 +42,7 @@ export function readDayCount(scanner: Scanner): number | undefined {
   );
   const dayCounts = amounts.map(({ 0: phrase, 2: amount = '', 3: unit = '', index }) => {
     scanner.consumeRange(index, index + phrase.length);
-    const count = parseNumber(amount.replace(/a few/i, '3').replace(/all|the whole/i, '1'));
+    const count = parseNumber(amount.replace(/a few/i, '3').replace(/all|whole|full/i, '1'));
     const unitLetter = unit.charAt(0).toLowerCase();
     return count * UNIT_DAY_COUNTS[unitLetter]! + (unitLetter === 'n' ? 1 : 0);
   });

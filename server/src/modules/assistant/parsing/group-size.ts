@@ -1,16 +1,16 @@
 import type { Scanner } from './scanner.ts';
-import { NUMBER, parseNumber, pattern } from './vocabulary.ts';
+import { NUMBER, parseNumber, buildPattern } from './vocabulary.ts';
 
 const COMPANIONS =
   '(?:friends?|mates?|buddies|others?|colleagues?|co-?workers?|cousins?|kids?|child(?:ren)?)';
 const PEOPLE = `(?:${COMPANIONS}|people|persons?|ppl|pax|folks|adults?|guests?|guys|girls|members|participants|attendees|delegates|students|beginners|riders|bikers|hikers|trekkers|travell?ers|engineers|developers|seats|of us)`;
 
-const GROUP_PATTERN = pattern`\b(?:group|party|team|family|class|cohort|crew) of (?:about |around )?(${NUMBER})\b(?: ${PEOPLE}\b)?`;
-const COUNT_PATTERN = pattern`\b(with (?:my )?|(?:me|myself) (?:and|\+|plus) )?(?:about |around |up to )?(${NUMBER})[ -]?(?:of my )?(${PEOPLE}|couples)\b`;
-const BARE_COUNT_PATTERN = pattern`\b(?:for|we are|we're|we'll be) (${NUMBER})(?= ?(?:$|[,;!|]|\.(?!\d))| (?:from|on|in|at|next|this|starting|to \D))`;
-const PAIR_PATTERN = pattern`\b(?:(?:with|me and) my (?:wife|husband|partner|girlfriend|boyfriend)(?! and)|my \w+ and (?:i|me)(?<!s and \w+))\b`;
-const SOLO_PATTERN = pattern`\b(?:solo|alone|just me|by myself)\b`;
-const COMPANIONS_PATTERN = pattern`^${COMPANIONS}$`;
+const GROUP_PATTERN = buildPattern`\b(?:group|party|team|family|class|cohort|crew) of (?:about |around )?(${NUMBER})\b(?: ${PEOPLE}\b)?`;
+const COUNT_PATTERN = buildPattern`\b(with (?:my )?|(?:me|myself) (?:and|\+|plus) )?(?:about |around |up to )?(${NUMBER})[ -]?(?:of my )?(${PEOPLE}|couples)\b`;
+const BARE_COUNT_PATTERN = buildPattern`\b(?:for|we are|we're|we'll be) (${NUMBER})(?= ?(?:$|[,;!|]|\.(?!\d))| (?:from|on|in|at|next|this|starting|to \D))`;
+const PAIR_PATTERN = buildPattern`\b(?:(?:with|me and) my (?:wife|husband|partner|girlfriend|boyfriend)(?! and)|my \w+ and (?:i|me)(?<!s and \w+))\b`;
+const SOLO_PATTERN = buildPattern`\b(?:solo|alone|just me|by myself)\b`;
+const COMPANIONS_PATTERN = buildPattern`^${COMPANIONS}$`;
 
 /** Adds up phrases such as "4 adults and 2 kids". "With 3 friends" includes the speaker. */
 function sumHeadCounts(scanner: Scanner): number {

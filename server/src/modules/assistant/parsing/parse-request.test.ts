@@ -60,6 +60,10 @@ describe('start date', () => {
     ['the 20th of next month', '2027-02-20'],
     ['the last Friday in May', '2027-05-28'],
     ['the first weekend of June', '2027-06-05'],
+    ['May twenty nine', '2027-05-29'],
+    ['next week, maybe on Tuesday', '2027-01-12'],
+    ['1/5-7/5/2028', '2028-05-01'],
+    ['the third week of March', '2027-03-15'],
     ['Good Friday', '2027-03-26'],
     ['the Friday after Easter', '2027-04-02'],
     ['€12 December 27', '2027-12-27'],
@@ -83,7 +87,7 @@ describe('start date', () => {
     },
   );
 
-  it.each(['Friday 6 March', 'Friday or Saturday'])(
+  it.each(['Friday 6 March', 'Friday or Saturday', 'w/c 9 March'])(
     'reads "%s" as two conflicting dates',
     (phrase) => {
       expect(parseText(`hike ${phrase}`).dates.conflictingDates).toHaveLength(2);

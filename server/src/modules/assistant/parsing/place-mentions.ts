@@ -1,7 +1,7 @@
 import type { Landscape } from '../../geo/index.ts';
 import { JOURNEY_WORD, ROAD_TRIP_WORD, TREK_WORD } from './plan-type.ts';
 import type { Scanner } from './scanner.ts';
-import { pattern } from './vocabulary.ts';
+import { buildPattern } from './vocabulary.ts';
 
 /** `location` follows "in" or "around". `bare` has no preposition, as in "Tuscany road trip". */
 type MentionRole = 'origin' | 'destination' | 'via' | 'location' | 'venue' | 'bare';
@@ -30,22 +30,24 @@ const ROLE_WORDS: [MentionRole, string][] = [
   ],
   ['venue', 'at'],
 ];
-const ROLE_PATTERNS = ROLE_WORDS.map(([role, words]) => [role, pattern`^(?:${words})$`] as const);
+const ROLE_PATTERNS = ROLE_WORDS.map(
+  ([role, words]) => [role, buildPattern`^(?:${words})$`] as const,
+);
 
 /** Words that end a place's name. */
 const STOP_WORD = `${TREK_WORD}|${ROAD_TRIP_WORD}|${JOURNEY_WORD}|with|for|on|by|then|but|because|so|where|when|please|maybe|sometime|starting|start|returning|back|coming|we|we'd|we'll|i|i'd|i'll|let's|lets|plan|planning|organi[sz]e|want|go|going|head|heading|(?:long )?weekend|holiday|vacation|camping|between|until|during|every|this|next|only`;
 /** A hyphen joins the words of a name, as in "Stow-on-the-Wold". */
-const SEPARATOR_PATTERN = pattern`((?<![-'])\b(?:${ROLE_WORDS.map(([, words]) => words).join('|')}|${STOP_WORD})\b(?![-'])|[|;:!?()"]+|(?<!\b(?:st|ste|mt|ft|[a-z]))\.| - )`;
+const SEPARATOR_PATTERN = buildPattern`((?<![-'])\b(?:${ROLE_WORDS.map(([, words]) => words).join('|')}|${STOP_WORD})\b(?![-'])|[|;:!?()"]+|(?<!\b(?:st|ste|mt|ft|[a-z]))\.| - )`;
 const INFINITIVE_PATTERN = new RegExp(
-  pattern`\b(?:want|wants|like|love|need|plan|planning|hoping|looking|have|trying) to\b`,
+  buildPattern`\b(?:want|wants|like|love|need|plan|planning|hoping|looking|have|trying) to\b`,
   'gi',
 );
 const EDGE_PATTERN = new RegExp(
-  pattern`^(?:[\s,&-]|(?:and|an?|do|doing)\b)+|(?:[\s,&-]|\b(?:and|an?|the|of|or))+$`,
+  buildPattern`^(?:[\s,&-]|(?:and|an?|do|doing)\b)+|(?:[\s,&-]|\b(?:and|an?|the|of|or))+$`,
   'gi',
 );
-const HOME_PATTERN = pattern`^(?:(?:the|my|our) )?(?:city|town|home|hometown|home (?:town|city)|here|place|house|office)$`;
-const MEETUP_PATTERN = pattern`\b(?:meet(?:ing)?(?:[ -]?up)?(?: point)?|pick[ -]?up)[ |:]+(?:is )?(?:at|outside|in front of) ([^|,;.!]+?)(?= (?:on|at|in|for|with|from|to|and|then)\b| ?[|,;.!]|$)`;
+const HOME_PATTERN = buildPattern`^(?:(?:the|my|our) )?(?:city|town|home|hometown|home (?:town|city)|here|place|house|office)$`;
+const MEETUP_PATTERN = buildPattern`\b(?:meet(?:ing)?(?:[ -]?up)?(?: point)?|pick[ -]?up)[ |:]+(?:is )?(?:at|outside|in front of) ([^|,;.!]+?)(?= (?:on|at|in|for|with|from|to|and|then)\b| ?[|,;.!]|$)`;
 
 const LANDSCAPE_WORDS: Record<Landscape, string> = {
   mountains: 'mountains?|mtns|peaks|snow|alpine',
@@ -58,7 +60,7 @@ const LANDSCAPE_PATTERNS = Object.entries(LANDSCAPE_WORDS).map(
   ([landscape, words]) =>
     [
       landscape as Landscape,
-      pattern`^(?:(?:the|some|nearby|nearest|closest|nice|quiet|scenic|easy|short|quick|relaxing|snowy) )*(?:${words})(?: nearby| somewhere)?$`,
+      buildPattern`^(?:(?:the|some|nearby|nearest|closest|nice|quiet|scenic|easy|short|quick|relaxing|snowy) )*(?:${words})(?: nearby| somewhere)?$`,
     ] as const,
 );
 

@@ -1,6 +1,6 @@
 import type { PlanType } from '../schemas.ts';
 import type { Scanner } from './scanner.ts';
-import { pattern } from './vocabulary.ts';
+import { buildPattern } from './vocabulary.ts';
 
 export const CONFERENCE_WORD =
   '(?:conference|symposium|convention|congress|(?<!the |to )summit(?! (?:trek|hike|of)))';
@@ -12,22 +12,22 @@ export const ROAD_TRIP_WORD =
 export const JOURNEY_WORD = '(?:trip|getaway|tour(?:ing)?|escape|journey|excursion|safari)';
 
 const TYPE_PATTERNS: [PlanType, RegExp][] = [
-  ['workshop', pattern`\b(?:${TREK_WORD} |${ROAD_TRIP_WORD} )?${WORKSHOP_WORD}\b`],
-  ['trek', pattern`\b${TREK_WORD}\b(?! tour)`],
-  ['roadTrip', pattern`\b${ROAD_TRIP_WORD}\b`],
+  ['workshop', buildPattern`\b(?:${TREK_WORD} |${ROAD_TRIP_WORD} )?${WORKSHOP_WORD}\b`],
+  ['trek', buildPattern`\b${TREK_WORD}\b(?! tour)`],
+  ['roadTrip', buildPattern`\b${ROAD_TRIP_WORD}\b`],
   [
     'family',
-    pattern`\bfamily (?:reunion|gathering|get-together|dinner|lunch|picnic|holiday|vacation|weekend|visit|day|christmas|party)\b`,
+    buildPattern`\bfamily (?:reunion|gathering|get-together|dinner|lunch|picnic|holiday|vacation|weekend|visit|day|christmas|party)\b`,
   ],
   [
     'other',
-    pattern`\b(?:(?<!for |after |before )(?:dinner|lunch|brunch)|party(?! of)|wedding|picnic|bbq|barbecue|reunion|concert|festival|(?:games?|movie|quiz) night|drinks|potluck|housewarming|offsite|retreat|fly(?:ing)?|flight)\b(?! (?:${TREK_WORD}|${ROAD_TRIP_WORD}))`,
+    buildPattern`\b(?:(?<!for |after |before )(?:dinner|lunch|brunch)|party(?! of)|wedding|picnic|bbq|barbecue|reunion|concert|festival|(?:games?|movie|quiz) night|drinks|potluck|housewarming|offsite|retreat|fly(?:ing)?|flight)\b(?! (?:${TREK_WORD}|${ROAD_TRIP_WORD}))`,
   ],
 ];
-const JOURNEY_PATTERN = pattern`\b(?:${JOURNEY_WORD}|one[ -]way|via|and back|from [a-z]+)\b|^[^\d]{3,30} to [a-z]`;
-const FAMILY_PATTERN = pattern`\bfamily\b`;
-const ONE_WAY_PATTERN = pattern`\b(?:one[ -]?way|no return|not coming back|fly(?:ing)? (?:back|home))\b`;
-const ROUND_TRIP_PATTERN = pattern`\b(?:round[ -]?trip|return trip|(?:there )?and (?:back|return)|loop)\b`;
+const JOURNEY_PATTERN = buildPattern`\b(?:${JOURNEY_WORD}|one[ -]way|via|and back|from [a-z]+)\b|^[^\d]{3,30} to [a-z]`;
+const FAMILY_PATTERN = buildPattern`\bfamily\b`;
+const ONE_WAY_PATTERN = buildPattern`\b(?:one[ -]?way|no return|not coming back|fly(?:ing)? (?:back|home))\b`;
+const ROUND_TRIP_PATTERN = buildPattern`\b(?:round[ -]?trip|return trip|(?:there )?and (?:back|return)|loop)\b`;
 
 /** Returns the type that the text names first. */
 export function findStatedType(text: string): PlanType | undefined {

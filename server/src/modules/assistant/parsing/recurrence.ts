@@ -1,16 +1,16 @@
 import { SATURDAY } from '../calendar.ts';
 import type { Scanner } from './scanner.ts';
-import { NUMBER, parseNumber, parseWeekday, pattern, WEEKDAY } from './vocabulary.ts';
+import { NUMBER, parseNumber, parseWeekday, buildPattern, WEEKDAY } from './vocabulary.ts';
 
 const SUNDAY = 0;
 const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];
 
 const DAY_NAME = `(?:${WEEKDAY}|weekend|weekday)`;
 const DAY_LIST = String.raw`${DAY_NAME}s?(?:(?:,? and |, ?| ?[&/] ?)${DAY_NAME}s?)*`;
-const COUNTED_PATTERN = pattern`(?<!in |[\d/.:-])\b(?:for |over )?(${NUMBER}) (?:consecutive |(alternate) )?((?=\w+(?:day|end)s)${DAY_LIST})\b(?! from now)`;
-const REPEATED_PATTERN = pattern`\b(?:(?:every|each) (other |second )?|(alternate) |(?<!${NUMBER} )(?=\w+(?:day|end)s\b))(${DAY_LIST})\b`;
-const INTERVAL_PATTERN = pattern`\b(?:(fortnightly|biweekly|every (?:other|two|2) weeks?)|weekly|every week|once a week)\b`;
-const SESSION_COUNT_PATTERN = pattern`\b(?:for |over )?(${NUMBER})[ |-]+(?:sessions?|classes|lessons|parts?)\b`;
+const COUNTED_PATTERN = buildPattern`(?<!in |[\d/.:-])\b(?:for |over )?(${NUMBER}) (?:consecutive |(alternate) )?((?=\w+(?:day|end)s)${DAY_LIST})\b(?! from now)`;
+const REPEATED_PATTERN = buildPattern`\b(?:(?:every|each) (other |second )?|(alternate) |(?<!${NUMBER} )(?=\w+(?:day|end)s\b))(${DAY_LIST})\b`;
+const INTERVAL_PATTERN = buildPattern`\b(?:(fortnightly|biweekly|every (?:other|two|2) weeks?)|weekly|every week|once a week)\b`;
+const SESSION_COUNT_PATTERN = buildPattern`\b(?:for |over )?(${NUMBER})[ |-]+(?:sessions?|classes|lessons|parts?)\b`;
 const WEEKDAY_PATTERN = new RegExp(WEEKDAY, 'gi');
 
 export interface Recurrence {

@@ -1,6 +1,6 @@
 import { MAX_TITLE_LENGTH, type PlanType } from '../schemas.ts';
 import type { Scanner } from './scanner.ts';
-import { pattern } from './vocabulary.ts';
+import { buildPattern } from './vocabulary.ts';
 
 const DEFAULT_SUBJECTS: Record<PlanType, string> = {
   roadTrip: 'road trip',
@@ -10,9 +10,9 @@ const DEFAULT_SUBJECTS: Record<PlanType, string> = {
   other: 'get-together',
 };
 
-const LEAD_IN_PATTERN = pattern`^(?:[\s|,;:-]|(?:please|can you|could you|help me|let'?s|(?:i|we)(?:'d|'m|'re| am| are| would)?|want|like|need|to|plan(?:ning)?|organi[sz](?:e|ing)|host(?:ing)?|run(?:ning)?(?= an?\b)|hav(?:e|ing)|set up|create|schedule|do|on|for|an?|the)\b(?![-']))*`;
-const SUBJECT_END_PATTERN = pattern`[|,;:!?(]|\.(?: |$)| - |\b(?<!-)(?:in|at|from|near|with|starting|beginning|every|between|over)\b(?!-)`;
-const TRAILING_WORDS_PATTERN = pattern`(?:\s|\b(?:on|for|the|this|next|of|and|an?))+$`;
+const LEAD_IN_PATTERN = buildPattern`^(?:[\s|,;:-]|(?:please|can you|could you|help me|let'?s|(?:i|we)(?:'d|'m|'re| am| are| would)?|want|like|need|to|plan(?:ning)?|organi[sz](?:e|ing)|host(?:ing)?|run(?:ning)?(?= an?\b)|hav(?:e|ing)|set up|create|schedule|do|on|for|an?|the)\b(?![-']))*`;
+const SUBJECT_END_PATTERN = buildPattern`[|,;:!?(]|\.(?: |$)| - |\b(?<!-)(?:in|at|from|near|with|starting|beginning|every|between|over)\b(?!-)`;
+const TRAILING_WORDS_PATTERN = buildPattern`(?:\s|\b(?:on|for|the|this|next|of|and|an?))+$`;
 
 /** Returns what the text calls the event, such as "pottery workshop for beginners". */
 export function readSubject(scanner: Scanner, type: PlanType): string {

@@ -5,7 +5,7 @@ import {
   MONTH,
   NUMBER,
   parseNumber,
-  pattern,
+  buildPattern,
   RANGE_WORD,
   WEEKDAY,
 } from './vocabulary.ts';
@@ -34,11 +34,11 @@ const NOT_A_TIME = String.raw`(?![\w/]|[.:-]\d|(?<!m\.?|:\d\d)[ -](?:(?:of |in )
 /** "March 10 to 14" and "on 4-22" are dates, but "6 March 10 to 4" ends in times. */
 const NOT_AFTER_DATE_WORD = String.raw`(?<!\b(?:on|the) |(?<!${DAY_OF_MONTH} (?:of )?)\b${MONTH}[. -]+)`;
 
-const RANGE_PATTERN = pattern`(?:\b(?:from|between) )?${NOT_IN_NUMBER}${NOT_AFTER_DATE_WORD}(${CLOCK}) ?(?:${RANGE_WORD}|(?<=between \S+ )and) ?(${CLOCK})${NOT_A_TIME}`;
-const TIME_PATTERN = pattern`(?:(?:\b(?:at|around|by|from)|@) ?)?${NOT_IN_NUMBER}((?=\d+(?:[:h]\d\d|(?:\.\d\d)?${MERIDIEM}| o'?clock))${CLOCK}|(?<=\bat |@ ?)${CLOCK})${NOT_A_TIME}(?: o'?clock)?`;
-const END_TIME_PATTERN = pattern`\b(?:till?|until|(?:back|home|end\w*|finish\w*) (?:by|at)) ((?=\d+(?::|${MERIDIEM})|noon|midnight)${CLOCK})`;
-const LENGTH_PATTERN = pattern`(?<!within |under |than |\d\.)\b(?:for )?(\d+\.\d+|${NUMBER}|an)[ -]?(?:hours?|hrs?)\b(?! (?:drive|away))|\bhalf[ -](?:a )?day\b`;
-const DAY_PART_PATTERN = pattern`\b(?:in the |at )?(dawn|sunrise|(?:early )?morning|noon|midday|afternoon|after work|evening|(?<=(?:${WEEKDAY}s?|tomorrow|at) )night)s?\b`;
+const RANGE_PATTERN = buildPattern`(?:\b(?:from|between) )?${NOT_IN_NUMBER}${NOT_AFTER_DATE_WORD}(${CLOCK}) ?(?:${RANGE_WORD}|(?<=between \S+ )and) ?(${CLOCK})${NOT_A_TIME}`;
+const TIME_PATTERN = buildPattern`(?:(?:\b(?:at|around|by|from)|@) ?)?${NOT_IN_NUMBER}((?=\d+(?:[:h]\d\d|(?:\.\d\d)?${MERIDIEM}| o'?clock))${CLOCK}|(?<=\bat |@ ?)${CLOCK})${NOT_A_TIME}(?: o'?clock)?`;
+const END_TIME_PATTERN = buildPattern`\b(?:till?|until|(?:back|home|end\w*|finish\w*) (?:by|at)) ((?=\d+(?::|${MERIDIEM})|noon|midnight)${CLOCK})`;
+const LENGTH_PATTERN = buildPattern`(?<!within |under |than |\d\.)\b(?:for )?(\d+\.\d+|${NUMBER}|an)[ -]?(?:hours?|hrs?)\b(?! (?:drive|away))|\bhalf[ -](?:a )?day\b`;
+const DAY_PART_PATTERN = buildPattern`\b(?:in the |at )?(dawn|sunrise|(?:early )?morning|noon|midday|afternoon|after work|evening|(?<=(?:${WEEKDAY}s?|tomorrow|at) )night)s?\b`;
 
 /** Minutes after midnight. An end on the next day is above MINUTES_PER_DAY. */
 export interface Times {

@@ -17,7 +17,7 @@ export const DAY_OF_MONTH = String.raw`\d{1,2}(?:st|nd|rd|th)?`;
 export const RANGE_WORD = '(?:-|to|till?|until|through|thru)';
 
 /** A template tag for a case-insensitive expression. Its `\b` also treats "ü" as a letter. */
-export function pattern(strings: TemplateStringsArray, ...sources: string[]): RegExp {
+export function buildPattern(strings: TemplateStringsArray, ...sources: string[]): RegExp {
   const wordCharacter = String.raw`[\w\u00c0-\u024f]`;
   const boundary = `(?:(?<!${wordCharacter})|(?!${wordCharacter}))`;
   return new RegExp(String.raw(strings, ...sources).replaceAll(String.raw`\b`, boundary), 'i');

@@ -60,7 +60,7 @@ export function calculateLandscapeFit(
 ): number {
   const getProximity = (distanceKm: number | null): number =>
     Math.max(0, 1 - (distanceKm ?? Infinity) / 20);
-  const fits: Record<Landscape, number> = {
+  const fitByLandscape: Record<Landscape, number> = {
     mountains: Math.min(1, (candidate.reliefM + candidate.elevationM) / 2500),
     hills: Math.min(1, candidate.reliefM / 600),
     coast: getProximity(candidate.coastDistanceKm),
@@ -69,7 +69,7 @@ export function calculateLandscapeFit(
   };
   if (!landscape) return 0;
   return (
-    (fits[landscape] +
+    (fitByLandscape[landscape] +
       Number(candidate.highlight?.region.landscapes.includes(landscape) ?? false)) /
     2
   );
@@ -92,20 +92,20 @@ function calculateDrivePenalty(driveHours: number, { idealHours, maxHours }: Rea
   return (ratio > 1 ? 2.5 * (ratio - 1) : 1.2 * (1 - ratio) ** 2) + (driveHours > maxHours ? 3 : 0);
 }
 
-function spreadOut<Item extends Coordinates>(
+function selectSeparatedItems<Item extends Coordinates>(
   items: Item[],
   separationM: number,
   count: number,
 ): Item[] {
-  const kept: Item[] = [];
+  const selectedItems: Item[] = [];
   for (const item of items) {
     if (
-      kept.length < count &&
-      kept.every((other) => calculateDistanceM(item, other) >= separationM)
+      selectedItems.length < count &&
+      selectedItems.every((other) => calculateDistanceM(item, other) >= separationM)
     )
-      kept.push(item);
+      selectedItems.push(item);
   }
-  return kept;
+  return selectedItems;
 }
 
 /** Ranks distinct destinations that a road reaches, those within `reach.maxHours` first. */
@@ -136,7 +136,7 @@ export async function rankDestinations(
       ...candidate,
       driveHours: calculateDistanceM(origin, candidate) / 1000 / TYPICAL_STRAIGHT_SPEED_KMH,
     }));
-  const routed = spreadOut(
+  const routed = selectSeparatedItems(
     sortByScore(estimates, getScore),
     MIN_ROUTED_SEPARATION_M,
     targets.region ? ROUTED_CANDIDATE_COUNT / 2 : ROUTED_CANDIDATE_COUNT,
@@ -151,11 +151,11 @@ export async function rankDestinations(
   const ranked = sortByScore(sortByScore(routed, getScore), ({ driveHours }) =>
     Number(driveHours <= reach.maxHours),
   );
-  const contenders = ranked.filter(
+  const topDestinations = ranked.filter(
     (destination) => getScore(ranked[0]!) - getScore(destination) <= MAX_SCORE_GAP,
   );
-  return spreadOut(
-    contenders,
+  return selectSeparatedItems(
+    topDestinations,
     targets.region ? MIN_ROUTED_SEPARATION_M : MIN_ALTERNATIVE_SEPARATION_M,
     MAX_DESTINATION_COUNT,
   );

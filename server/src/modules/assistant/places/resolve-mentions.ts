@@ -1,10 +1,16 @@
 import type { ServerContext } from '../../../context.ts';
 import { searchPlaces, type Town } from '../../geo/index.ts';
 import type { PlaceMention } from '../parsing/place-mentions.ts';
-import type { Option, Question } from '../schemas.ts';
-import { resolveNames, type ResolvedName, type ResolveOptions } from './resolve-name.ts';
+import { MAX_SUBJECT_LENGTH, type Option, type Question } from '../schemas.ts';
+import {
+  assertNameCount,
+  resolveNames,
+  type ResolvedName,
+  type ResolveOptions,
+} from './resolve-name.ts';
 
 const MAX_OPTION_COUNT = 5;
+const MAX_BARE_MENTION_COUNT = 4;
 /** A smaller town needs a capital letter and a preposition to be told from an ordinary word. */
 const MIN_UNMARKED_IMPORTANCE = 6.3;
 
@@ -25,16 +31,28 @@ function isPlaceName({ mention: { role }, text, resolution }: ResolvedMention): 
   );
 }
 
+/** In a long description, the later phrases without a preposition are remarks and not places. */
+function limitMentions(mentions: PlaceMention[]): PlaceMention[] {
+  const remarks = mentions.filter(({ role }) => role === 'bare').slice(MAX_BARE_MENTION_COUNT);
+  return mentions.filter((mention) => !remarks.includes(mention));
+}
+
 /** Resolves `mentions`, and drops those that are probably not places. */
 export async function resolveMentions(
   context: ServerContext,
   mentions: PlaceMention[],
   options: ResolveOptions,
 ): Promise<ResolvedMention[]> {
+  assertNameCount(limitMentions(mentions).length);
   const resolved: ResolvedMention[] = [];
-  for (const mention of mentions) {
-    const names = await resolveNames(context, mention.text, options);
+  for (const mention of limitMentions(mentions)) {
+    const isWellKnownOnly = mention.role === 'bare' || mention.role === 'venue';
+    const names = await resolveNames(context, mention.text.slice(0, MAX_SUBJECT_LENGTH), {
+      ...options,
+      isWellKnownOnly,
+    });
     resolved.push(...names.map((name) => ({ ...name, ...options, mention })));
+    assertNameCount(resolved.length);
   }
   return resolved.filter(isPlaceName);
 }

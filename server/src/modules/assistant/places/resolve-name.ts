@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../../context.ts';
+import { ValidationError } from '../../../http/errors.ts';
 import {
   calculateDistanceM,
   findNaturalOrAdminRegion,
@@ -22,6 +23,7 @@ const SAME_PLACE_DISTANCE_M = 40_000;
 /** A less important town yields its name to a region, as Andes in Colombia does. */
 const MIN_DOMINANT_IMPORTANCE = 6;
 const MAX_OPTION_COUNT = 5;
+const MAX_NAME_COUNT = 30;
 const MAX_NAME_WORD_COUNT = 6;
 /** Everyday words that are also the names of towns. */
 const COMMON_WORD_PATTERN =
@@ -30,6 +32,8 @@ const COMMON_WORD_PATTERN =
 export interface ResolveOptions {
   near?: Coordinates;
   timezone: string;
+  /** Skips the slow look-up of natural regions and counties. */
+  isWellKnownOnly?: boolean;
 }
 
 export type Resolution =
@@ -67,7 +71,8 @@ async function resolveCompleteName(
   if (best?.isAreaMatch)
     return { kind: 'region', region: await getAdminRegion(context, name, best) };
 
-  if (!best || (best.importance < MIN_DOMINANT_IMPORTANCE && !best.highlight)) {
+  const isDominant = best && (best.importance >= MIN_DOMINANT_IMPORTANCE || best.highlight);
+  if (!isDominant && !options.isWellKnownOnly) {
     const region = await findNaturalOrAdminRegion(context, name);
     const isNamedAfterTown = matches.some((match) =>
       region?.towns.some(({ id }) => id === match.id),
@@ -79,12 +84,12 @@ async function resolveCompleteName(
   }
   if (!best) return undefined;
 
-  const rivals = matches.filter(
+  const distantMatches = matches.filter(
     (match) => !match.isAreaMatch && calculateDistanceM(best, match) > SAME_PLACE_DISTANCE_M,
   );
-  if (rivals.every(({ score }) => best.score - score >= MIN_SCORE_LEAD))
+  if (distantMatches.every(({ score }) => best.score - score >= MIN_SCORE_LEAD))
     return { kind: 'town', town: best, isHighlight: best.highlight !== undefined };
-  return { kind: 'ambiguous', towns: [best, ...rivals].slice(0, MAX_OPTION_COUNT) };
+  return { kind: 'ambiguous', towns: [best, ...distantMatches].slice(0, MAX_OPTION_COUNT) };
 }
 
 /**
@@ -124,6 +129,17 @@ async function resolveName(
   return undefined;
 }
 
+/** Each name costs several queries. */
+export function assertNameCount(nameCount: number): void {
+  if (nameCount > MAX_NAME_COUNT) {
+    throw new ValidationError(
+      'too_many_stops',
+      `text has more than ${MAX_NAME_COUNT} possible place names`,
+      { limit: MAX_NAME_COUNT },
+    );
+  }
+}
+
 export interface ResolvedName {
   text: string;
   resolution?: Resolution;
@@ -136,6 +152,7 @@ export async function resolveNames(
   options: ResolveOptions,
 ): Promise<ResolvedName[]> {
   const parts = phrase.split(/ ?(?:,? \band\b|[,&+]) ?/i).filter((part) => /\p{L}/u.test(part));
+  assertNameCount(parts.length);
   const wholeResolution =
     parts.length > 1 ? await resolveCompleteName(context, phrase, options) : undefined;
   if (wholeResolution) return [{ text: phrase, resolution: wholeResolution }];

@@ -1,9 +1,16 @@
 import type { ServerContext } from '../../../context.ts';
+import { ValidationError } from '../../../http/errors.ts';
 import type { Place } from '../../../http/schemas.ts';
 import type { Landscape, Region } from '../../geo/index.ts';
 import type { PlaceMention } from '../parsing/place-mentions.ts';
 import { isQuestion } from '../questions.ts';
-import type { Answers, AssistantRequest, Option, Question } from '../schemas.ts';
+import {
+  MAX_VIA_COUNT,
+  type Answers,
+  type AssistantRequest,
+  type Option,
+  type Question,
+} from '../schemas.ts';
 import { formatArea, toPlace, toPlaceOption } from './place-options.ts';
 import { buildPlaceQuestion, resolveMentions, type ResolvedMention } from './resolve-mentions.ts';
 
@@ -24,7 +31,7 @@ export interface Targets {
 /** Without `place`, the option leaves the stop out. */
 export function toViaOption(answers: Answers, subject: string, place?: Place): Option {
   const otherAnswers = (answers.via ?? []).filter((answer) => answer.subject !== subject);
-  return { answers: { via: [...otherAnswers, { subject, place }] } };
+  return { answers: { via: [...otherAnswers, { subject, place }].slice(-MAX_VIA_COUNT) } };
 }
 
 async function resolveVia(
@@ -68,6 +75,14 @@ export async function resolveTargets(
       ? resolution.kind !== 'landscape'
       : !hasKnownPlace || mention.role === 'via' || /\p{Lu}/u.test(text),
   );
+  if (named.length > MAX_VIA_COUNT + 1) {
+    throw new ValidationError(
+      'too_many_stops',
+      `text names more than ${MAX_VIA_COUNT} via points`,
+      { limit: MAX_VIA_COUNT },
+    );
+  }
+
   const destination =
     named.findLast(({ mention }) => mention.role === 'destination') ??
     named.findLast(({ mention }) => mention.role !== 'via') ??

@@ -54,8 +54,8 @@ export function allocateDays(
 
   const isRoundTrip = returnHours > 0;
   const outbound = { hours: outboundHours, dayCount: countDriveDays(outboundHours) };
-  const back = { hours: returnHours, dayCount: countDriveDays(returnHours) };
-  const getStayDayCount = (): number => dayCount - outbound.dayCount - back.dayCount;
+  const inbound = { hours: returnHours, dayCount: countDriveDays(returnHours) };
+  const getStayDayCount = (): number => dayCount - outbound.dayCount - inbound.dayCount;
   const getDailyHours = (part: typeof outbound): number => part.hours / (part.dayCount || 1);
 
   // Each via point gets a night, as long as the drives between them stay worth a day.
@@ -71,7 +71,7 @@ export function allocateDays(
     ? Math.max(2, Math.ceil(getStayDayCount() / 2))
     : Math.floor(getStayDayCount() / 4);
   while (getStayDayCount() > minStayDayCount) {
-    const longest = getDailyHours(outbound) >= getDailyHours(back) - 0.1 ? outbound : back;
+    const longest = getDailyHours(outbound) >= getDailyHours(inbound) - 0.1 ? outbound : inbound;
     if (getDailyHours(longest) <= (isRoundTrip ? RELAXED_ROUND_TRIP_HOURS : RELAXED_ONE_WAY_HOURS))
       break;
     longest.dayCount += 1;
@@ -79,7 +79,7 @@ export function allocateDays(
   return {
     outboundDayCount: outbound.dayCount,
     stayDayCount: getStayDayCount(),
-    returnDayCount: back.dayCount,
+    returnDayCount: inbound.dayCount,
   };
 }
 

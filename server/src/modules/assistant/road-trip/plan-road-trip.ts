@@ -26,7 +26,7 @@ const MAX_SINGLE_BASE_DAY_COUNT = 6;
 /** Leaves room for the detours to breaks on the way home. */
 const RETURN_MARGIN_HOURS = 0.75;
 
-function namesArea({ region, landscape }: Targets): boolean {
+function hasAreaTarget({ region, landscape }: Targets): boolean {
   return region !== undefined || landscape !== undefined;
 }
 
@@ -52,7 +52,7 @@ async function planDays(
     home: returnDayCount > 0 ? origin : undefined,
     dayCount: stayDayCount + outboundDayCount - days.length,
     targets,
-    isTour: namesArea(targets) || stayDayCount > MAX_SINGLE_BASE_DAY_COUNT,
+    isTour: hasAreaTarget(targets) || stayDayCount > MAX_SINGLE_BASE_DAY_COUNT,
     canReturnFrom(place: Place) {
       if (returnDayCount === 0) return true;
       const routes = findRoutes([place, origin]);
@@ -129,7 +129,7 @@ export async function planRoadTrip(
     viaCount: viaPlaces.length,
   };
   const dayCount =
-    input.dayCount ?? Math.min(MAX_DAY_COUNT, proposeDayCount(journey, namesArea(targets)));
+    input.dayCount ?? Math.min(MAX_DAY_COUNT, proposeDayCount(journey, hasAreaTarget(targets)));
   if (dayCount < getMinDayCount(journey))
     return buildTooFewDaysQuestion(context, input, journey, destination);
 

@@ -132,7 +132,7 @@ function addExtraStop(outing: Outing, candidates: Candidate[]): Outing {
 }
 
 /** Makes a tour turn towards home as it goes on. */
-function favorHomeward(
+function applyHomeDistancePenalty(
   { home, dayCount }: Stay,
   base: Place,
   dayIndex: number,
@@ -152,8 +152,8 @@ function planStayDay(stay: Stay, base: Place, dayIndex: number, candidates: Cand
   // A short tour moves every day. A longer one spends two nights in each town.
   const prefersMove = stay.isTour && (stay.dayCount <= 3 || dayIndex % 2 === 1);
   const move = stay.isTour
-    ? rankOutings(base, favorHomeward(stay, base, dayIndex, candidates), false).find(({ target }) =>
-        stay.canReturnFrom(target),
+    ? rankOutings(base, applyHomeDistancePenalty(stay, base, dayIndex, candidates), false).find(
+        ({ target }) => stay.canReturnFrom(target),
       )
     : undefined;
   const [excursion] = rankOutings(base, candidates, true);

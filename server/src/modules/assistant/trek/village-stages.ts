@@ -11,6 +11,7 @@ import { buildCandidates, sortByScore, type Candidate } from '../places/appeal.t
 import { MAX_DAILY_WALK_M, type Stage } from './walking-days.ts';
 
 const NEARBY_VILLAGE_COUNT = 120;
+const MAX_VILLAGE_POPULATION = 60_000;
 const MIN_STAGE_M = 3000;
 
 type Village = Candidate & { walkM: number };
@@ -30,15 +31,13 @@ async function listReachableVillages(
         town.walkM <= maxWalkM &&
         town.countryCode === towns[0]?.countryCode,
     )
+    .filter((town) => !town.isSuburb && town.population <= MAX_VILLAGE_POPULATION)
     .filter((town) => hasLandConnection(start, town));
 }
 
-function scoreVillage({ appeal, elevationM, walkM, isSuburb }: Village, targetM: number): number {
+function scoreVillage({ appeal, elevationM, walkM }: Village, targetM: number): number {
   return (
-    appeal / 3 +
-    Math.log2(Math.max(elevationM, 100)) -
-    (4 * Math.abs(walkM - targetM)) / targetM -
-    (isSuburb ? 2 : 0)
+    appeal / 3 + Math.log2(Math.max(elevationM, 100)) - (4 * Math.abs(walkM - targetM)) / targetM
   );
 }
 

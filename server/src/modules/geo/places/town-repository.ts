@@ -72,6 +72,12 @@ function buildRingsCondition(rings: Coordinates[][]): SQL {
     and point(lng, lat) <@ any(${sql.param(polygons)}::polygon[])`;
 }
 
+/** The `exists` runs once, and skips the scan of `places` if no area matches. */
+function buildAreaCondition(areaWords: string[]): SQL {
+  const isMatch = sql`search_words @@ ${areaWords.join(' & ')}::tsquery`;
+  return sql`exists (select from admin_areas where ${isMatch}) and ${isMatch}`;
+}
+
 /** Lists the best-known towns that match `filter`, without suburbs. */
 export function listTowns(db: Database, filter: TownFilter, limit: number): Promise<Town[]> {
   const { box, rings, landscape, countryCode, region, areaWords } = filter;
@@ -83,7 +89,7 @@ export function listTowns(db: Database, filter: TownFilter, limit: number): Prom
     criteria?.condition,
     countryCode ? eq(adminAreas.countryCode, countryCode) : undefined,
     region ? eq(adminAreas.region, region) : undefined,
-    areaWords && sql`search_words @@ ${areaWords.join(' & ')}::tsquery`,
+    areaWords && buildAreaCondition(areaWords),
   );
   return queryTowns(
     db,

@@ -72,8 +72,9 @@ function listSnaps({ roads, roadIndex, landMask }: RoadNetwork, endpoint: RouteN
     : nearest.distanceM * SNAP_DISTANCE_RATIO + SNAP_DISTANCE_MARGIN_M;
   return candidates
     .filter(({ distanceM }) => distanceM <= maxDistanceM)
-    .filter(isReachable)
+    .slice(candidates.indexOf(nearest))
     .slice(0, MAX_SNAP_COUNT)
+    .filter(isReachable)
     .map((candidate, index) => ({ ...candidate, id: endpoint.id - 1 - index }));
 }
 
@@ -104,8 +105,13 @@ function listSnapRoads(endpoint: RouteNode, snap: Snap): Road[] {
   ];
 }
 
-export const ORIGIN_ID = -1;
-export const DESTINATION_ID = ORIGIN_ID - MAX_SNAP_COUNT - 1;
+let lastEndpointId = 0;
+
+/** Ids are never reused: a large Map slows down when one key is deleted and added repeatedly. */
+export function createEndpoint({ lat, lng }: Coordinates): RouteNode {
+  lastEndpointId -= MAX_SNAP_COUNT + 1;
+  return { id: lastEndpointId, point: { lat, lng } };
+}
 
 /**
  * Builds the temporary nodes and roads that join two points to the network and to each other.
@@ -113,11 +119,9 @@ export const DESTINATION_ID = ORIGIN_ID - MAX_SNAP_COUNT - 1;
  */
 export function buildAccessRoads(
   network: RoadNetwork,
-  from: Coordinates,
-  to: Coordinates,
+  origin: RouteNode,
+  destination: RouteNode,
 ): { nodes: RouteNode[]; roads: Road[] } | undefined {
-  const origin = { id: ORIGIN_ID, point: from };
-  const destination = { id: DESTINATION_ID, point: to };
   const originSnaps = listSnaps(network, origin);
   const destinationSnaps = listSnaps(network, destination);
   const maxDirectDistanceM =
@@ -125,7 +129,8 @@ export function buildAccessRoads(
       ? HIGH_MOUNTAIN_DIRECT_DISTANCE_M
       : MAX_DIRECT_DISTANCE_M;
   const hasDirectRoad =
-    calculateDistanceM(from, to) <= maxDirectDistanceM && isOverland(network.landMask, from, to);
+    calculateDistanceM(origin.point, destination.point) <= maxDirectDistanceM &&
+    isOverland(network.landMask, origin.point, destination.point);
   const hasSharedComponent = originSnaps.some((snap) =>
     destinationSnaps.some(({ road }) => road.componentId === snap.road.componentId),
   );

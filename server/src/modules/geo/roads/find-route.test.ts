@@ -29,6 +29,13 @@ it('joins nearby points directly, without a detour to the network', () => {
   expect(route.points).toHaveLength(2);
 });
 
+it('takes no straight shortcut over a high mountain range', () => {
+  const zermatt = { lat: 46.02, lng: 7.749 };
+  const aosta = { lat: 45.738, lng: 7.317 };
+
+  expect(findRoute(zermatt, aosta).distanceM).toBeGreaterThan(140_000);
+});
+
 it('reports the ferry from London to Dublin', () => {
   expect(findDirections(LONDON, { lat: 53.333, lng: -6.249 }).hasFerry).toBe(true);
 });

@@ -3,7 +3,7 @@ import { aStar } from 'ngraph.path';
 
 import { calculateDistanceM, type Coordinates } from '../geometry.ts';
 import { decodePolyline } from '../polyline.ts';
-import { buildAccessRoads, DESTINATION_ID, ORIGIN_ID } from './access-roads.ts';
+import { buildAccessRoads, createEndpoint } from './access-roads.ts';
 import { getRoadNetwork, type Road, type RoadNetwork } from './road-network.ts';
 import { buildRoute, type Route, type RouteSection } from './route.ts';
 import { calculateMinDurationS } from './travel-model.ts';
@@ -18,9 +18,14 @@ function getSection(graph: RoadNetwork['graph'], from: Node, to: Node): RouteSec
 }
 
 /** Returns the fastest drive, or undefined if no road or ferry joins the points. */
-export function findRoute(origin: Coordinates, destination: Coordinates): Route | undefined {
+export function findRoute(
+  originPoint: Coordinates,
+  destinationPoint: Coordinates,
+): Route | undefined {
   const network = getRoadNetwork();
   const { graph } = network;
+  const origin = createEndpoint(originPoint);
+  const destination = createEndpoint(destinationPoint);
   const access = buildAccessRoads(network, origin, destination);
   if (!access) return undefined;
 
@@ -32,7 +37,7 @@ export function findRoute(origin: Coordinates, destination: Coordinates): Route 
       distance: (_from, _to, link) => link.data.durationS,
       heuristic: (from, to) => calculateMinDurationS(calculateDistanceM(from.data, to.data)),
     })
-      .find(ORIGIN_ID, DESTINATION_ID)
+      .find(origin.id, destination.id)
       .reverse();
     if (path.length === 0) return undefined;
     return buildRoute(path.slice(1).map((node, index) => getSection(graph, path[index]!, node)));

@@ -14,9 +14,12 @@ function isOnLand(landMask: LandMask, { lat, lng }: Coordinates): boolean {
   return shoreColumns.findIndex((column) => column > lng * LAND_CELLS_PER_DEGREE) % 2 === 1;
 }
 
-/** Whether the straight line between two points avoids seas and large lakes. */
+/** Whether the straight line between two points avoids seas, large lakes and glaciers. */
 export function isOverland(landMask: LandMask, from: Coordinates, to: Coordinates): boolean {
+  const distanceM = calculateDistanceM(from, to);
+  if (distanceM <= MAX_WATER_LENGTH_M) return true;
+
   const samples = densifyLine([from, to], SAMPLE_SPACING_M);
   const waterSampleCount = samples.filter((point) => !isOnLand(landMask, point)).length;
-  return (calculateDistanceM(from, to) * waterSampleCount) / samples.length <= MAX_WATER_LENGTH_M;
+  return (distanceM * waterSampleCount) / samples.length <= MAX_WATER_LENGTH_M;
 }

@@ -23,6 +23,8 @@ export interface DateValue {
 export interface DateMatch extends DateValue {
   startIndex: number;
   endIndex: number;
+  /** A second reading of the phrase. */
+  otherStart?: Dayjs;
 }
 
 export interface DateRule {

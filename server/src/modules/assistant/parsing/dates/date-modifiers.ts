@@ -2,13 +2,13 @@ import type { ManipulateType } from 'dayjs';
 
 import { getWeekdayInWeek, getWeekdayOnOrAfter, MONDAY, SATURDAY } from '../../calendar.ts';
 import type { Scanner } from '../scanner.ts';
-import { NUMBER, parseNumber, parseWeekday, pattern, WEEKDAY } from '../vocabulary.ts';
+import { NUMBER, parseNumber, parseWeekday, buildPattern, WEEKDAY } from '../vocabulary.ts';
 import type { DateMatch } from './date-match.ts';
 
-const OFFSET_PATTERN = pattern`\b(${NUMBER}|an?|the) (day|week|month)s? (from|after|before|on) (?:the )?$`;
-const ADJACENT_DAY_PATTERN = pattern`\b(${WEEKDAY}|weekend) (after|before) (?:the )?$`;
-const PERIOD_BEFORE_PATTERN = pattern`\b(week|weekend) (of|starting|beginning|commencing) (?:on )?(?:the )?$`;
-const PERIOD_AFTER_PATTERN = pattern`^ (?:long )?weekend\b(?! (?:trip|getaway|road|trek|hike))`;
+const OFFSET_PATTERN = buildPattern`\b(${NUMBER}|an?|the) (day|week|month)s? (from|after|before|on) (?:the )?$`;
+const ADJACENT_DAY_PATTERN = buildPattern`\b(${WEEKDAY}|weekend) (after|before) (?:the )?$`;
+const PERIOD_BEFORE_PATTERN = buildPattern`\b(?:(weekend) (?:of|starting|beginning)|week (of)|week (?:starting|beginning|commencing)|w/c) (?:on )?(?:the )?$`;
+const PERIOD_AFTER_PATTERN = buildPattern`^ (?:long )?weekend\b(?! (?:trip|getaway|road|trek|hike))`;
 
 function moveToWeekend(match: DateMatch): DateMatch {
   if (match.end) return match;
@@ -45,7 +45,10 @@ export function applyDateModifiers(match: DateMatch, text: string, scanner: Scan
     const start = getWeekdayOnOrAfter(searchStart, isWeekend ? SATURDAY : parseWeekday(dayName));
     return { ...modified, start, impliedDayCount: isWeekend ? 2 : undefined };
   }
-  if (/weekend/i.test(period![1]!)) return moveToWeekend(modified);
-  const start = /of/i.test(period![2]!) ? getWeekdayInWeek(match.start, MONDAY) : match.start;
-  return { ...modified, start, impliedDayCount: 7 };
+  if (period?.[1]) return moveToWeekend(modified);
+
+  const monday = getWeekdayInWeek(match.start, MONDAY);
+  // "The week starting" a Tuesday can mean that day or the Monday.
+  const otherStart = period?.[2] || monday.isSame(match.start) ? undefined : match.start;
+  return { ...modified, start: monday, otherStart, impliedDayCount: 7 };
 }

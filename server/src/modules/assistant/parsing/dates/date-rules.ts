@@ -5,6 +5,7 @@ import {
   getWeekdayOnOrAfter,
   MONDAY,
   SATURDAY,
+  THURSDAY,
 } from '../../calendar.ts';
 import {
   MONTH,
@@ -12,7 +13,7 @@ import {
   parseMonth,
   parseNumber,
   parseWeekday,
-  pattern,
+  buildPattern,
   RANGE_WORD,
   WEEKDAY,
   DAY_OF_MONTH,
@@ -30,7 +31,7 @@ function isMonthFirst(locale: string): boolean {
 }
 
 const yearFirstRule: DateRule = {
-  expression: pattern`\b(20\d\d)[-/.](\d\d?|${MONTH})[-/.](\d\d?)\b`,
+  expression: buildPattern`\b(20\d\d)[-/.](\d\d?|${MONTH})[-/.](\d\d?)\b`,
   resolve([year, month = '', day]) {
     const start = createDate(Number(year), Number(month) || parseMonth(month), Number(day));
     return start && { start };
@@ -39,7 +40,7 @@ const yearFirstRule: DateRule = {
 
 /** "22/04", "4.22" or "3/4/27". The locale decides only if both orders are dates. */
 const numericRule: DateRule = {
-  expression: pattern`(?<![\w/$€£₹]|\d\.|\d{4}-(?=\d\d?-)|${MONTH}[. ]+)(\d\d?)([/.-])(\d\d?)(?:\2(\d{4}|\d\d))?\b(?![/.]\d|,? (?:of |in )?${MONTH_PHRASE}\b)`,
+  expression: buildPattern`(?<![\w/$€£₹]|\d\.|\d{4}-(?=\d\d?-)|${MONTH}[. ]+)(\d\d?)([/.-])(\d\d?)(?:\2(\d{4}|\d\d))?\b(?![/.]\d|,? (?:of |in )?${MONTH_PHRASE}\b)`,
   resolve([first, , second, year], { today, locale }) {
     const [preferredMonth, preferredDay] = isMonthFirst(locale) ? [first, second] : [second, first];
     const [month, day] =
@@ -57,13 +58,17 @@ const numericRule: DateRule = {
 
 /** "The first Friday of next month" or "the last weekend in May". */
 const ordinalWeekdayRule: DateRule = {
-  expression: pattern`\b(${ORDINALS.join('|')}|last) (${WEEKDAY}|weekend|week) (?:of |in )?(${MONTH_PHRASE})\b`,
+  expression: buildPattern`\b(${ORDINALS.join('|')}|last) (${WEEKDAY}|weekend|week) (?:of |in )?(${MONTH_PHRASE})\b`,
   resolve([ordinal = '', dayName = '', monthPhrase = ''], { today }) {
     const month = resolveMonth(monthPhrase, today);
     const weekIndex = ORDINALS.findIndex((words) => words.includes(ordinal.toLowerCase()));
     const weekStart =
       weekIndex < 0 ? month.add(1, 'month').subtract(1, 'week') : month.add(weekIndex, 'week');
-    if (/^week$/i.test(dayName)) return { start: weekStart, impliedDayCount: 7 };
+    if (/^week$/i.test(dayName)) {
+      // A week belongs to the month that has its Thursday.
+      const monday = getWeekdayInWeek(getWeekdayOnOrAfter(weekStart, THURSDAY), MONDAY);
+      return { start: monday.isBefore(month) ? month : monday, impliedDayCount: 7 };
+    }
     if (/^weekend$/i.test(dayName))
       return { start: getWeekdayOnOrAfter(weekStart, SATURDAY), impliedDayCount: 2 };
     return { start: getWeekdayOnOrAfter(weekStart, parseWeekday(dayName)) };
@@ -72,7 +77,7 @@ const ordinalWeekdayRule: DateRule = {
 
 /** "The 20th of next month" or "4 to 23 next month". */
 const relativeMonthRule: DateRule = {
-  expression: pattern`\b(${DAY_OF_MONTH})(?: ?(?:${RANGE_WORD}|and) ?(?:the )?(${DAY_OF_MONTH}))? (?:of |in )?((?:this|next|the) month)\b`,
+  expression: buildPattern`\b(${DAY_OF_MONTH})(?: ?(?:${RANGE_WORD}|and) ?(?:the )?(${DAY_OF_MONTH}))? (?:day )?(?:of |in )?((?:this|next|the) month)\b`,
   resolve([firstDay = '', lastDay, monthPhrase = ''], { today }) {
     const month = resolveMonth(monthPhrase, today);
     const [start, end] = [firstDay, lastDay].map((day) =>
@@ -84,7 +89,7 @@ const relativeMonthRule: DateRule = {
 
 /** "Two Sundays from now". */
 const countedWeekdayRule: DateRule = {
-  expression: pattern`\b(${NUMBER}) (${WEEKDAY})s? from now\b`,
+  expression: buildPattern`\b(${NUMBER}) (${WEEKDAY})s? from now\b`,
   resolve: ([count = '', weekday = ''], { today }) => ({
     start: getWeekdayOnOrAfter(today.add(1, 'day'), parseWeekday(weekday)).add(
       parseNumber(count) - 1,
@@ -94,7 +99,7 @@ const countedWeekdayRule: DateRule = {
 };
 
 const nextDaysRule: DateRule = {
-  expression: pattern`\b(?:next|coming) (${NUMBER}) (day|week)s\b`,
+  expression: buildPattern`\b(?:next|coming) (${NUMBER}) (day|week)s\b`,
   resolve: ([count = '', unit = ''], { today }) => ({
     start: today.add(1, 'day'),
     end: today.add(parseNumber(count), /week/i.test(unit) ? 'week' : 'day'),
@@ -102,23 +107,15 @@ const nextDaysRule: DateRule = {
 };
 
 const restOfPeriodRule: DateRule = {
-  expression: pattern`\brest of (?:the |this )?(week|month)\b`,
+  expression: buildPattern`\b(?:rest|remainder|remaining) of (?:the |this )?(?:current )?(week|month)\b`,
   resolve: ([unit = ''], { today }) => ({
     start: today,
     end: /week/i.test(unit) ? getWeekdayInWeek(today, 0) : today.date(today.daysInMonth()),
   }),
 };
 
-const workingWeekRule: DateRule = {
-  expression: pattern`\bnext work(?:ing)? ?week\b`,
-  resolve: (_, { today }) => ({
-    start: getWeekdayInWeek(today.add(1, 'week'), MONDAY),
-    impliedDayCount: 5,
-  }),
-};
-
 const casualDayRule: DateRule = {
-  expression: pattern`\b(?:(day after )?(tomm?orr?ow|tmrw?)|today|tonight|(?<=from )now|this(?= \|{7}))\b`,
+  expression: buildPattern`\b(?:(day after )?(tomm?orr?ow|tmrw?)|today|tonight|(?<=from )now|this(?= \|{7}))\b`,
   resolve: ([dayAfter, tomorrow], { today }) => ({
     start: today.add((tomorrow ? 1 : 0) + (dayAfter ? 1 : 0), 'day'),
   }),
@@ -126,7 +123,7 @@ const casualDayRule: DateRule = {
 
 /** "Next Friday" is the Friday of next week; "Friday" and "this Friday" are the first to come. */
 const weekdayRule: DateRule = {
-  expression: pattern`\b(?:(next week,? (?:on )?|next |last )|(?:this )?(?:up)?coming |this (?:week,? (?:on )?)?)?((?!(?<=(?:the|some|of) )sun\b|sun (?:valley|city|and))${WEEKDAY}|(?<=(?:next|last|this|coming|the) (?:long )?)weekend|(?<=(?:next|this|coming) )long weekend)\b( after next|,? (?:of )?next week\b)?(?: (?:of )?this week\b)?`,
+  expression: buildPattern`\b(?:(next week,? (?:on )?|next |last )|(?:this )?(?:up)?coming |this (?:week,? (?:on )?)?)?((?!(?<=(?:the|some|of) )sun\b|sun (?:valley|city|and))${WEEKDAY}|(?<=(?:next|last|this|coming|the) (?:long )?)weekend|(?<=(?:next|this|coming) )long weekend)\b( after next|,? (?:of )?next week\b)?(?: (?:of )?this week\b)?`,
   resolve([prefix = '', dayName = '', suffix = ''], { today }) {
     const isWeekend = /weekend/i.test(dayName);
     const weekday = isWeekend ? SATURDAY : parseWeekday(dayName);
@@ -141,7 +138,7 @@ const weekdayRule: DateRule = {
 
 /** "On the 15th" or "Mon 13th". */
 const dayOfMonthRule: DateRule = {
-  expression: pattern`\b(?:(${WEEKDAY}),? (?:the )?)?(\d\d?(?:st|nd|rd|th)(?! (?:birthday|bday|anniversary|annual|edition|street|avenue|floor))|(?<=\bon (?:the )?)\d\d?(?![/.-]\d| (?!at|for|from|in|to|with)[a-z]))\b(?<!(?:\b(?:my|her|his|${MONTH})|'s) \w+)(?! (?:of )?${MONTH}\b)`,
+  expression: buildPattern`\b(?:(${WEEKDAY}),? (?:the )?)?(\d\d?(?:st|nd|rd|th)(?! (?:birthday|bday|anniversary|annual|edition|street|avenue|floor))|(?<=\b(?:on|${WEEKDAY}) (?:the )?)\d\d?(?![/.-]\d| (?!at|for|from|in|to|with)[a-z]))\b(?<!(?:\b(?:my|her|his|${MONTH})|'s) \w+)(?! (?:of )?${MONTH}\b)`,
   resolve([weekday, day = ''], { today }) {
     const start = Array.from({ length: SEARCH_MONTH_COUNT }, (_, offset) =>
       today.add(offset, 'month'),
@@ -164,7 +161,6 @@ export const RULES_BEFORE_CHRONO = [
   countedWeekdayRule,
   nextDaysRule,
   restOfPeriodRule,
-  workingWeekRule,
   casualDayRule,
 ];
 

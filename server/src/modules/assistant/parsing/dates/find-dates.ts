@@ -4,16 +4,20 @@ import type { Dayjs } from 'dayjs';
 
 import { createDate } from '../../calendar.ts';
 import { MASK, type Scanner } from '../scanner.ts';
-import { DAY_OF_MONTH, MONTH, pattern, WEEKDAY } from '../vocabulary.ts';
+import { DAY_OF_MONTH, MONTH, NUMBER, parseNumber, buildPattern, WEEKDAY } from '../vocabulary.ts';
 import type { DateContext, DateMatch, DateRule } from './date-match.ts';
 import { RULES_AFTER_CHRONO, RULES_BEFORE_CHRONO } from './date-rules.ts';
 
 /** Hidden from chrono-node, which would merge them into a date without checking that they agree. */
-const HIDDEN_PATTERN = new RegExp(pattern`\b(?:${WEEKDAY}|after|before|from|next|this)\b`, 'gi');
-const ACCEPTED_PATTERN = pattern`\b${MONTH}(?![a-z])|\d${MONTH}|^in (?!a few|several).*(?:day|week|month|year)`;
+const HIDDEN_PATTERN = new RegExp(
+  buildPattern`\b(?:${WEEKDAY}|after|before|from|next|this)\b`,
+  'gi',
+);
+const ACCEPTED_PATTERN = buildPattern`\b${MONTH}(?![a-z])|\d${MONTH}|^in (?!a few|several).*(?:day|week|month|year)`;
+const SPELLED_DAY_PATTERN = buildPattern`(?<=\b${MONTH} )(?![\da])${NUMBER}\b(?![ -]\w+(?:st|nd|rd|th)\b)`;
 const LIST_SEPARATOR = '(?:,? and |, ?| ?& ?)(?:the )?';
-const DAYS_BEFORE_PATTERN = pattern`(?<!${MONTH} )\b(?:${DAY_OF_MONTH}${LIST_SEPARATOR})+$`;
-const DAYS_AFTER_PATTERN = pattern`(?<=\b${MONTH} ${DAY_OF_MONTH})(?:${LIST_SEPARATOR}${DAY_OF_MONTH}\b(?! (?:of )?${MONTH}))+`;
+const DAYS_BEFORE_PATTERN = buildPattern`(?<!${MONTH} )\b(?:${DAY_OF_MONTH}${LIST_SEPARATOR})+$`;
+const DAYS_AFTER_PATTERN = buildPattern`(?<=\b${MONTH} ${DAY_OF_MONTH})(?:${LIST_SEPARATOR}${DAY_OF_MONTH}\b(?! (?:of )?${MONTH}))+`;
 
 function applyRule(scanner: Scanner, rule: DateRule, context: DateContext): DateMatch[] {
   return [...scanner.text.matchAll(new RegExp(rule.expression, 'gi'))].flatMap((match) => {
@@ -47,6 +51,7 @@ function applyChrono(scanner: Scanner, { today }: DateContext): DateMatch[] {
     .replace(HIDDEN_PATTERN, (word) => MASK.repeat(word.length))
     .replace(/(?<=[a-z])[.,/](?= ?\d)/gi, ' ')
     .replace(/\bin(?= 20\d\d\b)/gi, '  ')
+    .replace(SPELLED_DAY_PATTERN, (words) => `${parseNumber(words)}`.padStart(words.length))
     .replace(/a fortnight/gi, (phrase) => '2 weeks'.padStart(phrase.length));
   const referenceDate = new Date(today.year(), today.month(), today.date());
 

@@ -1,7 +1,7 @@
 import type { Dayjs } from 'dayjs';
 
 import { createDate, getWeekdayOnOrAfter, MONDAY, THURSDAY } from '../../calendar.ts';
-import { pattern } from '../vocabulary.ts';
+import { buildPattern } from '../vocabulary.ts';
 import { findYearlyDate, type DateRule } from './date-match.ts';
 
 /** Western Easter Sunday: the first Sunday after the ecclesiastical full moon. */
@@ -35,7 +35,7 @@ const HOLIDAYS: Record<string, (year: number, locale: string) => Dayjs | undefin
   'memorial day': (year) => getWeekdayFrom(year, 5, 25, MONDAY),
   'labor day': (year) => getWeekdayFrom(year, 9, 1, MONDAY),
   'black friday': (year) => getWeekdayFrom(year, 11, 22, THURSDAY).add(1, 'day'),
-  'thanksgiving(?: day)?': (year, locale) =>
+  'thanks ?giving(?: day)?': (year, locale) =>
     locale.endsWith('-CA')
       ? getWeekdayFrom(year, 10, 8, MONDAY)
       : getWeekdayFrom(year, 11, 22, THURSDAY),
@@ -43,7 +43,7 @@ const HOLIDAYS: Record<string, (year: number, locale: string) => Dayjs | undefin
 
 export const HOLIDAY_RULES = Object.entries(HOLIDAYS).map(([name, getDate]): DateRule => ({
   // A "Christmas party" is rarely on Christmas Day.
-  expression: pattern`\b(?:next |this )?(?:${name})\b(?! (?:party|market|island|holiday|break))(?: (20\d\d))?`,
+  expression: buildPattern`\b(?:next |this )?(?:${name})\b(?! (?:party|market|island|holiday|break))(?: (20\d\d))?`,
   resolve([year], { today, locale }) {
     const start = findYearlyDate((candidateYear) => getDate(candidateYear, locale), today, year);
     return start && { start };

@@ -2,15 +2,15 @@ import type { Dayjs } from 'dayjs';
 
 import { getWeekdayInWeek, getWeekdayOnOrAfter } from '../../calendar.ts';
 import type { Scanner } from '../scanner.ts';
-import { pattern, RANGE_WORD } from '../vocabulary.ts';
+import { buildPattern, RANGE_WORD } from '../vocabulary.ts';
 import type { DateContext, DateMatch, DateValue } from './date-match.ts';
 import { applyDateModifiers } from './date-modifiers.ts';
 import { findDates } from './find-dates.ts';
 import { readVaguePeriod, type VaguePeriod } from './vague-dates.ts';
 
-const RANGE_GAP_PATTERN = pattern`(?:^[ |.]*${RANGE_WORD}|\b(?:till?|until|back|home|return\w*|end\w*|finish\w*))(?: (?:on|by))?(?: the)? ?$`;
-const LIST_GAP_PATTERN = pattern`^(?:,|,? and| ?&)(?: on)?(?: the)? ?$`;
-const ADJACENT_GAP_PATTERN = pattern`^[ ,|(]*(?:on |the )?$`;
+const RANGE_GAP_PATTERN = buildPattern`(?:^[ |.]*${RANGE_WORD}|\b(?:till?|until|back|home|return\w*|end\w*|finish\w*))(?: (?:on|by))?(?: the)? ?$`;
+const LIST_GAP_PATTERN = buildPattern`^(?:,|,? and| ?&)(?: on)?(?: the)? ?$`;
+const ADJACENT_GAP_PATTERN = buildPattern`^[ ,|(]*(?:on |the )?$`;
 
 export interface DateReading extends Partial<DateValue> {
   /** Every day of a list such as "6, 13 and 20 March". */
@@ -29,7 +29,7 @@ function mergeWeekday(first: DateMatch, second: DateMatch, text: string): DateMa
   if (!isAdjacent || weekday.repeatUnit !== 'week' || date.repeatUnit === 'week') return undefined;
 
   const start = getWeekdayInWeek(date.start, weekday.start.day());
-  const namesWeek = /week/i.test(text.slice(date.startIndex, date.endIndex));
+  const namesWeek = /^in .*week/i.test(text.slice(date.startIndex, date.endIndex));
   if (!namesWeek && !start.isSame(date.start)) return undefined;
   return { start, end: date.end, startIndex: first.startIndex, endIndex: second.endIndex };
 }
@@ -62,8 +62,20 @@ export function readDates(scanner: Scanner, context: DateContext): DateReading {
   const vaguePeriod = readVaguePeriod(scanner, context.today);
   const [first, second] = matches;
   if (!first) return { vaguePeriod };
-  if (first.repeatUnit === 'week' && vaguePeriod?.start)
-    return { vaguePeriod, weekday: first.start.day() };
+  if (/within $/i.test(text.slice(0, first.startIndex))) {
+    return { vaguePeriod: { phrase: `within ${text.slice(first.startIndex, first.endIndex)}` } };
+  }
+  if (first.otherStart) {
+    return {
+      conflictingDates: [first.otherStart, first.start],
+      impliedDayCount: first.impliedDayCount,
+    };
+  }
+  if (first.repeatUnit === 'week' && vaguePeriod?.start) {
+    const isOneWeek = vaguePeriod.start.add(6, 'day').isSame(vaguePeriod.end);
+    if (!isOneWeek) return { vaguePeriod, weekday: first.start.day() };
+    first.start = getWeekdayOnOrAfter(vaguePeriod.start, first.start.day());
+  }
   if (!second) return first;
 
   const gaps = matches
@@ -71,7 +83,12 @@ export function readDates(scanner: Scanner, context: DateContext): DateReading {
     .map((match, index) => text.slice(matches[index]!.endIndex, match.startIndex));
   const isBetween = /between (the )?$/i.test(text.slice(0, first.startIndex));
   if (matches.length === 2 && (isBetween || RANGE_GAP_PATTERN.test(gaps[0]!))) {
-    return { start: first.start, end: resolveRangeEnd(first.start, second) };
+    // In "5/1-5/7/2028" the year of the end also applies to the start.
+    const hasYear = /\d{4}/.test(text.slice(first.startIndex, first.endIndex));
+    const start = hasYear
+      ? first.start
+      : first.start.add(Math.max(0, second.start.diff(first.start, 'year')), 'year');
+    return { start, end: resolveRangeEnd(start, second) };
   }
   if (
     gaps.every((gap) => LIST_GAP_PATTERN.test(gap)) &&

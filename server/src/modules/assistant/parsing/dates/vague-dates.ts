@@ -2,15 +2,15 @@ import type { Dayjs } from 'dayjs';
 
 import { getWeekdayInWeek, MONDAY } from '../../calendar.ts';
 import type { Scanner } from '../scanner.ts';
-import { NUMBER, pattern } from '../vocabulary.ts';
+import { NUMBER, buildPattern } from '../vocabulary.ts';
 import { MONTH_PHRASE, resolveMonth } from './date-match.ts';
 
 const PART = '(?:(early|beginning of|start of|mid|middle of|late|later|end of)[ -](?:in )?)';
 /** Without a preposition, "may", "march" and "Jan" are more likely other words. */
-const MONTH_PATTERN = pattern`\b(?:(?:in|during|for) (?:the )?${PART}?|${PART}|(?!(?:may|march|mar|jan)\b(?![ ,/-]+20)))(${MONTH_PHRASE})\b(?!'s| del)`;
-const WEEK_PATTERN = pattern`\b${PART}?(?:(this|current|the)|next|coming) week\b`;
+const MONTH_PATTERN = buildPattern`\b(?:(?:in|during|for) (?:the )?${PART}?|${PART}|(?!(?:may|march|mar|jan)\b(?![ ,/-]+20)))(${MONTH_PHRASE})\b(?!'s| del)`;
+const WEEK_PATTERN = buildPattern`\b${PART}?(?:(this|current|the)|next|following|(?:up)?coming) (?:work(?:ing)? ?)?week\b`;
 /** Seasons depend on the hemisphere, and these holidays on the country or a lunar calendar. */
-const UNDATED_PATTERN = pattern`\b(?:in )?((?:(?:this|next|the) )?(?:spring|summer|autumn|winter(?! park)|monsoon|diwali|holi|eid|new year'?s?|christmas|easter)|(?:this|next|the) (?:fall|year|holidays)|(?:within|next) (?:${NUMBER}|an?|few) (?:day|week|month)s?|a few (?:days|weeks|months)|soon|some ?time)\b`;
+const UNDATED_PATTERN = buildPattern`\b(?:in )?((?:(?:this|next|the) )?(?:spring|summer|autumn|winter(?! park)|monsoon|diwali|holi|eid|new year'?s?|christmas|easter)|(?:this|next|the) (?:fall|year|holidays)|(?:within|next) (?:${NUMBER}|an?|few) (?:day|week|month)s?|a few (?:days|weeks|months)|soon|some ?time)\b`;
 
 /** A period in which the event starts on an unknown day. */
 export interface VaguePeriod {
