@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '../../../db/connection.ts';
 import { events, participants } from '../../../db/tables/events.ts';
