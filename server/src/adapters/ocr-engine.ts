@@ -27,6 +27,8 @@ function startProcess(execArgv: string[]): OcrProcess {
   const lifetime = new AbortController();
   const child = fork(PROCESS_PATH, {
     cwd: import.meta.dirname,
+    // ONNX Runtime sends usage data to Microsoft by default.
+    env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
     execArgv,
     serialization: 'advanced',
     signal: lifetime.signal,
