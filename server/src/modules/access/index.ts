@@ -3,7 +3,7 @@ import { eventUpdateSocketEvent } from './event-updates.ts';
 
 export { emitEventUpdate, eventUpdateSocketEvent } from './event-updates.ts';
 export { getPermissions, hasPermission, PERMISSIONS } from './permissions.ts';
-export { findMembership, listActiveUserIds, type Membership } from './repository.ts';
+export { findMembership, listActiveUserIds, lockEvent, type Membership } from './repository.ts';
 export { requireOrganiser, requireParticipant } from './service.ts';
 
 export const accessModule: ServerModule = { routes: [], socketEvents: [eventUpdateSocketEvent] };

@@ -53,3 +53,12 @@ export async function listActiveUserIds(db: Database, eventId: string): Promise<
   const rows = await getActiveUserIdsQuery(db).execute({ eventId });
   return rows.map((row) => row.userId);
 }
+
+/**
+ * Serialises changes to an event, its participants and its call. `no key update` does not block
+ * inserts that reference the event, such as expenses.
+ */
+export async function lockEvent(db: Database, eventId: string): Promise<EventRow | undefined> {
+  const [event] = await db.select().from(events).where(eq(events.id, eventId)).for('no key update');
+  return event;
+}

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { runTransaction } from '../../db/transaction.ts';
 import { defineJob } from '../../jobs/define-job.ts';
+import { lockEvent } from '../access/index.ts';
 import { removeExpiredMembers } from './member-changes.ts';
-import { listEventIdsWithExpiredMembers, lockEvent } from './repository.ts';
+import { listEventIdsWithExpiredMembers } from './repository.ts';
 
 /** Ends the calls in which no member is left to send a heartbeat. */
 export const expiryJob = defineJob({

@@ -4,7 +4,7 @@ import { NOW } from '../../db/columns.ts';
 import type { Database } from '../../db/connection.ts';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.ts';
 import { callMembers, calls, type CallMemberRow } from '../../db/tables/calls.ts';
-import { events, participants, type EventRow } from '../../db/tables/events.ts';
+import { events, participants } from '../../db/tables/events.ts';
 import { users } from '../../db/tables/users.ts';
 import { getAvatarUrl } from '../users/index.ts';
 import type { Call } from './schemas.ts';
@@ -16,12 +16,6 @@ const isExpired = sql`(${callMembers.sessionId} is null
 
 const matchUser = (eventId: string, userId: string): SQL | undefined =>
   and(eq(callMembers.eventId, eventId), eq(callMembers.userId, userId));
-
-/** Changes of participants take the same lock, so a join cannot overlap a removal. */
-export async function lockEvent(db: Database, eventId: string): Promise<EventRow | undefined> {
-  const [event] = await db.select().from(events).where(eq(events.id, eventId)).for('no key update');
-  return event;
-}
 
 /** Omits expired members, and a call that has no others. */
 export async function findCall(db: Database, eventId: string): Promise<Call | undefined> {

@@ -4,19 +4,12 @@ import { runTransaction } from '../../db/transaction.ts';
 import type { Caller } from '../../http/authentication.ts';
 import { ConflictError, IdConflictError, NotFoundError } from '../../http/errors.ts';
 import { emitToUsers } from '../../realtime/rooms.ts';
-import { listActiveUserIds, requireParticipant } from '../access/index.ts';
+import { listActiveUserIds, lockEvent, requireParticipant } from '../access/index.ts';
 import { postSystemMessage } from '../chats/index.ts';
 import { createPushService } from '../notifications/index.ts';
 import { buildIceConfiguration } from './ice-configuration.ts';
 import { publishMemberChange, removeCallMember, removeExpiredMembers } from './member-changes.ts';
-import {
-  findCall,
-  insertCall,
-  listMembers,
-  lockEvent,
-  saveHeartbeat,
-  saveMember,
-} from './repository.ts';
+import { findCall, insertCall, listMembers, saveHeartbeat, saveMember } from './repository.ts';
 import { callSignalSocketEvent, type Call, type CallSignal, type JoinedCall } from './schemas.ts';
 
 /** In a mesh, each phone sends its audio once per other member. */

@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../context.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { lockEvent } from './repository.ts';
+import { lockEvent } from '../access/index.ts';
 
 /**
  * Runs `action` in a transaction that holds the event's row lock. Every change to an event or to

@@ -66,15 +66,6 @@ export async function countActiveParticipants(db: Database, eventId: string): Pr
   );
 }
 
-/** `no key update` does not block inserts that reference the event, such as expenses. */
-export async function lockEvent(db: Database, eventId: string): Promise<void> {
-  await db
-    .select({ id: events.id })
-    .from(events)
-    .where(eq(events.id, eventId))
-    .for('no key update');
-}
-
 /** Assigns the next `joinIndex`, which is unique only under the event's lock. */
 export async function insertParticipant(
   db: Database,
