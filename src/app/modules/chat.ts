@@ -1,7 +1,7 @@
 import { readMarkerOperation, useUnreadCount } from '@/entities/message';
 import { changeMessageOperation, sendMessageOperation } from '@/features/send-message';
-import { startChatSync } from '@/features/sync-chats';
 
+import { startChatSync } from '../sync/start-chat-sync';
 import type { AppModule } from './app-module';
 
 export const chatModule: AppModule = {

@@ -3,10 +3,10 @@ import {
   invalidateLedger,
   useWaitingSettlements,
 } from '@/entities/expense';
-import { LedgerSync } from '@/features/sync-expenses';
 import { subscribeToEventUpdates } from '@/shared/api';
 import { combineSubscriptions } from '@/shared/lib/subscriptions';
 
+import { LedgerSync } from '../sync/LedgerSync';
 import type { AppModule } from './app-module';
 
 export const expenseModule: AppModule = {

@@ -1,5 +1,4 @@
-import { startPlanSync } from '@/features/sync-plans';
-
+import { startPlanSync } from '../sync/start-plan-sync';
 import type { AppModule } from './app-module';
 
 export const planModule: AppModule = {

@@ -1,1 +1,0 @@
-export { startChatSync } from './model/start-chat-sync';

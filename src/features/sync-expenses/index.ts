@@ -1,1 +1,0 @@
-export { LedgerSync } from './ui/LedgerSync';

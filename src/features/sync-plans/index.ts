@@ -1,1 +1,0 @@
-export { startPlanSync } from './model/start-plan-sync';
