@@ -59,7 +59,7 @@ export async function startAppClient({ url, event }, user) {
     await app.stopRuntime();
     await app.outbox.flush();
     // A restart takes longer than a request, so the server has handled the last one by then.
-    await proxy.waitForResponses();
+    await proxy.closeConnections();
     await app.storage.clear();
     if (storedItems.length > 0) await app.storage.multiSet(storedItems);
   }

@@ -31,7 +31,7 @@ function forwardUpgrade(serverUrl, request, clientSocket) {
 /** A reverse proxy for one client, which can drop the response to a committed write. */
 export async function startFaultProxy(serverUrl) {
   const pendingResponses = new Set();
-  let shouldDropResponse = false;
+  let requestedDropCount = 0;
   let droppedResponseCount = 0;
 
   const server = createServer(async (request, response) => {
@@ -40,8 +40,8 @@ export async function startFaultProxy(serverUrl) {
     const { statusCode, headers, body } = await pendingResponse;
     pendingResponses.delete(pendingResponse);
 
-    if (shouldDropResponse && request.method !== 'GET' && statusCode < 300) {
-      shouldDropResponse = false;
+    const isCommittedWrite = request.method !== 'GET' && statusCode < 300;
+    if (isCommittedWrite && droppedResponseCount < requestedDropCount) {
       droppedResponseCount += 1;
       response.destroy();
     } else {
@@ -53,9 +53,13 @@ export async function startFaultProxy(serverUrl) {
 
   return {
     url: `http://127.0.0.1:${server.address().port}`,
-    dropNextResponse: () => (shouldDropResponse = true),
+    dropNextResponse: () => (requestedDropCount += 1),
     getDroppedResponseCount: () => droppedResponseCount,
-    waitForResponses: () => Promise.all(pendingResponses),
+    /** Resolves when the server has answered every request that it received. */
+    async closeConnections() {
+      server.closeAllConnections();
+      await Promise.all(pendingResponses);
+    },
     close: () => server.close().closeAllConnections(),
   };
 }
