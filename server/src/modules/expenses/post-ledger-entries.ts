@@ -12,8 +12,12 @@ async function updateRunningTotals(
   context: ServerContext,
   eventId: string,
   entries: LedgerEntry[],
-): Promise<void> {
-  const { previousVolumeMinor } = await addToLedgerTotals(context.db, eventId, entries);
+): Promise<{ hasProposals: boolean }> {
+  const { previousVolumeMinor, hasProposals } = await addToLedgerTotals(
+    context.db,
+    eventId,
+    entries,
+  );
   const addedVolumeMinor = entries
     .filter((entry) => entry.total === 'paid' || entry.total === 'sent')
     .reduce((sum, entry) => sum + entry.amountMinor, 0);
@@ -24,6 +28,7 @@ async function updateRunningTotals(
       `the amounts of event ${eventId} would sum to more than ${MAX_LEDGER_VOLUME_MINOR} minor units`,
     );
   }
+  return { hasProposals };
 }
 
 /**
@@ -35,7 +40,7 @@ export async function postLedgerEntries(
   eventId: string,
   entries: LedgerEntry[],
 ): Promise<void> {
-  if (entries.length > 0) await updateRunningTotals(context, eventId, entries);
-  await refreshProposals(context, eventId);
+  const ledger = entries.length > 0 ? await updateRunningTotals(context, eventId, entries) : null;
+  if (!ledger || ledger.hasProposals) await refreshProposals(context, eventId);
   emitEventUpdate(context, eventId, 'expenses');
 }

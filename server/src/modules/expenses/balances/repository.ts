@@ -4,6 +4,7 @@ import type { Database } from '../../../db/connection.ts';
 import { definePreparedQuery, getFirstRow } from '../../../db/queries.ts';
 import { events, participants } from '../../../db/tables/events.ts';
 import { ledgerTotals, settlements } from '../../../db/tables/expenses.ts';
+import { isEventProposal } from '../settlements/repository.ts';
 import type { LedgerEntry } from './ledger-entries.ts';
 import type {
   Balance,
@@ -20,6 +21,8 @@ interface LedgerState {
   /** The settlements that are marked paid and not yet confirmed. */
   payments: Transfer[];
   lastSettledAt: string | null;
+  /** Whether `viewerId` is an active participant. */
+  isViewerActive: boolean;
 }
 
 const isParticipantTotal = and(
@@ -84,16 +87,17 @@ const getAddEntriesQuery = definePreparedQuery((db) =>
         from ${ledgerTotals}
         where event_id = ${sql.placeholder('eventId')}
       )`.mapWith(Number),
+      hasProposals: sql<boolean>`exists (select from ${settlements} where ${isEventProposal})`,
     })
     .prepare('add_ledger_entries'),
 );
 
-/** Adds `entries` to the running totals. Returns the sum of the event's earlier payments. */
+/** Adds `entries` to the running totals. `previousVolumeMinor` sums the earlier payments. */
 export async function addToLedgerTotals(
   db: Database,
   eventId: string,
   entries: LedgerEntry[],
-): Promise<{ previousVolumeMinor: number }> {
+): Promise<{ previousVolumeMinor: number; hasProposals: boolean }> {
   const query = getAddEntriesQuery(db);
   return getFirstRow(await query.execute({ eventId, entries: JSON.stringify(entries) }));
 }
@@ -137,6 +141,12 @@ const getLedgerStateQuery = definePreparedQuery((db) =>
       balances: balancesColumn,
       payments: paymentsColumn,
       lastSettledAt: max(settlements.updatedAt),
+      isViewerActive: sql<boolean>`exists (
+        select from ${participants}
+        where event_id = ${sql.placeholder('eventId')}
+          and user_id = ${sql.placeholder('viewerId')}
+          and status = 'active'
+      )`,
     })
     .from(settlements)
     .where(
@@ -150,8 +160,12 @@ const getLedgerStateQuery = definePreparedQuery((db) =>
 );
 
 /** Reads one snapshot, so that a payment that is being confirmed is counted exactly once. */
-export async function getLedgerState(db: Database, eventId: string): Promise<LedgerState> {
-  return getFirstRow(await getLedgerStateQuery(db).execute({ eventId }));
+export async function getLedgerState(
+  db: Database,
+  eventId: string,
+  viewerId: string | null = null,
+): Promise<LedgerState> {
+  return getFirstRow(await getLedgerStateQuery(db).execute({ eventId, viewerId }));
 }
 
 export async function countUserTotals(

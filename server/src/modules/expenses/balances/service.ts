@@ -1,6 +1,5 @@
 import type { ServerContext } from '../../../context.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../../http/pagination.ts';
-import type { Membership } from '../../access/index.ts';
 import { requireLedgerMember } from '../ledger-access.ts';
 import { applyPayments, calculateTransfers } from './calculate-transfers.ts';
 import {
@@ -21,16 +20,19 @@ export async function getBalances(
   context: ServerContext,
   userId: string,
   eventId: string,
-): Promise<Membership & EventBalances> {
-  const membership = await requireLedgerMember(context, eventId, userId);
-  const { balances, payments, lastSettledAt } = await getLedgerState(context.db, eventId);
+): Promise<EventBalances> {
+  const { balances, payments, lastSettledAt, isViewerActive } = await getLedgerState(
+    context.db,
+    eventId,
+    userId,
+  );
   const transfers = calculateTransfers(applyPayments(balances, payments));
-  if (membership.participant.status === 'active') {
-    return { ...membership, balances, transfers, lastSettledAt: lastSettledAt ?? undefined };
+  if (isViewerActive) {
+    return { balances, transfers, lastSettledAt: lastSettledAt ?? undefined };
   }
 
+  await requireLedgerMember(context, eventId, userId);
   return {
-    ...membership,
     balances: balances.filter((balance) => balance.userId === userId),
     transfers: transfers.filter(({ fromId, toId }) => fromId === userId || toId === userId),
   };

@@ -15,7 +15,8 @@ export async function getSettlementPlan(
   userId: string,
   eventId: string,
 ): Promise<SettlementPlan> {
-  const { event, participant, transfers } = await getBalances(context, userId, eventId);
+  const { event, participant } = await requireLedgerMember(context, eventId, userId);
+  const { transfers } = await getBalances(context, userId, eventId);
   const unpaidSettlements = await listUnpaidSettlements(context.db, eventId);
   const newTransfers = transfers
     .map((transfer) => ({

@@ -15,12 +15,10 @@ const isEventSettlement = and(
   isNull(settlements.withdrawnAt),
 );
 
+export const isEventProposal = and(isEventSettlement, eq(settlements.status, 'proposed'));
+
 const getProposalsQuery = definePreparedQuery((db) =>
-  db
-    .select()
-    .from(settlements)
-    .where(and(isEventSettlement, eq(settlements.status, 'proposed')))
-    .prepare('list_proposals'),
+  db.select().from(settlements).where(isEventProposal).prepare('list_proposals'),
 );
 
 export function listProposals(db: Database, eventId: string): Promise<SettlementRow[]> {
