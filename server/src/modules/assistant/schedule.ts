@@ -18,11 +18,12 @@ export interface Schedule {
 function listDates(start: Dayjs, recurrence?: Recurrence): Dayjs[] {
   const weekdays = recurrence?.weekdays.length ? recurrence.weekdays : [start.day()];
   const dates: Dayjs[] = [];
+  const getWeekIndex = (date: Dayjs): number =>
+    date.diff(getWeekdayInWeek(dates[0] ?? date, MONDAY), 'week');
   for (let date = start; dates.length <= MAX_DAY_COUNT; date = date.add(1, 'day')) {
-    const weekIndex = date.diff(getWeekdayInWeek(dates[0] ?? date, MONDAY), 'week');
     if (
       !recurrence ||
-      (weekdays.includes(date.day()) && weekIndex % recurrence.intervalWeeks === 0)
+      (weekdays.includes(date.day()) && getWeekIndex(date) % recurrence.intervalWeeks === 0)
     ) {
       dates.push(date);
     }

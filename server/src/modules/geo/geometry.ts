@@ -27,6 +27,24 @@ export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+/** Compares the latitudes first, which rejects most distant points without trigonometry. */
+export function isWithinDistance(from: Coordinates, to: Coordinates, radiusM: number): boolean {
+  return (
+    Math.abs(to.lat - from.lat) * METRES_PER_DEGREE <= radiusM &&
+    calculateDistanceM(from, to) <= radiusM
+  );
+}
+
+/** Returns `[x, y, z]` in metres from the centre of the Earth. */
+export function toCartesian({ lat, lng }: Coordinates): [number, number, number] {
+  const axisDistanceM = EARTH_RADIUS_M * Math.cos(lat * RADIANS_PER_DEGREE);
+  return [
+    axisDistanceM * Math.cos(lng * RADIANS_PER_DEGREE),
+    axisDistanceM * Math.sin(lng * RADIANS_PER_DEGREE),
+    EARTH_RADIUS_M * Math.sin(lat * RADIANS_PER_DEGREE),
+  ];
+}
+
 /** The box around a circle. It does not wrap at the antimeridian. */
 export function getBoundingBox({ lat, lng }: Coordinates, radiusM: number): BoundingBox {
   const latRadius = radiusM / METRES_PER_DEGREE;
@@ -77,7 +95,10 @@ export function isInsidePolygon({ lat, lng }: Coordinates, rings: Coordinates[][
 }
 
 export function calculateLengthM(line: Coordinates[]): number {
-  return listSegments(line).reduce((sum, [start, end]) => sum + calculateDistanceM(start, end), 0);
+  let lengthM = 0;
+  for (let index = 1; index < line.length; index++)
+    lengthM += calculateDistanceM(line[index - 1]!, line[index]!);
+  return lengthM;
 }
 
 /** A point on a line. `offset` is the index of its segment plus the fraction along that segment. */
@@ -91,13 +112,14 @@ export function projectOntoLine(
   target: Coordinates,
   line: Coordinates[],
 ): LinePoint & { distanceM: number } {
-  const lngScale = Math.cos(target.lat * RADIANS_PER_DEGREE);
+  const { lat, lng } = target;
+  const lngScale = Math.cos(lat * RADIANS_PER_DEGREE);
   let nearest = { index: 0, fraction: 0, squaredDistance: Infinity };
   for (let index = 0; index < line.length - 1; index++) {
     const start = line[index]!;
     const end = line[index + 1]!;
-    const targetX = (target.lng - start.lng) * lngScale;
-    const targetY = target.lat - start.lat;
+    const targetX = (lng - start.lng) * lngScale;
+    const targetY = lat - start.lat;
     const endX = (end.lng - start.lng) * lngScale;
     const endY = end.lat - start.lat;
     const projection = (targetX * endX + targetY * endY) / (endX ** 2 + endY ** 2 || 1);

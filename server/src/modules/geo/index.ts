@@ -5,6 +5,7 @@ export {
   calculateDistanceM,
   getBoundingBox,
   interpolatePoint,
+  isWithinDistance,
   listSegments,
   projectOntoLine,
   type Coordinates,
@@ -26,7 +27,7 @@ export { findNaturalOrAdminRegion, getAdminRegion } from './regions/find-region.
 export type { Region } from './regions/region.ts';
 export { findTouringRegion, listHighlights, type Highlight } from './regions/touring-regions.ts';
 export { findDirections } from './roads/directions.ts';
-export { findRoute } from './roads/find-route.ts';
+export { createRouteFinder, findRoute } from './roads/find-route.ts';
 export { hasLandConnection } from './roads/road-network.ts';
 export { getRoutePoint, joinRoutes, toDirections, type Route } from './roads/route.ts';
 export { sumTravelCosts } from './roads/travel-model.ts';

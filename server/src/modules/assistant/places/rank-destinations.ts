@@ -1,8 +1,9 @@
 import type { ServerContext } from '../../../context.ts';
 import {
   calculateDistanceM,
-  findRoute,
+  createRouteFinder,
   getBoundingBox,
+  isWithinDistance,
   listTowns,
   type Coordinates,
   type Landscape,
@@ -49,7 +50,7 @@ async function listCandidates(
     await listTowns(context.db, { box, landscape }, QUERIED_TOWN_COUNT),
     (highlight) =>
       (!landscape || highlight.region.landscapes.includes(landscape)) &&
-      calculateDistanceM(origin, highlight.town) <= radiusM,
+      isWithinDistance(origin, highlight.town, radiusM),
   );
 }
 
@@ -136,12 +137,13 @@ export async function rankDestinations(
       ...candidate,
       driveHours: calculateDistanceM(origin, candidate) / 1000 / TYPICAL_STRAIGHT_SPEED_KMH,
     }));
+  const findRouteFromOrigin = createRouteFinder(origin);
   const routed = selectSeparatedItems(
     sortByScore(estimates, getScore),
     MIN_ROUTED_SEPARATION_M,
     targets.region ? ROUTED_CANDIDATE_COUNT / 2 : ROUTED_CANDIDATE_COUNT,
   ).flatMap((estimate) => {
-    const route = findRoute(origin, estimate);
+    const route = findRouteFromOrigin(estimate);
     const ferryPenalty = route?.points.some(({ isFerry }) => isFerry) ? 1 : 0;
     return route
       ? { ...estimate, appeal: estimate.appeal - ferryPenalty, driveHours: route.durationS / 3600 }

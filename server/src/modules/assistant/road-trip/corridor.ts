@@ -1,8 +1,8 @@
 import type { ServerContext } from '../../../context.ts';
 import type { Place } from '../../../http/schemas.ts';
 import {
-  calculateDistanceM,
   getRoutePoint,
+  isWithinDistance,
   listTownsAround,
   projectOntoLine,
   type Route,
@@ -37,8 +37,8 @@ export async function listCorridorStops(
     context,
     await listTownsAround(context.db, samples, radiusM, TOWNS_PER_SAMPLE),
     ({ town }) =>
-      calculateDistanceM(route.points[0]!, town) <= route.distanceM &&
-      samples.some((sample) => calculateDistanceM(sample, town) <= MAX_HIGHLIGHT_OFFSET_M),
+      isWithinDistance(route.points[0]!, town, route.distanceM) &&
+      samples.some((sample) => isWithinDistance(sample, town, MAX_HIGHLIGHT_OFFSET_M)),
   );
 
   return candidates.map((candidate) => {

@@ -1,7 +1,7 @@
 import type { Place } from '../../../http/schemas.ts';
 import {
-  calculateDistanceM,
   findRoute,
+  isWithinDistance,
   listSegments,
   type Coordinates,
   type Route,
@@ -30,7 +30,7 @@ export function sumHours(routes: Route[]): number {
 }
 
 export function isSamePlace(first: Coordinates, second: Coordinates): boolean {
-  return calculateDistanceM(first, second) < SAME_PLACE_DISTANCE_M;
+  return isWithinDistance(first, second, SAME_PLACE_DISTANCE_M);
 }
 
 export function isVisited(place: Coordinates, visitedPlaces: Coordinates[]): boolean {

@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../../context.ts';
 import type { Place } from '../../../http/schemas.ts';
-import { calculateDistanceM, listHighlights } from '../../geo/index.ts';
+import { calculateDistanceM, createRouteFinder, listHighlights } from '../../geo/index.ts';
 import { sortByScore } from '../places/appeal.ts';
 import { toPlace } from '../places/place-options.ts';
 import type { Targets } from '../places/resolve-targets.ts';
@@ -47,6 +47,8 @@ async function planDays(
   const days = await planTravelDays(context, waypoints, outboundDayCount, []);
   const listVisitedPlaces = (): Place[] => days.flatMap(({ stops }) => stops);
 
+  // Roads are two-way, so the drive home takes as long as the drive from the origin.
+  const findRouteFromOrigin = createRouteFinder(origin);
   const stay = {
     base: waypoints.at(-1)!,
     home: returnDayCount > 0 ? origin : undefined,
@@ -55,10 +57,10 @@ async function planDays(
     isTour: hasAreaTarget(targets) || stayDayCount > MAX_SINGLE_BASE_DAY_COUNT,
     canReturnFrom(place: Place) {
       if (returnDayCount === 0) return true;
-      const routes = findRoutes([place, origin]);
+      const route = findRouteFromOrigin(place);
       return (
-        routes !== undefined &&
-        countDriveDays(sumHours(routes) + RETURN_MARGIN_HOURS) <= returnDayCount
+        route !== undefined &&
+        countDriveDays(sumHours([route]) + RETURN_MARGIN_HOURS) <= returnDayCount
       );
     },
   };

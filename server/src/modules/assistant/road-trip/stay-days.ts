@@ -4,6 +4,7 @@ import {
   calculateDistanceM,
   getBoundingBox,
   getNearestTown,
+  isWithinDistance,
   listTowns,
   type Route,
 } from '../../geo/index.ts';
@@ -60,10 +61,8 @@ async function listNearbyCandidates(
     { box: getBoundingBox(base, 0.7 * radiusM) },
     NEARBY_TOWN_COUNT,
   );
-  const candidates = await buildCandidates(
-    context,
-    [...towns, ...regionTowns],
-    ({ town }) => calculateDistanceM(base, town) <= radiusM,
+  const candidates = await buildCandidates(context, [...towns, ...regionTowns], ({ town }) =>
+    isWithinDistance(base, town, radiusM),
   );
   const baseRegion = candidates.find(({ id }) => id === baseTown.id)?.highlight?.region;
   return candidates.map((candidate) => ({
@@ -80,28 +79,37 @@ async function listNearbyCandidates(
 
 interface Outing {
   target: Candidate;
+  /** The appeal of `target` after any penalty. */
+  appeal: number;
   stops: Place[];
   routes: Route[];
 }
 
 /** Ranks the drives from `base` to one candidate, and back again if `returnsToBase`. */
-function rankOutings(base: Place, candidates: Candidate[], returnsToBase: boolean): Outing[] {
+function rankOutings(
+  base: Place,
+  candidates: Candidate[],
+  returnsToBase: boolean,
+  getAppeal = ({ appeal }: Candidate): number => appeal,
+): Outing[] {
   const metresPerAppeal = returnsToBase ? 25_000 : 35_000;
   const outings = sortByScore(
     candidates,
-    (candidate) => candidate.appeal - calculateDistanceM(base, candidate) / metresPerAppeal,
+    (candidate) => getAppeal(candidate) - calculateDistanceM(base, candidate) / metresPerAppeal,
   )
     .slice(0, ROUTED_CANDIDATE_COUNT)
     .flatMap((target) => {
       const stops = returnsToBase ? [base, target, base] : [base, target];
       const routes = findRoutes(stops);
-      return routes && sumHours(routes) <= MAX_DAY_HOURS ? { target, stops, routes } : [];
+      return routes && sumHours(routes) <= MAX_DAY_HOURS
+        ? { target, appeal: getAppeal(target), stops, routes }
+        : [];
     });
   // Changing hotels is not worthwhile for less than an hour's drive.
   return sortByScore(
     outings,
-    ({ target, routes }) =>
-      target.appeal -
+    ({ appeal, routes }) =>
+      appeal -
       HOUR_PENALTY * Math.abs(sumHours(routes) - 1.5) -
       (!returnsToBase && sumHours(routes) < 1 ? 1.5 : 0),
   );
@@ -117,7 +125,7 @@ function addExtraStop(outing: Outing, candidates: Candidate[]): Outing {
   const extraStops = sortByScore(
     candidates.filter(
       (stop) =>
-        stop.appeal >= outing.target.appeal - MAX_APPEAL_GAP &&
+        stop.appeal >= outing.appeal - MAX_APPEAL_GAP &&
         !isVisited(stop, outing.stops) &&
         getPathM(stop) <= maxPathM,
     ),
@@ -132,36 +140,30 @@ function addExtraStop(outing: Outing, candidates: Candidate[]): Outing {
 }
 
 /** Makes a tour turn towards home as it goes on. */
-function applyHomeDistancePenalty(
+function calculateHomeDistancePenalty(
   { home, dayCount }: Stay,
   base: Place,
   dayIndex: number,
-  candidates: Candidate[],
-): Candidate[] {
-  if (!home) return candidates;
+  candidate: Candidate,
+): number {
+  if (!home) return 0;
   const weight = ((dayIndex + 1) / dayCount) ** 2 / HOMEWARD_METRES_PER_APPEAL;
-  return candidates.map((candidate) => ({
-    ...candidate,
-    appeal:
-      candidate.appeal -
-      weight * Math.max(0, calculateDistanceM(home, candidate) - calculateDistanceM(home, base)),
-  }));
+  return weight * Math.max(0, calculateDistanceM(home, candidate) - calculateDistanceM(home, base));
 }
 
 function planStayDay(stay: Stay, base: Place, dayIndex: number, candidates: Candidate[]): DriveDay {
   // A short tour moves every day. A longer one spends two nights in each town.
   const prefersMove = stay.isTour && (stay.dayCount <= 3 || dayIndex % 2 === 1);
+  const getMoveAppeal = (candidate: Candidate): number =>
+    candidate.appeal - calculateHomeDistancePenalty(stay, base, dayIndex, candidate);
   const move = stay.isTour
-    ? rankOutings(base, applyHomeDistancePenalty(stay, base, dayIndex, candidates), false).find(
-        ({ target }) => stay.canReturnFrom(target),
+    ? rankOutings(base, candidates, false, getMoveAppeal).find(({ target }) =>
+        stay.canReturnFrom(target),
       )
     : undefined;
   const [excursion] = rankOutings(base, candidates, true);
 
-  if (
-    move &&
-    (!excursion || move.target.appeal + (prefersMove ? 2 : -2) >= excursion.target.appeal)
-  ) {
+  if (move && (!excursion || move.appeal + (prefersMove ? 2 : -2) >= excursion.appeal)) {
     return { purpose: 'travel', ...addExtraStop(move, candidates) };
   }
   if (!excursion) return { purpose: 'rest', stops: [base], routes: [] };

@@ -6,9 +6,11 @@ import {
   type Coordinates,
   type LinePoint,
 } from '../geometry.ts';
-import { decodePolyline, encodePolyline } from '../polyline.ts';
+import { decodePolyline } from '../polyline.ts';
 import { isOverland } from './land-mask.ts';
-import type { Road, RoadNetwork, StoredRoad } from './road-network.ts';
+import type { Terminal } from './path-search.ts';
+import type { RoadNetwork, StoredRoad } from './road-network.ts';
+import type { RouteSection } from './route.ts';
 import { estimateTravelCost, type RoadAttributes } from './travel-model.ts';
 
 const NEARBY_ROAD_COUNT = 14;
@@ -30,30 +32,38 @@ const UNKNOWN_ROAD: RoadAttributes = {
   urbanShare: 0,
 };
 
-export interface RouteNode {
-  id: number;
-  point: Coordinates;
-}
-
 /** A point on a road at which a route can join the network. */
-interface Snap extends LinePoint, RouteNode {
+interface Snap extends LinePoint {
   road: StoredRoad;
   line: Coordinates[];
+}
+
+interface Drive {
+  sections: RouteSection[];
+  durationS: number;
+}
+
+/** The start or end of a route. */
+export interface Endpoint {
+  point: Coordinates;
+  /** From the nearest to the farthest. */
+  snaps: Snap[];
+  /** The fastest drive from `point` to each end of the roads of `snaps`. */
+  drivesByNodeId: Map<number, Drive & Terminal>;
 }
 
 function isInHighMountains({ reliefM }: RoadAttributes = UNKNOWN_ROAD): boolean {
   return reliefM >= HIGH_MOUNTAIN_RELIEF_M;
 }
 
-/** `endpoint.id` is negative, and the snaps take the ids below it. */
-function listSnaps({ roads, roadIndex, landMask }: RoadNetwork, endpoint: RouteNode): Snap[] {
-  const { lat, lng } = endpoint.point;
+function listSnaps({ roads, roadIndex, landMask }: RoadNetwork, target: Coordinates): Snap[] {
   const candidates = roadIndex
-    .neighbors(lng, lat, NEARBY_ROAD_COUNT)
+    .neighbors(target.lng, target.lat, NEARBY_ROAD_COUNT)
     .map((index) => {
       const road = roads[index]!;
       const line = decodePolyline(road.polyline);
-      return { road, line, ...projectOntoLine(endpoint.point, line) };
+      const { point, offset, distanceM } = projectOntoLine(target, line);
+      return { road, line, point, offset, distanceM };
     })
     .filter(({ distanceM }) => distanceM <= MAX_SNAP_DISTANCE_M)
     // A ferry is boarded only at its ends.
@@ -62,8 +72,7 @@ function listSnaps({ roads, roadIndex, landMask }: RoadNetwork, endpoint: RouteN
     )
     .sort((first, second) => first.distanceM - second.distanceM);
 
-  const isReachable = ({ point }: LinePoint): boolean =>
-    isOverland(landMask, endpoint.point, point);
+  const isReachable = ({ point }: LinePoint): boolean => isOverland(landMask, target, point);
   const nearest = candidates.find(isReachable);
   if (!nearest) return [];
 
@@ -74,77 +83,89 @@ function listSnaps({ roads, roadIndex, landMask }: RoadNetwork, endpoint: RouteN
     .filter(({ distanceM }) => distanceM <= maxDistanceM)
     .slice(candidates.indexOf(nearest))
     .slice(0, MAX_SNAP_COUNT)
-    .filter(isReachable)
-    .map((candidate, index) => ({ ...candidate, id: endpoint.id - 1 - index }));
+    .filter(isReachable);
 }
 
-function createRoad(
-  fromId: number,
-  toId: number,
-  line: Coordinates[],
-  attributes: RoadAttributes,
-): Road {
-  const cost = estimateTravelCost(calculateLengthM(line), attributes);
-  return { ...attributes, fromId, toId, polyline: encodePolyline(line), ...cost };
+function createDrive(sections: RouteSection[]): Drive {
+  const durationS = sections.reduce(
+    (sum, { road, line }) => sum + estimateTravelCost(calculateLengthM(line), road).durationS,
+    0,
+  );
+  return { sections, durationS };
 }
 
-function createLocalRoad(from: RouteNode, to: RouteNode, nearbyRoad = UNKNOWN_ROAD): Road {
-  return createRoad(from.id, to.id, [from.point, to.point], { ...nearbyRoad, roadClass: 'local' });
+function createLocalSection(
+  from: Coordinates,
+  to: Coordinates,
+  { countryCode, reliefM, urbanShare } = UNKNOWN_ROAD,
+): RouteSection {
+  return { road: { roadClass: 'local', countryCode, reliefM, urbanShare }, line: [from, to] };
 }
 
-function createPartialRoad(snap: Snap, end: LinePoint & RouteNode): Road {
-  return createRoad(snap.id, end.id, sliceLine(snap.line, snap, end), snap.road);
+function createPartialSection(snap: Snap, end: LinePoint): RouteSection {
+  return { road: snap.road, line: sliceLine(snap.line, snap, end) };
 }
 
-function listSnapRoads(endpoint: RouteNode, snap: Snap): Road[] {
-  const { road, line } = snap;
-  return [
-    createLocalRoad(endpoint, snap, road),
-    createPartialRoad(snap, { id: road.fromId, point: line[0]!, offset: 0 }),
-    createPartialRoad(snap, { id: road.toId, point: line.at(-1)!, offset: line.length - 1 }),
-  ];
+function createEndpoint(network: RoadNetwork, point: Coordinates): Endpoint {
+  const snaps = listSnaps(network, point);
+  const drivesByNodeId: Endpoint['drivesByNodeId'] = new Map();
+  for (const snap of snaps) {
+    const { road, line } = snap;
+    const junctions = [
+      { nodeId: road.fromId, point: line[0]!, offset: 0 },
+      { nodeId: road.toId, point: line.at(-1)!, offset: line.length - 1 },
+    ];
+    for (const junction of junctions) {
+      const { nodeId } = junction;
+      const { sections, durationS } = createDrive([
+        createLocalSection(point, snap.point, road),
+        createPartialSection(snap, junction),
+      ]);
+      if (durationS < (drivesByNodeId.get(nodeId)?.durationS ?? Infinity))
+        drivesByNodeId.set(nodeId, { nodeId, sections, durationS });
+    }
+  }
+  return { point, snaps, drivesByNodeId };
 }
 
-let lastEndpointId = 0;
+/** Keyed by object identity: a plan routes to the same stop objects many times. */
+const endpointsByPoint = new WeakMap<Coordinates, Endpoint>();
 
-/** Ids are never reused: a large Map slows down when one key is deleted and added repeatedly. */
-export function createEndpoint({ lat, lng }: Coordinates): RouteNode {
-  lastEndpointId -= MAX_SNAP_COUNT + 1;
-  return { id: lastEndpointId, point: { lat, lng } };
+/** Joins `point` to the network. `point` must not be mutated afterwards. */
+export function getEndpoint(network: RoadNetwork, point: Coordinates): Endpoint {
+  let endpoint = endpointsByPoint.get(point);
+  if (!endpoint) {
+    endpoint = createEndpoint(network, { lat: point.lat, lng: point.lng });
+    endpointsByPoint.set(point, endpoint);
+  }
+  return endpoint;
 }
 
-/**
- * Builds the temporary nodes and roads that join two points to the network and to each other.
- * Returns undefined if they are not connected, which a search finds only after a whole continent.
- */
-export function buildAccessRoads(
-  network: RoadNetwork,
-  origin: RouteNode,
-  destination: RouteNode,
-): { nodes: RouteNode[]; roads: Road[] } | undefined {
-  const originSnaps = listSnaps(network, origin);
-  const destinationSnaps = listSnaps(network, destination);
-  const maxDirectDistanceM =
-    isInHighMountains(originSnaps[0]?.road) || isInHighMountains(destinationSnaps[0]?.road)
+/** Returns the fastest drive that passes no junction: along one road, or on local roads only. */
+export function findDirectDrive(
+  { landMask }: RoadNetwork,
+  origin: Endpoint,
+  destination: Endpoint,
+): Drive | undefined {
+  const drives = origin.snaps.flatMap((start) => {
+    const end = destination.snaps.find(({ road }) => road === start.road);
+    if (!end) return [];
+    return createDrive([
+      createLocalSection(origin.point, start.point, start.road),
+      createPartialSection(start, end),
+      createLocalSection(end.point, destination.point, end.road),
+    ]);
+  });
+
+  const originRoad = origin.snaps[0]?.road;
+  const maxLocalDistanceM =
+    isInHighMountains(originRoad) || isInHighMountains(destination.snaps[0]?.road)
       ? HIGH_MOUNTAIN_DIRECT_DISTANCE_M
       : MAX_DIRECT_DISTANCE_M;
-  const hasDirectRoad =
-    calculateDistanceM(origin.point, destination.point) <= maxDirectDistanceM &&
-    isOverland(network.landMask, origin.point, destination.point);
-  const hasSharedComponent = originSnaps.some((snap) =>
-    destinationSnaps.some(({ road }) => road.componentId === snap.road.componentId),
-  );
-  if (!hasDirectRoad && !hasSharedComponent) return undefined;
-
-  const roads = [
-    ...originSnaps.flatMap((snap) => listSnapRoads(origin, snap)),
-    ...destinationSnaps.flatMap((snap) => listSnapRoads(destination, snap)),
-    ...originSnaps.flatMap((snap) =>
-      destinationSnaps
-        .filter(({ road }) => road === snap.road)
-        .map((end) => createPartialRoad(snap, end)),
-    ),
-  ];
-  if (hasDirectRoad) roads.push(createLocalRoad(origin, destination, originSnaps[0]?.road));
-  return { nodes: [origin, destination, ...originSnaps, ...destinationSnaps], roads };
+  if (
+    calculateDistanceM(origin.point, destination.point) <= maxLocalDistanceM &&
+    isOverland(landMask, origin.point, destination.point)
+  )
+    drives.push(createDrive([createLocalSection(origin.point, destination.point, originRoad)]));
+  return drives.sort((first, second) => first.durationS - second.durationS)[0];
 }

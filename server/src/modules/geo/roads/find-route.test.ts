@@ -1,8 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { findDirections } from './directions.ts';
-import { findRoute } from './find-route.ts';
-import { getRoadNetwork } from './road-network.ts';
+import { createRouteFinder, findRoute } from './find-route.ts';
 
 const MUNICH = { lat: 48.137, lng: 11.575 };
 const SALZBURG = { lat: 47.8, lng: 13.044 };
@@ -48,11 +47,19 @@ it.each([
   expect(findRoute(origin, destination)).toBeUndefined();
 });
 
-it('removes its temporary links from the graph', () => {
-  const { graph } = getRoadNetwork();
-  const linkCount = graph.getLinkCount();
+it('returns the same route after another search', () => {
+  const expectedRoute = findRoute(MUNICH, SALZBURG);
 
-  findRoute(MUNICH, SALZBURG);
+  findRoute(LONDON, MUNICH);
 
-  expect(graph.getLinkCount()).toBe(linkCount);
+  expect(findRoute(MUNICH, SALZBURG)).toEqual(expectedRoute);
+});
+
+it('returns the routes of findRoute from one search for several destinations', () => {
+  const findRouteFromMunich = createRouteFinder(MUNICH);
+  const destinations = [SALZBURG, LONDON, { lat: 48.78, lng: 9.18 }];
+
+  const routes = destinations.map((destination) => findRouteFromMunich(destination));
+
+  expect(routes).toEqual(destinations.map((destination) => findRoute(MUNICH, destination)));
 });

@@ -1,20 +1,49 @@
-import type { Node } from 'ngraph.graph';
-import { aStar } from 'ngraph.path';
-
-import { calculateDistanceM, type Coordinates } from '../geometry.ts';
+import type { Coordinates } from '../geometry.ts';
 import { decodePolyline } from '../polyline.ts';
-import { buildAccessRoads, createEndpoint } from './access-roads.ts';
-import { getRoadNetwork, type Road, type RoadNetwork } from './road-network.ts';
+import { findDirectDrive, getEndpoint, type Endpoint } from './access-roads.ts';
+import { PathSearch, type Path } from './path-search.ts';
+import { getRoadNetwork, type RoadNetwork } from './road-network.ts';
 import { buildRoute, type Route, type RouteSection } from './route.ts';
-import { calculateMinDurationS } from './travel-model.ts';
 
-function getSection(graph: RoadNetwork['graph'], from: Node, to: Node): RouteSection {
-  const road = [...(graph.getLinks(from.id) ?? [])]
-    .filter((link) => link.fromId === to.id || link.toId === to.id)
-    .map((link) => link.data)
-    .reduce((fastest, other) => (other.durationS < fastest.durationS ? other : fastest));
-  const line = decodePolyline(road.polyline);
-  return { road, line: road.fromId === from.id ? line : line.reverse() };
+/** `findRoute` is synchronous, so all its calls can share one set of buffers. */
+let sharedSearch: PathSearch | undefined;
+
+function listPathSections(
+  { roads }: RoadNetwork,
+  { sourceId, steps, targetId }: Path,
+  origin: Endpoint,
+  destination: Endpoint,
+): RouteSection[] {
+  const firstSections = origin.drivesByNodeId.get(sourceId)!.sections;
+  const roadSections = steps.map(({ edgeIndex, startNodeId }) => {
+    const road = roads[edgeIndex]!;
+    const line = decodePolyline(road.polyline);
+    return { road, line: road.fromId === startNodeId ? line : line.reverse() };
+  });
+  const lastSections = destination.drivesByNodeId
+    .get(targetId)!
+    .sections.map(({ road, line }) => ({ road, line: line.toReversed() }))
+    .reverse();
+  return [...firstSections, ...roadSections, ...lastSections];
+}
+
+/** `search` was started at `origin`. */
+function findRouteWithSearch(
+  network: RoadNetwork,
+  search: PathSearch,
+  origin: Endpoint,
+  destination: Endpoint,
+): Route | undefined {
+  const directDrive = findDirectDrive(network, origin, destination);
+  // Without this check, a search for an island would visit a whole continent.
+  const hasSharedComponent = origin.snaps.some((snap) =>
+    destination.snaps.some(({ road }) => road.componentId === snap.road.componentId),
+  );
+  const path =
+    hasSharedComponent &&
+    search.findPath(destination.drivesByNodeId, directDrive?.durationS ?? Infinity);
+  if (path) return buildRoute(listPathSections(network, path, origin, destination));
+  return directDrive && buildRoute(directDrive.sections);
 }
 
 /** Returns the fastest drive, or undefined if no road or ferry joins the points. */
@@ -23,25 +52,20 @@ export function findRoute(
   destinationPoint: Coordinates,
 ): Route | undefined {
   const network = getRoadNetwork();
-  const { graph } = network;
-  const origin = createEndpoint(originPoint);
-  const destination = createEndpoint(destinationPoint);
-  const access = buildAccessRoads(network, origin, destination);
-  if (!access) return undefined;
+  const origin = getEndpoint(network, originPoint);
+  sharedSearch ??= new PathSearch(network.graph);
+  sharedSearch.start(origin.drivesByNodeId.values(), destinationPoint);
+  return findRouteWithSearch(network, sharedSearch, origin, getEndpoint(network, destinationPoint));
+}
 
-  // The search is synchronous, so no other request sees the temporary nodes.
-  try {
-    for (const { id, point } of access.nodes) graph.addNode(id, point);
-    for (const road of access.roads) graph.addLink(road.fromId, road.toId, road);
-    const path = aStar<Coordinates, Road>(graph, {
-      distance: (_from, _to, link) => link.data.durationS,
-      heuristic: (from, to) => calculateMinDurationS(calculateDistanceM(from.data, to.data)),
-    })
-      .find(origin.id, destination.id)
-      .reverse();
-    if (path.length === 0) return undefined;
-    return buildRoute(path.slice(1).map((node, index) => getSection(graph, path[index]!, node)));
-  } finally {
-    for (const { id } of access.nodes) graph.removeNode(id);
-  }
+/** Returns `findRoute` bound to `originPoint`. One graph search serves all its destinations. */
+export function createRouteFinder(
+  originPoint: Coordinates,
+): (destinationPoint: Coordinates) => Route | undefined {
+  const network = getRoadNetwork();
+  const origin = getEndpoint(network, originPoint);
+  const search = new PathSearch(network.graph);
+  search.start(origin.drivesByNodeId.values());
+  return (destinationPoint) =>
+    findRouteWithSearch(network, search, origin, getEndpoint(network, destinationPoint));
 }

@@ -1,11 +1,11 @@
 import Flatbush from 'flatbush';
-import createGraph, { type Graph } from 'ngraph.graph';
 
 import { readCompressedJson } from '../data-files.ts';
 import { calculateLengthM, getLineBoundingBox, type Coordinates } from '../geometry.ts';
 import { decodePolyline } from '../polyline.ts';
 import { isOverland, LAND_MASK_FILE_NAME, type LandMask } from './land-mask.ts';
-import { estimateTravelCost, type RoadAttributes, type TravelCost } from './travel-model.ts';
+import { buildRoadGraph, type Edge, type RoadGraph } from './road-graph.ts';
+import { estimateTravelCost, type RoadAttributes } from './travel-model.ts';
 
 export const ROADS_FILE_NAME = 'roads.json.br';
 
@@ -18,10 +18,9 @@ export interface StoredRoad extends RoadAttributes {
   componentId: number;
 }
 
-export type Road = Omit<StoredRoad, 'componentId'> & TravelCost;
-
 export interface RoadNetwork {
-  graph: Graph<Coordinates, Road>;
+  /** Its edges have the indexes of `roads`. */
+  graph: RoadGraph;
   roads: StoredRoad[];
   /** The bounding boxes of `roads`. */
   roadIndex: Flatbush;
@@ -31,20 +30,22 @@ export interface RoadNetwork {
 let cachedNetwork: RoadNetwork | undefined;
 
 function loadRoadNetwork(): RoadNetwork {
-  const storedRoads = readCompressedJson<StoredRoad[]>(ROADS_FILE_NAME);
-  const graph = createGraph<Coordinates, Road>({ multigraph: true });
-  const roadIndex = new Flatbush(storedRoads.length);
+  const roads = readCompressedJson<StoredRoad[]>(ROADS_FILE_NAME);
+  const roadIndex = new Flatbush(roads.length);
+  const nodePoints: Coordinates[] = [];
+  const edges: Edge[] = [];
 
-  const roads = storedRoads.map((storedRoad) => {
-    const line = decodePolyline(storedRoad.polyline);
-    const road = Object.assign(storedRoad, estimateTravelCost(calculateLengthM(line), storedRoad));
-    graph.addNode(road.fromId, line[0]);
-    graph.addNode(road.toId, line.at(-1));
-    graph.addLink(road.fromId, road.toId, road);
+  for (const road of roads) {
+    const { fromId, toId } = road;
+    const line = decodePolyline(road.polyline);
+    const { durationS } = estimateTravelCost(calculateLengthM(line), road);
+    nodePoints[fromId] = line[0]!;
+    nodePoints[toId] = line.at(-1)!;
+    edges.push({ fromId, toId, durationS });
     roadIndex.add(...getLineBoundingBox(line));
-    return road;
-  });
+  }
   roadIndex.finish();
+  const graph = buildRoadGraph(nodePoints, edges);
   return { graph, roads, roadIndex, landMask: readCompressedJson(LAND_MASK_FILE_NAME) };
 }
 
