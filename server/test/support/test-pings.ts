@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 
 const METRES_PER_DEGREE = 111_195;
-const referenceTime = dayjs();
+/** A whole second, because replay frames are, and a fraction would shift interpolated positions. */
+const referenceTime = dayjs().startOf('second');
 
 export function getPastInstant(minuteCount: number) {
   return referenceTime.subtract(minuteCount * 60, 'second').toISOString();
