@@ -11,6 +11,9 @@ const CONNECTION_OPTIONS = {
   keepAliveInitialDelayMillis: 30_000,
 };
 
+/** A new connection prepares every query again, which the default of 10 s would do at each burst. */
+const POOL_IDLE_TIMEOUT_MS = 600_000;
+
 export type Database = NodePgDatabase;
 
 const databasesByClient = new WeakMap<pg.Pool | pg.PoolClient, Database>();
@@ -29,6 +32,7 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
+    idleTimeoutMillis: POOL_IDLE_TIMEOUT_MS,
     ...CONNECTION_OPTIONS,
   });
   const logConnectionError = (error: Error): void =>

@@ -52,6 +52,26 @@ export async function updateMember(
   await db.update(memberLocations).set(changes).where(isMember).execute({ eventId, userId });
 }
 
+const getLatestPingUpdate = definePreparedQuery((db) =>
+  db
+    .update(memberLocations)
+    .set({ latestPing: sql`${sql.placeholder('latestPing')}::jsonb` })
+    .where(isMember)
+    .prepare('update_latest_ping'),
+);
+
+export async function updateLatestPing(
+  db: Database,
+  { eventId, userId }: MemberKey,
+  latestPing: NonNullable<MemberLocationRow['latestPing']>,
+): Promise<void> {
+  await getLatestPingUpdate(db).execute({
+    eventId,
+    userId,
+    latestPing: JSON.stringify(latestPing),
+  });
+}
+
 /** Makes a switch-off at `at` the last change of `userId`, or of every member of the event. */
 export async function appendSwitchOff(
   db: Database,

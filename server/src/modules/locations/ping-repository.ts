@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
+import { definePreparedQuery } from '../../db/queries.ts';
 import { participants } from '../../db/tables/events.ts';
 import {
   locationPings,
@@ -40,6 +41,30 @@ function unpackTrack(points: PackedPoint[]): TrackPoint[] {
   }));
 }
 
+const getInsertQuery = definePreparedQuery((db) => {
+  const inserted = db.$with('inserted', {}).as(sql`
+    insert into location_pings (
+      event_id, user_id, at, lat, lng, accuracy_m, speed, altitude_m, battery_level, mode, is_stationary
+    )
+    select ${sql.placeholder('eventId')}::uuid, ${sql.placeholder('userId')}::uuid, ping.*
+    from json_to_recordset(${sql.placeholder('pings')}::json) as ping (
+      at timestamptz, lat float8, lng float8, "accuracyM" float8, speed float8,
+      "altitudeM" float8, "batteryLevel" float8, mode tracking_mode, "isStationary" boolean
+    )
+    on conflict do nothing
+    returning event_id, user_id, at`);
+  const invalidated = db.$with('invalidated', {}).as(sql`
+    insert into trail_chunks (event_id, user_id, chunk_index)
+    select distinct event_id, user_id, floor(date_part('epoch', at) / ${chunkDurationS}) from inserted
+    on conflict (event_id, user_id, chunk_index)
+    do update set revision = excluded.revision, segments = null`);
+  return db
+    .with(inserted, invalidated)
+    .select({ count: sql<number>`count(*)::integer` })
+    .from(sql`inserted`)
+    .prepare('insert_pings');
+});
+
 /**
  * Stores the pings and invalidates their trail chunks. It checks no rule, and the member's
  * `member_locations` row must exist. Returns the number of pings that were not already stored.
@@ -49,25 +74,7 @@ export async function insertPings(
   { eventId, userId }: MemberKey,
   pings: Ping[],
 ): Promise<number> {
-  const { rows } = await db.execute<{ count: number }>(sql`
-    with inserted as (
-      insert into location_pings (
-        event_id, user_id, at, lat, lng, accuracy_m, speed, altitude_m, battery_level, mode, is_stationary
-      )
-      select ${eventId}::uuid, ${userId}::uuid, ping.*
-      from json_to_recordset(${JSON.stringify(pings)}::json) as ping (
-        at timestamptz, lat float8, lng float8, "accuracyM" float8, speed float8,
-        "altitudeM" float8, "batteryLevel" float8, mode tracking_mode, "isStationary" boolean
-      )
-      on conflict do nothing
-      returning event_id, user_id, at
-    ), invalidated as (
-      insert into trail_chunks (event_id, user_id, chunk_index)
-      select distinct event_id, user_id, floor(date_part('epoch', at) / ${chunkDurationS}) from inserted
-      on conflict (event_id, user_id, chunk_index)
-      do update set revision = excluded.revision, segments = null
-    )
-    select count(*)::integer from inserted`);
+  const rows = await getInsertQuery(db).execute({ eventId, userId, pings: JSON.stringify(pings) });
   return rows[0]?.count ?? 0;
 }
 

@@ -4,7 +4,7 @@ import type { MemberLocationRow, Ping } from '../../db/tables/locations.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { emitToEvent } from '../../realtime/rooms.ts';
 import { emitEventUpdate, requireParticipant } from '../access/index.ts';
-import { lockMember, updateMember } from './member-repository.ts';
+import { lockMember, updateLatestPing } from './member-repository.ts';
 import { advancePin, buildLocationPing, getSharingStart } from './pin-rules.ts';
 import { insertPings } from './ping-repository.ts';
 import { locationPingSocketEvent, type PingInput } from './schemas.ts';
@@ -62,7 +62,7 @@ export async function recordPings(
     const latestPing = advancePin(member.latestPing, livePings, now);
     const hasPinMoved = latestPing !== null && latestPing !== member.latestPing;
     if (hasPinMoved) {
-      await updateMember(context.db, member, { latestPing });
+      await updateLatestPing(context.db, member, latestPing);
       emitToEvent(context, eventId, locationPingSocketEvent, buildLocationPing(member, latestPing));
     }
     // Clients append the pin's ping to the trail themselves, and refetch it for any other ping.
