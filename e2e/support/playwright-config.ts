@@ -33,8 +33,6 @@ export function createPlaywrightConfig(options: ConfigOptions): PlaywrightTestCo
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
     reporter: 'list',
-    // A retry absorbs a browser that a busy machine starved. The report still lists the test as flaky.
-    retries: process.env.CI ? 2 : 0,
     timeout: 300_000,
     expect: { timeout: 40_000 },
     use: {
