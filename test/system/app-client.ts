@@ -45,14 +45,14 @@ export async function startAppClient({ url, event }, user) {
   let queries;
   let stopRealtimeSync;
 
-  async function launch() {
+  async function launchApp() {
     await app.startRuntime();
     stopRealtimeSync = app.startRealtimeSync();
     queries = mountQueries(app, event);
   }
 
   /** As in a killed process, whatever the app stores after this call is lost. */
-  async function kill() {
+  async function killApp() {
     const storedItems = await app.storage.multiGet(await app.storage.getAllKeys());
     queries.unmount();
     stopRealtimeSync();
@@ -66,7 +66,7 @@ export async function startAppClient({ url, event }, user) {
 
   app.registerDevice(device);
   await app.saveSession({ token: user.token, userId: user.id, isProfileComplete: true });
-  await launch();
+  await launchApp();
 
   return {
     app,
@@ -78,11 +78,11 @@ export async function startAppClient({ url, event }, user) {
       device.network.setOnline(true);
     },
     async restart() {
-      await kill();
-      await launch();
+      await killApp();
+      await launchApp();
     },
     async close() {
-      await kill();
+      await killApp();
       proxy.close();
     },
   };

@@ -14,7 +14,7 @@ export async function startServerProcess(environment) {
   const pool = createPool(environment.DATABASE_URL, 2, createLogger('silent'));
   let serverProcess;
 
-  async function start() {
+  async function startProcess() {
     serverProcess ??= spawnProductionServer({
       SMTP_URL: unreachableSmtpUrl,
       PORT: `${port}`,
@@ -23,20 +23,20 @@ export async function startServerProcess(environment) {
     await serverProcess.waitForUrl();
   }
 
-  async function kill() {
+  async function killProcess() {
     await serverProcess?.stop('SIGKILL');
     serverProcess = undefined;
   }
 
-  await start();
+  await startProcess();
   return {
     url: `http://127.0.0.1:${port}`,
     context: { pool, db: getDatabase(pool) },
     getOutput: () => serverProcess.getOutput(),
-    start,
-    kill,
+    start: startProcess,
+    kill: killProcess,
     async close() {
-      await kill();
+      await killProcess();
       await pool.end();
     },
   };

@@ -34,12 +34,12 @@ export function createService({
   const isRunning = () => childProcess?.exitCode === null && childProcess.signalCode === null;
   const sendStopSignal = () => childProcess.kill(stopSignal);
 
-  async function stop() {
+  async function stopProcess() {
     process.off('exit', sendStopSignal);
     if (isRunning() && sendStopSignal()) await once(childProcess, 'exit');
   }
 
-  async function start() {
+  async function startProcess() {
     if (isRunning()) return;
     let output = '';
     childProcess = spawn(command, args, spawnOptions);
@@ -59,11 +59,11 @@ export function createService({
         await sleep(200);
       }
     }
-    await stop();
+    await stopProcess();
     throw new Error(`${command} did not become ready:\n${output.slice(-4000)}`, {
       cause: lastError,
     });
   }
 
-  return { start, stop };
+  return { start: startProcess, stop: stopProcess };
 }
