@@ -13,3 +13,9 @@ textarea {
 div[style*='overflow']:has([role='dialog']) {
   overflow: clip !important;
 }
+
+/* See font-scale.ts. */
+[data-font-scale] {
+  font-size: var(--scaled-size) !important;
+  line-height: var(--scaled-line) !important;
+}

@@ -12,6 +12,9 @@ const MAX_FRAME_COUNT = 4;
 const width = Number(process.env.SCREENSHOT_WIDTH || PHONE_VIEWPORT.width);
 const widthSuffix = width === PHONE_VIEWPORT.width ? '' : `-${width}`;
 
+export const FONT_SCALE = Number(process.env.SCREENSHOT_FONT_SCALE || 1);
+const fontScaleSuffix = FONT_SCALE === 1 ? '' : `-x${FONT_SCALE}`;
+
 export const SCREENSHOT_VIEWPORT = {
   width,
   height: Math.round((width * PHONE_VIEWPORT.height) / PHONE_VIEWPORT.width),
@@ -43,7 +46,7 @@ async function listAccessibilityViolations(page: Page): Promise<string[]> {
 export async function captureScreenshots(page: Page, name: string): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const colorScheme of ['dark', 'light'] as const) {
-    const fileName = `${name}${widthSuffix}-${colorScheme}.png`;
+    const fileName = `${name}${widthSuffix}${fontScaleSuffix}-${colorScheme}.png`;
     await page.emulateMedia({ colorScheme });
     await expect(page.locator('[data-map-rendering]:visible')).toHaveCount(0, { timeout: 30_000 });
     await writeFile(join(OUTPUT_DIRECTORY, fileName), await takeStableScreenshot(page));

@@ -1,6 +1,6 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
-import { captureScreenshots } from './capture';
+import { captureScreenshots, FONT_SCALE } from './capture';
 import { getApiUrl, getPreviewUrl } from './environment';
 import { createNetworkControls, type NetworkControls } from './network';
 import { collectPageErrors } from './page-errors';
@@ -26,9 +26,12 @@ export interface Phone extends NetworkControls {
   capture(name: string): Promise<void>;
 }
 
-/** The keys are those of dev/preview/adapters/core.ts and src/shared/user-data. */
+/** The keys are those of dev/preview and src/shared/user-data. */
 function buildLocalStorage(user?: TestUser) {
-  const items = [{ name: 'device:apiUrl', value: getApiUrl() }];
+  const items = [
+    { name: 'device:apiUrl', value: getApiUrl() },
+    { name: 'device:fontScale', value: String(FONT_SCALE) },
+  ];
   if (!user) return items;
 
   const session = {
