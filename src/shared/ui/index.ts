@@ -56,5 +56,6 @@ export { Spinner } from './primitives/Spinner';
 export { Text } from './primitives/Text';
 export { Touchable } from './primitives/Touchable';
 export { ColorSchemeContext, useThemeColors } from './theme/color-scheme';
+export { FontScaleLimit, useIsLargeText } from './theme/font-scale';
 export { getMemberColor, useMemberTextColor } from './theme/member-color';
 export type { Tone } from './theme/tones';

@@ -25,7 +25,7 @@ export function Badge({ label, tone = 'neutral', isSolid, icon, hasDot }: BadgeP
   return (
     <View className="max-w-full flex-row">
       <View
-        className={`min-h-[26px] shrink flex-row items-center gap-1.5 rounded-full px-2.5 py-1 ${className}`}
+        className={`min-h-[26px] shrink flex-row items-center gap-1.5 rounded-[20px] px-2.5 py-1 ${className}`}
       >
         {hasDot && (
           <View className="h-2 w-2 rounded-full" style={{ backgroundColor: colors[color] }} />

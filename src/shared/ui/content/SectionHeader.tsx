@@ -14,8 +14,10 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action, className = '' }: SectionHeaderProps): ReactNode {
   return (
-    <View className={`flex-row items-center gap-3 ${className}`}>
-      <Text role="heading" variant="section" className="flex-1">
+    <View
+      className={`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 ${className}`}
+    >
+      <Text role="heading" variant="section" className="max-w-full">
         {title}
       </Text>
       {action && <InlineAction {...action} />}

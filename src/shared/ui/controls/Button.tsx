@@ -19,7 +19,7 @@ const VARIANTS = {
 
 const SIZE_CLASS_NAMES = {
   regular: 'min-h-[52px] gap-2 rounded-control px-4 py-2',
-  small: 'min-h-9 gap-1.5 rounded-full px-4 py-1.5',
+  small: 'min-h-9 gap-1.5 rounded-sheet px-4 py-1.5',
 };
 
 /** A labelled action that a component renders as a button. */
@@ -62,7 +62,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={`min-h-11 justify-center ${className}`}
+      className={`min-h-11 max-w-full justify-center ${className}`}
     >
       <View
         className={`flex-row items-center justify-center ${SIZE_CLASS_NAMES[size]} ${variantClassName} ${isDisabled ? 'opacity-40' : ''}`}

@@ -38,7 +38,7 @@ export function Chip({
       className={`min-h-11 max-w-full justify-center ${isDisabled ? 'opacity-40' : ''}`}
     >
       <View
-        className={`min-h-[38px] flex-row items-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-primary bg-primary' : 'border-border-strong bg-card'}`}
+        className={`min-h-[38px] flex-row items-center gap-1.5 rounded-sheet border px-3.5 py-1 ${isSelected ? 'border-primary bg-primary' : 'border-border-strong bg-card'}`}
       >
         {icon && <Icon icon={icon} size={16} color={color} />}
         <Text

@@ -5,6 +5,7 @@ import { SHADOWS } from '../../config';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useIsLargeText } from '../theme/font-scale';
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. Each segment has the role `radio`. */
@@ -20,8 +21,14 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-control bg-surface">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-control bg-surface"
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'foreground' : 'foreground-muted';
@@ -32,13 +39,13 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 p-[3px]"
+            className={`min-h-11 p-[3px] ${isLargeText ? 'max-w-full grow' : 'flex-1'}`}
           >
             <View
               className={`grow flex-row items-center justify-center gap-1.5 rounded-[9px] px-1 py-1.5 ${isSelected ? 'bg-raised' : 'bg-surface'}`}
               style={isSelected && SHADOWS.control}
             >
-              {option.icon && <Icon icon={option.icon} size={16} color={color} />}
+              {option.icon && !isLargeText && <Icon icon={option.icon} size={16} color={color} />}
               <Text
                 variant="label"
                 weight="semibold"

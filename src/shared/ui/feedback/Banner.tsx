@@ -7,6 +7,7 @@ import type { ButtonAction } from '../controls/Button';
 import { InlineAction } from '../controls/InlineAction';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { useIsLargeText } from '../theme/font-scale';
 import { SOFT_TONES, type Tone } from '../theme/tones';
 
 interface BannerProps {
@@ -27,18 +28,20 @@ export function Banner({
   className = '',
 }: BannerProps): ReactNode {
   const { className: toneClassName, color } = SOFT_TONES[tone];
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText && action !== undefined;
 
   return (
     <View
-      className={`flex-row items-center gap-2 rounded-control px-3 py-2.5 ${toneClassName} ${className}`}
+      className={`gap-2 rounded-control px-3 py-2.5 ${isStacked ? 'items-start pb-4' : 'flex-row items-center'} ${toneClassName} ${className}`}
     >
-      <Icon icon={icon} size={18} color={color} />
+      {!isLargeText && <Icon icon={icon} size={18} color={color} />}
       <Text
         role={tone === 'danger' ? 'alert' : undefined}
         aria-live="polite"
         variant="label"
         color={color}
-        className="flex-1"
+        className={isStacked ? undefined : 'flex-1'}
       >
         {message}
       </Text>

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Illustration, type IllustrationName } from '../artwork/Illustration';
 import { Button, type ButtonAction } from '../controls/Button';
 import { Text } from '../primitives/Text';
+import { useIsLargeText } from '../theme/font-scale';
 
 const MAX_ILLUSTRATION_SIZE = 200;
 const COMPACT_ILLUSTRATION_SIZE = 120;
@@ -28,13 +29,14 @@ export function EmptyState({
   isCompact,
 }: EmptyStateProps): ReactNode {
   const { height: windowHeight } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const regularSize = Math.min(MAX_ILLUSTRATION_SIZE, Math.round(windowHeight / 4));
 
   return (
-    <View className="grow items-center justify-center px-4 py-6">
+    <View className={`grow items-center justify-center ${isLargeText ? 'px-1 py-4' : 'px-4 py-6'}`}>
       <Illustration
         name={illustration}
-        size={isCompact ? COMPACT_ILLUSTRATION_SIZE : regularSize}
+        size={isCompact || isLargeText ? COMPACT_ILLUSTRATION_SIZE : regularSize}
       />
       <View className={`w-full max-w-[300px] gap-2 ${isCompact ? 'mt-4' : 'mt-6'}`}>
         <Text role="heading" variant={isCompact ? 'section' : 'title'} className="text-center">

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../api';
+import { FontScaleLimit } from '../theme/font-scale';
 import { Banner } from './Banner';
 
 interface OfflineBannerProps {
@@ -19,11 +20,13 @@ export function OfflineBanner({ message, className }: OfflineBannerProps): React
 
   if (isOnline) return null;
   return (
-    <Banner
-      tone="warning"
-      icon={CloudOff}
-      message={message ?? t('states.offlineBanner')}
-      className={className}
-    />
+    <FontScaleLimit>
+      <Banner
+        tone="warning"
+        icon={CloudOff}
+        message={message ?? t('states.offlineBanner')}
+        className={className}
+      />
+    </FontScaleLimit>
   );
 }

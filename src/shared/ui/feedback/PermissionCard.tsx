@@ -5,6 +5,7 @@ import { Card } from '../content/Card';
 import { IconTile } from '../content/IconTile';
 import { Button, type ButtonAction } from '../controls/Button';
 import { Text } from '../primitives/Text';
+import { useIsLargeText } from '../theme/font-scale';
 
 interface PermissionCardProps extends Pick<ComponentProps<typeof IconTile>, 'icon' | 'tone'> {
   title: string;
@@ -22,10 +23,12 @@ export function PermissionCard({
   action,
   secondaryAction,
 }: PermissionCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
     <Card className="gap-3">
       <View className="flex-row gap-3">
-        <IconTile icon={icon} tone={tone} />
+        {!isLargeText && <IconTile icon={icon} tone={tone} />}
         <View className="flex-1 gap-0.5">
           <Text role="heading" weight="semibold">
             {title}

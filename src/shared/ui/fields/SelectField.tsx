@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useIsLargeText } from '../theme/font-scale';
 import { Field, getFieldBoxClassName, type FieldProps } from './Field';
 
 interface SelectFieldProps extends FieldProps {
@@ -26,6 +27,7 @@ export function SelectField({
   isDisabled,
   ...fieldProps
 }: SelectFieldProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const displayText = value || placeholder;
 
   return (
@@ -36,7 +38,9 @@ export function SelectField({
         onPress={() => onPress()}
         className={`${getFieldBoxClassName(fieldProps.error)} ${isDisabled ? 'opacity-50' : ''}`}
       >
-        {icon && <Icon icon={icon} size={18} color={value ? 'primary' : 'foreground-muted'} />}
+        {icon && !isLargeText && (
+          <Icon icon={icon} size={18} color={value ? 'primary' : 'foreground-muted'} />
+        )}
         <Text
           variant="control"
           weight="regular"

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconComponent } from '../primitives/Icon';
+import { useIsLargeText } from '../theme/font-scale';
 import { Field, getFieldBoxClassName, type FieldProps } from './Field';
 import { TextInput, type TextInputProps } from './TextInput';
 
@@ -30,6 +31,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
 
   return (
     <Field
@@ -39,7 +41,7 @@ export function TextField({
       className={className}
     >
       <View className={getFieldBoxClassName(error, isFocused)}>
-        {icon && <Icon icon={icon} color="foreground-muted" />}
+        {icon && !isLargeText && <Icon icon={icon} color="foreground-muted" />}
         {leading}
         <TextInput
           aria-label={label}

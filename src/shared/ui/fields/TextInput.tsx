@@ -8,6 +8,7 @@ import {
 
 import { FONT_FAMILIES, TEXT_VARIANTS, type FontWeight, type TextVariant } from '../../config';
 import { useThemeColors } from '../theme/color-scheme';
+import { useMaxFontScale } from '../theme/font-scale';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -31,6 +32,7 @@ export function TextInput({
   const colors = useThemeColors();
   const sheetKeyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
   const { fontSize, letterSpacing, maxScale } = TEXT_VARIANTS[variant];
+  const maxFontScale = useMaxFontScale(maxScale);
 
   return (
     <NativeTextInput
@@ -39,7 +41,7 @@ export function TextInput({
       selectionColor={Platform.select({ ios: colors.primary })}
       cursorColor={colors.primary}
       selectionHandleColor={colors.primary}
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={maxFontScale}
       {...inputProps}
       style={[
         {

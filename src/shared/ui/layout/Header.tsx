@@ -9,9 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-
-/** A header does not scroll, so its text grows less than the content's. */
-const MAX_TITLE_SCALE = 1.4;
+import { FontScaleLimit } from '../theme/font-scale';
 
 interface HeaderProps {
   /**
@@ -85,20 +83,26 @@ function BarHeader({
   onTitlePress,
   hasDivider,
 }: HeaderProps): ReactNode {
-  const textProps = {
-    numberOfLines: 1,
-    maxFontSizeMultiplier: MAX_TITLE_SCALE,
-    className: variant === 'close' ? 'text-center' : undefined,
-  };
+  const textClassName = variant === 'close' ? 'text-center' : undefined;
   const titles = (
     <>
       {title ? (
-        <Text role="heading" variant="section" {...textProps}>
+        <Text
+          role="heading"
+          variant="section"
+          numberOfLines={subtitle ? 1 : 2}
+          className={textClassName}
+        >
           {title}
         </Text>
       ) : null}
       {subtitle ? (
-        <Text variant="caption" color="foreground-muted" {...textProps}>
+        <Text
+          variant="caption"
+          color="foreground-muted"
+          numberOfLines={1}
+          className={textClassName}
+        >
           {subtitle}
         </Text>
       ) : null}
@@ -117,13 +121,27 @@ function BarHeader({
       ) : (
         <View className="flex-1">{titles}</View>
       )}
-      <View className="min-w-11 flex-row items-center justify-end">{actions}</View>
+      <View
+        className={`flex-row items-center justify-end ${variant === 'close' ? 'min-w-11' : 'min-w-1.5'}`}
+      >
+        {actions}
+      </View>
     </View>
   );
 }
 
+const VARIANT_COMPONENTS = {
+  back: BarHeader,
+  close: BarHeader,
+  large: LargeHeader,
+  floating: FloatingHeader,
+};
+
 export function Header(props: HeaderProps): ReactNode {
-  if (props.variant === 'large') return <LargeHeader {...props} />;
-  if (props.variant === 'floating') return <FloatingHeader {...props} />;
-  return <BarHeader {...props} />;
+  const VariantHeader = VARIANT_COMPONENTS[props.variant ?? 'back'];
+  return (
+    <FontScaleLimit>
+      <VariantHeader {...props} />
+    </FontScaleLimit>
+  );
 }

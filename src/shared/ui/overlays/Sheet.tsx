@@ -10,6 +10,7 @@ import { SCREEN_MARGIN } from '../../config';
 import { IconButton } from '../controls/IconButton';
 import { TopBarLayoutContext } from '../layout/top-bar-layout';
 import { Text } from '../primitives/Text';
+import { FontScaleLimit } from '../theme/font-scale';
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './sheet-parts';
 
 const TALL_SNAP_POINTS = ['100%'];
@@ -91,9 +92,11 @@ function OpenSheet({
       className={isTall ? 'flex-1' : undefined}
     >
       <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5">
-        <Text role="heading" variant="section" numberOfLines={4} className="flex-1 py-2">
-          {title}
-        </Text>
+        <FontScaleLimit>
+          <Text role="heading" variant="section" numberOfLines={4} className="flex-1 py-2">
+            {title}
+          </Text>
+        </FontScaleLimit>
         <IconButton
           icon={X}
           label={t('actions.close')}

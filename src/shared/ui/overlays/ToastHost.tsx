@@ -10,6 +10,7 @@ import { SCREEN_MARGIN, SHADOWS } from '../../config';
 import { InlineAction } from '../controls/InlineAction';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { FontScaleLimit } from '../theme/font-scale';
 import { hideToast, useToastStore } from './toast-store';
 
 const DURATION_MS = 4000;
@@ -44,28 +45,30 @@ export function ToastHost(): ReactNode {
         bottom: insets.bottom + BOTTOM_OFFSET,
       }}
     >
-      <Animated.View entering={FadeInDown.duration(180)}>
-        <View
-          role="status"
-          className="min-h-12 flex-row items-center gap-2.5 rounded-card bg-inverse px-4 py-3.5"
-          style={SHADOWS.floating}
-        >
-          {tone && <Icon icon={TONE_ICONS[tone]} color="on-inverse" />}
-          <Text weight="medium" color="on-inverse" className="flex-1">
-            {message}
-          </Text>
-          {action && (
-            <InlineAction
-              label={action.label}
-              color="on-inverse-primary"
-              onPress={() => {
-                hideToast();
-                action.onPress();
-              }}
-            />
-          )}
-        </View>
-      </Animated.View>
+      <FontScaleLimit>
+        <Animated.View entering={FadeInDown.duration(180)}>
+          <View
+            role="status"
+            className="min-h-12 flex-row items-center gap-2.5 rounded-card bg-inverse px-4 py-3.5"
+            style={SHADOWS.floating}
+          >
+            {tone && <Icon icon={TONE_ICONS[tone]} color="on-inverse" />}
+            <Text weight="medium" color="on-inverse" className="flex-1">
+              {message}
+            </Text>
+            {action && (
+              <InlineAction
+                label={action.label}
+                color="on-inverse-primary"
+                onPress={() => {
+                  hideToast();
+                  action.onPress();
+                }}
+              />
+            )}
+          </View>
+        </Animated.View>
+      </FontScaleLimit>
     </KeyboardStickyView>
   );
 }

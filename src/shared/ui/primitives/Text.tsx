@@ -13,6 +13,7 @@ import {
   type TextVariant,
 } from '../../config';
 import { useThemeColors } from '../theme/color-scheme';
+import { useMaxFontScale } from '../theme/font-scale';
 import { AlertText } from './AlertText';
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
@@ -39,6 +40,7 @@ export function Text({
 }: TextProps): ReactNode {
   const colors = useThemeColors();
   const { weight: variantWeight, maxScale, ...metrics } = TEXT_VARIANTS[variant];
+  const maxFontScale = useMaxFontScale(maxScale);
   const liveRegion = textProps['aria-live'];
   const TextComponent = textProps.role === 'alert' ? AlertText : NativeText;
 
@@ -46,7 +48,7 @@ export function Text({
     <TextComponent
       // React Native maps `aria-live` on a View, but not on a Text.
       accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         { ...metrics, color: colors[color], fontFamily: FONT_FAMILIES[weight ?? variantWeight] },
