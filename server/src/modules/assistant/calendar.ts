@@ -1,9 +1,6 @@
-import dayjs, { type Dayjs } from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone.js';
-import utcPlugin from 'dayjs/plugin/utc.js';
+import type { Dayjs } from 'dayjs';
 
-dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
+import { DATE_FORMAT, dayjs } from '../../dates.ts';
 
 export const MINUTES_PER_DAY = 24 * 60;
 // Weekdays are numbered from Sunday, as in `Date`.
@@ -18,7 +15,7 @@ export function parseDate(date: string): Dayjs {
 }
 
 export function formatDate(date: Dayjs): string {
-  return date.format('YYYY-MM-DD');
+  return date.format(DATE_FORMAT);
 }
 
 /** `month` is from 1 to 12. Returns undefined for a date that does not exist. */

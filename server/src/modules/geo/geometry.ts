@@ -11,7 +11,7 @@ export type BoundingBox = [number, number, number, number];
 
 export const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 export function toCoordinates([lng, lat]: Position): Coordinates {
   return { lat, lng };

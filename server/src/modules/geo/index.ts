@@ -21,7 +21,7 @@ export {
   type Landscape,
   type Town,
 } from './places/town-repository.ts';
-export { encodePolyline } from './polyline.ts';
+export { decodePolyline, encodePolyline } from './polyline.ts';
 export { preloadGeoData } from './preload.ts';
 export { findNaturalOrAdminRegion, getAdminRegion } from './regions/find-region.ts';
 export type { Region } from './regions/region.ts';
@@ -32,6 +32,7 @@ export { hasLandConnection } from './roads/road-network.ts';
 export { getRoutePoint, joinRoutes, toDirections, type Route } from './roads/route.ts';
 export { sumTravelCosts } from './roads/travel-model.ts';
 export { directionsSchema } from './schemas.ts';
+export { simplifyLine, simplifyLines } from './simplify-lines.ts';
 export { listTreks, type Trek } from './treks/trek-catalog.ts';
 export { estimateWalk, findTrekDirections } from './treks/walking.ts';
 

@@ -1,19 +1,7 @@
-import dayjs from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone.js';
-import utcPlugin from 'dayjs/plugin/utc.js';
-
+import { DATE_FORMAT, dayjs, getCalendarDate } from '../../dates.ts';
 import type { EventRow } from '../../db/tables/events.ts';
 import { ValidationError } from '../../http/errors.ts';
 import type { PlanInput } from './schemas.ts';
-
-dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
-
-const DATE_FORMAT = 'YYYY-MM-DD';
-
-export function getLocalDate(instant: string, timezone: string): string {
-  return dayjs(instant).tz(timezone).format(DATE_FORMAT);
-}
 
 export function addDays(date: string, dayCount: number): string {
   return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
@@ -37,8 +25,8 @@ export function validateDaysWithinEvent(
   { startAt, endAt, timezone }: EventRow,
   { days }: PlanInput,
 ): void {
-  const startDate = getLocalDate(startAt, timezone);
-  const endDate = getLocalDate(endAt, timezone);
+  const startDate = getCalendarDate(startAt, timezone);
+  const endDate = getCalendarDate(endAt, timezone);
   const dayIndex = days.findIndex((day) => addDays(startDate, day.dayOffset) > endDate);
   if (dayIndex >= 0) {
     throw new ValidationError(

@@ -2,17 +2,18 @@ import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { ServerContext } from '../../context.ts';
+import { getCalendarDate } from '../../dates.ts';
 import type { EventRow } from '../../db/tables/events.ts';
 import { requireParticipant } from '../access/index.ts';
 import { buildLegs } from './legs.ts';
 import { replacePlan, selectAgendaItems, selectPlanDays } from './repository.ts';
-import { addDays, getLocalDate, validateDaysWithinEvent, validatePlan } from './rules.ts';
+import { addDays, validateDaysWithinEvent, validatePlan } from './rules.ts';
 import { planInputSchema, type Plan, type PlanInput } from './schemas.ts';
 
 export async function loadPlan(context: ServerContext, event: EventRow): Promise<Plan> {
   const days = await selectPlanDays(context.db, event.id);
   const agenda = days.length > 0 ? await selectAgendaItems(context.db, event.id) : [];
-  const startDate = getLocalDate(event.startAt, event.timezone);
+  const startDate = getCalendarDate(event.startAt, event.timezone);
   return { days: days.map((day) => ({ ...day, date: addDays(startDate, day.dayOffset) })), agenda };
 }
 

@@ -67,6 +67,8 @@ export const plan = {
     confirm: 'Remove and save',
   },
   errors: {
+    agenda_day_missing: 'An agenda item belongs to a day that is no longer in the plan.',
+    plan_days_unordered: 'Two days of the plan have the same date, or are out of order.',
     no_road: 'No road joins those places.',
     plan_exceeds_event: 'The plan has days after the end date. Remove them or choose a later end.',
   },
