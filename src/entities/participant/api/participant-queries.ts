@@ -42,3 +42,9 @@ export function prefetchParticipants(eventId: string): Promise<void> {
     staleTime: Infinity,
   });
 }
+
+export function findCachedParticipant(eventId: string, userId: string): Participant | undefined {
+  return queryClient
+    .getQueryData<Participant[]>(getQueryKey(eventId))
+    ?.find((participant) => participant.userId === userId);
+}

@@ -1,0 +1,1 @@
+export { findCachedParticipant } from '../api/participant-queries';
