@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import dayjs from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone.js';
-import utcPlugin from 'dayjs/plugin/utc.js';
-
 import type { ServerContext } from '../../src/context.ts';
+import { dayjs } from '../../src/dates.ts';
 import { events, participants, type ParticipantRow } from '../../src/db/tables/events.ts';
 import { invites } from '../../src/db/tables/invites.ts';
 import { users } from '../../src/db/tables/users.ts';
@@ -13,9 +10,6 @@ import { getJoiningRole } from '../../src/modules/participants/index.ts';
 import demo from './demo.json' with { type: 'json' };
 import { seedFees } from './fees.ts';
 import { seedGroups } from './groups.ts';
-
-dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
 
 const EVENT_DEFAULTS = {
   timezone: 'Europe/Berlin',

@@ -1,16 +1,11 @@
-import dayjs from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone.js';
-import utcPlugin from 'dayjs/plugin/utc.js';
 import createCalendar, { ICalEventStatus } from 'ical-generator';
 
 import type { ServerContext } from '../../context.ts';
+import { dayjs } from '../../dates.ts';
 import type { EventRow } from '../../db/tables/events.ts';
 import { requireParticipant } from '../access/index.ts';
 import { loadPlan } from '../plans/index.ts';
 import type { CalendarFile } from './schemas.ts';
-
-dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
 
 /** Keeps a name of 4-byte characters within the 255 bytes that file systems allow. */
 const MAX_FILE_NAME_LENGTH = 60;

@@ -1,6 +1,7 @@
 import type { ServerModule } from '../../server-module.ts';
 import { eventRoutes } from './routes.ts';
 
+export { deleteEventRow } from './repository.ts';
 export { getEventStatus } from './rules.ts';
 export { eventSchema } from './schemas.ts';
 

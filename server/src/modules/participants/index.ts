@@ -12,7 +12,11 @@ export {
 export { listPaymentStatuses } from './payments/repository.ts';
 export { startAllRefunds } from './payments/service.ts';
 export { countActiveParticipants } from './repository.ts';
-export { requireVerifiedOwnerIfPaid, transferOwnership } from './role-service.ts';
+export {
+  replaceOwner,
+  replaceOwner as transferOwnership,
+  requireVerifiedOwnerIfPaid,
+} from './role-service.ts';
 export {
   getJoiningRole,
   getParticipantLimit,

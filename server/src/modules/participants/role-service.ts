@@ -14,7 +14,10 @@ import type { RoleInput } from './schemas.ts';
 function requireAssignable({ userId, status, role, isPlaceholder }: ParticipantProfileRow): void {
   if (status !== 'active') throw new NotFoundError('participant', userId);
   if (role === 'organiser') {
-    throw new ConflictError('handover_required', "the organiser's role changes only by a handover");
+    throw new ConflictError(
+      'handover_required',
+      "the organiser's role changes only by an ownership transfer",
+    );
   }
   if (isPlaceholder) {
     throw new ConflictError('participant_has_no_account', 'a placeholder can only be a guest');
@@ -58,7 +61,7 @@ export async function requireVerifiedOwnerIfPaid(
 }
 
 /** Makes the current organiser a co-organiser. It must run inside `runWithEventLock`. */
-export async function transferOwnership(
+export async function replaceOwner(
   context: ServerContext,
   event: EventRow,
   successorId: string,
@@ -77,7 +80,7 @@ export async function transferOwnership(
   });
 }
 
-export function handOverEvent(
+export function transferOwnership(
   context: ServerContext,
   callerId: string,
   key: TargetKey,
@@ -94,6 +97,6 @@ export function handOverEvent(
         path: `/events/${event.id}`,
       },
     );
-    await transferOwnership(context, event, target.userId);
+    await replaceOwner(context, event, target.userId);
   });
 }

@@ -12,7 +12,7 @@ import { createTestUser } from '../../../test/support/test-user.ts';
 
 const server = await startTestServer();
 
-function postHandover(caller, event, user) {
+function postOwnershipTransfer(caller, event, user) {
   return caller.api.post(`${getParticipantPath(event, user)}/handover`);
 }
 
@@ -56,7 +56,7 @@ describe('a co-organiser', () => {
       coOrganiser.api.delete(`/events/${event.id}`),
       coOrganiser.api.patch(`/events/${event.id}`).send({ status: 'cancelled' }),
       putRole(coOrganiser, event, member, 'coOrganiser'),
-      postHandover(coOrganiser, event, coOrganiser),
+      postOwnershipTransfer(coOrganiser, event, coOrganiser),
     ]);
 
     expect(responses.map((response) => response.status)).toEqual([403, 403, 403, 403]);
@@ -82,20 +82,20 @@ describe('a co-organiser', () => {
   });
 });
 
-describe('a handover', () => {
+describe('an ownership transfer', () => {
   it('changes the owner, and makes the previous one a co-organiser', async () => {
     const { event, organiser, members } = await createTestEvent(server);
 
-    await postHandover(organiser, event, members[0]).expect(204);
+    await postOwnershipTransfer(organiser, event, members[0]).expect(204);
 
     const { body } = await organiser.api.get(`/events/${event.id}`).expect(200);
     expect(body).toMatchObject({ ownerId: members[0].id, role: 'coOrganiser' });
   });
 
-  it('leaves one organiser when two handovers race', async () => {
+  it('leaves one organiser when two transfers race', async () => {
     const { event, organiser, members } = await createTestEvent(server, { memberCount: 2 });
 
-    await Promise.all(members.map((member) => postHandover(organiser, event, member)));
+    await Promise.all(members.map((member) => postOwnershipTransfer(organiser, event, member)));
 
     const { body } = await organiser.api.get(`/events/${event.id}/participants`).expect(200);
     expect(body.items.map((item) => item.role).sort()).toEqual([
@@ -119,7 +119,7 @@ describe('a handover', () => {
       const successor = await createTestUser(server, { verification });
       await joinTestEvent(event, organiser, successor);
 
-      const response = await postHandover(organiser, event, successor);
+      const response = await postOwnershipTransfer(organiser, event, successor);
 
       expect(response.status).toBe(expectedStatus);
     },
@@ -130,7 +130,7 @@ describe('a handover', () => {
     const guest = { id: crypto.randomUUID(), displayName: 'Guest' };
     await organiser.api.post(`/events/${event.id}/guests`).send(guest).expect(204);
 
-    const { body } = await postHandover(organiser, event, guest).expect(409);
+    const { body } = await postOwnershipTransfer(organiser, event, guest).expect(409);
 
     expect(body.code).toBe('participant_has_no_account');
   });

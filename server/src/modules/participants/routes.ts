@@ -1,7 +1,7 @@
 import { defineRoute } from '../../http/define-route.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
-import { changeRole, handOverEvent } from './role-service.ts';
+import { changeRole, transferOwnership } from './role-service.ts';
 import { participantPageSchema, participantParamsSchema, roleInputSchema } from './schemas.ts';
 import { listParticipants, readmitParticipant, removeParticipant } from './service.ts';
 
@@ -47,12 +47,12 @@ export const participantRoutes = [
     handle: ({ context, caller, params, body }) => changeRole(context, caller.userId, params, body),
   }),
   defineRoute({
-    operationId: 'handOverEvent',
+    operationId: 'transferOwnership',
     summary: 'Make a participant the organiser, and the caller a co-organiser',
     method: 'post',
     path: '/events/{id}/participants/{userId}/handover',
     access: 'profile',
     params: participantParamsSchema,
-    handle: ({ context, caller, params }) => handOverEvent(context, caller.userId, params),
+    handle: ({ context, caller, params }) => transferOwnership(context, caller.userId, params),
   }),
 ];

@@ -53,7 +53,10 @@ async function leaveEvent(
 ): Promise<void> {
   const { event, participant } = await requireParticipant(context, eventId, callerId);
   if (participant.role === 'organiser') {
-    throw new ConflictError('handover_required', 'the organiser must hand over before leaving');
+    throw new ConflictError(
+      'handover_required',
+      'the organiser must transfer ownership before leaving',
+    );
   }
   await deactivateParticipant(context, event, participant, callerId);
 }

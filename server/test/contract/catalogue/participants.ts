@@ -59,7 +59,7 @@ export const participantExamples: Example[] = [
     }),
   },
   {
-    operationId: 'handOverEvent',
+    operationId: 'transferOwnership',
     access: ORGANISER_ONLY,
     consumesFixture: true,
     prepareInput: ({ event, otherMember }) => ({

@@ -82,7 +82,7 @@ export function recordRefund(
         path: `/events/${event.id}`,
       },
     );
-    // An organiser who paid before a handover stays in the event after their refund.
+    // An organiser who paid before an ownership transfer stays in the event after their refund.
     if (status === 'refunded' && target.status === 'active' && target.role !== 'organiser') {
       await deactivateParticipant(context, event, target, callerId);
     }

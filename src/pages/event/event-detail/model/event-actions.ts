@@ -89,9 +89,9 @@ export async function requestLeave({ id: eventId, role }: Event): Promise<void> 
     );
   }
   const isConfirmed = await confirmAction({
-    title: t('leave.handoverTitle'),
-    message: t('leave.handoverMessage'),
-    confirmLabel: t('leave.handoverConfirm'),
+    title: t('leave.transferTitle'),
+    message: t('leave.transferMessage'),
+    confirmLabel: t('leave.transferConfirm'),
     cancelLabel: t('dismiss'),
   });
   if (isConfirmed) navigationRef.navigate('Participants', { eventId });

@@ -17,22 +17,22 @@ const valuesSchema = z.object({
   title: z
     .string()
     .trim()
-    .min(1, t('form.problems.titleRequired'))
-    .max(MAX_TITLE_LENGTH, t('form.problems.titleTooLong', { limit: MAX_TITLE_LENGTH })),
+    .min(1, t('form.validation.titleRequired'))
+    .max(MAX_TITLE_LENGTH, t('form.validation.titleTooLong', { limit: MAX_TITLE_LENGTH })),
   type: requestShape.type,
-  origin: z.custom<Place | null>().refine(Boolean, t('form.problems.originRequired')),
+  origin: z.custom<Place | null>().refine(Boolean, t('form.validation.originRequired')),
   meetup: z.custom<Place | null>(),
   startDate: z.string(),
   startTime: z.string(),
   endDate: z.string(),
   endTime: z.string(),
-  timezone: z.string().refine(isTimezoneSupported, t('form.problems.timezoneUnsupported')),
+  timezone: z.string().refine(isTimezoneSupported, t('form.validation.timezoneUnsupported')),
   capacity: z
     .string()
     .trim()
     .refine(
       (text) => text === '' || requestShape.capacity.safeParse(Number(text)).success,
-      t('form.problems.capacity', { limit: MAX_CAPACITY }),
+      t('form.validation.capacity', { limit: MAX_CAPACITY }),
     ),
   currency: z.string(),
   isPaid: z.boolean(),

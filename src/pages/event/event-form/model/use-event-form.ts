@@ -93,7 +93,7 @@ export function useEventForm({ event, draft, onSaved }: EventFormOptions): Event
     form,
     eventId,
     event: initialEvent,
-    errorMessage: Object.keys(errors).length > 0 ? t('form.problems.summary') : saveErrorMessage,
+    errorMessage: Object.keys(errors).length > 0 ? t('form.validation.summary') : saveErrorMessage,
     pendingStatus: mutation.isPending ? mutation.variables.status : undefined,
     onSave: submitForm,
   };

@@ -83,9 +83,7 @@ export function GroupForm(props: GroupFormProps): ReactNode {
           placeholder={t('groups.namePlaceholder')}
           value={name.field.value}
           onChangeText={name.field.onChange}
-          error={
-            name.fieldState.error && t('groups.nameProblem', { limit: createGroupBodyNameMax })
-          }
+          error={name.fieldState.error && t('groups.nameError', { limit: createGroupBodyNameMax })}
           enterKeyHint="done"
         />
         <SectionHeader title={t('groups.members')} />

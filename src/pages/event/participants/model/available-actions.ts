@@ -8,7 +8,7 @@ export type ActionName =
   | 'shareClaimLink'
   | 'promote'
   | 'demote'
-  | 'handOver'
+  | 'transferOwnership'
   | 'readmit'
   | 'refund'
   | 'remove';
@@ -36,7 +36,7 @@ export function listAvailableActions(event: Event, participant: Participant): Ac
     shareClaimLink: canManage && isActive && isPlaceholder,
     promote: isAssignable && role !== 'coOrganiser',
     demote: isAssignable && role === 'coOrganiser',
-    handOver: isAssignable,
+    transferOwnership: isAssignable,
     readmit: canManage && !isActive && !participant.hasLeft && !isCancelled,
     refund: canManagePayments && paymentStatus === 'paid',
     remove: canManage && isActive && !isOrganiser && paymentStatus !== 'paid' && !isRefundPending,

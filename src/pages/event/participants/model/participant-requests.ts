@@ -3,11 +3,11 @@ import {
   getGetEventQueryKey,
   getGetFeeTotalsQueryKey,
   getListParticipantsQueryKey,
-  handOverEvent,
   invalidateQueries,
   readmitParticipant,
   recordRefund,
   removeParticipant,
+  transferOwnership,
   withdrawRefund,
   type Event,
   type Participant,
@@ -24,7 +24,7 @@ const REQUESTS = {
   withdrawRefund: ({ eventId, userId }) => withdrawRefund(eventId, userId),
   promote: ({ eventId, userId }) => changeRole(eventId, userId, { role: 'coOrganiser' }),
   demote: ({ eventId, userId }) => changeRole(eventId, userId, { role: 'member' }),
-  handOver: ({ eventId, userId }) => handOverEvent(eventId, userId),
+  transferOwnership: ({ eventId, userId }) => transferOwnership(eventId, userId),
   readmit: ({ eventId, userId }) => readmitParticipant(eventId, userId),
   remove: ({ eventId, userId }) => removeParticipant(eventId, userId),
 } satisfies Record<string, (participant: Participant) => Promise<unknown>>;
@@ -46,7 +46,8 @@ export function runParticipantRequest(
     name: participant.displayName,
     amount: formatMoney(participant.refundAmountMinor ?? 0, event.currency),
   };
-  const needsConfirmation = name === 'completeRefund' || name === 'handOver' || name === 'remove';
+  const needsConfirmation =
+    name === 'completeRefund' || name === 'transferOwnership' || name === 'remove';
 
   return runRequest({
     confirmation: needsConfirmation

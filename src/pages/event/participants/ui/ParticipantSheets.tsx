@@ -28,7 +28,7 @@ const ICONS: Record<ActionName, IconComponent> = {
   shareClaimLink: Link,
   promote: ShieldPlus,
   demote: ShieldMinus,
-  handOver: Crown,
+  transferOwnership: Crown,
   readmit: UserCheck,
   refund: RotateCcw,
   remove: UserMinus,

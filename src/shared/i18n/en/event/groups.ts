@@ -1,0 +1,32 @@
+export const groupText = {
+  groups: {
+    title: 'Groups',
+    create: 'New group',
+    edit: 'Edit group',
+    emptyTitle: 'No groups yet',
+    description: 'Save the people you often plan with, and invite them all in one tap.',
+    owner: 'Owner',
+    name: 'Group name',
+    namePlaceholder: 'Sunday riders',
+    nameError: 'Enter a name of up to {{limit}} characters.',
+    members: 'People',
+    noContactsTitle: 'Nobody to add yet',
+    noContactsMessage: 'You can add people once you share an event with them.',
+    save: 'Save group',
+    saved: 'Group saved',
+    delete: {
+      label: 'Delete group',
+      title: 'Delete this group?',
+      message: 'Its invitations stop working. Nobody is removed from an event.',
+      confirm: 'Delete',
+      success: 'Group deleted',
+    },
+    leave: {
+      label: 'Leave group',
+      title: 'Leave this group?',
+      message: "You'll stop getting its invitations, and stay in your events.",
+      confirm: 'Leave',
+      success: 'You left the group',
+    },
+  },
+} as const;
