@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
-const METRES_PER_DEGREE = 111_195;
+import { METRES_PER_DEGREE } from '../../src/modules/geo/geometry.ts';
+
 /** A whole second, because replay frames are, and a fraction would shift interpolated positions. */
 const referenceTime = dayjs().startOf('second');
 
@@ -8,11 +9,15 @@ export function getPastInstant(minuteCount: number) {
   return referenceTime.subtract(minuteCount * 60, 'second').toISOString();
 }
 
+/** The latitude `northM` metres north of 47°N. */
+export function getLatitude(northM: number) {
+  return 47 + northM / METRES_PER_DEGREE;
+}
+
 /** A ping `northM` metres north of 47°N 11°E, recorded `minuteCount` minutes before the test run. */
 export function buildPing(minuteCount: number, northM: number, overrides = {}) {
-  const lat = 47 + northM / METRES_PER_DEGREE;
   return {
-    lat,
+    lat: getLatitude(northM),
     lng: 11,
     accuracyM: 10,
     mode: 'walk',

@@ -3,8 +3,9 @@ import { locationRoutes } from './routes.ts';
 import { locationPingSocketEvent } from './schemas.ts';
 
 export { removeOutliers, splitTrack, type TrackPoint } from './outliers.ts';
-export { insertPings, readTrack } from './ping-repository.ts';
+export { insertPings } from './ping-repository.ts';
 export { recordPings } from './ping-service.ts';
+export { mapMemberTracks, type MemberTrack } from './read-tracks.ts';
 export { endLocationSharing } from './sharing-service.ts';
 
 export const locationsModule: ServerModule = {

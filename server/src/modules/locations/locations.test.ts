@@ -12,7 +12,6 @@ import {
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { connectTestSocket } from '../../../test/support/test-socket.ts';
 import { createTestUser } from '../../../test/support/test-user.ts';
-import { readTrack } from './index.ts';
 
 const server = await startTestServer();
 
@@ -36,10 +35,7 @@ async function createSharingEvent(overrides = {}) {
       (await readResource('trails')).trails.flatMap(({ polylines }) =>
         polylines.map((line) => polyline.decode(line)),
       ),
-    listStoredTimes: async () =>
-      (await readTrack(server.context.db, { eventId: event.id, userId: member.id })).map(
-        ({ timeMs }) => new Date(timeMs).toISOString(),
-      ),
+    listStoredTimes: async () => (await readResource('pings')).items.map(({ at }) => at),
   };
 }
 

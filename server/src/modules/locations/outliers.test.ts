@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { METRES_PER_DEGREE } from '../geo/geometry.ts';
 import { removeOutliers } from './outliers.ts';
-
-const METRES_PER_DEGREE = 111_195;
 
 function buildTrack({ stepM = 40, intervalS = 30, mode = 'walk' } = {}) {
   return Array.from({ length: 76 }, (_, index) => ({

@@ -52,6 +52,7 @@ export function removeOutliers<Point extends TrackPoint>(points: Point[]): Point
     .filter(isAccurate)
     .filter((point, index, track) => !isSpike(point, track[index - 1], track[index + 1]));
   const runs = splitTrack(smoothPoints, (from, to) => isFasterThan(from, to, MAX_GROUND_SPEED));
+  if (runs.length === 1) return smoothPoints;
   const longRuns = runs.filter((run) => run.length >= MIN_RUN_LENGTH);
   return longRuns.length > 0 ? longRuns.flat() : smoothPoints;
 }

@@ -4,24 +4,21 @@ import type { TrailChunkRow, TrailPoint } from '../../db/tables/locations.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { emitEventUpdate, findMembership, requireParticipant } from '../access/index.ts';
+import { listChunks, saveChunkSegments } from './chunk-repository.ts';
 import { lockOrInsertMember, updateMember } from './member-repository.ts';
-import { deleteTrack, listChunks, readChunkTracks, saveChunkSegments } from './ping-repository.ts';
+import { deleteTrack } from './ping-repository.ts';
+import { forEachChunkBatch } from './read-tracks.ts';
 import type { EventTrails, Trail } from './schemas.ts';
 import { buildChunkSegments, encodeTrail } from './trail-geometry.ts';
 
-/** Bounds the time for which one rebuild step blocks the event loop. */
-const CHUNKS_PER_BATCH = 40;
-
 /** Sets and stores `segments` of each chunk that has none. */
-async function rebuildStaleChunks(db: Database, chunks: TrailChunkRow[]): Promise<void> {
+function rebuildStaleChunks(db: Database, chunks: TrailChunkRow[]): Promise<void> {
   const staleChunks = chunks.filter((chunk) => chunk.segments === null);
-  for (let startIndex = 0; startIndex < staleChunks.length; startIndex += CHUNKS_PER_BATCH) {
-    const batch = staleChunks.slice(startIndex, startIndex + CHUNKS_PER_BATCH);
-    const tracks = await readChunkTracks(db, batch);
+  return forEachChunkBatch(db, staleChunks, (batch, tracks) => {
     for (const [index, chunk] of batch.entries())
-      chunk.segments = buildChunkSegments(tracks[index] ?? []);
-    await saveChunkSegments(db, batch);
-  }
+      chunk.segments = buildChunkSegments(tracks[index]!);
+    return saveChunkSegments(db, batch);
+  });
 }
 
 function buildTrail(userId: string, segments: TrailPoint[][]): Trail | [] {

@@ -10,11 +10,6 @@ const REST_RADIUS_PER_ACCURACY = 1.5;
 const MAX_STEP_DURATION_MS = 10 * 60_000;
 const MAX_JOINED_PAUSE_DISTANCE_M = 500;
 
-export interface MemberTrack {
-  userId: string;
-  points: TrackPoint[];
-}
-
 interface Cluster {
   center: Coordinates;
   points: TrackPoint[];

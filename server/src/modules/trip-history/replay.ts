@@ -1,6 +1,6 @@
 import { encodePolyline, interpolatePoint, listSegments, type Coordinates } from '../geo/index.ts';
-import type { TrackPoint } from '../locations/index.ts';
-import { isMovingStep, splitAtGaps, type MemberTrack } from './movement.ts';
+import type { MemberTrack, TrackPoint } from '../locations/index.ts';
+import { cleanTrack, isMovingStep, splitAtGaps } from './movement.ts';
 import type { ReplaySegment, TripReplay } from './schemas.ts';
 
 /** A longer period in which no member moves has no frames. */
@@ -15,29 +15,63 @@ interface Period {
   endS: number;
 }
 
-function listActivePeriods(tracks: MemberTrack[]): Period[] {
-  const steps = tracks
-    .flatMap(({ points }) => listSegments(points).filter(isMovingStep))
-    .map(([from, to]) => ({
-      startS: Math.ceil(from.timeMs / 1000),
-      endS: Math.ceil(to.timeMs / 1000),
-    }))
-    .sort((first, second) => first.startS - second.startS);
+/** What the replay needs of a track. Its size does not grow with the number of pings. */
+interface ReducedTrack {
+  userId: string;
+  activePeriods: Period[];
+  segments: TrackPoint[][];
+}
 
-  const periods: Period[] = [];
-  for (const step of steps) {
-    const period = periods.at(-1);
-    if (period && step.startS - period.endS <= MAX_IDLE_DURATION_S) {
-      period.endS = Math.max(period.endS, step.endS);
+/** Joins the periods that overlap or are at most `MAX_IDLE_DURATION_S` apart. */
+function mergePeriods(periods: Period[]): Period[] {
+  const mergedPeriods: Period[] = [];
+  for (const { startS, endS } of periods.toSorted(
+    (first, second) => first.startS - second.startS,
+  )) {
+    const lastPeriod = mergedPeriods.at(-1);
+    if (lastPeriod && startS - lastPeriod.endS <= MAX_IDLE_DURATION_S) {
+      lastPeriod.endS = Math.max(lastPeriod.endS, endS);
     } else {
-      periods.push(step);
+      mergedPeriods.push({ startS, endS });
     }
   }
-  return periods;
+  return mergedPeriods;
+}
+
+function sumDurationsS(periods: Period[]): number {
+  return periods.reduce((sum, { startS, endS }) => sum + endS - startS, 0);
+}
+
+/** Drops each point whose removal leaves a step of at most `maxStepMs`. */
+function downsampleSegment(points: TrackPoint[], maxStepMs: number): TrackPoint[] {
+  let keptTimeMs = -Infinity;
+  return points.filter(({ timeMs }, index) => {
+    const isKept = (points[index + 1]?.timeMs ?? Infinity) - keptTimeMs > maxStepMs;
+    if (isKept) keptTimeMs = timeMs;
+    return isKept;
+  });
+}
+
+/** No frame interval is shorter than the one that this track would have by itself. */
+export function reduceTrack({ userId, points }: MemberTrack): ReducedTrack {
+  const cleanPoints = cleanTrack(points);
+  const activePeriods = mergePeriods(
+    listSegments(cleanPoints)
+      .filter(isMovingStep)
+      .map(([from, to]) => ({
+        startS: Math.ceil(from.timeMs / 1000),
+        endS: Math.ceil(to.timeMs / 1000),
+      })),
+  );
+  const frameIntervalMs = (1000 * sumDurationsS(activePeriods)) / TARGET_FRAME_COUNT;
+  const segments = splitAtGaps(cleanPoints).map((segment) =>
+    downsampleSegment(segment, frameIntervalMs),
+  );
+  return { userId, activePeriods, segments };
 }
 
 function listFrameTimesS(periods: Period[], targetFrameCount: number): number[] {
-  const durationS = periods.reduce((sum, { startS, endS }) => sum + endS - startS, 0);
+  const durationS = sumDurationsS(periods);
   const intervalS = Math.max(MIN_FRAME_INTERVAL_S, Math.ceil(durationS / targetFrameCount));
   return periods.flatMap(({ startS, endS }) =>
     Array.from({ length: Math.ceil((endS - startS) / intervalS) + 1 }, (_, index) =>
@@ -68,16 +102,15 @@ function sampleSegment(points: TrackPoint[], frameTimesS: number[]): ReplaySegme
 }
 
 /** Samples every track at the same instants. */
-export function buildReplay(memberTracks: MemberTrack[]): TripReplay {
-  const recordedTracks = memberTracks.filter(({ points }) => points.length > 0);
+export function buildReplay(reducedTracks: ReducedTrack[]): TripReplay {
   const frameTimesS = listFrameTimesS(
-    listActivePeriods(recordedTracks),
-    Math.min(TARGET_FRAME_COUNT, TARGET_POSITION_COUNT / recordedTracks.length),
+    mergePeriods(reducedTracks.flatMap(({ activePeriods }) => activePeriods)),
+    Math.min(TARGET_FRAME_COUNT, TARGET_POSITION_COUNT / reducedTracks.length),
   );
-  const tracks = recordedTracks
-    .map(({ userId, points }) => ({
+  const tracks = reducedTracks
+    .map(({ userId, segments }) => ({
       userId,
-      segments: splitAtGaps(points).flatMap((segment) => sampleSegment(segment, frameTimesS)),
+      segments: segments.flatMap((segment) => sampleSegment(segment, frameTimesS)),
     }))
     .filter(({ segments }) => segments.length > 0);
   return { frameTimesS, tracks };

@@ -4,27 +4,8 @@ import type { Database } from '../../db/connection.ts';
 import { chats, messages } from '../../db/tables/chats.ts';
 import { participants } from '../../db/tables/events.ts';
 import { ledgerTotals } from '../../db/tables/expenses.ts';
-import { locationPings, memberLocations } from '../../db/tables/locations.ts';
+import { locationPings } from '../../db/tables/locations.ts';
 import type { PingCursor, RecordedPing, SpendingTotal } from './schemas.ts';
-
-/** In join order. */
-export function listActiveMembers(
-  db: Database,
-  eventId: string,
-): Promise<{ userId: string; hasShared: boolean }[]> {
-  return db
-    .select({
-      userId: participants.userId,
-      hasShared: isNotNull(memberLocations.userId).mapWith(Boolean),
-    })
-    .from(participants)
-    .leftJoin(
-      memberLocations,
-      and(eq(memberLocations.eventId, eventId), eq(memberLocations.userId, participants.userId)),
-    )
-    .where(and(eq(participants.eventId, eventId), eq(participants.status, 'active')))
-    .orderBy(participants.joinIndex);
-}
 
 /** The pings of the active participants, by user and then by time. */
 export function findPings(

@@ -1,40 +1,20 @@
 import type { ServerContext } from '../../context.ts';
-import type { Database } from '../../db/connection.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
-import { requireParticipant } from '../access/index.ts';
-import { encodePolyline } from '../geo/index.ts';
-import { readTrack } from '../locations/index.ts';
-import { cleanTrack, splitAtGaps, type MemberTrack } from './movement.ts';
-import { buildReplay } from './replay.ts';
-import { countPhotos, findPings, listActiveMembers, sumSpending } from './repository.ts';
+import { listActiveUserIds, requireParticipant } from '../access/index.ts';
+import { encodePolyline, simplifyLines } from '../geo/index.ts';
+import { mapMemberTracks, type TrackPoint } from '../locations/index.ts';
+import { cleanTrack, splitAtGaps } from './movement.ts';
+import { buildReplay, reduceTrack } from './replay.ts';
+import { countPhotos, findPings, sumSpending } from './repository.ts';
 import {
   pingCursorSchema,
   type RecordedPing,
   type TripReplay,
   type TripSummary,
 } from './schemas.ts';
-import { simplifyLines } from './simplify-lines.ts';
 import { calculateStatistics } from './statistics.ts';
 
-/** Bounds the database connections that one request uses. */
-const TRACKS_PER_BATCH = 4;
 const MAX_OUTLINE_POINT_COUNT = 400;
-
-/** The cleaned track of each active participant, in join order. */
-async function loadTracks(db: Database, eventId: string): Promise<MemberTrack[]> {
-  const members = await listActiveMembers(db, eventId);
-  const tracks: MemberTrack[] = [];
-  for (let startIndex = 0; startIndex < members.length; startIndex += TRACKS_PER_BATCH) {
-    const batch = members
-      .slice(startIndex, startIndex + TRACKS_PER_BATCH)
-      .map(async ({ userId, hasShared }) => ({
-        userId,
-        points: hasShared ? cleanTrack(await readTrack(db, { eventId, userId })) : [],
-      }));
-    tracks.push(...(await Promise.all(batch)));
-  }
-  return tracks;
-}
 
 export async function getTripSummary(
   context: ServerContext,
@@ -42,17 +22,25 @@ export async function getTripSummary(
   eventId: string,
 ): Promise<TripSummary> {
   await requireParticipant(context, eventId, userId);
-  const [tracks, photoCount, spending] = await Promise.all([
-    loadTracks(context.db, eventId),
+  let longestTrack = { distanceM: 0, points: [] as TrackPoint[] };
+  const [statisticsEntries, memberIds, photoCount, spending] = await Promise.all([
+    mapMemberTracks(context.db, eventId, (track) => {
+      const points = cleanTrack(track.points);
+      const statistics = calculateStatistics(points);
+      const { distanceM } = statistics;
+      if (distanceM > longestTrack.distanceM) longestTrack = { distanceM, points };
+      return [track.userId, statistics] as const;
+    }),
+    listActiveUserIds(context.db, eventId),
     countPhotos(context.db, eventId),
     sumSpending(context.db, eventId),
   ]);
 
-  const members = tracks
-    .map((track) => ({ userId: track.userId, ...calculateStatistics(track.points) }))
+  const statisticsByUserId = new Map(statisticsEntries);
+  const members = memberIds
+    .map((id) => ({ userId: id, ...(statisticsByUserId.get(id) ?? calculateStatistics([])) }))
     .sort((first, second) => second.distanceM - first.distanceM);
-  const longestTrack = tracks.find((track) => track.userId === members[0]?.userId);
-  const outline = simplifyLines(splitAtGaps(longestTrack?.points ?? []), MAX_OUTLINE_POINT_COUNT);
+  const outline = simplifyLines(splitAtGaps(longestTrack.points), MAX_OUTLINE_POINT_COUNT);
   return { members, polylines: outline.map(encodePolyline), photoCount, spending };
 }
 
@@ -62,7 +50,7 @@ export async function getTripReplay(
   eventId: string,
 ): Promise<TripReplay> {
   await requireParticipant(context, eventId, userId);
-  return buildReplay(await loadTracks(context.db, eventId));
+  return buildReplay(await mapMemberTracks(context.db, eventId, reduceTrack));
 }
 
 export async function listPings(

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { getLatitude } from '../../../test/support/test-pings.ts';
 import { cleanTrack } from './movement.ts';
 import { calculateStatistics } from './statistics.ts';
 
@@ -8,7 +9,7 @@ function summarizeTrack(pointCount, getFields) {
   const points = Array.from({ length: pointCount }, (_, index) => {
     const { northM, ...fields } = getFields(index);
     return {
-      lat: 47 + northM / 111_195,
+      lat: getLatitude(northM),
       lng: 11,
       timeMs: index * 30_000,
       accuracyM: 10,

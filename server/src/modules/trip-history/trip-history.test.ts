@@ -1,5 +1,5 @@
 import polyline from '@mapbox/polyline';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { uploadTestImage } from '../../../test/support/media.ts';
 import { createTestEvent } from '../../../test/support/test-event.ts';
@@ -54,7 +54,32 @@ describe.each(['summary', 'replay', 'pings'])('access to %s', (name) => {
   });
 });
 
+describe.each(['summary', 'replay', 'trails'])('the queries of %s', (name) => {
+  it('reads the pings of six members in one query', async () => {
+    const { readResource } = await createTrip(...Array(6).fill(buildWalk(60, 10)));
+    const query = vi.spyOn(server.context.pool, 'query');
+    onTestFinished(() => query.mockRestore());
+
+    await readResource(name);
+
+    const queryTexts = query.mock.calls.map(([config]) => config.text ?? config);
+    expect(queryTexts.filter((text) => text.includes('location_pings'))).toHaveLength(1);
+  });
+});
+
 describe('the summary', () => {
+  it('joins a track whose chunks are read in different batches', async () => {
+    // 11 tracks of 19 hours have at least 77 chunks.
+    const walk = Array.from({ length: 229 }, (_, index) =>
+      buildPing(1150 - index * 5, index * 250),
+    );
+    const { readResource } = await createTrip(...Array(11).fill(walk));
+
+    const { members } = await readResource('summary');
+
+    expect(members.map(({ distanceM }) => distanceM)).toEqual([...Array(11).fill(57_000), 0]);
+  });
+
   it('gives 3 km for a 3 km walk with one ping 20 km away at 1,500 m accuracy', async () => {
     const outlier = buildPing(100.25, 20_000, { accuracyM: 1500 });
     const { organiser, members, readResource } = await createTrip([...buildWalk(120, 76), outlier]);

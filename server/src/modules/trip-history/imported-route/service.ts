@@ -1,10 +1,12 @@
-import polyline from '@mapbox/polyline';
-
 import type { ServerContext } from '../../../context.ts';
 import { ValidationError } from '../../../http/errors.ts';
 import { emitEventUpdate, requireOrganiser, requireParticipant } from '../../access/index.ts';
-import { encodePolyline, type Coordinates } from '../../geo/index.ts';
-import { simplifyLines } from '../simplify-lines.ts';
+import {
+  decodePolyline,
+  encodePolyline,
+  simplifyLines,
+  type Coordinates,
+} from '../../geo/index.ts';
 import { deleteRoute, findRoute, upsertRoute } from './repository.ts';
 import type { ImportedRoute, ImportedRouteResult } from './schemas.ts';
 
@@ -12,7 +14,7 @@ const MAX_INPUT_POINT_COUNT = 60_000;
 const MAX_STORED_POINT_COUNT = 10_000;
 
 function parseLines(polylines: string[]): Coordinates[][] {
-  const lines = polylines.map((line) => polyline.decode(line).map(([lat, lng]) => ({ lat, lng })));
+  const lines = polylines.map(decodePolyline);
   const points = lines.flat();
   if (points.length > MAX_INPUT_POINT_COUNT) {
     throw new ValidationError(
