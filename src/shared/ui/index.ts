@@ -44,6 +44,7 @@ export { TopBarLayoutContext } from './layout/top-bar-layout';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { confirmAction } from './overlays/confirmation-store';
 export { ConfirmationHost } from './overlays/ConfirmationHost';
+export { filterOptions } from './overlays/filter-options';
 export { OptionSheet, type SheetOption } from './overlays/OptionSheet';
 export { Sheet } from './overlays/Sheet';
 export { useHasOpenSheet } from './overlays/sheet-stack';

@@ -15,3 +15,22 @@ it.each([
 ])('%s', (_title, query, expectedLabels) => {
   expect(filterOptions(OPTIONS, query).map((option) => option.label)).toEqual(expectedLabels);
 });
+
+describe('ranking', () => {
+  const COUNTRIES = [
+    { label: 'Australia', keywords: 'AU' },
+    { label: 'British Indian Ocean Territory', keywords: 'IO' },
+    { label: 'Equatorial Guinea', keywords: 'GQ' },
+    { label: 'India', keywords: 'IN' },
+    { label: 'Indonesia', keywords: 'ID' },
+    { label: 'United States', keywords: 'US' },
+  ];
+
+  it.each([
+    ['the start of the label', 'ind', ['India', 'Indonesia', 'British Indian Ocean Territory']],
+    ['a whole field', 'us', ['United States', 'Australia']],
+    ['the start of a word', 'st', ['United States', 'Australia']],
+  ])('puts a match of %s first', (_title, query, expectedLabels) => {
+    expect(filterOptions(COUNTRIES, query).map((option) => option.label)).toEqual(expectedLabels);
+  });
+});
