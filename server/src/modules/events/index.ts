@@ -1,7 +1,6 @@
 import type { ServerModule } from '../../server-module.ts';
 import { eventRoutes } from './routes.ts';
 
-export { deleteEventRow } from './repository.ts';
 export { getEventStatus } from './rules.ts';
 export { eventSchema } from './schemas.ts';
 

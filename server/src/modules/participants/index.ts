@@ -12,11 +12,7 @@ export {
 export { listPaymentStatuses } from './payments/repository.ts';
 export { startAllRefunds } from './payments/service.ts';
 export { countActiveParticipants } from './repository.ts';
-export {
-  replaceOwner,
-  replaceOwner as transferOwnership,
-  requireVerifiedOwnerIfPaid,
-} from './role-service.ts';
+export { replaceOwner, requireVerifiedOwnerIfPaid } from './role-service.ts';
 export {
   getJoiningRole,
   getParticipantLimit,
