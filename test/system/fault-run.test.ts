@@ -109,6 +109,13 @@ describe(`after the fault run with seed ${seed}`, () => {
     }
   });
 
+  it("every client shows the server's chat list, with its preview and unread count", async () => {
+    for (const client of clients) {
+      const { items } = await client.app.listChats();
+      await waitUntil(() => expect(client.getQueryData().chats).toEqual(items));
+    }
+  });
+
   it("every client shows the server's chat", async () => {
     const lastRevision = Math.max(...storedMessages.map(({ revision }) => revision));
 

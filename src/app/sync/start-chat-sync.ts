@@ -1,12 +1,13 @@
 import {
+  receiveChatUpdate,
   receiveMessage,
   retainMessageCaches,
+  scheduleChatListRefetch,
   subscribeToChatList,
   syncMessages,
 } from '@/entities/message';
 import { prefetchParticipants } from '@/entities/participant';
 import {
-  getListChatsQueryKey,
   getListPinnedMessagesQueryKey,
   invalidateQueries,
   subscribeToEventUpdates,
@@ -18,7 +19,6 @@ import {
 import { countDaysBetween, getToday } from '@/shared/lib/dates';
 import { combineSubscriptions, type Unsubscribe } from '@/shared/lib/subscriptions';
 
-const LIST_REFRESH_DELAY_MS = 500;
 const MAX_PREFETCHED_CHAT_COUNT = 20;
 const MAX_INACTIVE_DAY_COUNT = 7;
 
@@ -38,33 +38,30 @@ function syncListedChats({ items: chats, nextCursor }: ChatList): void {
   }
 }
 
+/** Only a system message is pinned, and its only change is being unpinned. */
+function refetchPinnedMessages({ chatId }: Message): void {
+  void invalidateQueries(getListPinnedMessagesQueryKey(chatId));
+}
+
+function handleNewMessage(message: Message): void {
+  receiveMessage(message);
+  if (message.isPinned) refetchPinnedMessages(message);
+}
+
+function handleChangedMessage(message: Message): void {
+  receiveMessage(message);
+  if (message.kind === 'system') refetchPinnedMessages(message);
+}
+
 /** Keeps the chat list and the message caches current until the returned function is called. */
 export function startChatSync(): Unsubscribe {
-  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
-
-  /** Throttled, so that a burst of messages causes one request. */
-  function scheduleListRefresh(): void {
-    refreshTimer ??= setTimeout(() => {
-      refreshTimer = undefined;
-      void invalidateQueries(getListChatsQueryKey());
-    }, LIST_REFRESH_DELAY_MS);
-  }
-
-  function handleMessage(message: Message): void {
-    receiveMessage(message);
-    scheduleListRefresh();
-    if (message.kind === 'system')
-      void invalidateQueries(getListPinnedMessagesQueryKey(message.chatId));
-  }
-
   return combineSubscriptions(
-    subscribeToSocket('message:new', handleMessage),
-    subscribeToSocket('message:update', handleMessage),
+    subscribeToSocket('message:new', handleNewMessage),
+    subscribeToSocket('message:update', handleChangedMessage),
     subscribeToSocket('poll:vote', receiveMessage),
-    subscribeToSocket('chat:update', scheduleListRefresh),
-    subscribeToEventUpdates('event', scheduleListRefresh),
-    subscribeToEventUpdates('participants', scheduleListRefresh),
+    subscribeToSocket('chat:update', receiveChatUpdate),
+    subscribeToEventUpdates('event', scheduleChatListRefetch),
+    subscribeToEventUpdates('participants', scheduleChatListRefetch),
     subscribeToChatList(syncListedChats),
-    () => clearTimeout(refreshTimer),
   );
 }

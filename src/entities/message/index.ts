@@ -1,6 +1,11 @@
 export { describeMessage } from './lib/describe-message';
 export { describeSystemMessage } from './lib/describe-system-message';
-export { subscribeToChatList } from './model/chat-list-cache';
+export {
+  receiveChatUpdate,
+  scheduleChatListRefetch,
+  subscribeToChatList,
+} from './model/chat-list-cache';
+export { countsAsUnread } from './model/chat-list-updates';
 export { useChat, useChats, useUnreadCount } from './model/chat-queries';
 export {
   loadOlderMessages,
@@ -9,4 +14,4 @@ export {
   syncMessages,
   useMessages,
 } from './model/message-query';
-export { enqueueReadMarker, readMarkerOperation } from './model/read-marker';
+export { readMarkerOperation } from './model/read-marker';

@@ -69,6 +69,23 @@ describe('delivery', () => {
     expect(message.send).not.toHaveBeenCalled();
   });
 
+  it('sends the entries of `sendDelayMs` together, counted from the first', async () => {
+    const sendBatch = jest.fn(async () => undefined);
+    const marker = createOperation('marker', {
+      sendDelayMs: 5_000,
+      selectBatch: (entries) => entries,
+      sendBatch,
+    });
+    const outbox = await startOutbox([marker]);
+
+    await outbox.enqueue(marker, 1);
+    await jest.advanceTimersByTimeAsync(4_000);
+    await outbox.enqueue(marker, 2);
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect(sendBatch.mock.calls.map(([payloads]) => payloads)).toEqual([[1, 2]]);
+  });
+
   it('ends a batch at an entry of another kind in the same queue', async () => {
     const getQueue = () => 'location';
     const sendBatch = jest.fn(async () => undefined);

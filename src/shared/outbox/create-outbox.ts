@@ -17,7 +17,7 @@ export interface Outbox {
   /** Resolves when the entry is stored, which is before it is sent. */
   enqueue<Payload>(operation: OutboxOperation<Payload>, payload: NoInfer<Payload>): Promise<void>;
   listEntries<Payload>(operation: OutboxOperation<Payload>): OutboxEntry<Payload>[];
-  /** Skips every retry delay, and resolves when no request is in flight. */
+  /** Skips every delay, and resolves when no request is in flight. */
   flush(): Promise<void>;
   /** Gives a failed or rejected entry a new set of retries. */
   retryEntry(entryId: number): Promise<void>;
@@ -46,9 +46,11 @@ export function createOutbox({ storage, canSend }: OutboxDependencies): Outbox {
       sender.start(operations);
     },
     async enqueue(operation, payload) {
-      const { kind, isSilent } = operation;
-      await store.addEntry({ kind, queue: operation.getQueue(payload), payload, isSilent });
-      sender.sendDueEntries();
+      const { kind, isSilent, sendDelayMs } = operation;
+      const queue = operation.getQueue(payload);
+      await store.addEntry({ kind, queue, payload, isSilent });
+      if (sendDelayMs) sender.scheduleQueue(queue, sendDelayMs);
+      else sender.sendDueEntries();
     },
     async retryEntry(entryId) {
       await store.updateEntries([entryId], {

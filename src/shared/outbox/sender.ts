@@ -16,9 +16,11 @@ export interface Sender {
   start(operations: OutboxOperation[]): void;
   /** Aborts the requests in flight. Their entries stay in the store. */
   stop(): void;
-  /** Starts a request for each idle queue, unless the queue is waiting to retry. */
+  /** Starts a request for each idle queue that is not delayed. */
   sendDueEntries(): void;
-  /** Skips every retry delay, and resolves when no request is in flight. */
+  /** Delays the queue's next request, unless it is already delayed. */
+  scheduleQueue(queue: string, delayMs: number): void;
+  /** Skips every delay, and resolves when no request is in flight. */
   flush(): Promise<void>;
   abortEntry(entryId: number): void;
 }
@@ -38,7 +40,7 @@ function sendEntries({ operation, entries, abortController }: Delivery): Promise
 
 export function createSender(store: EntryStore, canSend: () => boolean): Sender {
   const deliveries = new Map<Delivery, Promise<void>>();
-  const retryTimersByQueue = new Map<string, ReturnType<typeof setTimeout>>();
+  const delayTimersByQueue = new Map<string, ReturnType<typeof setTimeout>>();
   let operations: OutboxOperation[] = [];
 
   function listDueDeliveries(): Delivery[] {
@@ -46,7 +48,7 @@ export function createSender(store: EntryStore, canSend: () => boolean): Sender 
     const busyQueues = new Set([...deliveries.keys()].map((delivery) => delivery.queue));
 
     return [...new Set(entries.map((entry) => entry.queue))]
-      .filter((queue) => !busyQueues.has(queue) && !retryTimersByQueue.has(queue))
+      .filter((queue) => !busyQueues.has(queue) && !delayTimersByQueue.has(queue))
       .flatMap((queue) => {
         const queueEntries = entries.filter((entry) => entry.queue === queue);
         const operation = operations.find(({ kind }) => kind === queueEntries[0]?.kind);
@@ -106,32 +108,35 @@ export function createSender(store: EntryStore, canSend: () => boolean): Sender 
   }
 
   function delayQueue(queue: string, delayMs: number): void {
-    clearTimeout(retryTimersByQueue.get(queue));
+    clearTimeout(delayTimersByQueue.get(queue));
     const timer = setTimeout(() => {
-      retryTimersByQueue.delete(queue);
+      delayTimersByQueue.delete(queue);
       sendDueEntries();
     }, delayMs);
-    retryTimersByQueue.set(queue, timer);
+    delayTimersByQueue.set(queue, timer);
   }
 
-  function clearRetryTimers(): void {
-    retryTimersByQueue.forEach(clearTimeout);
-    retryTimersByQueue.clear();
+  function clearDelayTimers(): void {
+    delayTimersByQueue.forEach(clearTimeout);
+    delayTimersByQueue.clear();
   }
 
   return {
     sendDueEntries,
+    scheduleQueue(queue, delayMs) {
+      if (!delayTimersByQueue.has(queue)) delayQueue(queue, delayMs);
+    },
     start(knownOperations) {
       operations = knownOperations;
       sendDueEntries();
     },
     stop() {
       operations = [];
-      clearRetryTimers();
+      clearDelayTimers();
       for (const delivery of deliveries.keys()) delivery.abortController.abort();
     },
     async flush() {
-      clearRetryTimers();
+      clearDelayTimers();
       sendDueEntries();
       while (deliveries.size > 0) await Promise.all(deliveries.values());
     },

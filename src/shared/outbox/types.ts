@@ -30,6 +30,8 @@ interface BaseOperation<Payload> {
   isUrgent?: boolean;
   /** Bookkeeping, such as a read marker, that is not counted as an unsent change. */
   isSilent?: boolean;
+  /** How long the queue collects entries before it sends them. `flush` skips the delay. */
+  sendDelayMs?: number;
 }
 
 interface SingleOperation<Payload> extends BaseOperation<Payload> {

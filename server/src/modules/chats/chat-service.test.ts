@@ -132,6 +132,23 @@ describe('unread counts', () => {
 
     await markChatRead(organiser, event.chatId, 1);
 
-    expect(await socket.waitForPayload('chat:update')).toEqual({ chatId: event.chatId });
+    expect(await socket.waitForPayload('chat:update')).toEqual({
+      chatId: event.chatId,
+      readSequence: 1,
+    });
+  });
+});
+
+describe('PUT /chats/{id}/mute', () => {
+  it("tells the caller's other devices", async () => {
+    const { event, organiser } = await createTestEvent(server);
+    const socket = await connectTestSocket(server, organiser);
+
+    await organiser.api.put(`/chats/${event.chatId}/mute`).send({ isMuted: true }).expect(204);
+
+    expect(await socket.waitForPayload('chat:update')).toEqual({
+      chatId: event.chatId,
+      isMuted: true,
+    });
   });
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ServerContext } from '../../context.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { idSchema, instantInputSchema } from '../../http/schemas.ts';
@@ -51,8 +52,8 @@ export async function markChatRead(
 ): Promise<void> {
   const { chat } = await requireChatAccess(context, chatId, userId);
   const sequence = Math.min(requestedSequence, chat.lastSequence);
-  await advanceReadMarker(context.db, { chatId, userId, sequence });
-  emitToUsers(context, [userId], chatUpdateSocketEvent, { chatId });
+  await runTransaction(context, ({ db }) => advanceReadMarker(db, { chatId, userId, sequence }));
+  emitToUsers(context, [userId], chatUpdateSocketEvent, { chatId, readSequence: sequence });
 }
 
 /** A main chat and its side chats are muted together. */
@@ -64,5 +65,5 @@ export async function setChatMute(
 ): Promise<void> {
   const { chat } = await requireChatAccess(context, chatId, userId);
   await saveChatMute(context.db, { chatId: chat.parentChatId ?? chatId, userId, isMuted });
-  emitToUsers(context, [userId], chatUpdateSocketEvent, { chatId });
+  emitToUsers(context, [userId], chatUpdateSocketEvent, { chatId, isMuted });
 }

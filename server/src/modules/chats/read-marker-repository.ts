@@ -1,8 +1,8 @@
-import { and, eq, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { definePreparedQuery } from '../../db/queries.ts';
-import { messages, readMarkers } from '../../db/tables/chats.ts';
+import { chats, messages, readMarkers } from '../../db/tables/chats.ts';
 
 interface ReadMarker {
   chatId: string;
@@ -10,49 +10,47 @@ interface ReadMarker {
   sequence: number;
 }
 
-/** Counts the user messages of other people from `afterSequence` to the new marker. */
-function countReadMessages(afterSequence: SQLWrapper): SQL {
-  return sql`(
-    select count(*) from ${messages}
-    where ${messages.chatId} = ${sql.placeholder('chatId')}
-      and ${messages.sequence} > ${afterSequence}
-      and ${messages.sequence} <= ${sql.placeholder('sequence')}
-      and ${messages.senderId} <> ${sql.placeholder('userId')}
-      and ${messages.kind} <> 'system'
-  )`;
-}
-
-const getInsertQuery = definePreparedQuery((db) =>
-  db
-    .insert(readMarkers)
-    .values({ chatId: sql.placeholder('chatId'), userId: sql.placeholder('userId'), readCount: 0 })
-    .onConflictDoNothing()
-    .prepare('insert_read_marker'),
-);
+const chatId = sql.placeholder('chatId');
+const userId = sql.placeholder('userId');
 
 const getAdvanceQuery = definePreparedQuery((db) =>
   db
-    .update(readMarkers)
-    .set({
-      readSequence: sql`${sql.placeholder('sequence')}`,
-      // An increment, so that it commutes with the increment of a concurrent post by the user.
-      readCount: sql`${readMarkers.readCount} + ${countReadMessages(readMarkers.readSequence)}`,
+    .insert(readMarkers)
+    .values({ chatId, userId, readSequence: sql.placeholder('sequence'), readCount: 0 })
+    .onConflictDoUpdate({
+      target: [readMarkers.chatId, readMarkers.userId],
+      set: { readSequence: sql`greatest(${readMarkers.readSequence}, excluded.read_sequence)` },
     })
-    .where(
-      and(
-        eq(readMarkers.chatId, sql.placeholder('chatId')),
-        eq(readMarkers.userId, sql.placeholder('userId')),
-        lt(readMarkers.readSequence, sql.placeholder('sequence')),
-      ),
-    )
     .prepare('advance_read_marker'),
 );
 
-/** Never moves the marker back. `sequence` must not exceed the chat's `lastSequence`. */
-export async function advanceReadMarker(
-  db: Database,
-  { chatId, userId, sequence }: ReadMarker,
-): Promise<void> {
-  await getInsertQuery(db).execute({ chatId, userId });
-  await getAdvanceQuery(db).execute({ chatId, userId, sequence });
+const userMessageCount = sql`(
+  select ${chats.userMessageCount} from ${chats} where ${chats.id} = ${chatId}
+)`;
+
+const unreadCount = sql`(
+  select count(*) from ${messages}
+  where ${messages.chatId} = ${chatId}
+    and ${messages.sequence} > ${readMarkers.readSequence}
+    and ${messages.senderId} <> ${userId}
+    and ${messages.kind} <> 'system'
+    and ${messages.state} = 'sent'
+)`;
+
+const getRecountQuery = definePreparedQuery((db) =>
+  db
+    .update(readMarkers)
+    .set({ readCount: sql`${userMessageCount} - ${unreadCount}` })
+    .where(and(eq(readMarkers.chatId, chatId), eq(readMarkers.userId, userId)))
+    .prepare('recount_read_messages'),
+);
+
+/**
+ * Never moves the marker back. `sequence` must not exceed the chat's `lastSequence`. Call it in a
+ * transaction: the first statement locks the marker, so that a concurrent post by the user, which
+ * increments `readCount`, commits either before the recount's snapshot or after the recount.
+ */
+export async function advanceReadMarker(db: Database, marker: ReadMarker): Promise<void> {
+  await getAdvanceQuery(db).execute({ ...marker });
+  await getRecountQuery(db).execute({ ...marker });
 }

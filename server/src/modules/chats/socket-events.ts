@@ -20,8 +20,12 @@ export const pollVoteSocketEvent: SocketEvent<Message> = {
   payload: messageSchema,
 };
 
-/** Tells a user's devices that the user's own state of a chat, such as the read marker, changed. */
-export const chatUpdateSocketEvent: SocketEvent<{ chatId: string }> = {
+const chatUpdateSchema = z
+  .object({ chatId: idSchema, readSequence: z.int().optional(), isMuted: z.boolean().optional() })
+  .meta({ id: 'ChatUpdate' });
+
+/** Gives a user's devices the field of the user's own chat state that a request has set. */
+export const chatUpdateSocketEvent: SocketEvent<z.infer<typeof chatUpdateSchema>> = {
   name: 'chat:update',
-  payload: z.object({ chatId: idSchema }).meta({ id: 'ChatUpdate' }),
+  payload: chatUpdateSchema,
 };

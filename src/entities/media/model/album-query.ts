@@ -23,13 +23,18 @@ export function useAlbum(chatId: string): UseInfiniteQueryResult<AlbumItem[], Ap
 }
 
 /** Every album is invalidated, because a side chat's media is also in its parent's album. */
-function invalidateAlbums(message: Message): void {
-  if (message.kind === 'media' || message.deletedAt) void invalidateQueries([QUERY_KEY_PREFIX]);
+function invalidateAlbums(): void {
+  void invalidateQueries([QUERY_KEY_PREFIX]);
 }
 
 export function startAlbumSync(): Unsubscribe {
   return combineSubscriptions(
-    subscribeToSocket('message:new', invalidateAlbums),
-    subscribeToSocket('message:update', invalidateAlbums),
+    subscribeToSocket<Message>('message:new', ({ kind, state }) => {
+      if (kind === 'media' && state === 'sent') invalidateAlbums();
+    }),
+    // A deleted message no longer has its kind.
+    subscribeToSocket<Message>('message:update', ({ deletedAt, state }) => {
+      if (deletedAt || state === 'cancelled') invalidateAlbums();
+    }),
   );
 }

@@ -1,17 +1,93 @@
 import { matchQuery, type InfiniteData } from '@tanstack/react-query';
 
-import { getListChatsQueryKey, queryClient, type Chat, type ChatList } from '@/shared/api';
+import { findCachedParticipant } from '@/entities/participant/@x/message';
+import {
+  getListChatsQueryKey,
+  invalidateQueries,
+  queryClient,
+  type Chat,
+  type ChatList,
+  type ChatUpdate,
+  type Message,
+} from '@/shared/api';
 import type { Unsubscribe } from '@/shared/lib/subscriptions';
+import { getSession } from '@/shared/session';
+
+import { applyMessage, applyMute, applyReadMarker } from './chat-list-updates';
 
 type ChatPages = InfiniteData<ChatList>;
+type ChatListUpdate = (chats: Chat[]) => Chat[] | undefined;
 
 const CHAT_LIST_FILTER = { queryKey: getListChatsQueryKey() };
+const REFETCH_DELAY_MS = 500;
 
-export function updateListedChats(update: (chat: Chat) => Chat): void {
-  queryClient.setQueriesData<ChatPages>(CHAT_LIST_FILTER, (data) => {
-    const pages = data?.pages.map((page) => ({ ...page, items: page.items.map(update) }));
-    return data && pages && { ...data, pages };
-  });
+let refetchTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** Throttled, so that a burst of socket events causes one request. */
+export function scheduleChatListRefetch(): void {
+  refetchTimer ??= setTimeout(() => {
+    refetchTimer = undefined;
+    void invalidateQueries(getListChatsQueryKey());
+  }, REFETCH_DELAY_MS);
+}
+
+function listCachedChats(): Chat[] {
+  return queryClient
+    .getQueriesData<ChatPages>(CHAT_LIST_FILTER)
+    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
+}
+
+/** Stores `chats` with the latest activity first. Each page keeps its length and its cursor. */
+function setCachedChats(chats: Chat[]): void {
+  const sortedChats = [...chats].sort(
+    (first, second) => Date.parse(second.lastActivityAt) - Date.parse(first.lastActivityAt),
+  );
+  queryClient.setQueriesData<ChatPages>(
+    CHAT_LIST_FILTER,
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          items: sortedChats.splice(0, page.items.length),
+        })),
+      },
+  );
+}
+
+/** Returns false if the list needs a refetch: `update` cannot be derived, or the last fetch failed. */
+function applyUpdate(update: ChatListUpdate): boolean {
+  const isInvalidated = queryClient
+    .getQueryCache()
+    .findAll(CHAT_LIST_FILTER)
+    .some((query) => query.state.isInvalidated);
+  const chats = update(listCachedChats());
+  if (chats) setCachedChats(chats);
+  return chats !== undefined && !isInvalidated;
+}
+
+async function updateChatList(update: ChatListUpdate): Promise<void> {
+  if (queryClient.isFetching(CHAT_LIST_FILTER) > 0) {
+    applyUpdate(update);
+    // This joins the request in flight. Its response can predate `update`, which is then repeated.
+    await queryClient.refetchQueries(CHAT_LIST_FILTER, { cancelRefetch: false });
+  }
+  if (!applyUpdate(update)) scheduleChatListRefetch();
+}
+
+export function addMessageToChatList(message: Message): void {
+  const userId = getSession()?.userId;
+  if (!userId) return;
+  const findName = (eventId: string, personId: string): string | undefined =>
+    findCachedParticipant(eventId, personId)?.displayName;
+  void updateChatList((chats) => applyMessage(chats, message, { userId, findName }));
+}
+
+/** Applies a read marker or a mute that the server has stored. */
+export function receiveChatUpdate({ chatId, readSequence, isMuted }: ChatUpdate): void {
+  if (readSequence !== undefined)
+    void updateChatList((chats) => applyReadMarker(chats, { chatId, sequence: readSequence }));
+  if (isMuted !== undefined) void updateChatList((chats) => applyMute(chats, chatId, isMuted));
 }
 
 /** Calls `listener` with every loaded chat after each fetch of the list. */
@@ -30,8 +106,5 @@ export function subscribeToChatList(listener: (list: ChatList) => unknown): Unsu
 }
 
 export function findListedChat(chatId: string): Chat | undefined {
-  return queryClient
-    .getQueriesData<ChatPages>(CHAT_LIST_FILTER)
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-    .find((chat) => chat.id === chatId);
+  return listCachedChats().find((chat) => chat.id === chatId);
 }

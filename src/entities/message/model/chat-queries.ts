@@ -12,8 +12,9 @@ import {
 } from '@/shared/api';
 import { useOutboxEntries } from '@/shared/outbox';
 
+import { estimateReadState } from './chat-list-updates';
 import { findCachedMessage } from './message-query';
-import { applyReadMarker, readMarkerOperation } from './read-marker';
+import { readMarkerOperation } from './read-marker';
 
 const CHAT_PAGE_SIZE = 100;
 
@@ -36,7 +37,7 @@ export function useChats(): ChatsResult {
   const markerEntries = useOutboxEntries(readMarkerOperation);
   const chats = useMemo(() => {
     const markers = markerEntries.map((entry) => entry.payload);
-    return (query.data ?? []).map((chat) => markers.reduce(applyReadMarker, chat));
+    return (query.data ?? []).map((chat) => markers.reduce(estimateReadState, chat));
   }, [query.data, markerEntries]);
   return { chats, query };
 }

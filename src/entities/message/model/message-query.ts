@@ -2,7 +2,7 @@ import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-qu
 
 import { listMessages, queryClient, type ApiError, type Chat, type Message } from '@/shared/api';
 
-import { findListedChat } from './chat-list-cache';
+import { addMessageToChatList, findListedChat } from './chat-list-cache';
 import {
   createMessageCache,
   mergeChanges,
@@ -77,6 +77,7 @@ export async function syncMessages(chatId: string, revision: number): Promise<vo
 /** Adds a message from a socket event or a write's response, and fetches any gap before it. */
 export function receiveMessage(message: Message): void {
   updateMessageCache(message.chatId, (cache) => mergeMessage(cache, message));
+  addMessageToChatList(message);
   void syncMessages(message.chatId, message.revision);
 }
 

@@ -1,40 +1,27 @@
-import { hasErrorStatus, markChatRead, type Chat } from '@/shared/api';
-import { outbox, type OutboxOperation } from '@/shared/outbox';
+import { hasErrorStatus, markChatRead } from '@/shared/api';
+import type { OutboxOperation } from '@/shared/outbox';
 
-import { updateListedChats } from './chat-list-cache';
+import { receiveChatUpdate } from './chat-list-cache';
+import type { ReadMarker } from './chat-list-updates';
 
-interface ReadMarker {
-  chatId: string;
-  sequence: number;
-}
-
-export function applyReadMarker(chat: Chat, { chatId, sequence }: ReadMarker): Chat {
-  if (chat.id !== chatId || sequence <= chat.readSequence) return chat;
-  const unreadCount = Math.min(chat.unreadCount, Math.max(chat.lastSequence - sequence, 0));
-  return { ...chat, readSequence: sequence, unreadCount };
-}
-
+/** Sends one request for all the markers that a chat collects in `sendDelayMs`. */
 export const readMarkerOperation: OutboxOperation<ReadMarker> = {
   kind: 'chat.markRead',
   getQueue: () => 'readMarkers',
   isSilent: true,
-  async send(marker, signal) {
+  sendDelayMs: 5_000,
+  selectBatch: (entries) =>
+    entries.filter(({ payload }) => payload.chatId === entries[0]?.payload.chatId),
+  async sendBatch(markers, signal) {
+    const { chatId, sequence } = markers.reduce((latestMarker, marker) =>
+      marker.sequence > latestMarker.sequence ? marker : latestMarker,
+    );
     try {
-      await markChatRead(marker.chatId, { sequence: marker.sequence }, { signal });
+      await markChatRead(chatId, { sequence }, { signal });
+      receiveChatUpdate({ chatId, readSequence: sequence });
     } catch (error) {
       // The user has left the chat, so there is no marker to move and nothing to report.
       if (!hasErrorStatus(error, 404)) throw error;
     }
-    updateListedChats((chat) => applyReadMarker(chat, marker));
   },
 };
-
-/** Queues `marker` in place of the chat's earlier unsent markers. */
-export async function enqueueReadMarker(marker: ReadMarker): Promise<void> {
-  const supersededEntryIds = outbox
-    .listEntries(readMarkerOperation)
-    .filter(({ payload }) => payload.chatId === marker.chatId)
-    .map((entry) => entry.id);
-  await outbox.enqueue(readMarkerOperation, marker);
-  if (supersededEntryIds.length > 0) await outbox.discardEntries(supersededEntryIds);
-}

@@ -112,6 +112,17 @@ describe('DELETE /media/uploads/{id}', () => {
     expect(server.pushGateway.listPushes(reader.id)).toEqual([]);
   });
 
+  it('does not hide a later message from the unread count', async () => {
+    const { chatId, sender, reader, uploadInput } = await createTestChat();
+    const { target } = await createTestUpload(sender, uploadInput);
+    await sender.api.delete(target).expect(204);
+    await reader.api.put(`/chats/${chatId}/read-marker`).send({ sequence: 2 }).expect(204);
+
+    await postTestMessage(sender, chatId);
+
+    expect((await reader.api.get(`/chats/${chatId}`)).body.unreadCount).toBe(1);
+  });
+
   it('withdraws a message that was posted just before it', async () => {
     const { chatId, sender, reader, sendPhoto } = await createTestChat();
     const listObjectSizes = trackStoredObjects(server);

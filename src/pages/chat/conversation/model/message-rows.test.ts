@@ -7,6 +7,7 @@ function buildMessages(...overridesList) {
     id: `message-${index + 1}`,
     sequence: index + 1,
     kind: 'text',
+    state: 'sent',
     senderId: 'jonas',
     sentAt: buildInstant(minute),
     ...overrides,

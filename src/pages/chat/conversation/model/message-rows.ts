@@ -1,3 +1,4 @@
+import { countsAsUnread } from '@/entities/message';
 import {
   applyMessageChange,
   buildPendingMessage,
@@ -65,8 +66,7 @@ export function buildMessageRows(input: MessageRowInput): MessageRow[] {
       readSnapshot &&
       message.sequence > readSnapshot.readSequence &&
       message.sentAt <= readSnapshot.openedAt &&
-      message.senderId !== userId &&
-      message.kind !== 'system',
+      countsAsUnread(message, userId),
   );
   const rows: MessageRow[] = [];
 

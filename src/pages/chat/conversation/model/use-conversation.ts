@@ -48,7 +48,7 @@ export function useConversation(chat: Chat): Conversation {
     [messages, entries, changeEntries, userId, readSnapshot, hasOlderMessages],
   );
   const olderPage = useMutation({ mutationFn: () => loadOlderMessages(chat.id, startSequence) });
-  useReadMarker(chat, messages?.at(-1)?.sequence ?? 0);
+  useReadMarker(chat, messages);
 
   function loadOlderPage(): void {
     if (hasOlderMessages && !olderPage.isPending) olderPage.mutate();

@@ -2,19 +2,30 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { enqueueReadMarker } from '@/entities/message';
-import type { Chat } from '@/shared/api';
+import { countsAsUnread, readMarkerOperation } from '@/entities/message';
+import type { Chat, Message } from '@/shared/api';
+import { outbox } from '@/shared/outbox';
+import { useCurrentUserId } from '@/shared/session';
 
-/** Moves the read marker to `sequence` while the screen is focused and the app is active. */
-export function useReadMarker(chat: Chat, sequence: number): void {
+/**
+ * Moves the read marker past `messages` while the screen is focused and the app is active.
+ * The user's own messages and system messages alone cause no request.
+ */
+export function useReadMarker(chat: Chat, messages: Message[] = []): void {
+  const userId = useCurrentUserId();
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const shouldAdvance = isScreenFocused && isAppActive && sequence > chat.readSequence;
+
+  const newMessages = messages.filter((message) => message.sequence > chat.readSequence);
+  const hasUnread =
+    chat.unreadCount > 0 || newMessages.some((message) => countsAsUnread(message, userId));
+  const sequence =
+    isScreenFocused && isAppActive && hasUnread ? newMessages.at(-1)?.sequence : undefined;
 
   useEffect(() => {
-    if (!shouldAdvance) return;
-    enqueueReadMarker({ chatId: chat.id, sequence }).catch((error) =>
-      console.warn('failed to store a read marker', error),
-    );
-  }, [shouldAdvance, chat.id, sequence]);
+    if (sequence === undefined) return;
+    outbox
+      .enqueue(readMarkerOperation, { chatId: chat.id, sequence })
+      .catch((error) => console.warn('failed to store a read marker', error));
+  }, [chat.id, sequence]);
 }

@@ -5,7 +5,8 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getListChatsQueryKey, invalidateQueries, setChatMute, type Chat } from '@/shared/api';
+import { receiveChatUpdate } from '@/entities/message';
+import { setChatMute, type Chat } from '@/shared/api';
 import { getErrorMessage } from '@/shared/i18n';
 import { ActionSheet, showToast } from '@/shared/ui';
 
@@ -26,8 +27,8 @@ export function ChatOptionsSheet({ chat, isOpen, onClose }: ChatOptionsSheetProp
   async function saveMute(isMuted: boolean): Promise<void> {
     try {
       await setChatMute(chat.id, { isMuted });
+      receiveChatUpdate({ chatId: chat.id, isMuted });
       showToast(t(isMuted ? 'options.muted' : 'options.unmuted'), { tone: 'success' });
-      await invalidateQueries(getListChatsQueryKey());
     } catch (error) {
       showToast(getErrorMessage(error), { tone: 'error' });
     }
