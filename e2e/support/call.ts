@@ -10,7 +10,8 @@ const MEASUREMENT_WINDOW_S = 2;
 /** Sums of `totalAudioEnergy` over one window. */
 const MIN_AUDIBLE_ENERGY = 1e-5;
 const MAX_SILENT_ENERGY = 1e-7;
-const POLL_OPTIONS = { timeout: 90_000 };
+/** Longer than a peer's first three attempts to connect. */
+const POLL_OPTIONS = { timeout: 130_000 };
 
 /** Records the page's peer connections and microphone streams. Call it before the app starts. */
 async function recordWebRtcObjects({ page }: Phone) {
@@ -71,16 +72,17 @@ async function measureAudioEnergy(receiver: Phone, sender: Phone) {
   return (await readInbound()).totalAudioEnergy - start.totalAudioEnergy;
 }
 
+/** `toPass` also repeats a measurement that threw because its connection was rebuilt. */
 export function expectAudio(receiver: Phone, sender: Phone) {
-  return expect
-    .poll(() => measureAudioEnergy(receiver, sender), POLL_OPTIONS)
-    .toBeGreaterThan(MIN_AUDIBLE_ENERGY);
+  return expect(async () =>
+    expect(await measureAudioEnergy(receiver, sender)).toBeGreaterThan(MIN_AUDIBLE_ENERGY),
+  ).toPass(POLL_OPTIONS);
 }
 
 export function expectSilence(receiver: Phone, sender: Phone) {
-  return expect
-    .poll(() => measureAudioEnergy(receiver, sender), POLL_OPTIONS)
-    .toBeLessThan(MAX_SILENT_ENERGY);
+  return expect(async () =>
+    expect(await measureAudioEnergy(receiver, sender)).toBeLessThan(MAX_SILENT_ENERGY),
+  ).toPass(POLL_OPTIONS);
 }
 
 export async function expectAudioBetween(...phones: Phone[]) {

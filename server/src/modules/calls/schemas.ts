@@ -54,21 +54,24 @@ export const joinedCallSchema = z
   .meta({ id: 'JoinedCall' });
 export type JoinedCall = z.infer<typeof joinedCallSchema>;
 
-const offerNumberSchema = z.int().min(0).max(1_000_000);
+const counterSchema = z.int().min(0).max(1_000_000);
 
 const signalMessageSchema = z
   .discriminatedUnion('type', [
     z.object({
       type: z.enum(['offer', 'answer']),
-      offerNumber: offerNumberSchema,
+      offerNumber: counterSchema,
       sdp: z.string().max(20_000),
     }),
     z.object({
       type: z.literal('candidate'),
-      offerNumber: offerNumberSchema,
+      offerNumber: counterSchema,
       candidate: z.string().max(1000),
     }),
-    z.object({ type: z.literal('restartRequest') }),
+    z.object({
+      type: z.literal('restartRequest'),
+      offerNumber: counterSchema.optional().describe('The latest offer that the sender received'),
+    }),
   ])
   .meta({ id: 'CallSignalMessage' });
 
@@ -77,6 +80,9 @@ const callSignalSchema = z
     eventId: idSchema,
     fromMemberId: idSchema,
     toMemberId: idSchema,
+    connectionNumber: counterSchema
+      .optional()
+      .describe('Increases each time the offerer rebuilds the connection'),
     message: signalMessageSchema,
   })
   .meta({ id: 'CallSignal' });

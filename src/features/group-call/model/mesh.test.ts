@@ -83,10 +83,10 @@ it('holds a candidate until its description arrives', async () => {
   expect(connections[0].addIceCandidate.mock.calls).toMatchObject([[{ candidate: 'early' }]]);
 });
 
-it('repeats an unanswered offer after 10 s and ignores the answer to the first', async () => {
-  const { connections, receiveMessage } = await createTestMesh([ANSWERER_ID]);
+it('ignores the answer to an earlier offer', async () => {
+  const { mesh, connections, receiveMessage } = await createTestMesh([ANSWERER_ID]);
+  mesh.restartIce();
 
-  await jest.advanceTimersByTimeAsync(10_000);
   await receiveMessage(ANSWERER_ID, { type: 'answer', offerNumber: 1, sdp: 'first' });
   await receiveMessage(ANSWERER_ID, { type: 'answer', offerNumber: 2, sdp: 'second' });
 
@@ -115,15 +115,25 @@ it('asks the offerer for a restart', async () => {
   mesh.restartIce();
   await flushOperations();
 
-  expect(sentMessages).toEqual([{ toMemberId: OFFERER_ID, type: 'restartRequest' }]);
+  expect(sentMessages).toEqual([
+    { toMemberId: OFFERER_ID, type: 'restartRequest', offerNumber: 0 },
+  ]);
 });
 
 it('sends a new offer on a restart request', async () => {
   const { sentMessages, receiveMessage } = await createTestMesh([ANSWERER_ID]);
 
-  await receiveMessage(ANSWERER_ID, { type: 'restartRequest' });
+  await receiveMessage(ANSWERER_ID, { type: 'restartRequest', offerNumber: 1 });
 
   expect(sentMessages.at(-1)).toMatchObject({ type: 'offer', offerNumber: 2 });
+});
+
+it('repeats its offer on a restart request that was sent before the offer arrived', async () => {
+  const { sentMessages, receiveMessage } = await createTestMesh([ANSWERER_ID]);
+
+  await receiveMessage(ANSWERER_ID, { type: 'restartRequest', offerNumber: 0 });
+
+  expect(sentMessages.map(({ offerNumber }) => offerNumber)).toEqual([1, 1]);
 });
 
 it('reports a failure after 30 s without a connection, and a later recovery', async () => {
@@ -132,7 +142,7 @@ it('reports a failure after 30 s without a connection, and a later recovery', as
 
   connections[0].setState('disconnected');
   await jest.advanceTimersByTimeAsync(30_000);
-  connections[0].setState('connected');
+  connections.at(-1).setState('connected');
 
   expect(statuses).toEqual(['connected', 'reconnecting', 'failed', 'connected']);
 });

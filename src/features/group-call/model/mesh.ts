@@ -38,11 +38,11 @@ export function createMesh({
 
   function addPeer(toMemberId: string): void {
     const peer = createPeer({
-      connection: audio.createPeerConnection(configuration),
       isOfferer: memberId < toMemberId,
+      createConnection: () => audio.createPeerConnection(configuration),
       getConfiguration: () => configuration,
-      sendMessage: (message) =>
-        sendSignal({ eventId, fromMemberId: memberId, toMemberId, message }),
+      sendSignal: (signal) =>
+        sendSignal({ eventId, fromMemberId: memberId, toMemberId, ...signal }),
       onStatusChange: (status) => onStatusChange(toMemberId, status),
     });
     peersByMemberId.set(toMemberId, peer);
@@ -59,7 +59,7 @@ export function createMesh({
   function receiveSignal(signal: CallSignal): void {
     if (signal.eventId !== eventId || signal.toMemberId !== memberId) return;
     const peer = peersByMemberId.get(signal.fromMemberId);
-    if (peer) peer.receiveMessage(signal.message);
+    if (peer) peer.receiveSignal(signal);
     else pendingSignals.push(signal);
   }
 
@@ -77,8 +77,8 @@ export function createMesh({
       const speakingIds = new Set<string>();
       // `getStats` rejects if its connection closes meanwhile.
       await Promise.allSettled(
-        [...peersByMemberId].map(async ([peerId, { connection }]) => {
-          (await connection.getStats()).forEach(({ type, audioLevel = 0 }) => {
+        [...peersByMemberId].map(async ([peerId, peer]) => {
+          (await peer.getStats()).forEach(({ type, audioLevel = 0 }) => {
             if (audioLevel < SPEAKING_AUDIO_LEVEL) return;
             if (type === 'inbound-rtp') speakingIds.add(peerId);
             if (type === 'media-source') speakingIds.add(memberId);
