@@ -5,6 +5,7 @@ import {
   startLocationSync,
 } from '@/features/share-location';
 
+import { LiveTripSync } from '../sync/LiveTripSync';
 import type { AppModule } from './app-module';
 
 export const locationModule: AppModule = {
@@ -18,4 +19,5 @@ export const locationModule: AppModule = {
   outboxOperations: [sharingOperation, pingOperation],
   subscribe: startLocationSync,
   TopBar: SharingBar,
+  Overlay: LiveTripSync,
 };

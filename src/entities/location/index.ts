@@ -4,7 +4,7 @@ export {
   updateCachedMember,
   useEventLocations,
 } from './api/location-queries';
-export { calculateOffset } from './lib/geometry';
+export { calculateOffset, isDrawablePing } from './lib/geometry';
 export {
   formatAccuracy,
   formatCoordinates,

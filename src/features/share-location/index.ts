@@ -5,6 +5,7 @@ export { useIsSharing, useTrackingMode } from './model/sharing-store';
 export { startLocationSync } from './model/start-location-sync';
 export { trackPositions } from './model/tracker';
 export { useOwnPosition } from './model/use-own-position';
+export { useUnsentPath } from './model/use-unsent-path';
 export { LocationMessageCard } from './ui/LocationMessageCard';
 export { ShareLocationSheet } from './ui/ShareLocationSheet';
 export { SharingBar } from './ui/SharingBar';

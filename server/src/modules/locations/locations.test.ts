@@ -168,6 +168,18 @@ describe('pings', () => {
     ]);
   });
 
+  it('announces a backlog as a change of the trails', async () => {
+    const trip = await createSharingEvent();
+    const socket = await connectTestSocket(server, trip.organiser);
+
+    await trip.sendPings(buildPing(3, 0), buildPing(2, 40));
+
+    expect(await socket.waitForPayload('event:update')).toEqual({
+      eventId: trip.event.id,
+      resource: 'trails',
+    });
+  });
+
   it('gives the same pin and trail for any order and repetition of the pings', async () => {
     const pings = [buildPing(30, 0), buildPing(20, 1112, { lng: 11.01 }), buildPing(10, 2224)];
     const orders = fc.shuffledSubarray([...pings, ...pings], { minLength: 6 });

@@ -66,6 +66,6 @@ export async function recordPings(
       emitToEvent(context, eventId, locationPingSocketEvent, buildLocationPing(member, latestPing));
     }
     // Clients append the pin's ping to the trail themselves, and refetch it for any other ping.
-    if (insertedCount > 1 || !hasPinMoved) emitEventUpdate(context, eventId, 'locations');
+    if (insertedCount > 1 || !hasPinMoved) emitEventUpdate(context, eventId, 'trails');
   });
 }

@@ -2,11 +2,17 @@ import type { MapPoint } from '@/shared/device';
 
 const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
+const MAX_DRAWN_ACCURACY_M = 100;
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 interface Offset {
   distanceM: number;
   direction: (typeof COMPASS_POINTS)[number];
+}
+
+/** Whether a ping is accurate enough to extend a trail before the server has filtered it. */
+export function isDrawablePing({ accuracyM }: { accuracyM: number }): boolean {
+  return accuracyM <= MAX_DRAWN_ACCURACY_M;
 }
 
 /** The great-circle distance and the initial compass direction. */

@@ -40,6 +40,9 @@ export function startLocationSync(): Unsubscribe {
       listActiveSharing().map(({ eventId }) => refreshEvent(eventId)),
     ),
     subscribeToEventUpdates('locations', refreshEvent),
+    subscribeToEventUpdates('trails', (eventId) =>
+      invalidateQueries(getGetEventTrailsQueryKey(eventId)),
+    ),
     subscribeToEventUpdates('event', refreshEvent),
     focusManager.subscribe((isFocused) => isFocused && void syncTracker()),
     outbox.state.subscribe((state, previousState) => {

@@ -90,6 +90,14 @@ it.each([
   await waitFor(() => expect(trip.location.request).toBeNull());
 });
 
+it('warns when the phone reports only an approximate position', async () => {
+  const { location } = await startTestSharing();
+
+  await location.emitPosition({ accuracyM: 3000 });
+
+  expect(await screen.findByText(/^Your position is only approximate/)).toBeOnTheScreen();
+});
+
 it('explains background access before the system asks for it', async () => {
   const { location } = await startTestSharing(({ device }) => {
     device.location.access = 'foreground';

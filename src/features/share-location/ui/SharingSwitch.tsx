@@ -16,6 +16,9 @@ import { useIsSharing } from '../model/sharing-store';
 import { useIsLocationBlocked, useTrackerStatus } from '../model/tracker-status';
 import { LocationAccessNotice } from './LocationAccessNotice';
 
+/** With approximate location access, both systems report an accuracy of 2 km or more. */
+const MIN_APPROXIMATE_ACCURACY_M = 1000;
+
 interface SharingSwitchProps {
   event: Event;
   isSharingOnServer: boolean;
@@ -27,6 +30,9 @@ export function SharingSwitch({ event, isSharingOnServer }: SharingSwitchProps):
   const isSharing = useIsSharing(event.id);
   const isBlocked = useIsLocationBlocked();
   const access = useTrackerStatus((status) => status.access);
+  const isApproximate = useTrackerStatus(
+    ({ lastPosition }) => (lastPosition?.accuracyM ?? 0) >= MIN_APPROXIMATE_ACCURACY_M,
+  );
   const hasUnsentChange = useOutboxEntries(sharingOperation).some(
     ({ payload }) => payload.eventId === event.id,
   );
@@ -72,6 +78,13 @@ export function SharingSwitch({ event, isSharingOnServer }: SharingSwitchProps):
           tone="warning"
           message={t('access.backgroundHint')}
           action={{ label: t('access.allow'), onPress: () => void getDevice().openSettings() }}
+        />
+      )}
+      {isSharing && isApproximate && (
+        <Banner
+          tone="warning"
+          message={t('access.approximate')}
+          action={{ label: t('access.settings'), onPress: () => void getDevice().openSettings() }}
         />
       )}
       {isSharingOnServer && !isSharing && !hasUnsentChange && (

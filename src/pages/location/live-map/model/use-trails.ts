@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import { calculateOffset } from '@/entities/location';
+import { calculateOffset, isDrawablePing } from '@/entities/location';
+import { useUnsentPath } from '@/features/share-location';
 import { subscribeToSocket, useGetEventTrails, type LocationPing, type Trail } from '@/shared/api';
 import type { MapPoint } from '@/shared/device';
 import { decodePolyline } from '@/shared/map';
 
-const MAX_APPENDED_ACCURACY_M = 100;
 const MAX_APPENDED_DISTANCE_M = 2500;
 /** Replaces the appended pings with the server's filtered and simplified ones. */
 const REFETCH_INTERVAL_MS = 5 * 60_000;
@@ -31,15 +31,19 @@ function decodeTrail(trail: Trail): MemberTrail {
 }
 
 /** Returns undefined for a distant ping, which the server must classify as a gap or an outlier. */
-function appendPing(
-  { userId, segments }: MemberTrail,
-  ping: LocationPing,
-): MemberTrail | undefined {
-  const lastSegment = segments.at(-1) ?? [];
-  const lastPoint = lastSegment.at(-1);
-  if (!lastPoint || calculateOffset(lastPoint, ping).distanceM > MAX_APPENDED_DISTANCE_M)
-    return undefined;
-  return { userId, endAt: ping.at, segments: [...segments.slice(0, -1), [...lastSegment, ping]] };
+function findAdjacentEnd({ segments }: MemberTrail, ping: MapPoint): MapPoint | undefined {
+  const lastPoint = segments.at(-1)?.at(-1);
+  return lastPoint && calculateOffset(lastPoint, ping).distanceM <= MAX_APPENDED_DISTANCE_M
+    ? lastPoint
+    : undefined;
+}
+
+function appendPing({ userId, segments }: MemberTrail, ping: LocationPing): MemberTrail {
+  return {
+    userId,
+    endAt: ping.at,
+    segments: [...segments.slice(0, -1), [...segments.at(-1)!, ping]],
+  };
 }
 
 /** The event's trails. A ping replaces its member's trail, and the others keep their identity. */
@@ -57,14 +61,13 @@ export function useTrails(eventId: string): MemberTrail[] {
   });
 
   const extendTrail = useEffectEvent((ping: LocationPing) => {
-    if (ping.eventId !== eventId || ping.accuracyM > MAX_APPENDED_ACCURACY_M) return;
+    if (ping.eventId !== eventId || !isDrawablePing(ping)) return;
     const currentTrail = trails.find(({ userId }) => userId === ping.userId);
     if (currentTrail && ping.at <= currentTrail.endAt) return;
 
-    const trail = currentTrail && appendPing(currentTrail, ping);
-    if (trail)
-      setExtensions((previous) => ({ ...previous, [ping.userId]: { trail, dataUpdatedAt } }));
-    else void refetch();
+    if (!currentTrail || !findAdjacentEnd(currentTrail, ping)) return void refetch();
+    const trail = appendPing(currentTrail, ping);
+    setExtensions((previous) => ({ ...previous, [ping.userId]: { trail, dataUpdatedAt } }));
   });
   useEffect(
     () => subscribeToSocket<LocationPing>('location:ping', (ping) => extendTrail(ping)),
@@ -72,4 +75,15 @@ export function useTrails(eventId: string): MemberTrail[] {
   );
 
   return trails;
+}
+
+/** The segments of the user's path that the server does not have yet, continuing `ownTrail`. */
+export function useUnsentSegments(eventId: string, ownTrail?: MemberTrail): MapPoint[][] {
+  const path = useUnsentPath(eventId);
+  return useMemo(() => {
+    const [firstPing] = path;
+    const isContinuation = firstPing && ownTrail && firstPing.at > ownTrail.endAt;
+    const trailEnd = isContinuation && findAdjacentEnd(ownTrail, firstPing);
+    return [trailEnd ? [trailEnd, ...path] : path];
+  }, [path, ownTrail]);
 }

@@ -20,6 +20,8 @@ const MAX_TRAIL_WIDTH = 9;
 interface GroupMapProps {
   members: MapMember[];
   trails: MemberTrail[];
+  /** The user's own path while it waits for a connection. */
+  unsentSegments: MapPoint[][];
   plannedRoute: MapPoint[][];
   waypoints: Place[];
   meetup: Place | null;
@@ -35,6 +37,7 @@ function getTrailWidth(index: number, trailCount: number): number {
 export function GroupMap({
   members,
   trails,
+  unsentSegments,
   plannedRoute,
   waypoints,
   meetup,
@@ -54,6 +57,12 @@ export function GroupMap({
       width: getTrailWidth(index, trails.length),
     };
   });
+  const unsentLine = {
+    id: 'unsent',
+    segments: unsentSegments,
+    color: getMemberColor(members.find(({ isOwn }) => isOwn)?.participant.joinIndex ?? 0),
+    isDashed: true,
+  };
   const routeLine = {
     id: 'route',
     segments: plannedRoute,
@@ -98,7 +107,7 @@ export function GroupMap({
   return (
     <MapView
       camera={camera}
-      lines={[routeLine, ...trailLines]}
+      lines={[routeLine, unsentLine, ...trailLines]}
       markers={[...buildWaypointMarkers(waypoints), ...markers]}
       onUserGesture={() => setFocus({ kind: 'free' })}
     />

@@ -25,7 +25,7 @@ import {
 
 import { listMapMembers } from '../model/map-members';
 import { useMapFocus } from '../model/use-map-focus';
-import { useTrails } from '../model/use-trails';
+import { useTrails, useUnsentSegments } from '../model/use-trails';
 import { DeleteTrailButton } from './DeleteTrailButton';
 import { GroupMap } from './GroupMap';
 import { MemberList } from './MemberList';
@@ -54,16 +54,22 @@ export function LiveMap({ event, params }: LiveMapProps): ReactNode {
     locations: useEventLocations(event.id),
   });
   const hasFailed = Boolean(query.error) && isOnline;
+  const ownUserId = useCurrentUserId();
+  const alerts = useSosAlerts().filter(({ eventId }) => eventId === event.id);
   const trails = useTrails(event.id);
+  const unsentSegments = useUnsentSegments(
+    event.id,
+    trails.find(({ userId }) => userId === ownUserId),
+  );
   const itineraryRoute = usePlannedRoute(event.id);
   const { lines: importedLines, waypoints } = useImportedRoute(event.id);
   const plannedRoute = importedLines.length > 0 ? importedLines : itineraryRoute;
   const members = listMapMembers({
     participants: participantsQuery.data ?? [],
     locations: query.data?.locations.members ?? [],
-    alerts: useSosAlerts().filter(({ eventId }) => eventId === event.id),
-    ownUserId: useCurrentUserId(),
-    ownPosition: useOwnPosition(isOpen),
+    alerts,
+    ownUserId,
+    ownPosition: useOwnPosition(isOpen || alerts.length > 0),
     nowMs,
   });
   const ownLocation = members.find(({ isOwn }) => isOwn)?.location;
@@ -89,6 +95,7 @@ export function LiveMap({ event, params }: LiveMapProps): ReactNode {
         <GroupMap
           members={members}
           trails={trails}
+          unsentSegments={unsentSegments}
           plannedRoute={plannedRoute}
           waypoints={waypoints}
           meetup={event.meetup}
@@ -126,6 +133,13 @@ export function LiveMap({ event, params }: LiveMapProps): ReactNode {
         />
       )}
       {isOpen && <Divider />}
+      {!isOpen && members.some(({ sos, isOwn }) => sos && !isOwn) && (
+        <MemberList
+          members={members.filter(({ sos, isOwn }) => sos || isOwn)}
+          focus={focus}
+          nowMs={nowMs}
+        />
+      )}
       {(query.data || !hasFailed) && (
         <QueryState isCompact query={query} skeleton={<ListSkeleton rowCount={3} />}>
           {() =>

@@ -1,8 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
 
-import { pressButton } from '@test/support';
+import { getGetEventLocationsQueryKey, queryClient } from '@/shared/api';
+import { createTestEvent, pressButton, renderApp } from '@test/support';
 import { renderLiveMap, sendTestPing } from '@test/support/test-location';
+import { createPastTrip } from '@test/support/test-past-trip';
 
 it("acceptance 10: without permission, sharing shows the prompt and keeps the others' pins", async () => {
   const { device } = await renderLiveMap(({ device, jonas, event }) => {
@@ -74,6 +77,63 @@ it('shows the last known pins after a restart without a connection', async () =>
 
   expect(await screen.findByText('No signal · last seen 12 min ago')).toBeOnTheScreen();
   expect(await screen.findByLabelText('Jonas on the map')).toBeOnTheScreen();
+});
+
+it("shows a live trip's last positions offline although the map was never opened", async () => {
+  const {
+    event,
+    organiser,
+    members: [jonas],
+  } = await createTestEvent();
+  const app = await renderApp({ user: organiser });
+  await screen.findByText(event.title);
+  await sendTestPing(jonas, event, { ageS: 725 });
+  await waitFor(() => {
+    const { members } = queryClient.getQueryData(getGetEventLocationsQueryKey(event.id));
+    expect(members).toMatchObject([{ position: { lng: 12 } }]);
+    expect(queryClient.isFetching()).toBe(0);
+  });
+  await app.setOnline(false);
+
+  await app.restart(`/events/${event.id}/map`);
+
+  expect(await screen.findByLabelText('Jonas on the map')).toBeOnTheScreen();
+});
+
+it("draws the user's own path while it waits for a connection", async () => {
+  const { device, setOnline } = await renderLiveMap();
+  await setOnline(false);
+  fireEvent.press(screen.getByRole('switch', { name: 'Share your location' }));
+  await waitFor(() => expect(device.location.request).not.toBeNull());
+
+  await device.location.emitPosition({ lat: 47, lng: 11 });
+  await device.location.emitPosition({ lat: 47.001, lng: 11, timestampMs: Date.now() + 15_000 });
+
+  await waitFor(() =>
+    expect(device.map.listLines().map(({ geometry }) => geometry.coordinates)).toEqual([
+      [
+        [
+          [11, 47],
+          [11, 47.001],
+        ],
+      ],
+    ]),
+  );
+});
+
+it("lists a member who needs help after the trip's end", async () => {
+  const { event, mira, jonas } = await createPastTrip();
+  await jonas.api.post(`/events/${event.id}/sos`, {
+    id: randomUUID(),
+    at: new Date().toISOString(),
+    lat: 48.1374,
+    lng: 12,
+  });
+
+  await renderApp({ user: mira, path: `/events/${event.id}/map` });
+  await pressButton('Show on map');
+
+  expect(await screen.findByText('Needs help · 32 km east')).toBeOnTheScreen();
 });
 
 it("deletes the user's own trail after a confirmation", async () => {

@@ -57,7 +57,7 @@ export function MemberRow({ member, ownPoint, nowMs, onPress }: MemberRowProps):
           : describeMemberStatus(location, ownPoint, nowMs)
       }
       leading={<MemberAvatar member={member} />}
-      trailing={batteryLevel !== null && <BatteryLevel level={batteryLevel} />}
+      detail={batteryLevel !== null && <BatteryLevel level={batteryLevel} />}
       hasChevron={false}
       onPress={point ? onPress : undefined}
     />
