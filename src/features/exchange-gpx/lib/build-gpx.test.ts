@@ -2,6 +2,28 @@ import { buildGpx } from './build-gpx';
 
 const PING = { lat: 47, lng: 11, altitudeM: null, at: '2027-07-03T08:00:00.000Z' };
 
+it('writes the elements of GPX 1.1 in the order of its schema', () => {
+  const gpx = buildGpx('Ridge', [
+    { name: 'Mira', pings: [{ ...PING, altitudeM: 812 }] },
+    { name: 'Jonas', pings: [PING] },
+  ]);
+
+  expect(gpx).toBe(
+    [
+      '<?xml version="1.0" encoding="UTF-8"?>',
+      '<gpx version="1.1" creator="Wayfolk" xmlns="http://www.topografix.com/GPX/1/1">',
+      '<metadata><name>Ridge</name></metadata>',
+      '<trk><name>Mira</name><trkseg><trkpt lat="47.0000000" lon="11.0000000">',
+      '<ele>812.0</ele><time>2027-07-03T08:00:00.000Z</time>',
+      '</trkpt></trkseg></trk>',
+      '<trk><name>Jonas</name><trkseg><trkpt lat="47.0000000" lon="11.0000000">',
+      '<time>2027-07-03T08:00:00.000Z</time>',
+      '</trkpt></trkseg></trk>',
+      '</gpx>',
+    ].join(''),
+  );
+});
+
 it('escapes markup and removes the characters that XML forbids', () => {
   const gpx = buildGpx('Hut & <ridge>', [{ name: 'Jo\u0007nas\uD800 🥾', pings: [PING] }]);
 
