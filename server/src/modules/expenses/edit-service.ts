@@ -11,6 +11,7 @@ import { listExpenseEntries, reverseEntries } from './balances/ledger-entries.ts
 import { EXPENSE_DEFAULTS } from './expense-defaults.ts';
 import { postExpenseMessage, type ExpenseMessageType } from './expense-message.ts';
 import { requireVisibleExpense } from './ledger-access.ts';
+import { reassignClaimedGuests } from './merge/reassign-claimed-guests.ts';
 import { postLedgerEntries } from './post-ledger-entries.ts';
 import { getStatusesByUserId, lockLedger, updateExpenseRow } from './repository.ts';
 import type { ExpenseUpdate } from './schemas.ts';
@@ -61,7 +62,7 @@ export function updateExpense(
   context: ServerContext,
   userId: string,
   expenseId: string,
-  update: ExpenseUpdate,
+  requestedUpdate: ExpenseUpdate,
 ): Promise<ExpenseRow> {
   return runTransaction(context, async (context) => {
     const target = await lockEditableExpense(context, expenseId, userId);
@@ -70,7 +71,14 @@ export function updateExpense(
     if (expense.deletedAt) {
       throw new ConflictError('expense_deleted', `expense ${expenseId} is deleted`);
     }
-    const error = findExpenseError(update, await getStatusesByUserId(context.db, eventId));
+    const statusesByUserId = await getStatusesByUserId(context.db, eventId);
+    const update = await reassignClaimedGuests(
+      context.db,
+      eventId,
+      requestedUpdate,
+      statusesByUserId,
+    );
+    const error = findExpenseError(update, statusesByUserId);
     if (error) throw error;
 
     const changes = { ...EXPENSE_DEFAULTS, ...update };

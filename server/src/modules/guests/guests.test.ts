@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
 
 import {
+  buildExpenseInput,
   createTestExpense,
   createTestLedger,
   getBalanceAmounts,
@@ -180,6 +181,71 @@ describe('claims', () => {
     expect(await acceptClaim(cleo)).toMatchObject({
       status: 403,
       body: { code: 'participant_removed' },
+    });
+  });
+});
+
+describe('an expense that arrives after its guest was claimed', () => {
+  it("gives the guest's split to a new claimant", async () => {
+    const { event, ana, guest, acceptClaim } = await createGuestLedger();
+    const claimant = await createTestUser(server);
+    await acceptClaim(claimant).expect(200);
+
+    const expense = await createTestExpense(event, ana, { [guest.id]: 500 });
+
+    expect(expense.splits).toEqual([{ userId: claimant.id, amountMinor: 500 }]);
+  });
+
+  it("adds the guest's split to that of the claimant", async () => {
+    const { event, ana, ben, guest, acceptClaim } = await createGuestLedger();
+    await acceptClaim(ben).expect(200);
+
+    const expense = await createTestExpense(
+      event,
+      ana,
+      { [ben.id]: 500, [guest.id]: 500 },
+      { splitMode: 'equal' },
+    );
+
+    expect(expense).toMatchObject({
+      splitMode: 'exact',
+      splits: [{ userId: ben.id, amountMinor: 1000 }],
+    });
+  });
+
+  it('credits the claimant with what the guest paid', async () => {
+    const { event, ana, cleo, guest, acceptClaim } = await createGuestLedger();
+    await acceptClaim(cleo).expect(200);
+
+    await createTestExpense(event, ana, { [ana.id]: 500 }, { payerId: guest.id });
+
+    expect(await getBalanceAmounts(event, [cleo])).toEqual([-2500]);
+  });
+
+  it('is reassigned when it is an edit', async () => {
+    const { event, ana, cleo, guest, expense, acceptClaim } = await createGuestLedger();
+    await acceptClaim(cleo).expect(200);
+
+    await ana.api
+      .put(`/expenses/${expense.id}`)
+      .send(buildExpenseInput(ana, { [guest.id]: 500 }))
+      .expect(200);
+
+    expect(await getBalanceAmounts(event, [cleo])).toEqual([-500]);
+  });
+
+  it('returns 422 when the guest belonged to another event', async () => {
+    const { ben, guest, acceptClaim } = await createGuestLedger();
+    await acceptClaim(ben).expect(200);
+    const { event, ana } = await createTestLedger(server);
+
+    const response = await ana.api
+      .post(`/events/${event.id}/expenses`)
+      .send(buildExpenseInput(ana, { [guest.id]: 500 }));
+
+    expect(response).toMatchObject({
+      status: 422,
+      body: { message: `userId ${guest.id} in splits is not a participant` },
     });
   });
 });

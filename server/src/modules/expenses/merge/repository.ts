@@ -1,4 +1,4 @@
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../../db/connection.ts';
 import {
@@ -7,8 +7,22 @@ import {
   type ExpenseRow,
   type SettlementRow,
 } from '../../../db/tables/expenses.ts';
+import { guests } from '../../../db/tables/guests.ts';
 import { matchExpensesOfUser } from '../repository.ts';
 import type { ExpenseAssignment } from './reassign-expense.ts';
+
+/** Returns the claimant of each of `guestIds` that is a claimed guest of the event. */
+export async function listClaims(
+  db: Database,
+  eventId: string,
+  guestIds: string[],
+): Promise<{ guestId: string; claimantId: string }[]> {
+  const rows = await db
+    .select({ guestId: guests.userId, claimantId: guests.claimedById })
+    .from(guests)
+    .where(and(eq(guests.eventId, eventId), inArray(guests.userId, guestIds)));
+  return rows.flatMap(({ guestId, claimantId }) => (claimantId ? { guestId, claimantId } : []));
+}
 
 /** Includes deleted expenses, which can be restored. */
 export function listUserExpenses(
