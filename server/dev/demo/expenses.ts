@@ -59,6 +59,14 @@ const EXPENSES_BY_EVENT_ID: Record<string, DemoExpense[]> = {
     [40, 'leo', 'Train home', 'transport', 2400],
   ],
   [demo.events.household.id]: [
+    [98, 'mira', 'Moving van', 'transport', 4000],
+    [95, 'jonas', 'Sofa and shelves', 'home', 14_000],
+    [88, 'priya', 'Flat-warming party', 'food', 4800],
+    [72, 'priya', 'Gas and heating', 'utilities', 5200],
+    [64, 'mira', 'Big shop', 'groceries', 4600],
+    [47, 'mira', 'Window cleaner', 'home', 2400],
+    [41, 'priya', 'Water', 'utilities', 4000],
+    [33, 'mira', 'Market run', 'groceries', 3000],
     [19, 'mira', 'Vacuum cleaner', 'shopping', 4300],
     [12, 'priya', 'Electricity', 'utilities', 3150],
     [7, 'jonas', 'Internet', 'utilities', 1330],
@@ -137,7 +145,7 @@ export async function seedExpenses(context: ServerContext): Promise<void> {
     const expenses = demoExpenses.map((expense) => buildExpense(eventId, userIds, expense));
     const demoSettlements = SETTLEMENTS_BY_EVENT_ID[eventId] ?? [];
     const settlements = demoSettlements.map((settlement) => buildSettlement(eventId, settlement));
-    await addLedgerRecords(context, eventId, { expenses, settlements });
+    await addLedgerRecords(context, eventId, [{ expenses, settlements }]);
 
     for (const { id, date } of expenses.filter((expense) => expense.recurrenceId)) {
       const schedule = { interval: 'month' as const, startDate: date, occurrenceCount: 1 };

@@ -1,6 +1,6 @@
 import type { ExpenseRow } from '../../db/tables/expenses.ts';
 
-type RowKind = ExpenseRow['category'] | 'payment';
+export type RowKind = ExpenseRow['category'] | 'payment';
 
 /** The Splitwise category names of each kind of row. An export writes the first one. */
 const NAMES_BY_KIND: Record<RowKind, [string, ...string[]]> = {

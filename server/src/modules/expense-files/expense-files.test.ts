@@ -5,6 +5,7 @@ import {
   createTestLedger,
   getBalanceAmounts,
   listTestExpenses,
+  postSettlement,
 } from '../../../test/support/test-expense.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestUser } from '../../../test/support/test-user.ts';
@@ -57,6 +58,12 @@ describe('preview', () => {
     });
   });
 
+  it('returns 413 for a file over 10 MB', async () => {
+    const { previewCsv } = await createImporter();
+
+    expect((await previewCsv(CSV.padEnd(10 * 1024 * 1024 + 1))).status).toBe(413);
+  });
+
   it('returns 404 when the caller is not a participant', async () => {
     const { previewCsv } = await createImporter();
 
@@ -82,6 +89,34 @@ describe('import', () => {
 
     expect(body).toEqual({ importedRowCount: 0, duplicateRowCount: 3 });
     expect(await countParticipants()).toBe(4);
+  });
+
+  it('adds no row when a person was renamed in a later file', async () => {
+    const { importCsv } = await createImporter();
+    const csv = `${HEADER}\n2026-03-01,Tea,,2.00,EUR,1.00,-1.00,0.00`;
+    await importCsv(csv).expect(200);
+
+    const { body } = await importCsv(csv.replace('Ben', 'Benjamin'));
+
+    expect(body).toEqual({ importedRowCount: 0, duplicateRowCount: 1 });
+  });
+
+  it('skips only as many equal rows as the ledger has', async () => {
+    const { event, ana, ben, importCsv } = await createImporter();
+    await createTestExpense(event, ana, { [ben.id]: 200 }, { title: 'Tea', date: '2026-03-01' });
+    const row = '2026-03-01,Tea,,2.00,EUR,2.00,-2.00,0.00';
+
+    const { body } = await importCsv([HEADER, row, row].join('\n'));
+
+    expect(body).toEqual({ importedRowCount: 1, duplicateRowCount: 1 });
+  });
+
+  it('shortens a long title without splitting an emoji', async () => {
+    const { event, ana, importCsv } = await createImporter();
+
+    await importCsv(`${HEADER}\n2026-03-01,${'a'.repeat(119)}🍕,,2,EUR,1,-1,0`).expect(200);
+
+    expect(await listTestExpenses(event, ana)).toMatchObject([{ title: 'a'.repeat(119) }]);
   });
 
   it('turns a row with two creditors into one expense for each', async () => {
@@ -150,6 +185,41 @@ describe('export', () => {
     expect(text.split('\r\n')[1]).toBe(
       `"2027-07-03","'=1+1","General",12.50,"EUR",12.50,-12.50,0.00`,
     );
+  });
+
+  it("writes each row with its currency's decimals", async () => {
+    const { event, ana, ben } = await createTestLedger(server);
+    await createTestExpense(event, ana, { [ben.id]: 1250 }, { currency: 'JPY' });
+    await createTestExpense(event, ana, { [ben.id]: 1250 }, { currency: 'KWD' });
+
+    const { text } = await ben.api.get(`/events/${event.id}/expense-export`);
+
+    expect(text.split('\r\n').slice(1, 3)).toEqual([
+      '"2027-07-03","Groceries","General",1250,"JPY",1250,-1250,0',
+      '"2027-07-03","Groceries","General",1.250,"KWD",1.250,-1.250,0.000',
+    ]);
+  });
+
+  it('has every row of a ledger that spans several batches', async () => {
+    const { event, ana, importCsv, previewCsv } = await createImporter();
+    await importCsv(HEADER + '\n2026-03-01,Tea,,2,EUR,1,-1,0'.repeat(2000)).expect(200);
+    const { text } = await ana.api.get(`/events/${event.id}/expense-export`);
+
+    const { body } = await previewCsv(text);
+
+    expect(body.expenseCount).toBe(2000);
+  });
+
+  it('adds nothing when it is imported into the event that it came from', async () => {
+    const { event, ana, ben, cleo, importCsv } = await createImporter();
+    await createTestExpense(event, ana, { [ana.id]: 500, [ben.id]: 500 });
+    const payment = { fromId: ben.id, toId: ana.id, amountMinor: 200, status: 'confirmed' };
+    await postSettlement(event, ana, payment).expect(200);
+    const { text } = await ana.api.get(`/events/${event.id}/expense-export`);
+
+    const { body } = await importCsv(text, { members: [ana.id, ben.id, cleo.id].join() });
+
+    expect(body).toEqual({ importedRowCount: 0, duplicateRowCount: 2 });
   });
 
   it('previews to the balances of the event that it came from', async () => {

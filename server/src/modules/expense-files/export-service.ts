@@ -1,62 +1,80 @@
-import { stringify, type Options } from 'csv-stringify/sync';
+import { stringify } from 'csv-stringify/sync';
 
 import type { ServerContext } from '../../context.ts';
+import { getCalendarDate } from '../../dates.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { formatDecimal } from '../../money.ts';
 import { requireParticipant } from '../access/index.ts';
-import {
-  getCalendarDate,
-  listExpenseEntries,
-  listSettlementEntries,
-  type LedgerEntry,
-} from '../expenses/index.ts';
 import { getCategoryName } from './category-names.ts';
-import { iterateInBatches } from './iterate-in-batches.ts';
-import { listAllExpenses, listConfirmedSettlements, listMembers } from './repository.ts';
+import { addToColumnSums, type ColumnSums } from './column-sums.ts';
+import { readLedgerRows, type LedgerRow } from './ledger-rows.ts';
+import { listMembers, startSnapshot } from './repository.ts';
 
 const FIXED_COLUMN_TITLES = ['Date', 'Description', 'Category', 'Cost', 'Currency'];
+const CURRENCY_COLUMN_INDEX = FIXED_COLUMN_TITLES.indexOf('Currency');
+const BYTE_ORDER_MARK = '\ufeff';
 
-// Text cells are escaped. Amounts are passed as objects, so that their minus sign is not.
-const CSV_OPTIONS: Options = {
-  record_delimiter: 'windows',
-  escape_formulas: true,
-  quoted_string: true,
-  cast: { object: ({ amount }) => ({ value: String(amount), escape_formulas: false }) },
-};
+/** A number is an amount in the minor unit of its record's currency. */
+type Cell = string | number | null;
+/** In column order. */
+type NamesByUserId = Map<string, string>;
 
-interface ExportRow {
-  date: string;
-  title: string;
-  categoryName: string;
-  /** Undefined in a footer row. */
-  amountMinor?: number;
-  currency: string;
-  entries: LedgerEntry[];
+/** Escapes text that a spreadsheet would run as a formula, but not the minus sign of an amount. */
+function formatRecords(records: Cell[][]): string {
+  return stringify(records, {
+    record_delimiter: 'windows',
+    escape_formulas: true,
+    quoted_string: true,
+    cast: {
+      number: (amountMinor, { records: recordIndex }) =>
+        formatDecimal(amountMinor, String(records[recordIndex]?.[CURRENCY_COLUMN_INDEX])),
+    },
+  });
 }
 
-function formatRow(
-  { date, title, categoryName, amountMinor, currency, entries }: ExportRow,
-  userIds: string[],
-): string {
-  const netsByUserId = new Map(userIds.map((userId) => [userId, 0]));
-  for (const { userId, total, amountMinor } of entries) {
-    const sign = total === 'paid' || total === 'sent' ? 1 : -1;
-    netsByUserId.set(userId, (netsByUserId.get(userId) ?? 0) + sign * amountMinor);
+function getTitle(row: LedgerRow, namesByUserId: NamesByUserId): string {
+  if (row.kind !== 'payment') return row.title;
+  return [...row.netAmountsByUserId.keys()]
+    .map((userId) => namesByUserId.get(userId))
+    .join(' paid ');
+}
+
+async function formatCsv(
+  rowBatches: AsyncIterable<LedgerRow[]>,
+  namesByUserId: NamesByUserId,
+  today: string,
+): Promise<string> {
+  const userIds = [...namesByUserId.keys()];
+  const header = [...FIXED_COLUMN_TITLES, ...namesByUserId.values()];
+  const chunks = [BYTE_ORDER_MARK, formatRecords([header])];
+  const sumsByCurrency: ColumnSums = new Map();
+
+  for await (const rows of rowBatches) {
+    const records = rows.map((row): Cell[] => {
+      const { date, kind, costMinor, currency } = row;
+      const netAmountsMinor = userIds.map((userId) => row.netAmountsByUserId.get(userId) ?? 0);
+      addToColumnSums(sumsByCurrency, currency, netAmountsMinor);
+      return [
+        date,
+        getTitle(row, namesByUserId),
+        getCategoryName(kind),
+        costMinor,
+        currency,
+        ...netAmountsMinor,
+      ];
+    });
+    chunks.push(formatRecords(records));
   }
 
-  const [cost, ...nets] = [amountMinor, ...netsByUserId.values()].map((value) =>
-    value === undefined ? null : { amount: formatDecimal(value, currency) },
-  );
-  return stringify([[date, title, categoryName, cost, currency, ...nets]], CSV_OPTIONS);
-}
-
-function buildFooterRows(rows: ExportRow[], date: string): ExportRow[] {
-  return [...new Set(rows.map((row) => row.currency))].map((currency) => ({
-    date,
-    title: 'Total balance',
-    categoryName: '',
+  const footers = [...sumsByCurrency].map(([currency, sums]) => [
+    today,
+    'Total balance',
+    '',
+    null,
     currency,
-    entries: rows.filter((row) => row.currency === currency).flatMap((row) => row.entries),
-  }));
+    ...sums,
+  ]);
+  return chunks.join('') + formatRecords(footers);
 }
 
 /** The expenses and confirmed settlements in the layout that the import reads. */
@@ -66,33 +84,13 @@ export async function exportExpenses(
   eventId: string,
 ): Promise<string> {
   const { event } = await requireParticipant(context, eventId, userId);
-  const expenses = await listAllExpenses(context.db, eventId);
-  const settlements = await listConfirmedSettlements(context.db, eventId);
-  const members = await listMembers(context.db, eventId);
-  const namesByUserId = new Map(
-    members.map((member) => [member.userId, member.displayName || 'Former member']),
-  );
-
-  const rows: ExportRow[] = [
-    ...expenses.map((expense) => ({
-      ...expense,
-      categoryName: getCategoryName(expense.category),
-      entries: listExpenseEntries(expense),
-    })),
-    ...settlements.map((settlement) => ({
-      ...settlement,
-      date: getCalendarDate(new Date(settlement.updatedAt), event.timezone),
-      title: `${namesByUserId.get(settlement.fromId)} paid ${namesByUserId.get(settlement.toId)}`,
-      categoryName: getCategoryName('payment'),
-      entries: listSettlementEntries(settlement),
-    })),
-  ].sort((first, second) => first.date.localeCompare(second.date));
-  const footerRows = buildFooterRows(rows, getCalendarDate(new Date(), event.timezone));
-
-  const header = [...FIXED_COLUMN_TITLES, ...namesByUserId.values()];
-  const lines = [stringify([header], { ...CSV_OPTIONS, bom: true })];
-  await iterateInBatches([...rows, ...footerRows], (row) =>
-    lines.push(formatRow(row, [...namesByUserId.keys()])),
-  );
-  return lines.join('');
+  return runTransaction(context, async ({ db }) => {
+    await startSnapshot(db);
+    const members = await listMembers(db, eventId);
+    const namesByUserId = new Map(
+      members.map((member) => [member.userId, member.displayName || 'Former member']),
+    );
+    const today = getCalendarDate(new Date(), event.timezone);
+    return formatCsv(readLedgerRows(db, event), namesByUserId, today);
+  });
 }

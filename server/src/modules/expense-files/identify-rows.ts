@@ -38,9 +38,8 @@ export async function identifyRows(
 ): Promise<IdentifiedRow[]> {
   const dateOrder = findAmbiguousDate(file) ? requestedOrder : file.dateOrders[0];
   const countsByContent = new Map<string, number>();
-  const rows: IdentifiedRow[] = [];
 
-  await iterateInBatches(file.rows.filter(isImportable), (row) => {
+  function identifyRow(row: ImportRow): IdentifiedRow {
     const date = dateOrder && row.dates[dateOrder];
     if (!date) {
       throw new ValidationError(
@@ -55,7 +54,12 @@ export async function identifyRows(
     // Identical rows, such as two coffees on one day, are told apart by their count.
     const count = (countsByContent.get(content) ?? 0) + 1;
     countsByContent.set(content, count);
-    rows.push({ ...row, date, fingerprint: hash('sha256', content + count, 'base64url') });
-  });
+    return { date, fingerprint: hash('sha256', content + count, 'base64url'), ...row };
+  }
+
+  const rows: IdentifiedRow[] = [];
+  for await (const batch of iterateInBatches(file.rows)) {
+    rows.push(...batch.filter(isImportable).map(identifyRow));
+  }
   return rows;
 }

@@ -1,58 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
 import type { ServerContext } from '../../context.ts';
 import { requireOrganiser, requireParticipant } from '../access/index.ts';
 import { postSystemMessage } from '../chats/index.ts';
-import { addLedgerRecords, MAX_TITLE_LENGTH, type LedgerRecords } from '../expenses/index.ts';
+import { addLedgerRecords } from '../expenses/index.ts';
 import { runWithEventLock } from '../participants/index.ts';
-import { getCategoryName, getRowKind } from './category-names.ts';
-import { convertToExpenses, convertToPayments } from './convert-row.ts';
-import {
-  findAmbiguousDate,
-  identifyRows,
-  isImportable,
-  type IdentifiedRow,
-} from './identify-rows.ts';
-import { iterateInBatches } from './iterate-in-batches.ts';
+import { buildRecords } from './build-records.ts';
+import { getRowKind } from './category-names.ts';
+import { excludeDuplicates } from './exclude-duplicates.ts';
+import { findAmbiguousDate, identifyRows, isImportable } from './identify-rows.ts';
 import { parseImportFile, sumColumns } from './parsing/parse-file.ts';
-import { insertFingerprints } from './repository.ts';
-import { resolveMembers } from './resolve-members.ts';
+import { createMappedGuests, parseMapping } from './resolve-members.ts';
 import type { ImportPreview, ImportQuery, ImportResult } from './schemas.ts';
-
-async function buildRecords(
-  rows: IdentifiedRow[],
-  userIds: string[],
-  origin: { eventId: string; authorId: string },
-): Promise<LedgerRecords> {
-  const records: LedgerRecords = { expenses: [], settlements: [] };
-  await iterateInBatches(rows, (row) => {
-    const kind = getRowKind(row.categoryName);
-    if (kind === 'payment') {
-      // 10:00 UTC has the row's date in every time zone from UTC-10 to UTC+13.
-      const fields = {
-        ...origin,
-        status: 'confirmed' as const,
-        updatedAt: `${row.date}T10:00:00Z`,
-      };
-      for (const payment of convertToPayments(row, userIds)) {
-        records.settlements.push({ id: randomUUID(), ...fields, ...payment });
-      }
-    } else {
-      const title = row.title.slice(0, MAX_TITLE_LENGTH) || getCategoryName(kind);
-      const fields = {
-        ...origin,
-        title,
-        category: kind,
-        date: row.date,
-        splitMode: 'exact' as const,
-      };
-      for (const amounts of convertToExpenses(row, userIds)) {
-        records.expenses.push({ id: randomUUID(), ...fields, ...amounts });
-      }
-    }
-  });
-  return records;
-}
 
 export async function previewImport(
   context: ServerContext,
@@ -90,18 +47,14 @@ export async function importExpenses(
   const rows = await identifyRows(file, dateOrder);
 
   return runWithEventLock(context, eventId, async (context) => {
-    const newFingerprints = await insertFingerprints(
-      context.db,
-      eventId,
-      rows.map((row) => row.fingerprint),
-    );
-    const newRows = rows.filter((row) => newFingerprints.has(row.fingerprint));
+    const mapping = await parseMapping(context, eventId, members, file.names.length);
+    const newRows = await excludeDuplicates(context.db, event, rows, mapping);
     if (newRows.length > 0) {
-      const userIds = await resolveMembers(context, event, file.names, members);
+      const userIds = await createMappedGuests(context, event, file.names, mapping);
       await addLedgerRecords(
         context,
         eventId,
-        await buildRecords(newRows, userIds, { eventId, authorId }),
+        buildRecords(newRows, userIds, { eventId, authorId }),
       );
       await postSystemMessage(context, event, authorId, { type: 'expensesImported' });
     }

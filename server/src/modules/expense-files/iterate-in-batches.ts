@@ -1,14 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 
-const BATCH_SIZE = 1000;
+export const BATCH_SIZE = 1000;
 
-/** As `forEach`, but yields to the event loop between batches. */
-export async function iterateInBatches<Item>(
-  items: Item[],
-  callback: (item: Item) => void,
-): Promise<void> {
+/** Yields to the event loop between batches, so that a large file does not delay other requests. */
+export async function* iterateInBatches<Item>(items: Item[]): AsyncGenerator<Item[]> {
   for (let index = 0; index < items.length; index += BATCH_SIZE) {
-    items.slice(index, index + BATCH_SIZE).forEach(callback);
+    yield items.slice(index, index + BATCH_SIZE);
     await setImmediate();
   }
 }

@@ -6,12 +6,8 @@ import {
   sumEntries,
   type LedgerEntry,
 } from './balances/ledger-entries.ts';
+import { insertExpenses, insertSettlements } from './bulk-repository.ts';
 import { postLedgerEntries } from './post-ledger-entries.ts';
-import { insertExpenses } from './repository.ts';
-import { insertSettlements } from './settlements/repository.ts';
-
-/** A statement takes at most 65,535 parameters, and other requests run between the batches. */
-const BATCH_SIZE = 200;
 
 export interface LedgerRecords {
   expenses: NewExpenseRow[];
@@ -22,18 +18,16 @@ export interface LedgerRecords {
 export async function addLedgerRecords(
   context: ServerContext,
   eventId: string,
-  { expenses, settlements }: LedgerRecords,
+  batches: Iterable<LedgerRecords> | AsyncIterable<LedgerRecords>,
 ): Promise<void> {
   let entries: LedgerEntry[] = [];
-  for (let index = 0; index < Math.max(expenses.length, settlements.length); index += BATCH_SIZE) {
-    const expenseBatch = expenses.slice(index, index + BATCH_SIZE);
-    const settlementBatch = settlements.slice(index, index + BATCH_SIZE);
-    await insertExpenses(context.db, expenseBatch);
-    await insertSettlements(context.db, settlementBatch);
+  for await (const { expenses, settlements } of batches) {
+    await insertExpenses(context.db, expenses);
+    await insertSettlements(context.db, settlements);
     entries = sumEntries([
       ...entries,
-      ...expenseBatch.flatMap(listExpenseEntries),
-      ...settlementBatch.flatMap(listSettlementEntries),
+      ...expenses.flatMap(listExpenseEntries),
+      ...settlements.flatMap(listSettlementEntries),
     ]);
   }
   await postLedgerEntries(context, eventId, entries);

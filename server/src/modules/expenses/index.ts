@@ -7,17 +7,11 @@ import { settlementRoutes } from './settlements/routes.ts';
 
 export { addLedgerRecords, type LedgerRecords } from './add-ledger-records.ts';
 export { calculateTransfers } from './balances/calculate-transfers.ts';
-export {
-  listExpenseEntries,
-  listSettlementEntries,
-  type LedgerEntry,
-} from './balances/ledger-entries.ts';
 export { participantBalancesColumn } from './balances/repository.ts';
 export { currencyBalanceSchema, type CurrencyBalance } from './balances/schemas.ts';
 export { hasOpenBalance } from './balances/service.ts';
 export { mergeLedgerMembers } from './merge/service.ts';
 export { MAX_LEDGER_VOLUME_MINOR } from './post-ledger-entries.ts';
-export { getCalendarDate } from './recurrences/schedule.ts';
 export { MAX_TITLE_LENGTH } from './schemas.ts';
 
 export const expensesModule: ServerModule = {

@@ -7,9 +7,10 @@ import {
   expenseQuerySchema,
   expenseSchema,
   expenseUpdateSchema,
-  spendingSchema,
 } from './schemas.ts';
-import { createExpense, getExpense, getSpending, listExpenses } from './service.ts';
+import { createExpense, getExpense, listExpenses } from './service.ts';
+import { spendingSchema } from './spending/schemas.ts';
+import { getSpending } from './spending/service.ts';
 
 export const expenseRoutes = [
   defineRoute({

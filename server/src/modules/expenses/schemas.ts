@@ -16,7 +16,7 @@ export const MAX_TITLE_LENGTH = 120;
 const MAX_SPLIT_COUNT = 500;
 const MAX_SHARE_COUNT = 1000;
 
-const categorySchema = z.enum(expenseCategory.enumValues).meta({ id: 'ExpenseCategory' });
+export const categorySchema = z.enum(expenseCategory.enumValues).meta({ id: 'ExpenseCategory' });
 
 const splitSchema = z
   .object({
@@ -77,20 +77,6 @@ export const expenseQuerySchema = pageQuerySchema.extend({
   userId: idSchema.optional().describe('Only the expenses that this person paid or shares.'),
 });
 export type ExpenseQuery = z.infer<typeof expenseQuerySchema>;
-
-const categorySpendingSchema = z
-  .object({
-    category: categorySchema,
-    currency: z.string(),
-    amountMinor: z.int(),
-    expenseCount: z.int(),
-  })
-  .meta({ id: 'CategorySpending' });
-export type CategorySpending = z.infer<typeof categorySpendingSchema>;
-
-export const spendingSchema = z
-  .object({ categories: z.array(categorySpendingSchema) })
-  .meta({ id: 'Spending' });
 
 export const expenseSortKeySchema = z.object({ date: calendarDateSchema, sequence: z.int() });
 export type ExpenseSortKey = z.infer<typeof expenseSortKeySchema>;

@@ -1,4 +1,4 @@
-import { calendarDateSchema } from '../../http/schemas.ts';
+import { buildCalendarDate } from '../../dates.ts';
 
 const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP'];
 const EARLIEST_DATE = '2000-01-01';
@@ -39,9 +39,7 @@ function buildDate(year: string, month: string, day: string): string | undefined
   const monthIndex = MONTH_PREFIXES.findIndex((prefixes) =>
     prefixes.split('|').includes(month.toLowerCase()),
   );
-  const monthNumber = monthIndex === -1 ? month : String(monthIndex + 1);
-  const date = `${year.padStart(4, '20')}-${monthNumber.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return calendarDateSchema.safeParse(date).data;
+  return buildCalendarDate(year, monthIndex === -1 ? month : String(monthIndex + 1), day);
 }
 
 /** The readings of a match, the likelier one first. Only the numeric form has two. */

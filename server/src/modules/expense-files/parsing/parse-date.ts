@@ -1,7 +1,7 @@
 import * as chrono from 'chrono-node';
 import dayjs from 'dayjs';
 
-import { calendarDateSchema } from '../../../http/schemas.ts';
+import { buildCalendarDate, DATE_FORMAT } from '../../../dates.ts';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -15,21 +15,19 @@ const MONTH_NAME_PARSERS = [chrono.en.GB, chrono.de, chrono.fr, chrono.es, chron
 const SERIAL_EPOCH = '1899-12-30';
 const MAX_CELL_LENGTH = 50;
 
-function buildDate(year: string, month: string, day: string): string | undefined {
-  const date = `${year.padStart(4, '20')}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return calendarDateSchema.safeParse(date).data;
-}
-
 /** Reads "15-Nov-25", "Nov 15, 2025", "15. Okt. 2025" or the serial number 45976. */
 function parseUnorderedDate(cell: string): string | undefined {
-  if (/^\d{5}$/.test(cell))
-    return dayjs(SERIAL_EPOCH).add(Number(cell), 'day').format('YYYY-MM-DD');
+  if (/^\d{5}$/.test(cell)) return dayjs(SERIAL_EPOCH).add(Number(cell), 'day').format(DATE_FORMAT);
 
   const text = cell.replaceAll('-', ' ').replace(/ (\d\d)$/, ' 20$1');
   for (const parser of MONTH_NAME_PARSERS) {
     const start = parser.parse(text)[0]?.start;
     if (start?.isCertain('year') && start.isCertain('day')) {
-      return buildDate(`${start.get('year')}`, `${start.get('month')}`, `${start.get('day')}`);
+      return buildCalendarDate(
+        `${start.get('year')}`,
+        `${start.get('month')}`,
+        `${start.get('day')}`,
+      );
     }
   }
   return undefined;
@@ -39,12 +37,15 @@ export function parseDate(cell: string): DateReadings {
   const [match, first = '', separator, second = '', third = ''] =
     NUMERIC_DATE_PATTERN.exec(cell) ?? [];
   if (match && first.length <= 2) {
-    const dayFirst = buildDate(third, second, first);
+    const dayFirst = buildCalendarDate(third, second, first);
     // No locale writes the month first with dots.
-    return { dayFirst, monthFirst: separator === '.' ? dayFirst : buildDate(third, first, second) };
+    return {
+      dayFirst,
+      monthFirst: separator === '.' ? dayFirst : buildCalendarDate(third, first, second),
+    };
   }
   const date = match
-    ? buildDate(first, second, third)
+    ? buildCalendarDate(first, second, third)
     : parseUnorderedDate(cell.slice(0, MAX_CELL_LENGTH));
   return { dayFirst: date, monthFirst: date };
 }

@@ -1,5 +1,6 @@
 import { ValidationError } from '../../../http/errors.ts';
 import { MAX_LEDGER_VOLUME_MINOR } from '../../expenses/index.ts';
+import { addToColumnSums, type ColumnSums } from '../column-sums.ts';
 import { createRowError } from './errors.ts';
 import { DATE_ORDERS, parseDate, type DateOrder, type DateReadings } from './parse-date.ts';
 import { parseRow, unescapeText, type ParsedRow } from './parse-row.ts';
@@ -43,25 +44,17 @@ function parseMemberNames({ cells }: CsvRecord): string[] {
 }
 
 /** Sums each member's column per currency. */
-export function sumColumns(
-  rows: ParsedRow[],
-  field: 'netAmounts' | 'netAmountsMinor',
-): Map<string, number[]> {
-  const sumsByCurrency = new Map<string, number[]>();
-  for (const row of rows) {
-    const sums = sumsByCurrency.get(row.currency);
-    sumsByCurrency.set(
-      row.currency,
-      row[field].map((amount, index) => amount + (sums?.[index] ?? 0)),
-    );
-  }
+export function sumColumns(rows: ParsedRow[], field: 'netAmounts' | 'netAmountsMinor'): ColumnSums {
+  const sumsByCurrency: ColumnSums = new Map();
+  for (const row of rows) addToColumnSums(sumsByCurrency, row.currency, row[field]);
   return sumsByCurrency;
 }
 
 function validateTotals(rows: ImportRow[], footerRows: ParsedRow[]): void {
-  const creditSum = rows
-    .flatMap((row) => row.netAmounts)
-    .reduce((sum, amount) => sum + Math.max(amount, 0), 0);
+  let creditSum = 0;
+  for (const { netAmounts } of rows) {
+    for (const amount of netAmounts) creditSum += Math.max(amount, 0);
+  }
   if (creditSum > MAX_LEDGER_VOLUME_MINOR) {
     throw new ValidationError(
       'ledger_limit_exceeded',
@@ -109,7 +102,7 @@ export async function parseImportFile(content: Buffer): Promise<ImportFile> {
         dateText,
       );
     }
-    file.rows.push({ ...row, costMinor, dates });
+    file.rows.push({ dates, ...row, costMinor });
   }
 
   if (file.names.length === 0) throw createFormatError();

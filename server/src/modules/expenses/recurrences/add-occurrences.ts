@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ServerContext } from '../../../context.ts';
-import type { EventRow } from '../../../db/tables/events.ts';
+import { getCalendarDate } from '../../../dates.ts';
 import type { ExpenseRow, NewExpenseRow } from '../../../db/tables/expenses.ts';
 import { runTransaction } from '../../../db/transaction.ts';
 import { listActiveUserIds } from '../../access/index.ts';
@@ -10,21 +10,11 @@ import { postExpenseMessage } from '../expense-message.ts';
 import { lockLedger } from '../repository.ts';
 import { endRecurrence } from './end-recurrence.ts';
 import { deleteRecurrence, findRecurrence, saveRecurrence } from './repository.ts';
-import { getCalendarDate, getNextDate, listDueDates } from './schedule.ts';
+import { getNextDate, listDueDates } from './schedule.ts';
+import { findStopReason } from './stop-reason.ts';
 
 function copyExpense({ sequence, createdAt, ...fields }: ExpenseRow, date: string): NewExpenseRow {
   return { ...fields, id: randomUUID(), date, receiptKey: null };
-}
-
-/** A recurrence must not go on charging someone who has left. */
-async function canRepeat(
-  context: ServerContext,
-  event: EventRow,
-  expense: ExpenseRow,
-): Promise<boolean> {
-  const activeUserIds = new Set(await listActiveUserIds(context.db, event.id));
-  const userIds = [expense.payerId, ...expense.splits.map((split) => split.userId)];
-  return event.status !== 'cancelled' && userIds.every((userId) => activeUserIds.has(userId));
 }
 
 /**
@@ -45,14 +35,16 @@ export function addDueOccurrences(
     const dates = listDueDates(schedule, getCalendarDate(now, event.timezone));
     if (dates.length === 0) return;
     if (!latestExpense) return deleteRecurrence(context.db, id);
-    if (!(await canRepeat(context, event, latestExpense))) {
+    if (
+      findStopReason(event, latestExpense, new Set(await listActiveUserIds(context.db, eventId)))
+    ) {
       return endRecurrence(context, event, latestExpense.payerId, { id, latestExpense });
     }
 
     schedule.occurrenceCount += dates.length;
     await saveRecurrence(context.db, { ...schedule, nextDate: getNextDate(schedule) });
     const expenses = dates.map((date) => copyExpense(latestExpense, date));
-    await addLedgerRecords(context, eventId, { expenses, settlements: [] });
+    await addLedgerRecords(context, eventId, [{ expenses, settlements: [] }]);
     for (const expense of expenses) {
       await postExpenseMessage(context, event, expense.payerId, 'expenseRepeated', expense);
     }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { getCalendarDate } from '../../../dates.ts';
 import { defineJob, enqueueJob } from '../../../jobs/define-job.ts';
 import { addDueOccurrences } from './add-occurrences.ts';
 import { listDueRecurrences } from './repository.ts';
-import { getCalendarDate } from './schedule.ts';
 
 /** UTC+14, where each date begins first. */
 const EARLIEST_TIMEZONE = 'Pacific/Kiritimati';

@@ -130,6 +130,15 @@ it('stops with a chat line when someone in the split was removed', async () => {
   expect(await listChatPayloads(ana, event, 'recurrenceStopped')).toHaveLength(1);
 });
 
+it('lists why it will stop as soon as someone in the split is removed', async () => {
+  const { event, ana, ben } = await createRecurrence();
+  await ana.api.delete(`/events/${event.id}/participants/${ben.id}`).expect(204);
+
+  const { body } = await ana.api.get(`/events/${event.id}/recurrences`);
+
+  expect(body.items).toMatchObject([{ stopReason: 'participantRemoved' }]);
+});
+
 it('returns 422 when the first date is more than a year ago', async () => {
   const { event, ana } = await createTestLedger(server);
   const input = buildExpenseInput(

@@ -1,19 +1,7 @@
-import dayjs from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone.js';
-import utcPlugin from 'dayjs/plugin/utc.js';
-
+import { DATE_FORMAT, dayjs } from '../../../dates.ts';
 import type { RecurrenceRow } from '../../../db/tables/expenses.ts';
 
-dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
-
-const DATE_FORMAT = 'YYYY-MM-DD';
-
 type Schedule = Pick<RecurrenceRow, 'startDate' | 'interval' | 'occurrenceCount'>;
-
-export function getCalendarDate(instant: Date, timezone: string): string {
-  return dayjs(instant).tz(timezone).format(DATE_FORMAT);
-}
 
 /** Counts from `startDate`, so that 31 January is followed by 28 February and then 31 March. */
 export function getNextDate({ startDate, interval, occurrenceCount }: Schedule): string {

@@ -7,7 +7,7 @@ import { ValidationError } from '../../../http/errors.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../../http/pagination.ts';
 import { idSchema } from '../../../http/schemas.ts';
 import { enqueueJob } from '../../../jobs/define-job.ts';
-import { requireParticipant } from '../../access/index.ts';
+import { listActiveUserIds, requireParticipant } from '../../access/index.ts';
 import { requireEditPermission } from '../edit-service.ts';
 import { lockLedger } from '../repository.ts';
 import { endRecurrence } from './end-recurrence.ts';
@@ -19,6 +19,8 @@ import {
   type Recurrence,
 } from './repository.ts';
 import { getNextDate } from './schedule.ts';
+import type { StopReason } from './schemas.ts';
+import { findStopReason } from './stop-reason.ts';
 
 const MAX_START_AGE_DAYS = 366;
 
@@ -44,11 +46,16 @@ export async function listRecurrences(
   userId: string,
   eventId: string,
   { limit, cursor }: PageQuery,
-): Promise<Page<Recurrence>> {
-  await requireParticipant(context, eventId, userId);
+): Promise<Page<Recurrence & { stopReason?: StopReason }>> {
+  const { event } = await requireParticipant(context, eventId, userId);
   const afterId = decodeCursor(cursor, idSchema);
   const rows = await listRecurrenceRows(context.db, eventId, { afterId, rowCount: limit + 1 });
-  return buildPage(rows, limit, (row) => row.id);
+  const activeUserIds = new Set(await listActiveUserIds(context.db, eventId));
+  const recurrences = rows.map((row) => ({
+    ...row,
+    stopReason: findStopReason(event, row.latestExpense, activeUserIds),
+  }));
+  return buildPage(recurrences, limit, (recurrence) => recurrence.id);
 }
 
 /** Has no effect if the event has no such recurrence, as after an earlier stop. */

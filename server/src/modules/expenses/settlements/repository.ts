@@ -52,10 +52,6 @@ export async function insertSettlement(
   return insertedRow;
 }
 
-export async function insertSettlements(db: Database, rows: NewSettlementRow[]): Promise<void> {
-  if (rows.length > 0) await db.insert(settlements).values(rows);
-}
-
 export async function updateSettlementRow(
   db: Database,
   id: string,
