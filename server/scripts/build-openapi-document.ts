@@ -19,7 +19,9 @@ function describeSuccessResponse({ response, rawResponse }: Route): RouteConfig[
     return { 200: { description: 'OK', content: { 'application/json': { schema: response } } } };
   }
   if (rawResponse) {
-    return { 200: { description: 'OK', content: { [rawResponse.contentType]: BINARY_CONTENT } } };
+    const { contentType, schema } = rawResponse;
+    const content = { [contentType]: schema ? { schema } : BINARY_CONTENT };
+    return { 200: { description: 'OK', content } };
   }
   return { 204: { description: 'No content' } };
 }

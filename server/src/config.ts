@@ -1,3 +1,5 @@
+import { createPrivateKey } from 'node:crypto';
+
 import { z } from 'zod';
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
@@ -9,6 +11,18 @@ function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<stri
     .transform((text) => text.trim().split(/\s*,\s*/))
     .pipe(z.array(itemSchema));
 }
+
+const appleIdentifierSchema = z.string().regex(/^[A-Z0-9]{10}$/);
+
+/** PEM text. Its line breaks can be written as `\n`, for a one-line environment file. */
+const privateKeySchema = z.string().transform((text, context) => {
+  try {
+    return createPrivateKey(text.replaceAll('\\n', '\n'));
+  } catch {
+    context.addIssue('expected the PEM text of a .p8 file');
+    return z.NEVER;
+  }
+});
 
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -23,10 +37,7 @@ const configSchema = z.object({
   SIGN_IN_REQUESTS_PER_IP_PER_HOUR: positiveIntegerSchema.default(600),
   SMS_DAILY_LIMIT: positiveIntegerSchema.default(1000),
   IOS_BUNDLE_ID: z.string().default('app.wayfolk'),
-  APPLE_TEAM_ID: z
-    .string()
-    .regex(/^[A-Z0-9]{10}$/)
-    .optional(),
+  APPLE_TEAM_ID: appleIdentifierSchema.optional(),
   ANDROID_PACKAGE: z.string().default('app.wayfolk'),
   ANDROID_CERT_FINGERPRINTS: createListSchema(
     z
@@ -42,13 +53,23 @@ const configSchema = z.object({
   ICE_TRANSPORT_POLICY: z.enum(['all', 'relay']).default('all'),
 });
 
-const productionConfigSchema = configSchema.extend({
+const APPLE_KEY_SETTING_NAMES = [
+  'APPLE_CLIENT_ID',
+  'APPLE_TEAM_ID',
+  'APPLE_KEY_ID',
+  'APPLE_PRIVATE_KEY',
+] as const;
+
+const adapterConfigSchema = configSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   EMAIL_FROM: z.string().min(3),
   SMS_GATEWAY_URL: z.url().optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),
   PUSH_GATEWAY_URL: z.url().optional(),
   APPLE_CLIENT_ID: z.string().optional(),
+  APPLE_KEY_ID: appleIdentifierSchema.optional(),
+  APPLE_PRIVATE_KEY: privateKeySchema.optional(),
+  APPLE_AUTH_URL: z.url({ protocol: /^https?$/ }).default('https://appleid.apple.com'),
   GOOGLE_IOS_CLIENT_ID: z.string().optional(),
   GOOGLE_ANDROID_CLIENT_ID: z.string().optional(),
   MEDIA_DIRECTORY: z.string().default('storage/media'),
@@ -57,6 +78,13 @@ const productionConfigSchema = configSchema.extend({
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
+});
+
+const productionConfigSchema = adapterConfigSchema.superRefine((config, context) => {
+  if (!config.APPLE_KEY_ID && !config.APPLE_PRIVATE_KEY) return;
+  for (const name of APPLE_KEY_SETTING_NAMES) {
+    if (!config[name]) context.addIssue({ code: 'custom', path: [name] });
+  }
 });
 
 /** The settings that `createServer` reads. */

@@ -42,8 +42,8 @@ interface RouteDefinition<Access extends AccessLevel, Params, Query, Body, Resul
   rawBody?: { contentType: string; bufferLimitBytes?: number };
   /** Fields that this schema does not list are removed. Without a schema, the status is 204. */
   response?: z.ZodType<Result>;
-  /** A response that is not JSON. The handler writes it to `response`. */
-  rawResponse?: { contentType: string };
+  /** A response that the handler writes to `response`. `schema` only documents it. */
+  rawResponse?: { contentType: string; schema?: z.ZodType };
   /** Counts requests separately from the caller's general allowance. */
   rateLimitBucket?: string;
   handle(input: RouteInput<Access, Params, Query, Body>): NoInfer<Result | Promise<Result>>;

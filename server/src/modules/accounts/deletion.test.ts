@@ -12,6 +12,7 @@ import {
   createTestLedger,
   getBalanceAmounts,
 } from '../../../test/support/test-expense.ts';
+import { putPayment, putRole } from '../../../test/support/test-participants.ts';
 import { startTestServer, waitForJobs } from '../../../test/support/test-server.ts';
 import { connectTestSocket } from '../../../test/support/test-socket.ts';
 import { createTestUser } from '../../../test/support/test-user.ts';
@@ -19,7 +20,10 @@ import { submitTestVerification } from '../../../test/support/verification.ts';
 
 const server = await startTestServer();
 
-const deleteAccount = (user) => user.api.delete('/me').expect(204);
+async function deleteAccount(user) {
+  await user.api.delete('/me').expect(204);
+  await waitForJobs(server);
+}
 
 /** Returns those of `values` that occur anywhere in the database's tables. */
 async function findStoredValues(values) {
@@ -86,7 +90,6 @@ describe('personal data', () => {
 
     await deleteAccount(ben);
 
-    await waitForJobs(server);
     expect(listObjectSizes()).toEqual([]);
   });
 
@@ -97,7 +100,6 @@ describe('personal data', () => {
 
     await deleteAccount(ben);
 
-    await waitForJobs(server);
     const { items } = await getMessagePage(ana, event.chatId);
     expect(items.map(({ body }) => body)).toContain('See you there');
     expect(items.filter(({ media }) => media)).toEqual([]);
@@ -162,6 +164,29 @@ describe('events', () => {
     await deleteAccount(organiser);
 
     expect((await members[0].api.get(`/events/${event.id}`)).body.role).toBe('organiser');
+  });
+
+  it('hands an ended event to a co-organiser before an earlier member', async () => {
+    const { event, organiser, members } = await createTestEvent(server, { memberCount: 2 });
+    await putRole(organiser, event, members[1], 'coOrganiser').expect(204);
+    await organiser.api.patch(`/events/${event.id}`).send({ status: 'ended' }).expect(200);
+
+    await deleteAccount(organiser);
+
+    expect((await members[1].api.get(`/events/${event.id}`)).body.role).toBe('organiser');
+  });
+
+  it('refuses the organiser of a cancelled event with a pending refund', async () => {
+    const { event, organiser, members } = await createTestEvent(server, {
+      isPaid: true,
+      priceMinor: 5000,
+    });
+    await putPayment(organiser, event, members[0], 5000).expect(204);
+    await organiser.api.patch(`/events/${event.id}`).send({ status: 'cancelled' }).expect(200);
+
+    const response = await organiser.api.delete('/me');
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'handover_required' } });
   });
 
   it('cancels an event that has no active member left, so that its links stop working', async () => {

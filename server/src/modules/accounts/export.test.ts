@@ -2,6 +2,12 @@ import { expect, it } from 'vitest';
 
 import { postTestMessage } from '../../../test/support/chat-messages.ts';
 import { createTestExpense, createTestLedger } from '../../../test/support/test-expense.ts';
+import {
+  buildPing,
+  getPastInstant,
+  postPings,
+  setSharing,
+} from '../../../test/support/test-pings.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { hashToken } from '../../http/authentication.ts';
 
@@ -39,4 +45,18 @@ it('does not reveal who blocked the caller', () => {
 it("holds no token hash and nobody else's contact details", () => {
   expect(text).not.toContain(hashToken(ben.token));
   expect(text).not.toContain(ana.email);
+});
+
+it('holds each row once when a kind spans several batches', async () => {
+  const pings = Array.from({ length: 2500 }, (_, index) => buildPing((2500 - index) / 2, index));
+  await setSharing(cleo, event, true, getPastInstant(1300)).expect(204);
+  for (let startIndex = 0; startIndex < pings.length; startIndex += 500) {
+    await postPings(cleo, event, pings.slice(startIndex, startIndex + 500)).expect(204);
+  }
+
+  const response = await cleo.api.get('/me/export').expect(200);
+
+  expect(response.body.records.locationPings.map(({ at }) => at)).toEqual(
+    pings.map(({ at }) => at),
+  );
 });

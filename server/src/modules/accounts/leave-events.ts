@@ -1,75 +1,74 @@
+import { z } from 'zod';
+
 import type { ServerContext } from '../../context.ts';
-import type { EventRow } from '../../db/tables/events.ts';
 import { ConflictError } from '../../http/errors.ts';
+import { idSchema } from '../../http/schemas.ts';
+import { defineJob, enqueueJob } from '../../jobs/define-job.ts';
 import { findMembership } from '../access/index.ts';
 import { getEventStatus } from '../events/index.ts';
-import {
-  deactivateParticipant,
-  runWithEventLock,
-  transferOwnership,
-} from '../participants/index.ts';
+import { deactivateParticipant, replaceOwner, runWithEventLock } from '../participants/index.ts';
 import { listActiveEventIds } from '../users/index.ts';
 import {
-  cancelEventRow,
-  deleteEventRow,
-  selectOtherParticipants,
-  type OtherParticipant,
-} from './repository.ts';
+  cancelEventRows,
+  deleteEventRows,
+  findSuccessorId,
+  lockOwnedEvents,
+  type OwnedEvent,
+} from './event-repository.ts';
 
-/** Returns the first co-organiser, or else the first active participant who can sign in. */
-function findSuccessor(others: OtherParticipant[]): OtherParticipant | undefined {
-  const candidates = others.filter((other) => other.status === 'active' && !other.isPlaceholder);
-  return candidates.find(({ role }) => role === 'coOrganiser') ?? candidates[0];
-}
+const MAX_LISTED_EVENT_COUNT = 50;
 
-function isOrganiserNeeded(event: EventRow, others: OtherParticipant[]): boolean {
+function isOrganiserNeeded({ event, hasSuccessor, hasPendingRefund }: OwnedEvent): boolean {
   const isOver = ['ended', 'cancelled'].includes(getEventStatus(event));
-  const hasPendingRefund = others.some(({ paymentStatus }) => paymentStatus === 'refundPending');
-  return hasPendingRefund || (!isOver && findSuccessor(others) !== undefined);
+  return hasPendingRefund || (!isOver && hasSuccessor);
 }
 
-/** Returns the event, unchanged, if it still needs the user as its organiser. */
-async function leaveEvent(
-  context: ServerContext,
-  eventId: string,
-  userId: string,
-): Promise<EventRow | undefined> {
-  const membership = await findMembership(context.db, eventId, userId);
-  if (membership?.participant.status !== 'active') return undefined;
-  const { event, participant } = membership;
-  const others = await selectOtherParticipants(context.db, eventId, userId);
-  if (others.length === 0) {
-    await deleteEventRow(context.db, eventId);
-    return undefined;
-  }
+function getEventIds(ownedEvents: OwnedEvent[]): string[] {
+  return ownedEvents.map(({ event }) => event.id);
+}
 
+async function leaveEvent(context: ServerContext, eventId: string, userId: string): Promise<void> {
+  const membership = await findMembership(context.db, eventId, userId);
+  if (membership?.participant.status !== 'active') return;
+
+  const { event, participant } = membership;
   if (event.ownerId === userId) {
-    if (isOrganiserNeeded(event, others)) return event;
-    const successor = findSuccessor(others);
-    if (successor) await transferOwnership(context, event, successor.userId);
-    else await cancelEventRow(context.db, eventId);
+    const successorId = await findSuccessorId(context.db, eventId);
+    if (successorId) await replaceOwner(context, event, successorId);
+    else await cancelEventRows(context.db, [eventId]);
   }
   await deactivateParticipant(context, event, participant, userId);
-  return undefined;
 }
 
-/** Call it in a transaction, so that a refusal also reverts the events that were already left. */
-export async function leaveAllEvents(context: ServerContext, userId: string): Promise<void> {
-  const blockingEvents: Pick<EventRow, 'id' | 'title'>[] = [];
-  const eventIds = await listActiveEventIds(context.db, userId);
-  // A fixed lock order prevents a deadlock between two deletions.
-  for (const eventId of eventIds.sort()) {
-    const event = await runWithEventLock(context, eventId, (context) =>
-      leaveEvent(context, eventId, userId),
-    );
-    if (event) blockingEvents.push({ id: event.id, title: event.title });
-  }
+/** Each event has its own transaction, because a long lock on a chat would delay an SOS. */
+export const leaveEventsJob = defineJob({
+  name: 'leave_deleted_user_events',
+  payload: z.object({ userId: idSchema }),
+  async run(context, { userId }) {
+    for (const eventId of await listActiveEventIds(context.db, userId)) {
+      await runWithEventLock(context, eventId, (context) => leaveEvent(context, eventId, userId));
+    }
+  },
+});
 
+/**
+ * Call it in the transaction that marks the user as deleted. Events without a successor close
+ * here and not in the job, so that nobody joins one in between.
+ */
+export async function leaveAllEvents(context: ServerContext, userId: string): Promise<void> {
+  const ownedEvents = await lockOwnedEvents(context.db, userId);
+  const blockingEvents = ownedEvents.filter(isOrganiserNeeded).slice(0, MAX_LISTED_EVENT_COUNT);
   if (blockingEvents.length > 0) {
     throw new ConflictError(
       'handover_required',
       'the caller organises events that are not over or have a pending refund',
-      { events: blockingEvents },
+      { events: blockingEvents.map(({ event: { id, title } }) => ({ id, title })) },
     );
   }
+
+  const unsharedEvents = ownedEvents.filter(({ hasOtherParticipant }) => !hasOtherParticipant);
+  const eventsWithoutSuccessor = ownedEvents.filter(({ hasSuccessor }) => !hasSuccessor);
+  await deleteEventRows(context.db, getEventIds(unsharedEvents));
+  await cancelEventRows(context.db, getEventIds(eventsWithoutSuccessor));
+  await enqueueJob(context, leaveEventsJob, { userId });
 }

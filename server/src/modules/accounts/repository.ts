@@ -1,15 +1,14 @@
-import { and, eq, getTableColumns, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, getTableColumns, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../db/connection.ts';
 import { messages } from '../../db/tables/chats.ts';
-import { events, participants, type ParticipantRow } from '../../db/tables/events.ts';
+import { participants } from '../../db/tables/events.ts';
 import { expenses } from '../../db/tables/expenses.ts';
 import { media } from '../../db/tables/media.ts';
-import { users } from '../../db/tables/users.ts';
 import type { UserDataRule } from './user-data.ts';
 
-export type OtherParticipant = ParticipantRow & { isPlaceholder: boolean };
+const EXPORT_BATCH_SIZE = 2000;
 
 /** Includes the events from which the user was removed. */
 function matchUserEvents(eventIdColumn: PgColumn, userId: string): SQL {
@@ -23,19 +22,37 @@ function matchUserRows(rule: UserDataRule, userId: string): SQL | undefined {
   );
 }
 
-export function selectUserRows(
+function listPrimaryKeyColumns(table: PgTable): PgColumn[] {
+  const { columns, primaryKeys } = getTableConfig(table);
+  return primaryKeys[0]?.columns ?? columns.filter((column) => column.primary);
+}
+
+/** Pages by primary key, so that a slow client holds no database connection between batches. */
+export async function* readUserRowBatches(
   db: Database,
   rule: UserDataRule,
   userId: string,
-): Promise<Record<string, unknown>[]> {
+): AsyncGenerator<Record<string, unknown>[]> {
   const { column, omittedColumns = [] } = rule;
   const fields = Object.entries(getTableColumns(column.table)).filter(
     ([, field]) => !omittedColumns.includes(field),
   );
-  return db
-    .select(Object.fromEntries(fields))
-    .from(column.table)
-    .where(matchUserRows(rule, userId));
+  const keyColumns = listPrimaryKeyColumns(column.table);
+
+  let isAfterCursor: SQL | undefined;
+  for (;;) {
+    const rows = await db
+      .select(Object.fromEntries(fields))
+      .from(column.table)
+      .where(and(matchUserRows(rule, userId), isAfterCursor))
+      .orderBy(...keyColumns)
+      .limit(EXPORT_BATCH_SIZE);
+    if (rows.length > 0) yield rows;
+
+    const cursorRow = rows[EXPORT_BATCH_SIZE - 1];
+    if (!cursorRow) return;
+    isAfterCursor = sql`${keyColumns} > ${keyColumns.map(({ name }) => cursorRow[name])}`;
+  }
 }
 
 export async function deleteUserRows(
@@ -44,27 +61,6 @@ export async function deleteUserRows(
   userId: string,
 ): Promise<void> {
   await db.delete(rule.column.table).where(matchUserRows(rule, userId));
-}
-
-export function selectOtherParticipants(
-  db: Database,
-  eventId: string,
-  userId: string,
-): Promise<OtherParticipant[]> {
-  return db
-    .select({ ...getTableColumns(participants), isPlaceholder: users.isPlaceholder })
-    .from(participants)
-    .innerJoin(users, eq(users.id, participants.userId))
-    .where(and(eq(participants.eventId, eventId), ne(participants.userId, userId)))
-    .orderBy(participants.joinIndex);
-}
-
-export async function cancelEventRow(db: Database, eventId: string): Promise<void> {
-  await db.update(events).set({ status: 'cancelled' }).where(eq(events.id, eventId));
-}
-
-export async function deleteEventRow(db: Database, eventId: string): Promise<void> {
-  await db.delete(events).where(eq(events.id, eventId));
 }
 
 export async function listMediaAndLocationMessageIds(

@@ -1,6 +1,7 @@
 import { defineRoute } from '../../http/define-route.ts';
+import { deleteAccount } from './delete-account.ts';
+import { sendAccountExport } from './export-account.ts';
 import { accountExportSchema } from './schemas.ts';
-import { deleteAccount, exportAccount } from './service.ts';
 
 export const accountRoutes = [
   defineRoute({
@@ -9,8 +10,8 @@ export const accountRoutes = [
     method: 'get',
     path: '/me/export',
     access: 'session',
-    response: accountExportSchema,
-    handle: ({ context, caller }) => exportAccount(context, caller.userId),
+    rawResponse: { contentType: 'application/json', schema: accountExportSchema },
+    handle: ({ context, caller, response }) => sendAccountExport(context, caller.userId, response),
   }),
   defineRoute({
     operationId: 'deleteAccount',

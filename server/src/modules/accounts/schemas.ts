@@ -13,4 +13,3 @@ export const accountExportSchema = z
       .describe('Stored rows, keyed by their kind.'),
   })
   .meta({ id: 'AccountExport' });
-export type AccountExport = z.infer<typeof accountExportSchema>;

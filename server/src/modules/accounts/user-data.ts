@@ -54,7 +54,12 @@ export const USER_DATA_RULES: UserDataRule[] = [
     omittedColumns: [sessions.tokenHash],
   },
   { column: pushTokens.userId, isErased: true },
-  { column: socialIdentities.userId, isErased: true, exportName: 'socialIdentities' },
+  {
+    column: socialIdentities.userId,
+    isErased: true,
+    exportName: 'socialIdentities',
+    omittedColumns: [socialIdentities.refreshToken],
+  },
   { column: blocks.blockerId, isErased: true, exportName: 'blocks' },
   { column: blocks.blockedId },
   {

@@ -5,12 +5,8 @@ import { emitAccountUpdate, getUser, lockUser, setUserAddress } from '../../user
 import { redeemCode } from '../codes.ts';
 import type { CodeSubmission } from '../schemas.ts';
 import { getSignInMethods } from '../service.ts';
-import {
-  deleteIdentities,
-  insertIdentity,
-  listLinkedProviders,
-  lockIdentity,
-} from '../social/repository.ts';
+import { enqueueGrantStorage, removeIdentities } from '../social/grants.ts';
+import { insertIdentity, listLinkedProviders, lockIdentity } from '../social/repository.ts';
 import type { SocialCredential } from '../social/schemas.ts';
 import { redeemCredential } from '../social/service.ts';
 import type { LinkedMethods, SignInMethod } from './schemas.ts';
@@ -60,6 +56,7 @@ export async function linkProvider(
     }
     await lockUser(context, userId);
     await insertIdentity(context.db, { provider, subject, userId });
+    await enqueueGrantStorage(context, credential);
     emitAccountUpdate(context, userId);
     return getLinkedMethods(context, userId);
   });
@@ -75,7 +72,7 @@ export function unlinkMethod(
     if (method === 'email' || method === 'phone') {
       await setUserAddress(context, userId, method, null);
     } else {
-      await deleteIdentities(context.db, userId, method);
+      await removeIdentities(context, userId, method);
       emitAccountUpdate(context, userId);
     }
 

@@ -1,5 +1,6 @@
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
+import type { Grant } from '../../../adapters/apple-grant-client.ts';
 import { NOW } from '../../../db/columns.ts';
 import type { Database } from '../../../db/connection.ts';
 import { signInNonces, socialIdentities } from '../../../db/tables/auth.ts';
@@ -55,12 +56,29 @@ export async function listLinkedProviders(db: Database, userId: string): Promise
   return rows.map((row) => row.provider);
 }
 
-export async function deleteIdentities(
+/** Returns whether the identity exists. */
+export async function saveRefreshToken(
+  db: Database,
+  provider: SocialProvider,
+  { subject, refreshToken }: Grant,
+): Promise<boolean> {
+  const { rowCount } = await db
+    .update(socialIdentities)
+    .set({ refreshToken })
+    .where(and(eq(socialIdentities.provider, provider), eq(socialIdentities.subject, subject)));
+  return rowCount === 1;
+}
+
+/** Without `provider`, it deletes the user's identities of every provider. */
+export function deleteIdentities(
   db: Database,
   userId: string,
-  provider: SocialProvider,
-): Promise<void> {
-  await db
+  provider?: SocialProvider,
+): Promise<(typeof socialIdentities.$inferSelect)[]> {
+  return db
     .delete(socialIdentities)
-    .where(and(eq(socialIdentities.userId, userId), eq(socialIdentities.provider, provider)));
+    .where(
+      and(eq(socialIdentities.userId, userId), provider && eq(socialIdentities.provider, provider)),
+    )
+    .returning();
 }

@@ -10,6 +10,7 @@ import { createUser, findOrCreateUser, getUser, type User } from '../../users/in
 import { createIpLimit } from '../limits.ts';
 import type { SignInResult, SocialProvider } from '../schemas.ts';
 import { createSession } from '../service.ts';
+import { enqueueGrantStorage } from './grants.ts';
 import { verifyIdToken, type VerifiedIdentity } from './id-token.ts';
 import { deleteNonce, insertIdentity, insertNonce, lockIdentity } from './repository.ts';
 import type { SocialCredential } from './schemas.ts';
@@ -66,6 +67,7 @@ export async function signInWithProvider(
   const identity = await redeemCredential(context, credential);
   return runTransaction(context, async (context) => {
     const user = await resolveUser(context, credential.provider, identity);
+    await enqueueGrantStorage(context, credential);
     return { ...(await createSession(context, user)), suggestedName: identity.name };
   });
 }
