@@ -47,6 +47,8 @@ export const socialIdentities = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
+    /** The provider's refresh token, kept only to revoke the grant. Only Apple's is stored. */
+    refreshToken: text(),
   },
   (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
 );

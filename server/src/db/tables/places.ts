@@ -47,7 +47,7 @@ export const places = pgTable(
     /** Logarithmic in population and name count: about 3 for a village and 9 for a world city. */
     importance: real().notNull(),
     /** log2 of the name count relative to towns of the same country and size: 0 is typical. */
-    fame: real().notNull(),
+    notability: real().notNull(),
     /** A part of a city, or a town in the built-up area of a much larger one. */
     isSuburb: boolean().notNull(),
     elevationM: smallint().notNull(),

@@ -1,0 +1,1 @@
+ALTER TABLE "places" RENAME COLUMN "fame" TO "notability";
