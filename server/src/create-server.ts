@@ -65,7 +65,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ru
     transports: ['websocket'],
   });
   if (redis) attachRedisAdapter(socketServer, redis);
-  const context = { config, logger, adapters, socketServer, pool, db: getDatabase(pool) };
+  const db = getDatabase(pool);
+  const context = { config, logger, adapters, socketServer, pool, db, writeQueuesByKey: new Map() };
 
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 
 import { startTestServer } from '../../test/support/test-server.ts';
@@ -38,4 +38,12 @@ it('skips the commit callbacks on rollback', async () => {
 
   await expect(transaction).rejects.toThrow('rollback');
   expect(callback).not.toHaveBeenCalled();
+});
+
+it('rejects when the action caught the error of a failed query', async () => {
+  const transaction = runTransaction(server.context, async ({ db }) => {
+    await db.execute(sql`select 1 / 0`).catch(() => undefined);
+  });
+
+  await expect(transaction).rejects.toThrow('ROLLBACK');
 });

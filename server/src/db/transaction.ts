@@ -14,7 +14,9 @@ export async function runTransaction<Result>(
   try {
     await client.query('begin');
     result = await action({ ...context, db: getDatabase(client), commitCallbacks });
-    await client.query('commit');
+    // PostgreSQL answers the commit of an aborted transaction with ROLLBACK, and no error.
+    const { command } = await client.query('commit');
+    if (command !== 'COMMIT') throw new Error(`commit returned ${command}, expected COMMIT`);
   } catch (error) {
     // Passing the rollback error to `release` discards the broken connection.
     await client.query('rollback').then(() => client.release(), client.release);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ServerContext } from '../../context.ts';
+import { runBatchedTransaction } from '../../db/batched-transaction.ts';
 import type { EventRow } from '../../db/tables/events.ts';
-import { runTransaction } from '../../db/transaction.ts';
 import type { Caller } from '../../http/authentication.ts';
 import { IdConflictError } from '../../http/errors.ts';
 import { emitToEvent } from '../../realtime/rooms.ts';
@@ -38,8 +38,10 @@ export async function postMessage(
   const { eventId, parentChatId } = access.chat;
   // This is read before the transaction, to shorten the time for which the chat is locked.
   const unmutedUserIds = await findUnmutedUserIds(context.db, access.chat);
+  // A media message locks its upload before the chat, as a cancellation does. A batch would not.
+  const batchKey = input.kind === 'media' ? `upload:${input.id}` : `chat:${chatId}`;
   try {
-    return await runTransaction(context, async (context) => {
+    return await runBatchedTransaction(context, batchKey, async (context) => {
       const content = await buildMessageContent(context, eventId, senderId, input);
       const newMessage = { ...input, ...content, chatId, senderId };
       const message = await appendMessage(context, eventId, newMessage);

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, isNull, or, sql, sum, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.ts';
@@ -9,7 +9,7 @@ import {
   type ParticipantRow,
 } from '../../db/tables/events.ts';
 import { expenses, type ExpenseRow, type NewExpenseRow } from '../../db/tables/expenses.ts';
-import type { CategorySpending, ExpenseQuery, ExpenseSortKey } from './schemas.ts';
+import type { ExpenseQuery, ExpenseSortKey } from './schemas.ts';
 
 type NewExpense = Omit<ExpenseRow, 'sequence' | 'createdAt' | 'deletedAt'>;
 
@@ -79,10 +79,6 @@ export async function insertExpense(
   return row;
 }
 
-export async function insertExpenses(db: Database, rows: NewExpenseRow[]): Promise<void> {
-  if (rows.length > 0) await db.insert(expenses).values(rows);
-}
-
 /** Also finds a deleted expense. */
 export async function findExpense(db: Database, id: string): Promise<ExpenseRow | undefined> {
   const [row] = await db.select().from(expenses).where(eq(expenses.id, id));
@@ -124,20 +120,4 @@ export function listExpenseRows(
     )
     .orderBy(desc(expenses.date), desc(expenses.sequence))
     .limit(limit + 1);
-}
-
-/** Largest amount first. */
-export function sumSpending(db: Database, eventId: string): Promise<CategorySpending[]> {
-  const amountMinor = sum(expenses.amountMinor).mapWith(Number);
-  return db
-    .select({
-      category: expenses.category,
-      currency: expenses.currency,
-      amountMinor,
-      expenseCount: count(),
-    })
-    .from(expenses)
-    .where(and(eq(expenses.eventId, eventId), isNull(expenses.deletedAt)))
-    .groupBy(expenses.category, expenses.currency)
-    .orderBy(desc(amountMinor), expenses.category);
 }

@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../context.ts';
+import { runBatchedTransaction } from '../../db/batched-transaction.ts';
 import type { ExpenseRow } from '../../db/tables/expenses.ts';
-import { runTransaction } from '../../db/transaction.ts';
 import { IdConflictError, NotFoundError } from '../../http/errors.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { requireParticipant } from '../access/index.ts';
@@ -9,6 +9,7 @@ import { listExpenseEntries } from './balances/ledger-entries.ts';
 import { EXPENSE_DEFAULTS } from './expense-defaults.ts';
 import { postExpenseMessage } from './expense-message.ts';
 import { requireVisibleExpense } from './ledger-access.ts';
+import { reassignClaimedGuests } from './merge/reassign-claimed-guests.ts';
 import { postLedgerEntries } from './post-ledger-entries.ts';
 import { startRecurrence } from './recurrences/service.ts';
 import {
@@ -17,14 +18,8 @@ import {
   insertExpense,
   listExpenseRows,
   lockLedger,
-  sumSpending,
 } from './repository.ts';
-import {
-  expenseSortKeySchema,
-  type CategorySpending,
-  type ExpenseInput,
-  type ExpenseQuery,
-} from './schemas.ts';
+import { expenseSortKeySchema, type ExpenseInput, type ExpenseQuery } from './schemas.ts';
 import { findExpenseError } from './validate-expense.ts';
 
 /** A replay by the same author in the same event returns the stored expense and changes nothing. */
@@ -32,18 +27,24 @@ export function createExpense(
   context: ServerContext,
   authorId: string,
   eventId: string,
-  { repeatInterval, ...input }: ExpenseInput,
+  { repeatInterval, ...requestedInput }: ExpenseInput,
 ): Promise<ExpenseRow> {
-  const recurrenceId = repeatInterval ? input.id : null;
-  const newExpense = { ...EXPENSE_DEFAULTS, ...input, eventId, authorId, recurrenceId };
+  const recurrenceId = repeatInterval ? requestedInput.id : null;
 
-  return runTransaction(context, async (context) => {
+  return runBatchedTransaction(context, `ledger:${eventId}`, async (context) => {
     // The validation needs every participant, so the access check uses the same query.
     const event = await lockLedger(context.db, eventId);
     const statusesByUserId = await getStatusesByUserId(context.db, eventId);
     if (!event || statusesByUserId.get(authorId) !== 'active')
       throw new NotFoundError('event', eventId);
 
+    const input = await reassignClaimedGuests(
+      context.db,
+      eventId,
+      requestedInput,
+      statusesByUserId,
+    );
+    const newExpense = { ...EXPENSE_DEFAULTS, ...input, eventId, authorId, recurrenceId };
     const error = findExpenseError(input, statusesByUserId);
     const expense = error ? undefined : await insertExpense(context.db, newExpense);
     if (!expense) {
@@ -82,13 +83,4 @@ export async function listExpenses(
   const after = decodeCursor(query.cursor, expenseSortKeySchema);
   const rows = await listExpenseRows(context.db, eventId, { ...query, after });
   return buildPage(rows, query.limit, ({ date, sequence }) => ({ date, sequence }));
-}
-
-export async function getSpending(
-  context: ServerContext,
-  userId: string,
-  eventId: string,
-): Promise<{ categories: CategorySpending[] }> {
-  await requireParticipant(context, eventId, userId);
-  return { categories: await sumSpending(context.db, eventId) };
 }
