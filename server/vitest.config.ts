@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['{src,dev,test,scripts}/**/*.test.ts'],
     exclude: [...defaultExclude, 'test/system/**'],
+    setupFiles: ['zod/compile'],
     // Each test file has its own server and database, so files can share the loaded modules.
     isolate: false,
     testTimeout: 120_000,

@@ -1,3 +1,5 @@
+import 'zod/compile';
+
 import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
 

@@ -1,4 +1,6 @@
 // The server for the app's screen and browser tests. `--demo` adds the demo data.
+import 'zod/compile';
+
 import { runUntilSignal } from '../src/process-lifecycle.ts';
 import { seedDemoData } from './demo/index.ts';
 import { startTemporaryServer } from './temporary-server.ts';

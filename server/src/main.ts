@@ -1,3 +1,6 @@
+// First, because it compiles only the schemas that are created after it.
+import 'zod/compile';
+
 import { destination as createLogDestination } from 'pino';
 
 import { createProductionAdapters } from './adapters/index.ts';

@@ -15,22 +15,42 @@ import { insertEvent } from './repository.ts';
 import { clearPriceIfFree, getEventStatus, validateEvent } from './rules.ts';
 import { eventCursorSchema, type Event, type EventInput, type EventListItem } from './schemas.ts';
 
+/** The fields are listed because a spread is the slowest step of the event list on Node 20. */
 export function serializeEvent(event: EventRow, role: ParticipantRow['role']): Event {
-  return { ...event, status: getEventStatus(event), role, permissions: getPermissions(role) };
+  return {
+    id: event.id,
+    ownerId: event.ownerId,
+    chatId: event.chatId,
+    title: event.title,
+    type: event.type,
+    startAt: event.startAt,
+    endAt: event.endAt,
+    timezone: event.timezone,
+    origin: event.origin,
+    meetup: event.meetup,
+    isPaid: event.isPaid,
+    priceMinor: event.priceMinor,
+    currency: event.currency,
+    capacity: event.capacity,
+    status: getEventStatus(event),
+    role,
+    permissions: getPermissions(role),
+  };
 }
 
 function serializeListItem(row: EventListRow): EventListItem {
   const { count, previews } = row.activeParticipants;
-  return {
-    ...serializeEvent(row.event, row.role),
+  return Object.assign(serializeEvent(row.event, row.role), {
     balances: row.balances,
     distanceM: row.distanceM,
     participantCount: count,
-    participantPreviews: previews.map(({ avatarKey, ...preview }) => ({
-      ...preview,
+    participantPreviews: previews.map(({ userId, displayName, avatarKey, joinIndex }) => ({
+      userId,
+      displayName,
       avatarUrl: getAvatarUrl(avatarKey),
+      joinIndex,
     })),
-  };
+  });
 }
 
 export async function getEvent(
