@@ -9,7 +9,7 @@ const eventUpdateSchema = z
   .object({
     eventId: idSchema,
     resource: z
-      .enum(['event', 'participants', 'invites', 'expenses', 'locations', 'sos', 'call'])
+      .enum(['event', 'participants', 'invites', 'expenses', 'locations', 'trails', 'sos', 'call'])
       .meta({ id: 'EventResource' }),
   })
   .meta({ id: 'EventUpdate' });
