@@ -1,6 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { createTestEvent, renderApp } from '@test/support';
+import { createTestEvent, createTestUser, renderApp } from '@test/support';
 
 it('shows the cached events after a restart without a connection', async () => {
   const { organiser } = await createTestEvent({ title: 'Alps road trip' });
@@ -23,4 +24,14 @@ it('refetches a change that it missed while offline', async () => {
   await app.setOnline(true);
 
   expect(await screen.findByText('Dolomites road trip')).toBeOnTheScreen();
+});
+
+it('stores the owner id of a session that the keychain kept through a reinstall', async () => {
+  const user = await createTestUser('Mira');
+  const app = await renderApp({ user });
+  await AsyncStorage.clear();
+
+  await app.restart();
+
+  expect(await AsyncStorage.getItem('ownerId')).toBe(user.id);
 });

@@ -4,7 +4,8 @@ import { AppState } from 'react-native';
 import { queryClient, startQueryPersistence } from '@/shared/api';
 import { getDevice } from '@/shared/device';
 import { outbox } from '@/shared/outbox';
-import { restoreSession } from '@/shared/session';
+import { getSession, restoreSession } from '@/shared/session';
+import { setUserDataOwner } from '@/shared/user-data';
 
 import { appModules } from '../modules';
 
@@ -26,6 +27,9 @@ async function loadRuntime(): Promise<Runtime> {
     restoreSession(),
   ]);
   await outbox.start(appModules.flatMap((appModule) => appModule.outboxOperations ?? []));
+  // The iOS keychain keeps the session through a reinstall, which deletes the stored owner id.
+  const session = getSession();
+  if (session) await setUserDataOwner(session.userId);
   const unsubscribeFromNetwork = onlineManager.subscribe(() => void outbox.flush());
 
   return {
