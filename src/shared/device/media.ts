@@ -91,6 +91,8 @@ export interface FileUploadRequest {
   url: string;
   method: 'POST' | 'PUT';
   headers: Record<string, string>;
+  /** On iOS the transfer then outlives a suspension, and waits for a connection without a timeout. */
+  continuesInBackground?: boolean;
   signal?: AbortSignal;
   onProgress?(sentBytes: number): void;
 }

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { DatePickerProps } from '@/shared/device';
 
@@ -26,6 +27,8 @@ export function AndroidDatePicker(props: DatePickerProps): null {
   );
 
   useEffect(() => {
+    // A field that kept its focus would bring the keyboard back when the dialog closes.
+    Keyboard.dismiss();
     openDialog();
     return () => void DateTimePickerAndroid.dismiss(mode);
   }, [mode]);

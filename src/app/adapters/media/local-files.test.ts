@@ -62,3 +62,15 @@ it('reports the progress of an upload in bytes', async () => {
 
   expect(onProgress).toHaveBeenCalledWith(500);
 });
+
+it.each([
+  ['foreground', undefined],
+  ['background', true],
+])(
+  'uploads in a %s session if continuesInBackground is %s',
+  async (sessionType, continuesInBackground) => {
+    await localFiles.uploadFile('photo.jpg', { continuesInBackground });
+
+    expect(File.prototype.upload.mock.lastCall[1]).toMatchObject({ sessionType });
+  },
+);

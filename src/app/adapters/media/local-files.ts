@@ -32,10 +32,11 @@ export const localFiles: LocalFiles = {
     return directory.exists ? directory.list().map(({ name }) => name) : [];
   },
   deleteFile: async (fileName) => deleteIfExists(getFile(fileName)),
-  uploadFile: (fileName, { url, method, headers, signal, onProgress }) =>
+  uploadFile: (fileName, { url, method, headers, continuesInBackground, signal, onProgress }) =>
     getFile(fileName).upload(url, {
       httpMethod: method,
       headers,
+      sessionType: continuesInBackground ? 'background' : 'foreground',
       signal,
       onProgress: ({ bytesSent }) => onProgress?.(bytesSent),
     }),
