@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { definePreparedQuery } from '../../db/queries.ts';
@@ -22,8 +22,7 @@ interface ParticipantPreviewRow {
   joinIndex: number;
 }
 
-export interface EventListRow {
-  event: EventRow;
+export interface EventListRow extends EventRow {
   role: ParticipantRow['role'];
   activeParticipants: { count: number; previews: ParticipantPreviewRow[] };
   balances: CurrencyBalance[];
@@ -55,7 +54,7 @@ const activeParticipantsColumn = sql<EventListRow['activeParticipants']>`(
 const getListQuery = definePreparedQuery((db) =>
   db
     .select({
-      event: events,
+      ...getTableColumns(events),
       role: participants.role,
       activeParticipants: activeParticipantsColumn,
       balances: participantBalancesColumn,

@@ -40,7 +40,7 @@ export function serializeEvent(event: EventRow, role: ParticipantRow['role']): E
 
 function serializeListItem(row: EventListRow): EventListItem {
   const { count, previews } = row.activeParticipants;
-  return Object.assign(serializeEvent(row.event, row.role), {
+  return Object.assign(serializeEvent(row, row.role), {
     balances: row.balances,
     distanceM: row.distanceM,
     participantCount: count,
