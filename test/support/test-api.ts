@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { create as createAxios } from 'axios';
-import dayjs from 'dayjs';
+
+import { buildEventInput } from './event-input';
 
 /** A client for arranging and inspecting server state. Its calls resolve to the response body. */
 function createApiClient(token) {
@@ -52,20 +53,7 @@ export async function joinTestEvent(event, organiser, user) {
 /** Creates a free road trip in progress, which Mira organises and `memberNames` have joined. */
 export async function createTestEvent({ memberNames = ['Jonas'], ...overrides } = {}) {
   const organiser = await createTestUser('Mira');
-  const event = await organiser.api.post('/events', {
-    id: randomUUID(),
-    title: 'Alps road trip',
-    type: 'roadTrip',
-    startAt: dayjs().subtract(1, 'day').toISOString(),
-    endAt: dayjs().add(3, 'day').toISOString(),
-    timezone: 'Europe/Berlin',
-    origin: { label: 'Munich', lat: 48.1374, lng: 11.5755 },
-    isPaid: false,
-    priceMinor: 0,
-    currency: 'EUR',
-    status: 'published',
-    ...overrides,
-  });
+  const event = await organiser.api.post('/events', buildEventInput(overrides));
 
   const members = [];
   for (const memberName of memberNames) {
