@@ -11,6 +11,7 @@ function createFakeNotifications() {
     requestPermission: jest.fn(async () => (notifications.permission = 'granted')),
     getToken: jest.fn(async () => token),
     revokeToken: jest.fn(async () => undefined),
+    dismissDelivered: jest.fn(async () => undefined),
     subscribeToTokens: () => () => undefined,
     setForegroundFilter: jest.fn(),
     subscribeToTaps(listener) {

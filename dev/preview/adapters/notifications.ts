@@ -13,6 +13,7 @@ export const previewNotificationAdapters: NotificationAdapters = {
     },
     getToken: async () => ({ token: 'preview', platform: 'android' }),
     revokeToken: async () => undefined,
+    dismissDelivered: async () => undefined,
     subscribeToTokens: () => () => undefined,
     subscribeToTaps: () => () => undefined,
     setForegroundFilter: () => undefined,

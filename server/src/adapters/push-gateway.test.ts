@@ -49,10 +49,10 @@ it('sends an Android notification without a topic, which FCM would broadcast to'
     {
       tokens: ['fcm-token'],
       platform: 2,
-      android: { priority: 'high', notification: { channel_id: 'default' } },
+      android: { priority: 'high', notification: { channel_id: 'default', tag: DATA.path } },
       title: 'Mira',
       message: 'Hello',
-      data: { body: DATA },
+      data: { body: JSON.stringify(DATA) },
       priority: 'high',
       sound: 'default',
     },

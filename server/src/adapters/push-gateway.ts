@@ -33,26 +33,31 @@ function listTokenBatches(devices: PushDevice[], platform: PushDevice['platform'
 
 function buildNotifications(delivery: PushDelivery, iosBundleId: string): object[] {
   const { devices, title, body, data, isUrgent } = delivery;
-  // expo-notifications reads `content.data` from the payload's `body` key on both platforms.
   const commonFields = {
     title,
     message: body,
-    data: { body: data },
     priority: 'high',
     sound: 'default',
   };
+  // expo-notifications reads `content.data` from the payload's `body` key on both platforms.
   const iosFields = {
     ...commonFields,
+    data: { body: data },
     platform: GORUSH_PLATFORM_CODES.ios,
     topic: iosBundleId,
     push_type: 'alert',
     'thread-id': data.path,
     interruption_level: isUrgent ? 'time-sensitive' : 'active',
   };
+  // A notification replaces the one with the same tag. Without tags, a busy chat would reach
+  // Android's limit of 50 notifications per app, after which an SOS is not shown.
+  const notification = isUrgent ? { channel_id: 'sos' } : { channel_id: 'default', tag: data.path };
   const androidFields = {
     ...commonFields,
+    // FCM accepts only strings as data values.
+    data: { body: JSON.stringify(data) },
     platform: GORUSH_PLATFORM_CODES.android,
-    android: { priority: 'high', notification: { channel_id: isUrgent ? 'sos' : 'default' } },
+    android: { priority: 'high', notification },
   };
   return [
     ...listTokenBatches(devices, 'ios').map((tokens) => ({ ...iosFields, tokens })),

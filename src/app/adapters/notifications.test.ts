@@ -12,6 +12,8 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   setNotificationHandler: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
 }));
 
 const { notifications } = nativeNotificationAdapters;
@@ -54,4 +56,20 @@ it('hides a foreground notification that the filter refuses', async () => {
     shouldShowBanner: false,
     shouldPlaySound: false,
   });
+});
+
+it('dismisses the delivered notifications whose data or FCM tag has the path', async () => {
+  const fcmIdentifier = 'expo-notifications://foreign_notifications?tag=%2Fchats%2F1&id=0';
+  ExpoNotifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { request: { identifier: 'same-chat', content: { data: { path: '/chats/1' } } } },
+    { request: { identifier: 'other-chat', content: { data: { path: '/chats/2' } } } },
+    { request: { identifier: fcmIdentifier, content: { data: {} } } },
+  ]);
+
+  await notifications.dismissDelivered('/chats/1');
+
+  expect(ExpoNotifications.dismissNotificationAsync.mock.calls).toEqual([
+    ['same-chat'],
+    [fcmIdentifier],
+  ]);
 });

@@ -24,15 +24,23 @@ function getPath({ request }: ExpoNotifications.Notification): string | undefine
   return typeof path === 'string' ? path : undefined;
 }
 
+/** A notification that FCM displayed has no data. Its identifier holds its tag, which is the path. */
+function hasPath(notification: ExpoNotifications.Notification, path: string): boolean {
+  const query = notification.request.identifier.split('?')[1];
+  return (getPath(notification) ?? new URLSearchParams(query).get('tag')) === path;
+}
+
 /** The server names these channels. Android shows no permission prompt until one exists. */
 async function createChannels(): Promise<void> {
   await ExpoNotifications.setNotificationChannelAsync('default', {
     name: i18n.t('notification:channels.default'),
     importance: ExpoNotifications.AndroidImportance.HIGH,
+    enableVibrate: true,
   });
   await ExpoNotifications.setNotificationChannelAsync('sos', {
     name: i18n.t('notification:channels.sos'),
     importance: ExpoNotifications.AndroidImportance.MAX,
+    enableVibrate: true,
     audioAttributes: { usage: ExpoNotifications.AndroidAudioUsage.ALARM },
   });
 }
@@ -51,6 +59,15 @@ const notifications: Notifications = {
     await ExpoNotifications.dismissAllNotificationsAsync();
     await ExpoNotifications.unregisterForNotificationsAsync();
   },
+  async dismissDelivered(path) {
+    const deliveredNotifications = await ExpoNotifications.getPresentedNotificationsAsync();
+    await Promise.all(
+      deliveredNotifications
+        .filter((notification) => hasPath(notification, path))
+        .map(({ request }) => ExpoNotifications.dismissNotificationAsync(request.identifier)),
+    );
+  },
+
   subscribeToTokens(listener) {
     const subscription = ExpoNotifications.addPushTokenListener((token) =>
       listener(convertToken(token)),

@@ -15,6 +15,8 @@ export interface Notifications {
   getToken(): Promise<PushToken>;
   /** Invalidates the token with APNs or FCM, and removes the delivered notifications. */
   revokeToken(): Promise<void>;
+  /** Removes the delivered notifications that open `path`. */
+  dismissDelivered(path: string): Promise<void>;
   subscribeToTokens(listener: (token: PushToken) => void): Unsubscribe;
   /** Also reports, once, the tap that launched the app. */
   subscribeToTaps(listener: (path: string) => void): Unsubscribe;
