@@ -9,7 +9,7 @@ for (const [colorScheme, expectedColor] of [
     const { page } = await openPhone({ colorScheme });
 
     const buttonFill = page
-      .getByRole('button', { name: 'Continue', exact: true })
+      .getByRole('button', { name: 'Continue with phone' })
       .locator('.bg-primary');
 
     await expect(buttonFill).toHaveCSS('background-color', expectedColor);

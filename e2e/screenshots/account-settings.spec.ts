@@ -34,7 +34,7 @@ test('settings', async ({ openPhone }) => {
   await expect(page.getByText('GeoNames')).toBeVisible();
   await capture('account-licences');
   await pressButton('Back');
-  await page.getByRole('button', { name: 'Licences' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Sign out' }).evaluate((row) => row.scrollIntoView());
   await capture('account-profile-menu');
 
   await pressButton('Delete my account');
@@ -44,6 +44,30 @@ test('settings', async ({ openPhone }) => {
   await expect(page.getByText('Hand these over first')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   await capture('account-delete-refused');
+});
+
+test('settings states', async ({ openPhone }) => {
+  const phone = await openPhone({ user: await createTestUser('Mira'), path: '/profile' });
+  const { page } = phone;
+  const pressButton = (name) => page.getByRole('button', { name }).click();
+
+  for (const [title, name, route] of [
+    ['Sign-in methods', 'sign-in-methods', 'GET /me/sign-in-methods'],
+    ['Notifications', 'notifications', 'GET /me/notification-settings'],
+  ]) {
+    await phone.failRequests(route);
+    const releaseRequests = await phone.holdRequests(route);
+    await pressButton(title);
+    await phone.capture(`account-${name}-loading`);
+    await releaseRequests();
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await phone.capture(`account-${name}-error`);
+    await pressButton('Back');
+  }
+
+  await phone.goOffline();
+  await pressButton('Blocked people');
+  await phone.capture('account-blocked-offline');
 });
 
 test('report', async ({ openPhone }) => {

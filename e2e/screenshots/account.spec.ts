@@ -1,9 +1,19 @@
-import { createEmailAddress, createTestUser, demo, expect, getDemoUser, test } from '../support';
+import { randomUUID } from 'node:crypto';
+
+import {
+  createEmailAddress,
+  createTestEvent,
+  createTestUser,
+  demo,
+  expect,
+  getDemoUser,
+  test,
+} from '../support';
 
 async function submitEmail(page, address = createEmailAddress()) {
-  await page.getByRole('radio', { name: 'Email' }).click();
+  await page.getByRole('button', { name: 'Continue with email' }).click();
   await page.getByLabel('Email address').fill(address);
-  await page.getByRole('button', { name: 'Continue', exact: true }).click();
+  await page.getByRole('button', { name: 'Send code' }).click();
 }
 
 test('sign-in', async ({ createPhone }) => {
@@ -15,8 +25,12 @@ test('sign-in', async ({ createPhone }) => {
   await phone.capture('account-sign-in-loading');
 
   await releaseRequests();
-  await expect(page.getByLabel('Phone number')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue with phone' })).toBeVisible();
   await phone.capture('account-sign-in');
+
+  await page.getByRole('button', { name: 'Continue with phone' }).click();
+  await expect(page.getByLabel('Phone number')).toBeVisible();
+  await phone.capture('account-sign-in-phone');
 
   await page.getByRole('button', { name: /^Country code/ }).click();
   await page.getByLabel('Search countries').fill('ind');
@@ -24,7 +38,7 @@ test('sign-in', async ({ createPhone }) => {
 
   await page.getByRole('radio', { name: /^India/ }).click();
   await page.getByLabel('Phone number').fill('98765');
-  await page.getByRole('button', { name: 'Continue', exact: true }).click();
+  await page.getByRole('button', { name: 'Send code' }).click();
   await expect(page.getByRole('alert')).toBeVisible();
   await phone.capture('account-sign-in-invalid');
 
@@ -32,6 +46,7 @@ test('sign-in', async ({ createPhone }) => {
     status: 503,
     code: 'email_delivery_failed',
   });
+  await page.getByRole('button', { name: 'Back' }).click();
   await submitEmail(page, 'mira@example.com');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await phone.capture('account-sign-in-error');
@@ -40,6 +55,20 @@ test('sign-in', async ({ createPhone }) => {
   await phone.restartApp();
   await expect(page.getByText(/You're offline/)).toBeVisible();
   await phone.capture('account-sign-in-offline');
+});
+
+test('invite while signed out', async ({ openPhone }) => {
+  const organiser = await createTestUser('Mira');
+  const event = await createTestEvent(organiser, { title: 'Over the Alps to Venice' });
+  const invite = await organiser.api.post(`/events/${event.id}/invites`, { id: randomUUID() });
+  const phone = await openPhone({ path: `/join/${invite.token}` });
+  await expect(phone.page.getByText("You're invited")).toBeVisible();
+  await phone.capture('account-sign-in-invited');
+
+  await phone.failRequests('GET /invites/*', { status: 410, code: 'invite_expired' });
+  await phone.restartApp();
+  await expect(phone.page.getByText(/no longer works/)).toBeVisible();
+  await phone.capture('account-sign-in-invite-expired');
 });
 
 test('code entry', async ({ openPhone }) => {

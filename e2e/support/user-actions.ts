@@ -16,9 +16,9 @@ export function pressButton({ page }: Phone, name: string | RegExp): Promise<voi
 export async function signUp(phone: Phone, displayName: string): Promise<void> {
   const { page } = phone;
   const email = createEmailAddress();
-  await page.getByRole('radio', { name: 'Email' }).click();
+  await pressButton(phone, 'Continue with email');
   await page.getByLabel('Email address').fill(email);
-  await pressButton(phone, 'Continue');
+  await pressButton(phone, 'Send code');
 
   const codeField = page.getByLabel('6-digit code');
   await expect(codeField).toBeEditable();

@@ -10,9 +10,9 @@ export function createEmailAddress() {
 
 /** Asks for a code on the Sign-in screen. */
 export async function submitEmail(address) {
-  fireEvent.press(await screen.findByRole('radio', { name: 'Email' }));
-  fireEvent.changeText(screen.getByLabelText('Email address'), address);
-  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Continue with email' }));
+  fireEvent.changeText(await screen.findByLabelText('Email address'), address);
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
 }
 
 export async function signInByEmail(address) {

@@ -1,12 +1,15 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
 import { exchangeCodeAsync } from 'expo-auth-session';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { nativeSocialSignInAdapters } from './social-sign-in';
 
 jest.mock('expo-apple-authentication', () => ({
-  AppleAuthenticationScope: { FULL_NAME: 0, EMAIL: 1 },
+  ...jest.requireActual('expo-apple-authentication'),
+  AppleAuthenticationButton: 'AppleAuthenticationButton',
   signInAsync: jest.fn(),
 }));
 jest.mock('expo-auth-session', () => ({
@@ -45,14 +48,28 @@ it('supports a provider only with a client id for this platform', () => {
 });
 
 describe('Apple', () => {
-  it('passes the nonce, and returns the token and the name', async () => {
+  it('passes the nonce, and returns the token, the authorisation code and the name', async () => {
     signInAsync.mockResolvedValue({
       identityToken: 'apple-token',
+      authorizationCode: 'apple-code',
       fullName: { givenName: 'Mira', familyName: null },
     });
 
-    expect(await requestIdToken('apple')).toEqual({ idToken: 'apple-token', name: 'Mira' });
+    expect(await requestIdToken('apple')).toEqual({
+      idToken: 'apple-token',
+      authorizationCode: 'apple-code',
+      name: 'Mira',
+    });
     expect(signInAsync).toHaveBeenLastCalledWith({ requestedScopes: [0, 1], nonce: 'nonce-1' });
+  });
+
+  it('reports a press of the system button', () => {
+    const onPress = jest.fn();
+    render(createElement(socialSignIn.AppleButton, { onPress }));
+
+    fireEvent.press(screen.root);
+
+    expect(onPress).toHaveBeenCalledWith();
   });
 
   it('returns null when the user cancels', async () => {

@@ -6,15 +6,17 @@ import { Platform } from 'react-native';
 
 import type { ProviderToken, SocialSignIn, SocialSignInAdapters } from '@/shared/device';
 
+import { AppleButton } from './AppleButton';
+
 async function requestAppleToken(nonce: string): Promise<ProviderToken | null> {
   try {
-    const { identityToken, fullName } = await signInAsync({
+    const { identityToken, authorizationCode, fullName } = await signInAsync({
       requestedScopes: [AppleAuthenticationScope.FULL_NAME, AppleAuthenticationScope.EMAIL],
       nonce,
     });
     if (!identityToken) throw new Error('the Apple credential has no identityToken');
     const name = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
-    return { idToken: identityToken, name };
+    return { idToken: identityToken, authorizationCode: authorizationCode ?? undefined, name };
   } catch (error) {
     if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
     throw error;
@@ -50,6 +52,7 @@ async function requestGoogleToken(clientId: string, nonce: string): Promise<Prov
 }
 
 const socialSignIn: SocialSignIn = {
+  AppleButton,
   isSupported: ({ clientIds }) => Platform.OS in clientIds,
   async requestIdToken({ provider, clientIds }, nonce) {
     const clientId = clientIds[Platform.OS];

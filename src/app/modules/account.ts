@@ -35,6 +35,12 @@ export const accountModule: AppModule = {
       getComponent: () => require('@/pages/account/sign-in').SignInPage,
     },
     {
+      name: 'SignInAddress',
+      path: 'sign-in/address',
+      sessionStatus: 'signedOut',
+      getComponent: () => require('@/pages/account/sign-in').SignInAddressPage,
+    },
+    {
       name: 'VerifyCode',
       path: 'sign-in/code',
       sessionStatus: 'signedOut',

@@ -1,11 +1,10 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import { getDevice } from '@/shared/device';
-import type { RootStackParamList } from '@/shared/navigation';
+import { deferLink, type RootStackParamList } from '@/shared/navigation';
 import { getSessionStatus } from '@/shared/session';
 
 import { screens, tabs } from '../modules';
-import { deferLink } from './deferred-link';
 
 function mapNamesToPaths(routes: { name: string; path?: string }[]): Record<string, string> {
   return Object.fromEntries(
@@ -22,7 +21,7 @@ export function createLinkingOptions(): LinkingOptions<RootStackParamList> {
     },
     getStateFromPath(path, config) {
       if (getSessionStatus() === 'ready') return getStateFromPath(path, config);
-      deferLink(path);
+      void deferLink(path);
       return undefined;
     },
   };

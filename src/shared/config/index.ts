@@ -1,3 +1,4 @@
+export { APPLE_LOGO_PATH, GOOGLE_LOGO_SEGMENTS, PROVIDER_BUTTON_COLORS } from './provider-brands';
 export { SCENE_PALETTES, type ScenePalette } from './scene-palettes';
 export {
   FONT_FAMILIES,

@@ -1,3 +1,4 @@
+export { deferLink, useDeferredPath, useOpenDeferredLink } from './deferred-link';
 export { useDiscardGuard } from './discard-guard';
 export { navigationRef } from './navigation-ref';
 export type { PageProps, RootStackParamList, TabParamList } from './param-lists';

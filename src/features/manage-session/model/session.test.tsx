@@ -49,7 +49,7 @@ describe('sign-in', () => {
     const { event, organiser } = await createTestEvent({ title: 'Alps road trip' });
     const invite = await organiser.api.post(`/events/${event.id}/invites`, { id: randomUUID() });
     const app = await renderApp({ path: `/join/${invite.token}` });
-    await screen.findByLabelText('Phone number');
+    await screen.findByRole('button', { name: 'Continue with phone' });
     await app.restart(null);
 
     await signInByEmail(createEmailAddress());
@@ -94,7 +94,7 @@ describe('sign-out', () => {
     await pressButton('Sign out');
     await pressButton('Yes, sign out');
 
-    expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Continue with phone' })).toBeOnTheScreen();
     await waitForRevocation(user);
   });
 

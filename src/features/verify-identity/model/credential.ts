@@ -14,10 +14,8 @@ export function filterSupportedProviders(providers: ProviderConfig[]): ProviderC
 export async function requestCredential(config: ProviderConfig): Promise<CredentialResult | null> {
   const { nonce } = await createNonce();
   const token = await getDevice().socialSignIn.requestIdToken(config, nonce);
-  return (
-    token && {
-      credential: { provider: config.provider, idToken: token.idToken, nonce },
-      name: token.name,
-    }
-  );
+  if (!token) return null;
+
+  const { name, ...providerFields } = token;
+  return { credential: { ...providerFields, provider: config.provider, nonce }, name };
 }

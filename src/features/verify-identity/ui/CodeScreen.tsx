@@ -9,13 +9,14 @@ import { View } from 'react-native';
 import type { ApiError, CodeRecipient, CodeSubmission } from '@/shared/api';
 import { getDevice } from '@/shared/device';
 import { triggerHaptic } from '@/shared/lib/haptics';
-import { BottomBar, Button, Header, IconTile, Screen, showToast, Text } from '@/shared/ui';
+import { BottomBar, Button, Header, Screen, showToast, Text } from '@/shared/ui';
 
 import { formatAddress } from '../model/address-input';
 import { CODE_LENGTH, parseCodeInput } from '../model/code-input';
 import { CodeInput } from './CodeInput';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { ResendButton } from './ResendButton';
+import { StepHeading } from './StepHeading';
 
 const CHANNEL_ICONS = { email: MailOpen, phone: MessageSquareText };
 
@@ -71,14 +72,13 @@ export function CodeScreen({ recipient, onSubmit }: CodeScreenProps): ReactNode 
         </BottomBar>
       }
     >
-      <IconTile icon={CHANNEL_ICONS[recipient.channel]} size={52} />
-      <View className="mb-1 gap-0.5">
-        <Text role="heading" variant="display" className="mb-1.5">
-          {t(`code.title.${recipient.channel}`)}
-        </Text>
+      <StepHeading
+        icon={CHANNEL_ICONS[recipient.channel]}
+        title={t(`code.title.${recipient.channel}`)}
+      >
         <Text color="foreground-muted">{t('code.sentTo')}</Text>
         <Text weight="semibold">{formatAddress(recipient)}</Text>
-      </View>
+      </StepHeading>
       {!isInvalid && <RequestErrorBanner error={error} onRetry={() => submitCode(code)} />}
       <View className="gap-2.5">
         <CodeInput code={code} onChange={changeCode} isInvalid={isInvalid} />

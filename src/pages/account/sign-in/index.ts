@@ -1,1 +1,2 @@
+export { SignInAddressPage } from './ui/SignInAddressPage';
 export { SignInPage } from './ui/SignInPage';

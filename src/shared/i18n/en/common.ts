@@ -34,6 +34,7 @@ export const common = {
   states: {
     loading: 'Loading',
     offlineBanner: "You're offline. Changes will send later.",
+    offlineReadOnly: "You're offline. Changes need a connection.",
     offlineTitle: 'No signal',
     offlineMessage: "This isn't saved on your phone yet. It will load once you're back online.",
     errorTitle: "Couldn't load this",

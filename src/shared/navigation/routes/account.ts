@@ -2,6 +2,7 @@ import type { CodeChannel, CodeRecipient } from '../../api';
 
 export type AccountRoutes = {
   SignIn: undefined;
+  SignInAddress: { channel: CodeChannel };
   VerifyCode: CodeRecipient;
   ProfileSetup: undefined;
   EditProfile: undefined;

@@ -56,14 +56,14 @@ const scene = (
   </Canvas>
 );
 
-/** The sign-in scene. Give it a height from 220 to 460; `children` are drawn over it. */
+/** The sign-in scene. Give it a height of at least 220; `children` are drawn over it. */
 export function HeroScene({
   className = '',
-  style,
   children,
-}: Pick<ViewProps, 'className' | 'style' | 'children'>): ReactNode {
+  ...viewProps
+}: Pick<ViewProps, 'className' | 'style' | 'children' | 'onLayout'>): ReactNode {
   return (
-    <View className={`overflow-hidden ${className}`} style={style}>
+    <View {...viewProps} className={`overflow-hidden ${className}`}>
       <View aria-hidden pointerEvents="none" className="absolute inset-0">
         {scene}
       </View>

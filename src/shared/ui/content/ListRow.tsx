@@ -47,7 +47,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const isLargeText = useIsLargeText();
   const maxLineCount = numberOfLines && isLargeText ? numberOfLines * 2 : numberOfLines;
-  const rowClassName = `min-h-14 flex-row items-center gap-3 py-[9px] ${isDisabled ? 'opacity-40' : ''} ${className}`;
+  const rowClassName = `min-h-14 flex-row items-center gap-3 ${isLargeText ? 'py-3.5' : 'py-[9px]'} ${isDisabled ? 'opacity-40' : ''} ${className}`;
   const content = (
     <>
       {icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}

@@ -5,6 +5,7 @@ import { Icon, type IconComponent } from '../primitives/Icon';
 import { Spinner } from '../primitives/Spinner';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { useIsLargeText } from '../theme/font-scale';
 import { SOFT_TONES, SOLID_TONES, type ToneStyle } from '../theme/tones';
 
 const VARIANTS = {
@@ -55,6 +56,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { className: variantClassName, color } = VARIANTS[variant];
   const isSmall = size === 'small';
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
@@ -62,13 +64,15 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={`min-h-11 max-w-full justify-center ${className}`}
+      className={`min-h-11 max-w-full justify-center ${isSmall ? 'py-1' : ''} ${className}`}
     >
       <View
         className={`flex-row items-center justify-center ${SIZE_CLASS_NAMES[size]} ${variantClassName} ${isDisabled ? 'opacity-40' : ''}`}
       >
         {isLoading && <Spinner color={color} />}
-        {!isLoading && icon && <Icon icon={icon} color={color} size={isSmall ? 16 : 20} />}
+        {!isLoading && !isLargeText && icon && (
+          <Icon icon={icon} color={color} size={isSmall ? 16 : 20} />
+        )}
         <Text
           variant={isSmall ? 'label' : 'control'}
           weight="semibold"

@@ -35,7 +35,7 @@ export function Chip({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-11 max-w-full justify-center ${isDisabled ? 'opacity-40' : ''}`}
+      className={`min-h-11 max-w-full justify-center py-[3px] ${isDisabled ? 'opacity-40' : ''}`}
     >
       <View
         className={`min-h-[38px] flex-row items-center gap-1.5 rounded-sheet border px-3.5 py-1 ${isSelected ? 'border-primary bg-primary' : 'border-border-strong bg-card'}`}

@@ -33,10 +33,19 @@ interface ScreenProps {
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
+/** Keeps scrolled full-bleed content from showing through the status bar. */
+function StatusBarBackdrop(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="absolute left-0 right-0 top-0 bg-background" style={{ height: insets.top }} />
+  );
+}
+
 function ScrollableBody({
   children,
   footer,
   contentClassName = 'gap-4 px-4 pt-2',
+  isFullBleed,
   onRefresh,
   scrollRef,
 }: ScreenProps): ReactNode {
@@ -44,6 +53,7 @@ function ScrollableBody({
   const bottomClearance = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <>
@@ -51,7 +61,14 @@ function ScrollableBody({
         ref={scrollRef}
         bottomOffset={Math.max(footerHeight - insets.bottom, 0) + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        // The number pads of iOS have no return key. Android ignores this value.
+        keyboardDismissMode="interactive"
         refreshControl={refreshControl}
+        onScroll={
+          isFullBleed
+            ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > SCREEN_MARGIN)
+            : undefined
+        }
         style={{ flex: 1 }}
         contentContainerStyle={{
           flexGrow: 1,
@@ -60,6 +77,7 @@ function ScrollableBody({
       >
         <View className={`grow ${contentClassName}`}>{children}</View>
       </KeyboardAwareScrollView>
+      {isFullBleed && isScrolled && <StatusBarBackdrop />}
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
       </KeyboardStickyView>
@@ -86,16 +104,14 @@ function FixedBody({ children, footer, contentClassName = '' }: ScreenProps): Re
 }
 
 /** The root of every page: background, safe areas and keyboard avoidance. */
-export function Screen({
-  header,
-  isScrollable,
-  isFullBleed,
-  ...bodyProps
-}: ScreenProps): ReactNode {
+export function Screen({ header, isScrollable, ...bodyProps }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
 
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: isFullBleed ? 0 : insets.top }}>
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: bodyProps.isFullBleed ? 0 : insets.top }}
+    >
       {header}
       {isScrollable ? <ScrollableBody {...bodyProps} /> : <FixedBody {...bodyProps} />}
     </View>

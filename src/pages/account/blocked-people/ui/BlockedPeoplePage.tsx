@@ -26,7 +26,7 @@ function BlockedUserRow({ userId, displayName: name, avatarUrl }: BlockedUser): 
     <ListRow
       leading={<Avatar displayName={name} avatarUrl={avatarUrl} />}
       title={name}
-      trailing={
+      detail={
         <Button
           size="small"
           variant="secondary"
@@ -40,38 +40,39 @@ function BlockedUserRow({ userId, displayName: name, avatarUrl }: BlockedUser): 
 }
 
 export function BlockedPeoplePage(): ReactNode {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'common']);
   const query = useListBlockedUsers();
   const paddingBottom = useBottomClearance();
 
   return (
     <Screen header={<Header title={t('blocks.title')} />}>
-      <OfflineBanner className="mx-4 mb-2" />
+      <OfflineBanner message={t('common:states.offlineReadOnly')} className="mx-4 mb-2" />
       <QueryState
         query={query}
         skeleton={<ListSkeleton leadingShape="circle" rowCount={3} className="px-4" />}
       >
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState
-              illustration="people"
-              title={t('blocks.emptyTitle')}
-              message={t('blocks.emptyMessage')}
-            />
-          ) : (
-            <FlashList
-              data={items}
-              keyExtractor={(user) => user.userId}
-              renderItem={({ item }) => <BlockedUserRow {...item} />}
-              ListHeaderComponent={
+        {({ items }) => (
+          <FlashList
+            data={items}
+            keyExtractor={(user) => user.userId}
+            renderItem={({ item }) => <BlockedUserRow {...item} />}
+            ListHeaderComponent={
+              items.length > 0 ? (
                 <Text color="foreground-muted" className="py-2">
                   {t('blocks.introduction')}
                 </Text>
-              }
-              contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
-            />
-          )
-        }
+              ) : null
+            }
+            ListEmptyComponent={
+              <EmptyState
+                illustration="people"
+                title={t('blocks.emptyTitle')}
+                message={t('blocks.emptyMessage')}
+              />
+            }
+            contentContainerStyle={{ flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
+          />
+        )}
       </QueryState>
     </Screen>
   );

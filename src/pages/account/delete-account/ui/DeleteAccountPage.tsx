@@ -4,7 +4,6 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { signOut } from '@/features/manage-session';
 import { useDeleteAccount } from '@/shared/api';
@@ -22,6 +21,7 @@ import {
   Screen,
   SectionHeader,
   showToast,
+  useIsLargeText,
 } from '@/shared/ui';
 
 const DELETION_TIMEOUT_MS = 120_000;
@@ -40,6 +40,7 @@ interface BlockingEvent {
 
 export function DeleteAccountPage({ navigation }: PageProps<'DeleteAccount'>): ReactNode {
   const { t } = useTranslation('account');
+  const isLargeText = useIsLargeText();
   const { mutate, isPending, error } = useDeleteAccount({
     request: { timeout: DELETION_TIMEOUT_MS },
     mutation: {
@@ -79,24 +80,26 @@ export function DeleteAccountPage({ navigation }: PageProps<'DeleteAccount'>): R
       }
     >
       {blockingEvents && (
-        <View>
+        <>
           <SectionHeader title={t('deletion.handoverTitle')} />
-          {blockingEvents.map(({ id, title }) => (
-            <ListRow
-              key={id}
-              icon={CalendarDays}
-              title={title}
-              onPress={() => navigation.navigate('EventDetail', { eventId: id })}
-            />
-          ))}
-        </View>
+          <Card padding="rows">
+            {blockingEvents.map(({ id, title }) => (
+              <ListRow
+                key={id}
+                icon={CalendarDays}
+                title={title}
+                onPress={() => navigation.navigate('EventDetail', { eventId: id })}
+              />
+            ))}
+          </Card>
+        </>
       )}
       <SectionHeader title={t('deletion.heading')} />
       <Card padding="rows">
         {CONSEQUENCES.map(({ name, icon, tone }) => (
           <ListRow
             key={name}
-            leading={<IconTile icon={icon} tone={tone} />}
+            leading={!isLargeText && <IconTile icon={icon} tone={tone} />}
             title={t(`deletion.${name}.title`)}
             subtitle={t(`deletion.${name}.subtitle`)}
             className="my-1"

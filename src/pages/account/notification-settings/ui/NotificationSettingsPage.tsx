@@ -20,6 +20,7 @@ import {
   Card,
   Header,
   ListSkeleton,
+  OfflineBanner,
   QueryState,
   Screen,
   showToast,
@@ -59,11 +60,12 @@ function CategoryRow({ category, icon, settings }: CategoryRowProps): ReactNode 
 }
 
 export function NotificationSettingsPage(): ReactNode {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'common']);
   const query = useGetNotificationSettings();
 
   return (
     <Screen isScrollable header={<Header title={t('notifications.title')} />}>
+      <OfflineBanner message={t('common:states.offlineReadOnly')} />
       <NotificationPermissionNotice />
       <QueryState query={query} skeleton={<ListSkeleton rowCount={4} />}>
         {(settings) => (

@@ -74,7 +74,7 @@ describe('Profile Setup', () => {
 
     await pressButton('Use a different account');
 
-    expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Continue with phone' })).toBeOnTheScreen();
   });
 });
 

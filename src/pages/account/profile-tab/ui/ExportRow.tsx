@@ -3,21 +3,21 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { exportAccount } from '@/shared/api';
+import { getAuthorizationHeaders } from '@/shared/api';
 import { getDevice } from '@/shared/device';
 import { getErrorMessage } from '@/shared/i18n';
 import { getToday } from '@/shared/lib/dates';
 import { ListRow, showToast, Spinner } from '@/shared/ui';
 
-const EXPORT_TIMEOUT_MS = 120_000;
-
+/** The export goes directly to a file, because years of pings do not fit in JavaScript memory. */
 async function shareAccountExport(): Promise<void> {
-  const data = await exportAccount({ timeout: EXPORT_TIMEOUT_MS });
-  await getDevice().sharing.shareTextFile({
-    fileName: `wayfolk-data-${getToday()}.json`,
-    mimeType: 'application/json',
-    content: JSON.stringify(data, null, 1),
+  const { apiUrl, mediaCache, sharing } = getDevice();
+  const fileUri = await mediaCache.downloadFile(`wayfolk-data-${getToday()}.json`, {
+    uri: `${apiUrl}/me/export`,
+    headers: getAuthorizationHeaders(),
+    onProgress: () => undefined,
   });
+  await sharing.shareLocalFile(fileUri, 'application/json');
 }
 
 export function ExportRow(): ReactNode {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
@@ -12,16 +13,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { User } from '@/shared/api';
-import { ListRow, SectionHeader } from '@/shared/ui';
+import { Card, ListRow, SectionHeader, Text } from '@/shared/ui';
 
 import { ExportRow } from './ExportRow';
 import { SignOutRow } from './SignOutRow';
 
 function MenuSection({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
-    <View>
-      <SectionHeader title={title} className="my-1" />
-      {children}
+    <View className="mt-1 gap-2.5">
+      <SectionHeader title={title} />
+      <Card padding="rows">{children}</Card>
     </View>
   );
 }
@@ -30,6 +31,7 @@ function MenuSection({ title, children }: { title: string; children: ReactNode }
 export function ProfileMenu({ user }: { user: User | undefined }): ReactNode {
   const { t } = useTranslation('account');
   const { navigate } = useNavigation();
+  const version = Constants.expoConfig?.version;
 
   return (
     <>
@@ -67,7 +69,6 @@ export function ProfileMenu({ user }: { user: User | undefined }): ReactNode {
           title={t('notifications.title')}
           onPress={() => navigate('NotificationSettings')}
         />
-        <SignOutRow />
       </MenuSection>
       <MenuSection title={t('profile.sections.privacy')}>
         <ListRow icon={Ban} title={t('blocks.title')} onPress={() => navigate('BlockedPeople')} />
@@ -79,13 +80,19 @@ export function ProfileMenu({ user }: { user: User | undefined }): ReactNode {
           onPress={() => navigate('DeleteAccount')}
         />
       </MenuSection>
-      <MenuSection title={t('profile.sections.about')}>
+      <Card padding="rows">
         <ListRow
           icon={ScrollText}
           title={t('licences.title')}
           onPress={() => navigate('Licences')}
         />
-      </MenuSection>
+        <SignOutRow />
+      </Card>
+      {version ? (
+        <Text variant="caption" color="foreground-muted" className="text-center">
+          {t('profile.version', { version })}
+        </Text>
+      ) : null}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { ProfileCard } from './ProfileCard';
 import { ProfileMenu } from './ProfileMenu';
 
 export function ProfileTabPage(): ReactNode {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'common']);
   const userQuery = useGetMe();
 
   return (
@@ -18,7 +18,7 @@ export function ProfileTabPage(): ReactNode {
       header={<Header variant="large" title={t('profile.title')} />}
       onRefresh={userQuery.refetch}
     >
-      <OfflineBanner />
+      <OfflineBanner message={t('common:states.offlineReadOnly')} />
       <View>
         <QueryState isCompact query={userQuery} skeleton={<Skeleton shape="card" height={300} />}>
           {(user) => <ProfileCard user={user} />}

@@ -7,10 +7,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ProviderLogo } from '@/features/verify-identity';
 import type { SignInMethod } from '@/shared/api';
 import { getErrorMessage } from '@/shared/i18n';
-import { ActionSheet, Button, IconTile, ListRow, showToast } from '@/shared/ui';
+import {
+  ActionSheet,
+  Button,
+  IconTile,
+  ListRow,
+  ProviderLogo,
+  showToast,
+  useIsLargeText,
+} from '@/shared/ui';
 
 import { confirmMethodRemoval } from '../model/method-changes';
 
@@ -25,7 +32,7 @@ function MethodIcon({ method }: { method: SignInMethod }): ReactNode {
   if (method === 'email') return <IconTile icon={Mail} />;
   if (method === 'phone') return <IconTile icon={Smartphone} />;
   return (
-    <View className="h-10 w-10 items-center justify-center rounded-control bg-surface">
+    <View className="h-10 w-10 items-center justify-center rounded-control border border-border bg-on-media">
       <ProviderLogo provider={method} />
     </View>
   );
@@ -33,13 +40,14 @@ function MethodIcon({ method }: { method: SignInMethod }): ReactNode {
 
 export function MethodRow({ method, linkedLabel, onAdd }: MethodRowProps): ReactNode {
   const { t } = useTranslation('account');
+  const isLargeText = useIsLargeText();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { mutate: runChange, isPending } = useMutation({
     mutationFn: async (change: () => unknown) => change(),
     onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
   });
   const title = t(`methods.${method}`);
-  const leading = <MethodIcon method={method} />;
+  const leading = !isLargeText && <MethodIcon method={method} />;
 
   if (linkedLabel === null) {
     return (
@@ -47,7 +55,7 @@ export function MethodRow({ method, linkedLabel, onAdd }: MethodRowProps): React
         leading={leading}
         title={title}
         subtitle={t('signInMethods.notAdded')}
-        trailing={
+        detail={
           <Button
             size="small"
             variant="soft"

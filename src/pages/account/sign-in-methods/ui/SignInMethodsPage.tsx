@@ -59,12 +59,12 @@ function MethodList({ linkedMethods }: { linkedMethods: LinkedMethods }): ReactN
 }
 
 export function SignInMethodsPage(): ReactNode {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'common']);
   const query = useGetLinkedMethods();
 
   return (
     <Screen isScrollable header={<Header title={t('signInMethods.title')} />}>
-      <OfflineBanner />
+      <OfflineBanner message={t('common:states.offlineReadOnly')} />
       <Text color="foreground-muted">{t('signInMethods.introduction')}</Text>
       <QueryState query={query} skeleton={<ListSkeleton rowCount={4} />}>
         {(linkedMethods) => <MethodList linkedMethods={linkedMethods} />}

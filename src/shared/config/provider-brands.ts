@@ -1,5 +1,4 @@
-// Trademarks of Apple and Google, whose sign-in guidelines require them on the buttons.
-// The Apple outline is from Simple Icons (CC0), and the Google mark is from its branding guide.
+// Trademarks of Apple and Google. The Apple outline is from Simple Icons (CC0).
 
 export const APPLE_LOGO_PATH =
   'M12.152 6.896c-.948 0-2.415-1.078-3.96-1.04-2.04.027-3.91 1.183-4.961 3.014-2.117 3.675-.546 9.103 1.519 12.09 1.013 1.454 2.208 3.09 3.792 3.039 1.52-.065 2.09-.987 3.935-.987 1.831 0 2.35.987 3.96.948 1.637-.026 2.676-1.48 3.676-2.948 1.156-1.688 1.636-3.325 1.662-3.415-.039-.013-3.182-1.221-3.22-4.857-.026-3.04 2.48-4.494 2.597-4.559-1.429-2.09-3.623-2.324-4.39-2.376-2-.156-3.675 1.09-4.61 1.09zM15.53 3.83c.843-1.012 1.4-2.427 1.245-3.83-1.207.052-2.662.805-3.532 1.818-.78.896-1.454 2.338-1.273 3.714 1.338.104 2.715-.688 3.559-1.701';
@@ -22,3 +21,6 @@ export const GOOGLE_LOGO_SEGMENTS = [
     path: 'M24 48c6.48 0 11.93-2.13 15.89-5.81l-7.73-6c-2.15 1.45-4.92 2.3-8.16 2.3-6.26 0-11.57-4.22-13.47-9.91l-7.98 6.19C6.51 42.62 14.62 48 24 48z',
   },
 ];
+
+/** The light theme of Google's button rules. Both of the app's themes use it. */
+export const PROVIDER_BUTTON_COLORS = { fill: '#FFFFFF', stroke: '#747775', text: '#1F1F1F' };

@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import type { SocialProvider } from '@/shared/api';
-import { useThemeColors } from '@/shared/ui';
+import type { SocialProvider } from '../../api';
+import { APPLE_LOGO_PATH, GOOGLE_LOGO_SEGMENTS } from '../../config';
 
-import { APPLE_LOGO_PATH, GOOGLE_LOGO_SEGMENTS } from '../config/logos';
+const LOGO_SIZE = 20;
 
-const LOGO_SIZE = 22;
-
+/** For a white background. The Apple logo has SVG's default fill, which is black. */
 export function ProviderLogo({ provider }: { provider: SocialProvider }): ReactNode {
-  const colors = useThemeColors();
-
   return provider === 'apple' ? (
     <Svg width={LOGO_SIZE} height={LOGO_SIZE} viewBox="0 0 24 24" aria-hidden>
-      <Path d={APPLE_LOGO_PATH} fill={colors.foreground} />
+      <Path d={APPLE_LOGO_PATH} />
     </Svg>
   ) : (
     <Svg width={LOGO_SIZE} height={LOGO_SIZE} viewBox="0 0 48 48" aria-hidden>
