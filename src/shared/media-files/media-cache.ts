@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 
 import { TRANSIENT_QUERY_OPTIONS, type MediaRef } from '../api';
 import { getDevice } from '../device';
@@ -9,6 +10,10 @@ import { getMediaSource } from './media-source';
 import { trackTransfer } from './transfer-progress';
 
 registerUserDataCleanup(() => getDevice().mediaCache.deleteAllFiles());
+// expo-image keeps avatars and receipts in a cache of its own.
+registerUserDataCleanup(() =>
+  Promise.allSettled([Image.clearDiskCache(), Image.clearMemoryCache()]),
+);
 
 function findCachedUri({ key, mime }: MediaRef): Promise<string | null> {
   return getDevice().mediaCache.getFileUri(buildFileName(key, mime));

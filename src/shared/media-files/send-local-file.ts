@@ -10,7 +10,10 @@ import {
 import { getDevice, type FileUploadRequest } from '../device';
 import type { LocalFile } from './local-files';
 
-interface LocalFileRequest extends Pick<FileUploadRequest, 'method' | 'signal' | 'onProgress'> {
+interface LocalFileRequest extends Pick<
+  FileUploadRequest,
+  'method' | 'signal' | 'onProgress' | 'continuesInBackground'
+> {
   /** Relative to the API address. */
   path: string;
 }

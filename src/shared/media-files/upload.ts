@@ -19,7 +19,13 @@ export async function uploadFile(
   const { target, media } = await createUpload({ ...input, mime, bytes }, { signal });
   if (media) return media;
   return trackTransfer(input.id, (onProgress) =>
-    sendLocalFile<MediaRef>(file, { method: 'PUT', path: target, signal, onProgress }),
+    sendLocalFile<MediaRef>(file, {
+      method: 'PUT',
+      path: target,
+      signal,
+      onProgress,
+      continuesInBackground: input.purpose === 'message',
+    }),
   );
 }
 

@@ -43,6 +43,27 @@ it('sends a photo and a trimmed video in order, each with its caption', async ()
   });
 });
 
+it('does not send an item that was removed from the selection', async () => {
+  const { waitForMessages } = await openReview([PHOTO_ASSET, VIDEO_ASSET]);
+
+  await pressButton('Remove from selection');
+  await pressButton('Send');
+
+  await waitForMessages([{ media: { mime: 'video/mp4' } }]);
+});
+
+it('offers the settings when the camera is denied', async () => {
+  const { event, organiser } = await createTestEvent({ memberNames: [] });
+  const { device } = await renderApp({ user: organiser, path: `/chats/${event.chatId}` });
+  device.mediaPicker.requestCameraPermission.mockResolvedValue(false);
+  await pressButton('Add to chat');
+  await pressButton('Take a photo');
+
+  await pressButton('Open Settings');
+
+  await waitFor(() => expect(device.openSettings).toHaveBeenCalled());
+});
+
 it('shows a sent photo from its local file, without a download', async () => {
   const { device } = await openReview([PHOTO_ASSET]);
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { formatMegabytes, formatVideoTime } from '@/entities/media';
 import type { PickedVideo, TimeRange } from '@/shared/device';
-import { Text } from '@/shared/ui';
+import { FontScaleLimit, Text } from '@/shared/ui';
 
 import { estimateClipBytes, type TrimEdge } from '../model/trim-range';
 import { HANDLE_OUTSET, TrimHandle } from './TrimHandle';
@@ -50,7 +50,8 @@ export function TrimSlider({
 
   return (
     <View className="gap-2">
-      <View style={{ paddingHorizontal: HANDLE_OUTSET }}>
+      {/* The margin keeps the handles out of Android's back gesture zones. */}
+      <View className="mx-5" style={{ paddingHorizontal: HANDLE_OUTSET }}>
         <View
           className="h-14 flex-row bg-border"
           onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
@@ -84,19 +85,21 @@ export function TrimSlider({
           />
         ))}
       </View>
-      <View className="flex-row items-center gap-2 px-4">
-        <Text variant="caption" color="foreground-muted" isTabular>
-          {formatVideoTime(range.startMs)}
-        </Text>
-        <Text variant="label" weight="semibold" isTabular className="flex-1 text-center">
-          {t('review.clipSummary', {
-            duration: formatVideoTime(range.endMs - range.startMs),
-            megabytes: formatMegabytes(estimateClipBytes(video, range)),
-          })}
-        </Text>
-        <Text variant="caption" color="foreground-muted" isTabular>
-          {formatVideoTime(range.endMs)}
-        </Text>
+      <View className="flex-row items-center gap-2 px-8">
+        <FontScaleLimit>
+          <Text variant="caption" color="foreground-muted" isTabular>
+            {formatVideoTime(range.startMs)}
+          </Text>
+          <Text variant="label" weight="semibold" isTabular className="flex-1 text-center">
+            {t('review.clipSummary', {
+              duration: formatVideoTime(range.endMs - range.startMs),
+              megabytes: formatMegabytes(estimateClipBytes(video, range)),
+            })}
+          </Text>
+          <Text variant="caption" color="foreground-muted" isTabular>
+            {formatVideoTime(range.endMs)}
+          </Text>
+        </FontScaleLimit>
       </View>
     </View>
   );
