@@ -1,5 +1,5 @@
 import { createTestEvent, createTestUser, expect, test } from '../support';
-import { attachFiles, dragHorizontally, PHOTO_FILE, VIDEO_FILE } from '../support/media';
+import { attachFiles, dragElement, postPhoto, VIDEO_FILE } from '../support/media';
 
 test('a member receives only the trimmed part of a video', async ({ openPhone }) => {
   const [mira, leo] = [await createTestUser('Mira'), await createTestUser('Leo')];
@@ -7,7 +7,7 @@ test('a member receives only the trimmed part of a video', async ({ openPhone })
   const { page } = await openPhone({ user: mira, path });
   await attachFiles(page, [VIDEO_FILE]);
 
-  await dragHorizontally(page, page.getByRole('slider', { name: 'Start of the clip' }), 240);
+  await dragElement(page, page.getByRole('slider', { name: 'Start of the clip' }), { x: 210 });
   await page.getByRole('button', { name: 'Send', disabled: false }).click();
 
   const { page: leoPage } = await openPhone({ user: leo, path });
@@ -17,25 +17,34 @@ test('a member receives only the trimmed part of a video', async ({ openPhone })
     .toBeLessThan(5);
 });
 
-test('the viewer steps on a swipe and zooms on a double tap', async ({ openPhone }) => {
+/** Opens the newer of two photos. */
+async function openViewer(openPhone) {
   const mira = await createTestUser('Mira');
-  const { page } = await openPhone({
-    user: mira,
-    path: `/chats/${(await createTestEvent(mira)).chatId}`,
-  });
-  await attachFiles(page, [PHOTO_FILE, PHOTO_FILE]);
-  await page.getByRole('button', { name: 'Send 2 items' }).click();
-  await page.getByRole('button', { name: 'Photo', exact: true }).nth(1).waitFor();
-  await page.getByRole('button', { name: 'Album' }).click();
+  const event = await createTestEvent(mira);
+  await postPhoto(mira, event);
+  await postPhoto(mira, event);
+  const { page } = await openPhone({ user: mira, path: `/chats/${event.chatId}/album` });
   await page
     .getByRole('button', { name: /^Photo, / })
     .first()
     .click();
-  const content = page.getByTestId('zoomable-content');
+  return { page, content: page.getByTestId('zoomable-content') };
+}
 
-  await dragHorizontally(page, content, -150);
+test('the viewer steps on a swipe and zooms on a double tap', async ({ openPhone }) => {
+  const { page, content } = await openViewer(openPhone);
+
+  await dragElement(page, content, { x: -150 });
   await expect(page.getByRole('button', { name: 'Previous' })).toBeEnabled();
   await page.mouse.dblclick(195, 420);
 
   await expect(content).toHaveCSS('transform', /^matrix\(2\.5,/);
+});
+
+test('the viewer closes on a swipe down', async ({ openPhone }) => {
+  const { page, content } = await openViewer(openPhone);
+
+  await dragElement(page, content, { y: 220 });
+
+  await expect(content).toBeHidden();
 });

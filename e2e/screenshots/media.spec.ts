@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { createTestEvent, createTestUser, demo, expect, getDemoUser, test } from '../support';
-import { attachFiles, dragHorizontally, PHOTO_FILE, VIDEO_FILE } from '../support/media';
+import { attachFiles, dragElement, PHOTO_FILE, VIDEO_FILE } from '../support/media';
 
 const CHAT_PATH = `/chats/${demo.events.pastTrip.chatId}`;
 const MEGABYTE = 1024 * 1024;
@@ -36,6 +36,33 @@ test('failed downloads', async ({ createPhone }) => {
   await page.getByRole('button', { name: 'Photo', exact: true }).last().click();
   await expect(page.getByText("Couldn't load this in full.")).toBeVisible();
   await phone.capture('media-viewer-error');
+
+  await phone.goOffline();
+  await expect(page.getByText("You're offline, so this is only a preview.")).toBeVisible();
+  await phone.capture('media-viewer-offline');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Album' }).click();
+  await expect(page.getByRole('button', { name: /^Video, / })).toBeVisible();
+  await phone.capture('media-album-offline');
+});
+
+test('album error', async ({ createPhone }) => {
+  const phone = await createPhone({ user: getDemoUser('mira') });
+  await phone.failRequests('GET /chats/*/media');
+  await phone.openApp(`${CHAT_PATH}/album`);
+  await expect(phone.page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await phone.capture('media-album-error');
+});
+
+test('camera denied', async ({ createPhone }) => {
+  const phone = await createPhone({ user: getDemoUser('mira') });
+  const { page } = phone;
+  await page.addInitScript(() => localStorage.setItem('device:cameraPermission', 'denied'));
+  await phone.openApp(CHAT_PATH);
+  await page.getByRole('button', { name: 'Add to chat' }).click();
+  await page.getByRole('button', { name: 'Take a photo' }).click();
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await phone.capture('media-camera-denied');
 });
 
 test('review and upload', async ({ createPhone }) => {
@@ -63,9 +90,9 @@ test('review and upload', async ({ createPhone }) => {
   await page.getByRole('radio', { name: 'Video 2' }).click();
   await page.getByLabel('Add a caption').fill('First look at the Alps');
   const endHandle = page.getByRole('slider', { name: 'End of the clip' });
-  await dragHorizontally(page, endHandle, -100);
+  await dragElement(page, endHandle, { x: -100 });
   await phone.capture('media-review-video');
-  await dragHorizontally(page, endHandle, 115);
+  await dragElement(page, endHandle, { x: 115 });
 
   const session = await page.context().newCDPSession(page);
   await session.send('Network.emulateNetworkConditions', {

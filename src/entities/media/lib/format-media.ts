@@ -1,4 +1,6 @@
+import type { AlbumItem } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
+import { formatTime } from '@/shared/lib/dates';
 import { isVideoMime } from '@/shared/media-files';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -17,6 +19,13 @@ export function formatMegabytes(bytes: number, totalBytes = bytes): string {
 
 export function getMediaLabel(mime: string): string {
   return i18n.t(isVideoMime(mime) ? 'media:video' : 'media:photo');
+}
+
+export function describeAlbumItem({ media, sentAt }: AlbumItem): string {
+  return i18n.t('media:album.itemLabel', {
+    kind: getMediaLabel(media.mime),
+    time: formatTime(sentAt),
+  });
 }
 
 export function convertToJpegUri(base64: string): string {

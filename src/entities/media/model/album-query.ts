@@ -23,7 +23,7 @@ export function useAlbum(chatId: string): UseInfiniteQueryResult<AlbumItem[], Ap
 }
 
 /** Every album is invalidated, because a side chat's media is also in its parent's album. */
-function invalidateAlbums(): void {
+export function invalidateAlbums(): void {
   void invalidateQueries([QUERY_KEY_PREFIX]);
 }
 

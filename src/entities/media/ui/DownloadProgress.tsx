@@ -6,7 +6,7 @@ import type { MediaRef } from '@/shared/api';
 import { useTransferredBytes } from '@/shared/media-files';
 import { ProgressBar, Text } from '@/shared/ui';
 
-/** A percentage bar along the bottom of its parent, while `media` is being downloaded. */
+/** A percentage bar along the top of its parent, while `media` is being downloaded. */
 export function DownloadProgress({ media }: { media: MediaRef }): ReactNode {
   const { t } = useTranslation('media');
   const receivedBytes = useTransferredBytes(media.key);
@@ -14,7 +14,7 @@ export function DownloadProgress({ media }: { media: MediaRef }): ReactNode {
 
   const progress = receivedBytes / media.bytes;
   return (
-    <View className="absolute bottom-2 left-2 right-2 flex-row items-center gap-2 rounded-full bg-card px-2.5 py-1">
+    <View className="absolute left-2 right-2 top-2 flex-row items-center gap-2 rounded-full bg-card px-2.5 py-1">
       <View className="flex-1">
         <ProgressBar progress={progress} label={t('download.progress')} />
       </View>

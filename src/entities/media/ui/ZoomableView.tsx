@@ -13,10 +13,20 @@ const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const MIN_SWIPE_DISTANCE = 60;
 
+export type SwipeDirection = 'left' | 'right' | 'down';
+
 interface ZoomableViewProps {
   children: ReactNode;
-  /** Called for a horizontal swipe while the content is not zoomed. */
-  onSwipe?(direction: 'left' | 'right'): void;
+  /** Called for a swipe while the content is not zoomed. The content follows the finger. */
+  onSwipe?(direction: SwipeDirection): void;
+}
+
+function getSwipeDirection(translationX: number, translationY: number): SwipeDirection | undefined {
+  'worklet';
+  if (Math.abs(translationY) > Math.abs(translationX))
+    return translationY > 2 * MIN_SWIPE_DISTANCE ? 'down' : undefined;
+  if (Math.abs(translationX) <= MIN_SWIPE_DISTANCE) return undefined;
+  return translationX < 0 ? 'left' : 'right';
 }
 
 /** Fills its parent, and zooms its children on a pinch or a double tap. */
@@ -62,16 +72,18 @@ export function ZoomableView({ children, onSwipe }: ZoomableViewProps): ReactNod
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onStart(({ numberOfPointers }) =>
-      isSwipe.set(numberOfPointers === 1 && transform.get().scale === 1),
+      isSwipe.set(onSwipe !== undefined && numberOfPointers === 1 && transform.get().scale === 1),
     )
     .onChange(({ changeX, changeY }) => {
       const { scale, x, y } = transform.get();
-      transform.set(clampOffset({ scale, x: x + changeX, y: y + changeY }));
+      const movedTransform = { scale, x: x + changeX, y: y + changeY };
+      transform.set(isSwipe.get() && scale === 1 ? movedTransform : clampOffset(movedTransform));
     })
-    .onEnd(({ translationX }) => {
+    .onEnd(({ translationX, translationY }) => {
       if (!onSwipe || !isSwipe.get() || transform.get().scale > 1) return;
-      if (Math.abs(translationX) > MIN_SWIPE_DISTANCE)
-        scheduleOnRN(onSwipe, translationX < 0 ? 'left' : 'right');
+      transform.set(withTiming({ scale: 1, x: 0, y: 0 }));
+      const direction = getSwipeDirection(translationX, translationY);
+      if (direction) scheduleOnRN(onSwipe, direction);
     });
 
   const contentStyle = useAnimatedStyle(() => {

@@ -42,6 +42,8 @@ export const media = {
   viewer: {
     previous: 'Previous',
     next: 'Next',
+    share: 'Share',
+    shareFailed: "Couldn't share this. Check your connection, then try again.",
     save: 'Save to library',
     saved: 'Saved to your library',
     saveFailed: "Couldn't save this. Check your connection and storage, then try again.",
@@ -67,6 +69,7 @@ export const media = {
     unsupported_media_type: "This kind of file can't be sent.",
     upload_cancelled: 'The upload was cancelled.',
     upload_interrupted: 'The upload was interrupted. Try again.',
+    upload_not_found: 'The upload expired before it finished. Send the file again.',
     video_too_large: 'Videos can be up to 100 MB. Trim this one a little more.',
     video_unreadable: "This video couldn't be prepared. Try another one.",
   },

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { getMediaLabel, MediaPreview } from '@/entities/media';
+import { describeAlbumItem, MediaPreview } from '@/entities/media';
 import { SCREEN_MARGIN } from '@/shared/config';
-import { formatRelativeDay, formatTime } from '@/shared/lib/dates';
+import { formatRelativeDay } from '@/shared/lib/dates';
 import { Skeleton, Text, Touchable } from '@/shared/ui';
 
 import { COLUMN_COUNT, type AlbumRow } from '../model/album-rows';
@@ -19,7 +18,6 @@ function useTileSize(): number {
 }
 
 export function AlbumGridRow({ chatId, row }: { chatId: string; row: AlbumRow }): ReactNode {
-  const { t } = useTranslation('media');
   const navigation = useNavigation();
   const tileSize = useTileSize();
 
@@ -34,10 +32,7 @@ export function AlbumGridRow({ chatId, row }: { chatId: string; row: AlbumRow })
         {row.items.map((item) => (
           <Touchable
             key={item.id}
-            aria-label={t('album.itemLabel', {
-              kind: getMediaLabel(item.media.mime),
-              time: formatTime(item.sentAt),
-            })}
+            aria-label={describeAlbumItem(item)}
             onPress={() => navigation.navigate('MediaViewer', { chatId, item })}
             className="overflow-hidden rounded-control bg-border"
             style={{ width: tileSize, height: tileSize }}

@@ -1,7 +1,7 @@
 import { PHOTO_ASSET, VIDEO_ASSET } from '@test/fakes/media';
 import { createFakeDevice, createTestEvent, pressButton, renderApp } from '@test/support';
 import { postTestMedia } from '@test/support/media';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /** Opens the album after Jonas has sent `assets`, with the captions "Caption 1" and so on. */
 async function openAlbum(assets, device = createFakeDevice()) {
@@ -51,6 +51,29 @@ describe('the viewer', () => {
 
     const player = await screen.findByTestId('video-player');
     expect(player.props.source.headers).toEqual({ Authorization: `Bearer ${organiser.token}` });
+  });
+
+  it('shows the item of a pressed thumbnail', async () => {
+    await openAlbum([VIDEO_ASSET, PHOTO_ASSET, PHOTO_ASSET]);
+    await pressButton(/^Video, /);
+
+    fireEvent.press((await screen.findAllByRole('radio'))[0]);
+
+    expect(await screen.findByText('Caption 3')).toBeOnTheScreen();
+  });
+
+  it('shares the file of a photo', async () => {
+    const { device } = await openAlbum([PHOTO_ASSET]);
+    await pressButton(/^Photo, /);
+
+    await pressButton('Share');
+
+    await waitFor(() =>
+      expect(device.sharing.shareLocalFile).toHaveBeenCalledWith(
+        expect.stringMatching(/\.jpg$/),
+        'image/jpeg',
+      ),
+    );
   });
 
   it('downloads a video and saves it to the library', async () => {

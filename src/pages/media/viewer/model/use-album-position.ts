@@ -3,26 +3,33 @@ import { useEffect, useState } from 'react';
 import { useAlbum } from '@/entities/media';
 import type { AlbumItem } from '@/shared/api';
 
-interface AlbumPosition {
+const MIN_OLDER_ITEM_COUNT = 5;
+
+export interface AlbumPosition {
   item: AlbumItem;
-  /** In the album's order, which is newest first. */
-  previousItem?: AlbumItem;
-  nextItem?: AlbumItem;
-  showItem(item: AlbumItem): void;
+  /** `offset` counts from `item` in the album's order, which is newest first. */
+  getItemAt(offset: number): AlbumItem | undefined;
+  /** Does nothing if the album has no item at `offset`. */
+  moveBy(offset: number): void;
 }
 
 /** Tracks the shown item, and loads album pages until they include its neighbours. */
 export function useAlbumPosition(chatId: string, initialItem: AlbumItem): AlbumPosition {
-  const [item, showItem] = useState(initialItem);
+  const [item, setItem] = useState(initialItem);
   const { data: items = [], hasNextPage, fetchStatus, isError, fetchNextPage } = useAlbum(chatId);
-  const oldestItem = items.at(-1);
-  const isPageNeeded = hasNextPage && oldestItem !== undefined && oldestItem.sentAt >= item.sentAt;
+  const olderItemCount = items.filter(({ sentAt }) => sentAt < item.sentAt).length;
+  const isPageNeeded = hasNextPage && olderItemCount < MIN_OLDER_ITEM_COUNT;
 
   useEffect(() => {
     if (isPageNeeded && fetchStatus === 'idle' && !isError) void fetchNextPage();
   }, [isPageNeeded, fetchStatus, isError, fetchNextPage]);
 
   const index = items.findIndex(({ id }) => id === item.id);
-  if (index === -1) return { item, showItem };
-  return { item, previousItem: items[index - 1], nextItem: items[index + 1], showItem };
+
+  function getItemAt(offset: number): AlbumItem | undefined {
+    if (offset === 0) return item;
+    return index === -1 ? undefined : items[index + offset];
+  }
+
+  return { item, getItemAt, moveBy: (offset) => setItem(getItemAt(offset) ?? item) };
 }

@@ -1,56 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getMediaLabel } from '@/entities/media';
-import { useChat } from '@/entities/message';
-import { useParticipants } from '@/entities/participant';
-import type { AlbumItem } from '@/shared/api';
-import { formatDateTime } from '@/shared/lib/dates';
-import { IconButton, Text } from '@/shared/ui';
+import type { MediaRef } from '@/shared/api';
+import { IconButton } from '@/shared/ui';
 
 import { saveToLibrary } from '../model/save-to-library';
+import { shareMedia } from '../model/share-media';
 
-function SenderName({ eventId, item }: { eventId: string; item: AlbumItem }): ReactNode {
-  const sender = useParticipants(eventId).data?.find(({ userId }) => userId === item.senderId);
-  return (
-    <Text role="heading" weight="semibold" color="on-media" numberOfLines={1}>
-      {sender?.displayName ?? getMediaLabel(item.media.mime)}
-    </Text>
-  );
-}
-
-export function ViewerHeader({ chatId, item }: { chatId: string; item: AlbumItem }): ReactNode {
+export function ViewerHeader({ media }: { media: MediaRef }): ReactNode {
   const { t } = useTranslation(['media', 'common']);
   const navigation = useNavigation();
-  const { chat } = useChat(chatId);
+  const share = useMutation({ mutationFn: shareMedia });
   const save = useMutation({ mutationFn: saveToLibrary });
+  const isBusy = share.isPending || save.isPending;
 
   return (
-    <View className="min-h-14 flex-row items-center gap-1 px-1.5 py-1">
-      <IconButton
-        icon={X}
-        color="on-media"
-        label={t('common:actions.close')}
-        onPress={navigation.goBack}
-      />
-      <View className="flex-1">
-        {chat && <SenderName eventId={chat.eventId} item={item} />}
-        <Text variant="caption" color="on-media" numberOfLines={1} className="opacity-70">
-          {formatDateTime(item.sentAt)}
-        </Text>
+    <View className="flex-row justify-between px-4 py-2">
+      <View className="rounded-full bg-on-media/15">
+        <IconButton
+          icon={X}
+          color="on-media"
+          label={t('common:actions.close')}
+          onPress={navigation.goBack}
+        />
       </View>
-      <IconButton
-        icon={Download}
-        color="on-media"
-        label={t('viewer.save')}
-        isDisabled={save.isPending}
-        onPress={() => save.mutate(item.media)}
-      />
+      <View className="flex-row rounded-full bg-on-media/15 px-1.5">
+        <IconButton
+          icon={Share}
+          color="on-media"
+          label={t('viewer.share')}
+          isDisabled={isBusy}
+          onPress={() => share.mutate(media)}
+        />
+        <IconButton
+          icon={Download}
+          color="on-media"
+          label={t('viewer.save')}
+          isDisabled={isBusy}
+          onPress={() => save.mutate(media)}
+        />
+      </View>
     </View>
   );
 }
