@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { createTestEvent, createTestUser, expect, test } from '../support';
+import { postMessage } from '../support/chat';
 
 const MESSAGE_COUNT = 150;
 
@@ -9,13 +8,12 @@ async function createLongChat(unreadCount = 0) {
   const [mira, leo] = [await createTestUser('Mira'), await createTestUser('Leo')];
   const { chatId } = await createTestEvent(mira, { members: [leo] });
   const path = `/chats/${chatId}`;
-  const postMessage = (body) =>
-    leo.api.post(`${path}/messages`, { id: randomUUID(), kind: 'text', body });
 
-  for (let number = 1; number <= MESSAGE_COUNT; number += 1) await postMessage(`Message ${number}`);
+  for (let number = 1; number <= MESSAGE_COUNT; number += 1)
+    await postMessage(leo, chatId, `Message ${number}`);
   const { lastSequence } = await mira.api.get(path);
   await mira.api.put(`${path}/read-marker`, { sequence: lastSequence - unreadCount });
-  return { user: mira, path, postMessage };
+  return { user: mira, path, leo, chatId };
 }
 
 const getMessage = (page, body) => page.getByText(body, { exact: true });
@@ -30,11 +28,11 @@ async function scrollToTop(page, locator) {
 }
 
 test('opens at the end and follows a new message', async ({ openPhone }) => {
-  const { user, path, postMessage } = await createLongChat();
+  const { user, path, leo, chatId } = await createLongChat();
   const { page } = await openPhone({ user, path });
   await expect(getMessage(page, 'Message 150')).toBeInViewport();
 
-  await postMessage('Newest');
+  await postMessage(leo, chatId, 'Newest');
 
   await expect(getMessage(page, 'Newest')).toBeInViewport({ ratio: 1 });
 });
@@ -46,6 +44,20 @@ test('opens at the first unread message', async ({ openPhone }) => {
 
   await expect(page.getByText('New messages')).toBeInViewport();
   await expect(getMessage(page, 'Message 121')).toBeInViewport();
+});
+
+test('scrolls to a search result', async ({ openPhone }) => {
+  const { user, path } = await createLongChat();
+  const { page } = await openPhone({ user, path });
+  await expect(getMessage(page, 'Message 150')).toBeInViewport();
+  await page.getByRole('button', { name: 'Alps road trip' }).click();
+  await page.getByRole('button', { name: 'Search this chat' }).click();
+  await page.getByLabel('Words or a name').fill('63');
+
+  await page.getByRole('button', { name: 'Message 63' }).click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getMessage(page, 'Message 63')).toBeInViewport({ ratio: 1 });
 });
 
 test('keeps the scroll position when an older page arrives', async ({ openPhone }) => {

@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { createTestEvent, createTestUser, demo, expect, getDemoUser, test } from '../support';
+import { postMessage } from '../support/chat';
 
 const LONG_PRESS_MS = 900;
 const ROAD_TRIP_PATH = `/chats/${demo.events.roadTrip.chatId}`;
@@ -36,6 +35,9 @@ test('chat list', async ({ createPhone }) => {
   await restoreRequests();
   await expect(phone.page.getByText('Leo: Fine, Chiemsee it is')).toBeVisible();
   await phone.capture('chat-list');
+
+  await phone.page.getByRole('button', { name: /^Over the Alps/ }).click({ delay: LONG_PRESS_MS });
+  await captureSheet(phone, 'chat-list-menu');
 });
 
 test('chat list empty', async ({ openPhone }) => {
@@ -90,6 +92,23 @@ test('chat menus and side chat', async ({ createPhone }) => {
   await page.getByRole('button', { name: 'Edit' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await phone.capture('chat-editing');
+});
+
+test('chat search', async ({ createPhone }) => {
+  const phone = await createDemoPhone(createPhone);
+  const { page } = phone;
+  await phone.openApp(ROAD_TRIP_PATH);
+  await page.getByRole('button', { name: 'Over the Alps to Venice' }).click();
+  await page.getByRole('button', { name: 'Search this chat' }).click();
+
+  await page.getByLabel('Words or a name').fill('ferry');
+  await expect(page.getByText('No messages found')).toBeInViewport();
+  await phone.capture('chat-search-empty');
+
+  await page.getByLabel('Words or a name').fill('chiemsee');
+  const result = page.getByRole('dialog').getByRole('button', { name: /Where do we stop/ });
+  await expect(result).toBeVisible();
+  await phone.capture('chat-search');
 });
 
 test('chat lists and paste', async ({ createPhone }) => {
@@ -162,11 +181,7 @@ test('chat unavailable', async ({ openPhone }) => {
 test('chat send failures', async ({ openPhone }) => {
   const [mira, jonas] = [await createTestUser('Mira'), await createTestUser('Jonas')];
   const { chatId } = await createTestEvent(mira, { members: [jonas] });
-  await jonas.api.post(`/chats/${chatId}/messages`, {
-    id: randomUUID(),
-    kind: 'text',
-    body: 'Where are you?',
-  });
+  await postMessage(jonas, chatId, 'Where are you?');
   const phone = await openPhone({ user: mira, path: `/chats/${chatId}` });
 
   const restoreRequests = await phone.failRequests('POST /chats/*/messages', {

@@ -122,9 +122,8 @@ describe(`after the fault run with seed ${seed}`, () => {
     for (const client of clients) {
       const getCache = () => client.getQueryData().messageCache;
       await waitUntil(async () => {
+        await client.app.loadOlderMessages(backend.event.chatId);
         const { startSequence, revision } = getCache();
-        if (startSequence > 1)
-          await client.app.loadOlderMessages(backend.event.chatId, startSequence);
         expect({ startSequence, revision }).toEqual({ startSequence: 1, revision: lastRevision });
       });
       expect(getCache().messages).toEqual(storedMessages);

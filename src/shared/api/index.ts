@@ -24,4 +24,5 @@ export {
   subscribeToEventUpdates,
   subscribeToSocket,
   suspendSocket,
+  useIsSocketConnected,
 } from './socket';

@@ -1,7 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import { io, type Socket } from 'socket.io-client';
 
 import { getDevice } from '../device';
+import { combineSubscriptions } from '../lib/subscriptions';
 import { getSession, removeSession } from '../session';
 import { ApiError, createOfflineError, createTimeoutError } from './api-error';
 import type { ErrorBody, EventResource, EventUpdate } from './generated/endpoints/api.schemas';
@@ -67,6 +69,17 @@ export function subscribeToSocket<Payload = void>(
   const listeners = listenersByEventName.get(eventName) ?? new Set();
   listenersByEventName.set(eventName, listeners.add(listener));
   return () => listeners.delete(listener);
+}
+
+function subscribeToConnection(listener: () => void): () => void {
+  return combineSubscriptions(
+    subscribeToSocket('connect', listener),
+    subscribeToSocket('disconnect', listener),
+  );
+}
+
+export function useIsSocketConnected(): boolean {
+  return useSyncExternalStore(subscribeToConnection, () => currentSocket?.connected ?? false);
 }
 
 /** Listens to changes of one resource in any of the user's events. Returns the unsubscriber. */

@@ -81,12 +81,23 @@ export function receiveMessage(message: Message): void {
   void syncMessages(message.chatId, message.revision);
 }
 
-export async function loadOlderMessages(chatId: string, beforeSequence: number): Promise<void> {
-  const page = await listMessages(chatId, { beforeSequence, limit: HISTORY_PAGE_SIZE });
+async function loadOlderPage(chatId: string, limit: number): Promise<void> {
+  const beforeSequence = getMessageCache(chatId)?.startSequence ?? 1;
+  if (beforeSequence === 1) return;
+  const page = await listMessages(chatId, { beforeSequence, limit });
   const cache = getMessageCache(chatId);
   if (!cache) return;
   queryClient.setQueryData(getQueryKey(chatId), mergeOlderPage(cache, page));
   void syncMessages(chatId, cache.revision);
+}
+
+/** Extends the cache by up to `messageCount` messages of the history. */
+export async function loadOlderMessages(
+  chatId: string,
+  messageCount = HISTORY_PAGE_SIZE,
+): Promise<void> {
+  for (let remainingCount = messageCount; remainingCount > 0; remainingCount -= MAX_PAGE_SIZE)
+    await loadOlderPage(chatId, Math.min(remainingCount, MAX_PAGE_SIZE));
 }
 
 /** Removes the cached messages of every chat that is neither in `chatIds` nor on screen. */

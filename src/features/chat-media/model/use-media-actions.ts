@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Chat } from '@/shared/api';
 import { getDevice, type MediaPickerOptions, type MediaPickerSource } from '@/shared/device';
-import { getErrorMessage, i18n } from '@/shared/i18n';
+import { i18n } from '@/shared/i18n';
+import { showErrorToast } from '@/shared/lib/run-request';
 import { pickAssets } from '@/shared/media-files';
-import { confirmAction, showToast, type SheetAction } from '@/shared/ui';
+import { confirmAction, type SheetAction } from '@/shared/ui';
 
 const LIBRARY_OPTIONS: MediaPickerOptions = {
   mediaTypes: ['images', 'videos'],
@@ -40,7 +41,7 @@ export function useMediaActions({
       if (assets === 'permissionDenied') await offerCameraSettings();
       else if (assets.length > 0) navigation.navigate('MediaReview', { chatId, eventId, assets });
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showErrorToast(error);
     }
   }
 

@@ -15,7 +15,7 @@ const MAX_ASPECT_RATIO = 1.8;
 interface MediaMessageProps {
   message: Message;
   onLongPress?(): void;
-  /** Shown below the picture. */
+  /** Rendered after the picture, at its width. */
   children: ReactNode;
 }
 
@@ -47,7 +47,7 @@ export function MediaMessage({ message, onLongPress, children }: MediaMessagePro
           />
         )}
       </View>
-      <View className="px-3 py-2">{children}</View>
+      {children}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { invalidateAlbums } from '@/entities/media';
 import {
   blockUser,
   getListBlockedUsersQueryKey,
@@ -7,35 +8,36 @@ import {
   unblockUser,
   useListBlockedUsers,
 } from '@/shared/api';
-import { getErrorMessage, i18n } from '@/shared/i18n';
-import { confirmAction, showToast } from '@/shared/ui';
+import { i18n } from '@/shared/i18n';
+import { runRequest } from '@/shared/lib/run-request';
 
 export function useBlockedUserIds(): ReadonlySet<string> {
   const { data } = useListBlockedUsers();
   return useMemo(() => new Set(data?.items.map(({ userId }) => userId)), [data]);
 }
 
-async function awaitBlockChange(request: Promise<void>, successMessage: string): Promise<void> {
-  try {
-    await request;
-    await invalidateQueries(getListBlockedUsersQueryKey());
-    showToast(successMessage, { tone: 'success' });
-  } catch (error) {
-    showToast(getErrorMessage(error), { tone: 'error' });
-  }
+/** An album omits the media of blocked people. */
+function invalidateBlockQueries(): Promise<void> {
+  invalidateAlbums();
+  return invalidateQueries(getListBlockedUsersQueryKey());
 }
 
-export async function confirmBlock(userId: string, name: string): Promise<void> {
-  const isConfirmed = await confirmAction({
-    title: i18n.t('account:blocks.blockTitle', { name }),
-    message: i18n.t('account:blocks.blockMessage'),
-    confirmLabel: i18n.t('account:blocks.blockConfirm'),
-    isDestructive: true,
+export function confirmBlock(userId: string, name: string): Promise<void> {
+  return runRequest({
+    confirmation: {
+      title: i18n.t('account:blocks.blockTitle', { name }),
+      message: i18n.t('account:blocks.blockMessage'),
+      confirmLabel: i18n.t('account:blocks.blockConfirm'),
+      isDestructive: true,
+    },
+    send: () => blockUser(userId).then(invalidateBlockQueries),
+    successMessage: i18n.t('account:blocks.blocked', { name }),
   });
-  if (isConfirmed)
-    await awaitBlockChange(blockUser(userId), i18n.t('account:blocks.blocked', { name }));
 }
 
 export function removeBlock(userId: string, name: string): Promise<void> {
-  return awaitBlockChange(unblockUser(userId), i18n.t('account:blocks.unblocked', { name }));
+  return runRequest({
+    send: () => unblockUser(userId).then(invalidateBlockQueries),
+    successMessage: i18n.t('account:blocks.unblocked', { name }),
+  });
 }

@@ -38,4 +38,16 @@ it("hides a blocked person's message", async () => {
 
   await screen.findByText('Jonas is blocked');
   await waitFor(() => expect(screen.queryByText(body)).not.toBeOnTheScreen());
+  expect(screen.getByText('Message from someone you blocked')).toBeOnTheScreen();
+});
+
+it('shows the message again after an unblock from its placeholder', async () => {
+  const body = await openMessageMenu();
+  await pressButton('Block Jonas');
+  await pressButton('Block');
+
+  fireEvent(await screen.findByText('Message from someone you blocked'), 'longPress');
+  await pressButton('Unblock Jonas');
+
+  expect(await screen.findByText(body)).toBeOnTheScreen();
 });

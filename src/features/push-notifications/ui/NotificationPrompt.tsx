@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FontScaleLimit } from '@/shared/ui';
+
 import { usePromptStore } from '../model/prompt-store';
 import {
   requestNotificationPermission,
@@ -19,11 +21,13 @@ export function NotificationPrompt(): ReactNode {
   if (permission !== 'undetermined' || isAnswered) return null;
 
   return (
-    <View className="px-3 py-2">
-      <PermissionRequestCard
-        onAllow={() => void requestNotificationPermission().finally(markAnswered)}
-        onDismiss={markAnswered}
-      />
-    </View>
+    <FontScaleLimit>
+      <View className="px-3 py-2">
+        <PermissionRequestCard
+          onAllow={() => void requestNotificationPermission().finally(markAnswered)}
+          onDismiss={markAnswered}
+        />
+      </View>
+    </FontScaleLimit>
   );
 }

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import type { Chat } from '@/shared/api';
 import { useNow } from '@/shared/lib/use-now';
 import type { OutboxStatus } from '@/shared/outbox';
-import { CountBadge, Cover, Icon, Text, Touchable } from '@/shared/ui';
+import { CountBadge, Cover, Icon, Text, Touchable, useIsLargeText } from '@/shared/ui';
 
 import { useChatSummary } from '../model/use-chat-summary';
 
@@ -25,10 +25,29 @@ function UnsentMark({ statuses }: { statuses: OutboxStatus[] }): ReactNode {
   );
 }
 
-export function ChatRow({ chat }: { chat: Chat }): ReactNode {
+function ChatCover({ chat }: { chat: Chat }): ReactNode {
+  const nowMs = useNow();
+
+  return (
+    <Cover
+      type={chat.eventType}
+      seed={chat.eventId}
+      isMuted={Date.parse(chat.eventEndAt) < nowMs}
+      className="h-[60px] w-[60px] rounded-card"
+    >
+      {chat.parentChatId !== null && (
+        <View className="flex-1 items-center justify-center bg-scrim/40">
+          <Icon icon={MessagesSquare} size={26} color="on-media" />
+        </View>
+      )}
+    </Cover>
+  );
+}
+
+export function ChatRow({ chat, onOpenMenu }: { chat: Chat; onOpenMenu(): void }): ReactNode {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
-  const nowMs = useNow();
+  const isLargeText = useIsLargeText();
   const { title, previewText, timestamp, unsentStatuses } = useChatSummary(chat);
 
   const { unreadCount, isMuted } = chat;
@@ -48,23 +67,15 @@ export function ChatRow({ chat }: { chat: Chat }): ReactNode {
     <Touchable
       aria-label={labels.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Chat', { chatId: chat.id })}
+      onLongPress={onOpenMenu}
+      accessibilityActions={[{ name: 'openMenu', label: t('options.title') }]}
+      onAccessibilityAction={onOpenMenu}
       className="flex-row gap-3 px-4 py-2.5"
     >
-      <Cover
-        type={chat.eventType}
-        seed={chat.eventId}
-        isMuted={Date.parse(chat.eventEndAt) < nowMs}
-        className="h-[60px] w-[60px] rounded-card"
-      >
-        {isSideChat && (
-          <View className="flex-1 items-center justify-center bg-scrim/40">
-            <Icon icon={MessagesSquare} size={26} color="on-media" />
-          </View>
-        )}
-      </Cover>
+      {!isLargeText && <ChatCover chat={chat} />}
       <View className="flex-1 justify-center gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="control" numberOfLines={1} className="flex-1">
+        <View className={isLargeText ? '' : 'flex-row items-center justify-between gap-2'}>
+          <Text variant="control" numberOfLines={isLargeText ? 2 : 1} className="shrink">
             {title}
           </Text>
           <Text
@@ -92,7 +103,7 @@ export function ChatRow({ chat }: { chat: Chat }): ReactNode {
           </Text>
           <UnsentMark statuses={unsentStatuses} />
           {isMuted && <Icon icon={BellOff} size={16} color="foreground-muted" />}
-          <CountBadge count={unreadCount} />
+          <CountBadge count={unreadCount} isMuted={isMuted} />
         </View>
       </View>
     </Touchable>

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChats } from '@/entities/message';
 import type { Chat } from '@/shared/api';
+import { triggerHaptic } from '@/shared/lib/haptics';
 import {
   EmptyState,
   Header,
@@ -16,10 +17,10 @@ import {
   useRefreshControl,
 } from '@/shared/ui';
 
+import { ChatMenu } from './ChatMenu';
 import { ChatRow } from './ChatRow';
 import { RejectedMessagesBanner } from './RejectedMessagesBanner';
 
-const renderChat: ListRenderItem<Chat> = ({ item }) => <ChatRow chat={item} />;
 const getChatKey = (chat: Chat): string => chat.id;
 
 export function ChatsTabPage(): ReactNode {
@@ -28,6 +29,17 @@ export function ChatsTabPage(): ReactNode {
   const { chats, query } = useChats();
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(query.refetch);
+  const [menuChatId, setMenuChatId] = useState<string>();
+  const menuChat = chats.find((chat) => chat.id === menuChatId);
+
+  // With a stable function, a new message renders only the rows that change.
+  const renderChat = useCallback<ListRenderItem<Chat>>(({ item: chat }) => {
+    function openMenu(): void {
+      triggerHaptic('selection');
+      setMenuChatId(chat.id);
+    }
+    return <ChatRow chat={chat} onOpenMenu={openMenu} />;
+  }, []);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -62,6 +74,7 @@ export function ChatsTabPage(): ReactNode {
           />
         )}
       </QueryState>
+      {menuChat && <ChatMenu chat={menuChat} onClose={() => setMenuChatId(undefined)} />}
     </Screen>
   );
 }

@@ -14,6 +14,8 @@ interface ChatContextValue {
   eventId: string;
   participants: Participant[];
   blockedUserIds?: ReadonlySet<string>;
+  /** The search result that the list scrolls to and tints. */
+  highlightedMessageId?: string;
   openSheet?(sheet: MessageSheet): void;
 }
 

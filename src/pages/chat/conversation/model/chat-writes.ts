@@ -5,9 +5,8 @@ import {
   type MessageContent,
 } from '@/features/send-message';
 import type { Message } from '@/shared/api';
-import { getErrorMessage } from '@/shared/i18n';
 import { triggerHaptic } from '@/shared/lib/haptics';
-import { showToast } from '@/shared/ui';
+import { showErrorToast } from '@/shared/lib/run-request';
 
 /** Resolves to false, after a toast, if the outbox could not store the write. */
 async function reportOutcome(write: Promise<void>): Promise<boolean> {
@@ -16,7 +15,7 @@ async function reportOutcome(write: Promise<void>): Promise<boolean> {
     triggerHaptic('impact');
     return true;
   } catch (error) {
-    showToast(getErrorMessage(error), { tone: 'error' });
+    showErrorToast(error);
     return false;
   }
 }

@@ -32,7 +32,7 @@ describe('buildMessageRows', () => {
 
   it.each([
     ['more than 5 minutes', [{}, { minute: 6 }]],
-    ['a system message', [{ kind: 'system' }, {}]],
+    ['a system message', [{ kind: 'system', payload: { type: 'callStarted' } }, {}]],
   ])('starts a group after %s', (_name, overridesList) => {
     const rows = buildRows(buildMessages(...overridesList));
 
@@ -46,7 +46,13 @@ describe('buildMessageRows', () => {
   });
 
   it('puts the unread divider before the first unread message of another person', () => {
-    const messages = buildMessages({}, { senderId: 'mira' }, { kind: 'system' }, {}, {});
+    const messages = buildMessages(
+      {},
+      { senderId: 'mira' },
+      { kind: 'system', payload: { type: 'callStarted' } },
+      {},
+      {},
+    );
 
     const rows = buildRows(messages, {
       readSnapshot: { readSequence: 1, openedAt: buildInstant(1) },

@@ -8,6 +8,7 @@ import {
 import type { Message } from '@/shared/api';
 
 const MAX_GROUP_INTERVAL_MS = 5 * 60 * 1000;
+const MIN_MERGED_JOIN_COUNT = 4;
 
 /** One row of the list. The dividers are part of a row, so that every row's key is a message id. */
 export interface MessageRow {
@@ -21,6 +22,8 @@ export interface MessageRow {
   hasUnreadDivider: boolean;
   isGroupStart: boolean;
   isGroupEnd: boolean;
+  /** Set on a row that stands for several consecutive joins. */
+  joinedUserIds?: string[];
 }
 
 /** The read marker at the instant the chat was opened. */
@@ -48,6 +51,24 @@ function isSameGroup(previous: Message, message: Message): boolean {
     previous.kind !== 'system' &&
     message.kind !== 'system' &&
     Date.parse(message.sentAt) - Date.parse(previous.sentAt) <= MAX_GROUP_INTERVAL_MS
+  );
+}
+
+function isJoin({ message }: MessageRow): boolean {
+  return message.kind === 'system' && message.payload.type === 'participantJoined';
+}
+
+function mergeJoinRows(rows: MessageRow[]): MessageRow[] {
+  const runs: [MessageRow, ...MessageRow[]][] = [];
+  for (const row of rows) {
+    const lastRun = runs.at(-1);
+    if (lastRun && isJoin(lastRun[0]) && isJoin(row) && !row.hasDayDivider) lastRun.push(row);
+    else runs.push([row]);
+  }
+  return runs.flatMap((run) =>
+    run.length < MIN_MERGED_JOIN_COUNT
+      ? run
+      : { ...run[0], joinedUserIds: run.map(({ message }) => message.senderId) },
   );
 }
 
@@ -106,7 +127,8 @@ export function buildMessageRows(input: MessageRowInput): MessageRow[] {
     if (!isSent) appendRow(buildPendingMessage(entry, userId), entry);
   }
 
+  const mergedRows = mergeJoinRows(rows);
   // The first row's height depends on the message before it. Hiding the row until that message
   // is loaded keeps the list from shifting when an older page arrives.
-  return hasOlderMessages ? rows.slice(1) : rows;
+  return hasOlderMessages && mergedRows.length > 1 ? mergedRows.slice(1) : mergedRows;
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { loadOlderMessages, useMessages } from '@/entities/message';
 import { useChangeEntries } from '@/features/send-message';
@@ -7,13 +7,19 @@ import type { Chat } from '@/shared/api';
 import { useCurrentUserId } from '@/shared/session';
 
 import { buildMessageRows, type MessageRow } from './message-rows';
+import { useNotificationDismissal } from './use-notification-dismissal';
 import { useReadMarker } from './use-read-marker';
 import { useUnsentEntries } from './use-unsent-entries';
 
+/** A list with fewer rows may be too short to scroll, which is what requests older messages. */
+const MIN_ROW_COUNT = 40;
+
 export interface MessageHistory {
   hasOlderMessages: boolean;
+  isLoading: boolean;
   hasFailed: boolean;
-  loadOlderPage(): void;
+  /** Without `messageCount`, it loads one page. */
+  loadMessages(messageCount?: number): void;
 }
 
 interface Conversation {
@@ -47,16 +53,25 @@ export function useConversation(chat: Chat): Conversation {
       }),
     [messages, entries, changeEntries, userId, readSnapshot, hasOlderMessages],
   );
-  const olderPage = useMutation({ mutationFn: () => loadOlderMessages(chat.id, startSequence) });
+  const historyRequest = useMutation({
+    mutationFn: (messageCount?: number) => loadOlderMessages(chat.id, messageCount),
+  });
   useReadMarker(chat, messages);
+  useNotificationDismissal(chat.id);
 
-  function loadOlderPage(): void {
-    if (hasOlderMessages && !olderPage.isPending) olderPage.mutate();
+  const { mutate: requestHistory, isPending: isLoading, isError: hasFailed } = historyRequest;
+  const isTooShort = hasOlderMessages && rows.length < MIN_ROW_COUNT;
+  useEffect(() => {
+    if (isTooShort) requestHistory(undefined);
+  }, [isTooShort, startSequence, requestHistory]);
+
+  function loadMessages(messageCount?: number): void {
+    if (hasOlderMessages && !isLoading) requestHistory(messageCount);
   }
 
   return {
     query,
     rows,
-    history: { hasOlderMessages, hasFailed: olderPage.isError, loadOlderPage },
+    history: { hasOlderMessages, isLoading, hasFailed, loadMessages },
   };
 }

@@ -1,11 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
 import { countsAsUnread, readMarkerOperation } from '@/entities/message';
 import type { Chat, Message } from '@/shared/api';
 import { outbox } from '@/shared/outbox';
 import { useCurrentUserId } from '@/shared/session';
+
+import { useIsViewed } from './use-is-viewed';
 
 /**
  * Moves the read marker past `messages` while the screen is focused and the app is active.
@@ -13,14 +13,12 @@ import { useCurrentUserId } from '@/shared/session';
  */
 export function useReadMarker(chat: Chat, messages: Message[] = []): void {
   const userId = useCurrentUserId();
-  const isScreenFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isViewed = useIsViewed();
 
   const newMessages = messages.filter((message) => message.sequence > chat.readSequence);
   const hasUnread =
     chat.unreadCount > 0 || newMessages.some((message) => countsAsUnread(message, userId));
-  const sequence =
-    isScreenFocused && isAppActive && hasUnread ? newMessages.at(-1)?.sequence : undefined;
+  const sequence = isViewed && hasUnread ? newMessages.at(-1)?.sequence : undefined;
 
   useEffect(() => {
     if (sequence === undefined) return;

@@ -5,6 +5,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import * as Haptics from 'expo-haptics';
 
+import { suspendSocket } from '@/shared/api';
 import { outbox } from '@/shared/outbox';
 import { createTestUser, pressButton, renderApp } from '@test/support';
 import { createTestChat } from '@test/support/test-chat';
@@ -65,6 +66,14 @@ describe('reading', () => {
     }
   });
 
+  it('shows four consecutive joins as one line', async () => {
+    const { mira, path } = await createTestChat({ memberNames: ['Jonas', 'Leo', 'Priya', 'Noor'] });
+
+    await renderApp({ user: mira, path });
+
+    expect(await screen.findByText('Jonas, Leo and 2 others joined')).toBeOnTheScreen();
+  });
+
   it('shows a live message and marks it as read', async () => {
     const { mira, jonas, path, postMessage } = await createTestChat();
     await renderApp({ user: mira, path });
@@ -74,6 +83,24 @@ describe('reading', () => {
 
     expect(await screen.findByText('On my way')).toBeOnTheScreen();
     await waitFor(async () => expect(await mira.api.get(path)).toMatchObject({ unreadCount: 0 }));
+  });
+
+  it("removes the chat's delivered notifications", async () => {
+    const { mira, path } = await createTestChat();
+
+    const { device } = await renderApp({ user: mira, path });
+
+    await waitFor(() => expect(device.notifications.dismissDelivered).toHaveBeenCalledWith(path));
+  });
+
+  it('shows "Connecting…" while the phone is online without a socket', async () => {
+    const { mira, path } = await createTestChat();
+    await renderApp({ user: mira, path });
+    await screen.findByText('Mira, Jonas');
+
+    suspendSocket();
+
+    expect(await screen.findByText('Connecting…')).toBeOnTheScreen();
   });
 
   it('shows the edit and the deletion that it missed while offline', async () => {
@@ -138,6 +165,55 @@ describe('reading', () => {
 
     expect(await screen.findByText("This chat isn't available")).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+  });
+});
+
+describe('chat options', () => {
+  async function searchChat(query) {
+    await pressButton(/^Alps road trip/);
+    await pressButton('Search this chat');
+    fireEvent.changeText(await screen.findByLabelText('Words or a name'), query);
+  }
+
+  it.each([
+    ['Mute notifications', true, 'Chat muted'],
+    ['Unmute notifications', false, 'Chat unmuted'],
+  ])('stores the choice "%s"', async (label, isMuted, toastText) => {
+    const { mira, path } = await createTestChat();
+    await mira.api.put(`${path}/mute`, { isMuted: !isMuted });
+    await renderApp({ user: mira, path });
+
+    await pressButton(/^Alps road trip/);
+    fireEvent.press(await screen.findByText(label));
+
+    await screen.findByText(toastText);
+    expect(await mira.api.get(path)).toMatchObject({ isMuted });
+  });
+
+  it('finds a message before the loaded page, and highlights it on a press', async () => {
+    const { mira, jonas, path, postMessage } = await createTestChat();
+    await postMessage(jonas, 'The code of the Hütte is 4711');
+    await Promise.all(Array.from({ length: 60 }, () => postMessage(mira, 'Thanks')));
+    await mira.api.put(`${path}/read-marker`, { sequence: 62 });
+    await renderApp({ user: mira, path });
+    await screen.findAllByText('Thanks');
+
+    await searchChat('hutte CODE');
+    await pressButton(/The code of the Hütte is 4711/);
+
+    expect(await screen.findByTestId('message-highlight')).toBeOnTheScreen();
+  });
+
+  it('finds no message of a blocked person', async () => {
+    const { mira, jonas, path, postMessage } = await createTestChat();
+    await postMessage(jonas, 'Buy my course');
+    await mira.api.put(`/me/blocks/${jonas.id}`);
+    await renderApp({ user: mira, path });
+    await screen.findByText('Message from someone you blocked');
+
+    await searchChat('course');
+
+    expect(await screen.findByText('No messages found')).toBeOnTheScreen();
   });
 });
 
@@ -211,6 +287,20 @@ describe('sending', () => {
     await pressButton('Discard message');
 
     await waitFor(() => expect(screen.queryByText('Wait for me')).not.toBeOnTheScreen());
+  });
+
+  it('reports a rejected reaction until it is discarded', async () => {
+    const { mira, jonas, path, postMessage } = await createTestChat();
+    await postMessage(jonas, 'At 8');
+    await renderApp({ user: mira, path });
+    failRequests('put', '/reaction', 422);
+    fireEvent(await screen.findByText('At 8'), 'longPress');
+    fireEvent.press(await screen.findByLabelText('Love'));
+    const banner = await screen.findByText(/^Your reaction wasn't saved/);
+
+    await pressButton('Discard');
+
+    await waitFor(() => expect(banner).not.toBeOnTheScreen());
   });
 
   it('names the limit and keeps a text that is too long', async () => {

@@ -11,6 +11,7 @@ import { EmptyState, OfflineBanner, QueryState, Screen } from '@/shared/ui';
 
 import { ChatContext, type MessageSheet } from '../model/chat-context';
 import { useConversation } from '../model/use-conversation';
+import { useHighlight } from '../model/use-highlight';
 import { ChangeFailureBanner } from './ChangeFailureBanner';
 import { ChatHeader } from './ChatHeader';
 import { Composer } from './composer/Composer';
@@ -20,6 +21,7 @@ import { MessageSkeleton } from './MessageSkeleton';
 import { ParentMessageBar } from './ParentMessageBar';
 import { PinnedMessageBar } from './PinnedMessageBar';
 import { MessageSheets } from './sheets/MessageSheets';
+import { SearchSheet } from './sheets/SearchSheet';
 
 export function Conversation({ chat }: { chat: Chat }): ReactNode {
   const { t } = useTranslation('chat');
@@ -28,14 +30,17 @@ export function Conversation({ chat }: { chat: Chat }): ReactNode {
   const blockedUserIds = useBlockedUserIds();
   const [sheet, setSheet] = useState<MessageSheet>();
   const [editedMessage, setEditedMessage] = useState<Message>();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [highlightedMessageId, highlightMessage] = useHighlight();
   const context = useMemo(
     () => ({
       eventId: chat.eventId,
       participants: participantsQuery.data ?? [],
       blockedUserIds,
+      highlightedMessageId,
       openSheet: setSheet,
     }),
-    [chat.eventId, participantsQuery.data, blockedUserIds],
+    [chat.eventId, participantsQuery.data, blockedUserIds, highlightedMessageId],
   );
   // Rows without their senders' names would change height a moment later.
   const isLoadingNames = participantsQuery.isLoading && !participantsQuery.isFetched;
@@ -53,7 +58,10 @@ export function Conversation({ chat }: { chat: Chat }): ReactNode {
 
   return (
     <ChatContext value={context}>
-      <Screen header={<ChatHeader chat={chat} />} footer={composer}>
+      <Screen
+        header={<ChatHeader chat={chat} onSearch={() => setIsSearchOpen(true)} />}
+        footer={composer}
+      >
         {chat.parentMessage ? (
           <ParentMessageBar message={chat.parentMessage} />
         ) : (
@@ -89,6 +97,14 @@ export function Conversation({ chat }: { chat: Chat }): ReactNode {
           sheet={sheet}
           onEdit={setEditedMessage}
           onClose={() => setSheet(undefined)}
+        />
+      )}
+      {isSearchOpen && (
+        <SearchSheet
+          rows={rows}
+          history={history}
+          onSelect={highlightMessage}
+          onClose={() => setIsSearchOpen(false)}
         />
       )}
     </ChatContext>

@@ -19,7 +19,7 @@ export function HistoryHeader({ history }: { history: MessageHistory }): ReactNo
     }
     if (!history.hasFailed) return <Spinner />;
     return (
-      <Touchable onPress={history.loadOlderPage} className="min-h-11 justify-center">
+      <Touchable onPress={() => history.loadMessages()} className="min-h-11 justify-center">
         <IconCaption icon={RotateCw} text={t('conversation.olderFailed')} color="primary" />
       </Touchable>
     );

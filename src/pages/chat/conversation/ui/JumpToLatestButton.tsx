@@ -3,6 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { countsAsUnread } from '@/entities/message';
+import { useCurrentUserId } from '@/shared/session';
 import { CountBadge, IconButton } from '@/shared/ui';
 
 import type { MessageRow } from '../model/message-rows';
@@ -16,9 +18,10 @@ export function JumpToLatestButton({
   onPress(): void;
 }): ReactNode {
   const { t } = useTranslation('chat');
+  const userId = useCurrentUserId();
   const [mountSequence] = useState(() => rows.findLast((row) => !row.entry)?.message.sequence ?? 0);
   const newRows = rows.filter(
-    ({ message, isOwn }) => message.sequence > mountSequence && message.kind !== 'system' && !isOwn,
+    ({ message }) => message.sequence > mountSequence && countsAsUnread(message, userId),
   );
 
   return (

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
 
+import { ChatContext } from '../model/chat-context';
 import type { MessageRow } from '../model/message-rows';
 import type { MessageHistory } from '../model/use-conversation';
 import { HistoryHeader } from './HistoryHeader';
@@ -46,6 +47,13 @@ export function MessageList({ rows, history }: MessageListProps): ReactNode {
     listRef.current?.scrollToEnd({ animated: true });
   }, [lastEntryId]);
 
+  const { highlightedMessageId } = use(ChatContext);
+  const highlightedIndex = rows.findIndex((row) => row.message.id === highlightedMessageId);
+  useEffect(() => {
+    if (highlightedIndex >= 0)
+      void listRef.current?.scrollToIndex({ index: highlightedIndex, viewPosition: 0.3 });
+  }, [highlightedIndex]);
+
   // FlashList alone stops following the end when the keyboard takes more than its threshold.
   function keepEndVisible(): void {
     if (hasLayout.current && !isScrolledUp) listRef.current?.scrollToEnd({ animated: false });
@@ -63,11 +71,11 @@ export function MessageList({ rows, history }: MessageListProps): ReactNode {
         getItemType={getRowType}
         initialScrollIndex={unreadIndex >= 0 ? unreadIndex : undefined}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onStartReached={history.loadOlderPage}
+        onStartReached={() => history.loadMessages()}
         onStartReachedThreshold={1}
         ListHeaderComponent={<HistoryHeader history={history} />}
         contentContainerStyle={CONTENT_STYLE}
-        keyboardDismissMode="interactive"
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => setIsScrolledUp(isFarFromEnd(nativeEvent))}
       />

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { formatRelativeDay } from '@/shared/lib/dates';
 import { useNow } from '@/shared/lib/use-now';
 import { Text } from '@/shared/ui';
 
+import { ChatContext } from '../model/chat-context';
 import type { MessageRow } from '../model/message-rows';
 import { SystemLine } from './message/SystemLine';
 import { UserMessage } from './message/UserMessage';
@@ -44,12 +45,23 @@ function UnreadDivider(): ReactNode {
 /** The row's fields are separate props, so that a rebuilt row with equal fields does not render. */
 export const MessageListItem = memo(function MessageListItem(row: MessageRow): ReactNode {
   const { message } = row;
+  const isHighlighted = use(ChatContext).highlightedMessageId === message.id;
 
   return (
     <View className="px-3">
+      {isHighlighted && (
+        <View
+          testID="message-highlight"
+          className="absolute -bottom-1 left-0 right-0 top-0 bg-primary/20"
+        />
+      )}
       {row.hasDayDivider && <DayDivider sentAt={message.sentAt} />}
       {row.hasUnreadDivider && <UnreadDivider />}
-      {message.kind === 'system' ? <SystemLine message={message} /> : <UserMessage row={row} />}
+      {message.kind === 'system' ? (
+        <SystemLine message={message} joinedUserIds={row.joinedUserIds} />
+      ) : (
+        <UserMessage row={row} />
+      )}
     </View>
   );
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { describeMessage } from '@/entities/message';
 import type { Message } from '@/shared/api';
-import { Avatar, Text, useMemberTextColor } from '@/shared/ui';
+import { Avatar, FontScaleLimit, Text, useMemberTextColor } from '@/shared/ui';
 
 import { ChatContext, usePersonLookup } from '../model/chat-context';
 
@@ -17,17 +17,21 @@ export function ParentMessageBar({ message }: { message: Message }): ReactNode {
   const color = useMemberTextColor(sender.joinIndex);
 
   return (
-    <View
-      accessible
-      className="flex-row items-center gap-2.5 border-b border-border bg-surface px-3 py-2.5"
-    >
-      <Avatar {...sender} size={28} />
-      <View className="flex-1">
-        <Text variant="caption" weight="semibold" numberOfLines={1} style={{ color }}>
-          {sender.displayName}
-        </Text>
-        <Text numberOfLines={2}>{isBlocked ? t('message.blocked') : describeMessage(message)}</Text>
+    <FontScaleLimit>
+      <View
+        accessible
+        className="flex-row items-center gap-2.5 border-b border-border bg-surface px-3 py-2.5"
+      >
+        <Avatar {...sender} size={28} />
+        <View className="flex-1">
+          <Text variant="caption" weight="semibold" numberOfLines={1} style={{ color }}>
+            {sender.displayName}
+          </Text>
+          <Text numberOfLines={2}>
+            {isBlocked ? t('message.blocked') : describeMessage(message)}
+          </Text>
+        </View>
       </View>
-    </View>
+    </FontScaleLimit>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useListPinnedMessages, type Chat } from '@/shared/api';
-import { Icon, Text, Touchable } from '@/shared/ui';
+import { FontScaleLimit, Icon, Text, Touchable } from '@/shared/ui';
 
 import { useSystemMessageText } from '../model/use-system-message-text';
 
@@ -20,22 +20,24 @@ export function PinnedMessageBar({ chat }: { chat: Chat }): ReactNode {
 
   if (message?.kind !== 'system') return null;
   return (
-    <Touchable
-      onPress={() =>
-        navigation.navigate('LiveMap', { eventId: chat.eventId, userId: message.senderId })
-      }
-      className="min-h-11 flex-row items-center gap-2.5 bg-danger-soft px-4 py-2"
-    >
-      <Icon icon={Pin} size={18} color="danger" />
-      <View className="flex-1">
-        <Text variant="caption" weight="semibold" color="danger">
-          {t('conversation.pinned', { count: messages.length })}
-        </Text>
-        <Text variant="label" numberOfLines={2}>
-          {getText(message)}
-        </Text>
-      </View>
-      <Icon icon={ChevronRight} color="danger" />
-    </Touchable>
+    <FontScaleLimit>
+      <Touchable
+        onPress={() =>
+          navigation.navigate('LiveMap', { eventId: chat.eventId, userId: message.senderId })
+        }
+        className="min-h-11 flex-row items-center gap-2.5 bg-danger-soft px-4 py-2"
+      >
+        <Icon icon={Pin} size={18} color="danger" />
+        <View className="flex-1">
+          <Text variant="caption" weight="semibold" color="danger">
+            {t('conversation.pinned', { count: messages.length })}
+          </Text>
+          <Text variant="label" numberOfLines={2}>
+            {getText(message)}
+          </Text>
+        </View>
+        <Icon icon={ChevronRight} color="danger" />
+      </Touchable>
+    </FontScaleLimit>
   );
 }

@@ -1,12 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { pressButton, renderApp } from '@test/support';
 import { createTestChat } from '@test/support/test-chat';
 
-const ITEMS = [
-  { id: 'a', text: 'Pizza' },
-  { id: 'b', text: 'Sushi' },
-];
+const POLL = {
+  question: 'Lunch?',
+  options: [
+    { id: 'a', text: 'Pizza' },
+    { id: 'b', text: 'Sushi' },
+  ],
+  multi: false,
+};
 
 async function openChat() {
   const chat = await createTestChat();
@@ -68,10 +72,7 @@ describe('polls and checklists', () => {
 
   it('shows an offline vote at once, and combines it with a missed vote', async () => {
     const { app, jonas, postMessage } = await openChat();
-    const poll = await postMessage(jonas, '', {
-      kind: 'poll',
-      payload: { question: 'Lunch?', options: ITEMS, multi: false },
-    });
+    const poll = await postMessage(jonas, '', { kind: 'poll', payload: POLL });
     await screen.findByText('Lunch?');
     await app.setOnline(false);
     await jonas.api.put(`/messages/${poll.id}/vote`, { optionIds: ['a'] });
@@ -82,6 +83,39 @@ describe('polls and checklists', () => {
 
     await waitFor(() => expect(screen.queryByLabelText('Waiting to send')).not.toBeOnTheScreen());
     expect(screen.getByLabelText('Pizza, 2 votes')).toBeChecked();
+  });
+
+  it('names the voters of each option', async () => {
+    const { jonas, postMessage } = await openChat();
+    const poll = await postMessage(jonas, '', { kind: 'poll', payload: POLL });
+    await jonas.api.put(`/messages/${poll.id}/vote`, { optionIds: ['a'] });
+
+    await pressButton('See who voted');
+
+    expect(within(await screen.findByLabelText('Lunch?')).getByText('Jonas')).toBeOnTheScreen();
+  });
+
+  it('shows the items after the eighth on request', async () => {
+    const { jonas, postMessage } = await openChat();
+    const items = Array.from({ length: 9 }, (_, index) => ({
+      id: `${index}`,
+      text: `Item ${index + 1}`,
+    }));
+    await postMessage(jonas, '', { kind: 'checklist', payload: { items } });
+
+    await pressButton('Show all 9 items');
+
+    expect(await screen.findByText('Item 9')).toBeOnTheScreen();
+  });
+
+  it("explains why another person's tick stays", async () => {
+    const { jonas, postMessage } = await openChat();
+    const items = [{ id: 'a', text: 'Tent', isDone: true }];
+    await postMessage(jonas, '', { kind: 'checklist', payload: { items } });
+
+    fireEvent.press(await screen.findByLabelText('Tent, ticked by Jonas'));
+
+    expect(await screen.findByText('Only Jonas can untick this.')).toBeOnTheScreen();
   });
 
   it('sends a checklist that was created and ticked offline', async () => {
@@ -99,5 +133,20 @@ describe('polls and checklists', () => {
     await waitForStoredMessage(chat, {
       payload: { items: [{ text: 'Tent', doneBy: chat.mira.id }] },
     });
+  });
+});
+
+describe('locations', () => {
+  it.each([
+    ['Send where I am now', { lat: 48.1374, lng: 11.5755, isLive: false }],
+    ['Share live location', { lat: null, lng: null, isLive: true }],
+  ])('sends a location message on "%s"', async (label, payload) => {
+    const chat = await openChat();
+    await pressButton('Add to chat');
+    await pressButton('Location');
+
+    fireEvent.press(await screen.findByText(label));
+
+    await waitForStoredMessage(chat, { kind: 'location', payload });
   });
 });

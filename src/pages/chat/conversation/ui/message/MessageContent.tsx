@@ -54,9 +54,18 @@ export function MessageContent({ row }: { row: MessageRow }): ReactNode {
         <Bubble row={row} variant={variant} hasControls>
           <SenderName row={row} className="max-w-48 px-3 py-1.5" />
           <MediaMessage message={message} onLongPress={openMenu}>
-            <View {...accessibilityProps}>
-              <MessageText row={row} />
-            </View>
+            {message.body === '' ? (
+              <View
+                {...accessibilityProps}
+                className="absolute bottom-2 right-2 rounded-full bg-scrim/60 px-2 pb-0.5 pt-[3px]"
+              >
+                <MessageStatus row={row} color="on-media" />
+              </View>
+            ) : (
+              <View {...accessibilityProps} className="px-3 py-2">
+                <MessageText row={row} />
+              </View>
+            )}
           </MediaMessage>
         </Bubble>
       );

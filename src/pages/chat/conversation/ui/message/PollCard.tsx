@@ -8,7 +8,7 @@ import { View } from 'react-native';
 
 import type { Poll, PollOption } from '@/shared/api';
 import { useCurrentUserId } from '@/shared/session';
-import { AvatarStack, Icon, Text, Touchable } from '@/shared/ui';
+import { AvatarStack, Icon, Text, Touchable, useIsLargeText } from '@/shared/ui';
 
 import { ChatContext, usePersonLookup } from '../../model/chat-context';
 import { submitChange } from '../../model/chat-writes';
@@ -27,6 +27,7 @@ export function PollCard({ row, poll }: { row: MessageRow; poll: Poll }): ReactN
   const getPerson = usePersonLookup();
   const { openSheet } = use(ChatContext);
   const { openMenu } = useMenuTrigger(row.message);
+  const isLargeText = useIsLargeText();
 
   const choice = poll.multi ? 'multi' : 'single';
   const { role, icon, selectedIcon } = CHOICE_STYLES[choice];
@@ -63,12 +64,18 @@ export function PollCard({ row, poll }: { row: MessageRow; poll: Poll }): ReactN
             color={isSelected ? 'primary' : 'foreground-muted'}
           />
           <Text className="flex-1">{text}</Text>
-          <AvatarStack
-            people={voterIds.slice(0, 3).map(getPerson)}
-            totalCount={voterIds.length}
-            maxCount={3}
-            size={20}
-          />
+          {isLargeText ? (
+            <Text variant="micro" weight="semibold" isTabular>
+              {voterIds.length}
+            </Text>
+          ) : (
+            <AvatarStack
+              people={voterIds.slice(0, 3).map(getPerson)}
+              totalCount={voterIds.length}
+              maxCount={3}
+              size={20}
+            />
+          )}
         </View>
       </Touchable>
     );

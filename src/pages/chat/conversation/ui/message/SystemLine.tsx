@@ -48,7 +48,12 @@ const ICONS_BY_TYPE: Partial<Record<SystemPayload['type'], IconComponent>> = {
   callEnded: PhoneOff,
 };
 
-export function SystemLine({ message }: { message: SystemMessage }): ReactNode {
+interface SystemLineProps {
+  message: SystemMessage;
+  joinedUserIds?: string[];
+}
+
+export function SystemLine({ message, joinedUserIds }: SystemLineProps): ReactNode {
   const navigation = useNavigation();
   const { eventId } = use(ChatContext);
   const getText = useSystemMessageText();
@@ -57,7 +62,7 @@ export function SystemLine({ message }: { message: SystemMessage }): ReactNode {
   const caption = (
     <IconCaption
       icon={ICONS_BY_TYPE[payload.type] ?? Info}
-      text={getText(message)}
+      text={getText(message, joinedUserIds)}
       color={payload.type === 'sosRaised' ? 'danger' : undefined}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Avatar } from '@/shared/ui';
+import { Avatar, useIsLargeText } from '@/shared/ui';
 
 import { usePersonLookup } from '../../model/chat-context';
 import type { MessageRow } from '../../model/message-rows';
@@ -16,7 +16,9 @@ const AVATAR_COLUMN_WIDTH = 36;
 export function UserMessage({ row }: { row: MessageRow }): ReactNode {
   const { message, entry, isOwn, isGroupStart, isGroupEnd } = row;
   const getPerson = usePersonLookup();
-  const alignmentClassName = isOwn ? 'items-end pl-4' : 'items-start pr-8';
+  const isLargeText = useIsLargeText();
+  const marginClassName = isOwn ? 'pl-4' : 'pr-8';
+  const alignmentClassName = `${isOwn ? 'items-end' : 'items-start'} ${isLargeText ? '' : marginClassName}`;
 
   return (
     <View

@@ -1,0 +1,1 @@
+export { createMuteAction } from './model/mute-action';
