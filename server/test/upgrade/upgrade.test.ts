@@ -1,71 +1,62 @@
-// 1.0.0.sql.gz is a `pg_dump --data-only --column-inserts` of that release's demo data.
-import { randomBytes } from 'node:crypto';
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { beforeEach, expect, it } from 'vitest';
 
-import { afterAll, expect, it } from 'vitest';
-
-import { getDatabaseUrl, runWithAdminClient } from '../../dev/databases.ts';
 import { runWithClient } from '../../src/db/connection.ts';
-import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../../src/db/migrate.ts';
+import { migrateDatabase } from '../../src/db/migrate.ts';
+import { createReleasedDatabase } from './released-database.ts';
 
-const RELEASED_MIGRATION_COUNT = 2;
+let databaseUrl;
 
-const databaseName = `wayfolk_test_${randomBytes(8).toString('hex')}`;
-const databaseUrl = getDatabaseUrl(databaseName);
-
-async function applyReleasedMigrations() {
-  const directory = await mkdtemp(join(tmpdir(), 'wayfolk-migrations-'));
-  await cp(MIGRATIONS_DIRECTORY, directory, { recursive: true });
-  const journalPath = join(directory, 'meta/_journal.json');
-  const journal = JSON.parse(await readFile(journalPath, 'utf8'));
-  const entries = journal.entries.slice(0, RELEASED_MIGRATION_COUNT);
-  await writeFile(journalPath, JSON.stringify({ ...journal, entries }));
-  await migrateDatabase(databaseUrl, directory);
-  await rm(directory, { recursive: true });
-}
-
-async function restoreReleasedData() {
-  const dump = gunzipSync(await readFile(new URL('1.0.0.sql.gz', import.meta.url)));
-  await runWithClient(databaseUrl, (client) => client.query(dump.toString()));
-}
-
-function readRowsByTable() {
-  return runWithClient(databaseUrl, async (client) => {
-    const tables = await client.query(
-      "select tablename from pg_tables where schemaname = 'public'",
-    );
-    const rowsByTable = {};
-    for (const { tablename } of tables.rows) {
-      rowsByTable[tablename] = (await client.query(`select * from ${tablename}`)).rows;
-    }
-    return rowsByTable;
-  });
-}
-
-await runWithAdminClient((client) => client.query(`create database ${databaseName}`));
-afterAll(() =>
-  runWithAdminClient((client) => client.query(`drop database ${databaseName} with (force)`)),
-);
-await applyReleasedMigrations();
-await restoreReleasedData();
-const { places: releasedPlaces, ...releasedRowsByTable } = await readRowsByTable();
-
-await migrateDatabase(databaseUrl);
-const migratedRowsByTable = await readRowsByTable();
-
-it('keeps every value that release 1.0.0 stored', () => {
-  expect(releasedRowsByTable.messages).toHaveLength(284);
-  expect(migratedRowsByTable).toMatchObject(releasedRowsByTable);
+beforeEach(async () => {
+  databaseUrl = await createReleasedDatabase();
 });
 
-it('keeps the values of the renamed places column', () => {
-  const expectedPlaces = releasedPlaces.map(({ fame, ...place }) => ({
-    ...place,
-    notability: fame,
-  }));
+async function runQuery(text) {
+  const { rows } = await runWithClient(databaseUrl, (client) => client.query(text));
+  return rows;
+}
 
-  expect(migratedRowsByTable.places).toEqual(expectedPlaces);
+async function readRowsByTable() {
+  const tables = await runQuery("select tablename from pg_tables where schemaname = 'public'");
+  const rowsByTable = {};
+  for (const { tablename } of tables) {
+    rowsByTable[tablename] = await runQuery(`select * from ${tablename}`);
+  }
+  return rowsByTable;
+}
+
+it('keeps every value that release 1.0.0 stored', async () => {
+  const { places: _places, ...releasedRowsByTable } = await readRowsByTable();
+
+  await migrateDatabase(databaseUrl);
+
+  expect(releasedRowsByTable.messages).toHaveLength(284);
+  expect(await readRowsByTable()).toMatchObject(releasedRowsByTable);
+});
+
+it('keeps the values of the renamed places column', async () => {
+  const releasedScores = await runQuery('select id, fame as score from places');
+
+  await migrateDatabase(databaseUrl);
+
+  expect(await runQuery('select id, notability as score from places')).toEqual(releasedScores);
+});
+
+it('repairs a read marker that counted a cancelled upload', async () => {
+  const [{ chat_id: chatId }] = await runQuery(`
+    with event as (select id, owner_id from events limit 1),
+    chat as (
+      insert into chats (id, event_id, last_sequence, revision, user_message_count)
+      select gen_random_uuid(), id, 1, 1, 0 from event returning id
+    ),
+    message as (
+      insert into messages (id, chat_id, sender_id, sequence, revision, kind, body, state)
+      select gen_random_uuid(), chat.id, owner_id, 1, 1, 'media', '', 'cancelled' from chat, event
+    )
+    insert into read_markers (chat_id, user_id, read_sequence, read_count)
+    select chat.id, owner_id, 1, 1 from chat, event returning chat_id`);
+
+  await migrateDatabase(databaseUrl);
+
+  const markers = await runQuery(`select read_count from read_markers where chat_id = '${chatId}'`);
+  expect(markers).toEqual([{ read_count: 0 }]);
 });
