@@ -1,16 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { useEvents } from '@/entities/event';
-import { useExpensePages, useMyBalances } from '@/entities/expense';
-import { useGetBalances, useGetMyBalanceTotals } from '@/shared/api';
+import { EventLedgerSync, useMyBalances } from '@/entities/expense';
+import { useGetMyBalanceTotals } from '@/shared/api';
 
 const MAX_SYNCED_EVENT_COUNT = 3;
-
-function EventLedgerSync({ eventId }: { eventId: string }): ReactNode {
-  useExpensePages(eventId);
-  useGetBalances(eventId);
-  return null;
-}
 
 /**
  * Observes the queries of the Expenses tab and of the published events that end first, so that

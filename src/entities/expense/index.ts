@@ -4,6 +4,7 @@ export {
   useExpensePages,
   useMyBalances,
   useRecurrences,
+  useSettlements,
   useWaitingSettlements,
   type ExpenseFilter,
 } from './api/expense-queries';
@@ -19,7 +20,9 @@ export {
   type MemberLookup,
 } from './model/member-lookup';
 export { useExpense } from './model/use-expense';
+export { AmountText } from './ui/AmountText';
 export { CurrencyChips } from './ui/CurrencyChips';
+export { EventLedgerSync } from './ui/EventLedgerSync';
 export { HeroAmount } from './ui/HeroAmount';
 export { LedgerList } from './ui/LedgerList';
 export { MemberSheet } from './ui/MemberSheet';

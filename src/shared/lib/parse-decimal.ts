@@ -1,4 +1,8 @@
-export const DEVICE_DECIMAL_SEPARATOR: string = (0.5).toLocaleString().includes(',') ? ',' : '.';
+import { getLocales } from 'expo-localization';
+
+/** That of the decimal keypad. Intl on iOS ignores a region that differs from the language's. */
+export const DEVICE_DECIMAL_SEPARATOR: string =
+  getLocales()[0].decimalSeparator === ',' ? ',' : '.';
 
 /** Groups of three digits, or the Indian groups of two, with one kind of separator. */
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([., '’])(\d{2,3}\1)*\d{3}$/;

@@ -15,6 +15,7 @@ import {
   listExpenses,
   listMyBalances,
   listRecurrences,
+  listSettlements,
   listWaitingSettlements,
   queryClient,
   usePagedQuery,
@@ -55,6 +56,13 @@ export function useRecurrences(eventId: string): UseInfiniteQueryResult<Recurren
   return usePagedQuery({
     queryKey: getListRecurrencesQueryKey(eventId),
     fetchPage: (cursor, signal) => listRecurrences(eventId, { cursor }, undefined, signal),
+  });
+}
+
+export function useSettlements(eventId: string): UseInfiniteQueryResult<Settlement[]> {
+  return usePagedQuery({
+    queryKey: getListSettlementsQueryKey(eventId),
+    fetchPage: (cursor, signal) => listSettlements(eventId, { cursor }, undefined, signal),
   });
 }
 

@@ -18,7 +18,8 @@ export function getBalanceColor(amountMinor: number): ColorToken {
 }
 
 /** "Every month · next on 28 Feb" */
-export function formatSchedule({ interval, nextDate }: Recurrence): string {
+export function formatSchedule({ interval, nextDate, stopReason }: Recurrence): string {
+  if (stopReason) return i18n.t(`expense:repeat.stopReasons.${stopReason}`);
   return i18n.t('expense:repeat.schedule', {
     interval: i18n.t(`expense:repeat.intervals.${interval}`),
     date: formatDate(nextDate),

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import type { TextVariant } from '@/shared/config';
 import { Text } from '@/shared/ui';
 
+import { AmountText } from './AmountText';
+
 interface HeroAmountProps {
   label: string;
   /** Formatted amounts, one per line. */
@@ -26,14 +28,13 @@ export function HeroAmount({ label, amounts, isCompact }: HeroAmountProps): Reac
         {label}
       </Text>
       {amounts.map((amount) => (
-        <Text
+        <AmountText
           key={amount}
           variant={isCompact ? 'title' : selectVariant(amount)}
           color="on-hero"
-          isTabular
         >
           {amount}
-        </Text>
+        </AmountText>
       ))}
     </View>
   );

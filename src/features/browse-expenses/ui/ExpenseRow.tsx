@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  AmountText,
   CATEGORY_ICONS,
   RejectionBanner,
   UnsentMark,
@@ -12,7 +13,7 @@ import {
 } from '@/entities/expense';
 import { formatMoney } from '@/shared/lib/money';
 import { outbox } from '@/shared/outbox';
-import { ListRow, Text } from '@/shared/ui';
+import { ListRow, Text, useIsLargeText } from '@/shared/ui';
 
 interface ExpenseRowProps {
   expense: LocalExpense;
@@ -23,6 +24,7 @@ interface ExpenseRowProps {
 
 function ShareCaption({ expense, subject }: Omit<ExpenseRowProps, 'payer'>): ReactNode {
   const { t } = useTranslation('expense');
+  const isLargeText = useIsLargeText();
   const { amountMinor, currency, payerId, splits } = expense;
   const shareMinor = splits.find((split) => split.userId === subject.userId)?.amountMinor ?? 0;
   const lentMinor = payerId === subject.userId ? amountMinor - shareMinor : 0;
@@ -40,7 +42,7 @@ function ShareCaption({ expense, subject }: Omit<ExpenseRowProps, 'payer'>): Rea
       variant="caption"
       color={lentMinor > 0 ? 'primary' : 'foreground-muted'}
       isTabular
-      className="text-right"
+      className={isLargeText ? '' : 'text-right'}
     >
       {getCaption()}
     </Text>
@@ -50,6 +52,7 @@ function ShareCaption({ expense, subject }: Omit<ExpenseRowProps, 'payer'>): Rea
 export function ExpenseRow({ expense, payer, subject }: ExpenseRowProps): ReactNode {
   const { t } = useTranslation('expense');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const [unsentEntry] = expense.unsentEntries;
 
   function handlePress(): void {
@@ -66,11 +69,9 @@ export function ExpenseRow({ expense, payer, subject }: ExpenseRowProps): ReactN
           payer.isCurrentUser ? t('list.paidByYou') : t('list.paidBy', { name: payer.name })
         }
         onPress={handlePress}
-        trailing={
-          <View className="max-w-[45%] items-end gap-0.5">
-            <Text weight="semibold" isTabular className="text-right">
-              {formatMoney(expense.amountMinor, expense.currency)}
-            </Text>
+        detail={
+          <View className={`max-w-full gap-0.5 ${isLargeText ? 'items-start' : 'items-end'}`}>
+            <AmountText>{formatMoney(expense.amountMinor, expense.currency)}</AmountText>
             {unsentEntry ? (
               <UnsentMark status={unsentEntry.status} />
             ) : (

@@ -2,11 +2,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountText } from '@/entities/expense';
 import type { Settlement } from '@/shared/api';
 import { getErrorMessage } from '@/shared/i18n';
 import { formatDate } from '@/shared/lib/dates';
 import { formatMoney } from '@/shared/lib/money';
-import { ListRow, showToast, Text } from '@/shared/ui';
+import { ListRow, showToast } from '@/shared/ui';
 
 import { describePayment } from '../model/payment';
 import { confirmDispute, usePaymentMutation } from '../model/use-payment-mutation';
@@ -29,11 +30,7 @@ export function ConfirmedPaymentRow({ settlement }: { settlement: Settlement }):
       icon={CircleCheck}
       title={describePayment(settlement)}
       subtitle={t('settleUp.confirmedOn', { date: formatDate(settlement.updatedAt) })}
-      trailing={
-        <Text weight="semibold" isTabular className="max-w-[50%]">
-          {formatMoney(settlement.amountMinor, settlement.currency)}
-        </Text>
-      }
+      detail={<AmountText>{formatMoney(settlement.amountMinor, settlement.currency)}</AmountText>}
       onPress={settlement.allowedStatuses.includes('disputed') ? disputePayment : undefined}
     />
   );

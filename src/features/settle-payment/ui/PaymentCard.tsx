@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { describeMember } from '@/entities/expense';
+import { AmountText, describeMember } from '@/entities/expense';
 import type { SettlementStatus } from '@/shared/api';
 import { formatMoney } from '@/shared/lib/money';
-import { Avatar, Badge, Card, Icon, Text, type Tone } from '@/shared/ui';
+import { Avatar, Badge, Card, Icon, Text, useIsLargeText, type Tone } from '@/shared/ui';
 
 import { describePayment, getPaymentKey, type Payment } from '../model/payment';
 import { PaymentActions } from './PaymentActions';
@@ -26,6 +26,7 @@ export function PaymentCard({
   caption?: string;
 }): ReactNode {
   const { t } = useTranslation('expense');
+  const isLargeText = useIsLargeText();
   const { status } = payment;
 
   return (
@@ -35,15 +36,17 @@ export function PaymentCard({
           <Text variant="label" color="foreground-muted">
             {describePayment(payment)}
           </Text>
-          <Text variant="title" isTabular>
+          <AmountText variant="title">
             {formatMoney(payment.amountMinor, payment.currency)}
-          </Text>
+          </AmountText>
         </View>
-        <View className="flex-row items-center gap-1">
-          <Avatar {...describeMember(payment.sender).avatar} size={32} />
-          <Icon icon={ArrowRight} size={16} color="foreground-subtle" />
-          <Avatar {...describeMember(payment.recipient).avatar} size={32} />
-        </View>
+        {!isLargeText && (
+          <View className="flex-row items-center gap-1">
+            <Avatar {...describeMember(payment.sender).avatar} size={32} />
+            <Icon icon={ArrowRight} size={16} color="foreground-subtle" />
+            <Avatar {...describeMember(payment.recipient).avatar} size={32} />
+          </View>
+        )}
       </View>
       {status && (
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

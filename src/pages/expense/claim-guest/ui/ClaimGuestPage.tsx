@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   hasErrorCode,
@@ -22,6 +23,16 @@ import {
 } from '@/shared/ui';
 
 import { ClaimSummary } from './ClaimSummary';
+
+function ClaimSkeleton(): ReactNode {
+  return (
+    <View className="gap-4">
+      <Skeleton shape="card" height={176} />
+      <Skeleton width={220} height={30} />
+      <Skeleton shape="card" height={80} />
+    </View>
+  );
+}
 
 export function ClaimGuestPage({ route, navigation }: PageProps<'ClaimGuest'>): ReactNode {
   const { t } = useTranslation('expense');
@@ -60,7 +71,17 @@ export function ClaimGuestPage({ route, navigation }: PageProps<'ClaimGuest'>): 
           message={t('claim.usedMessage')}
         />
       ) : (
-        <QueryState query={query} skeleton={<Skeleton shape="card" height={176} />}>
+        <QueryState
+          query={query}
+          skeleton={<ClaimSkeleton />}
+          notFound={
+            <EmptyState
+              illustration="expiredInvite"
+              title={t('claim.unknownTitle')}
+              message={t('claim.unknownMessage')}
+            />
+          }
+        >
           {(preview) => <ClaimSummary preview={preview} />}
         </QueryState>
       )}

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   confirmSettledChange,
@@ -22,6 +23,7 @@ import {
   OfflineBanner,
   QueryState,
   Screen,
+  Skeleton,
 } from '@/shared/ui';
 
 import { enqueueDelete, enqueueRestore } from '../model/change-deletion';
@@ -31,6 +33,18 @@ import { ExpenseSummary } from './ExpenseSummary';
 function canEditExpense(event: Event, expense: LocalExpense, userId: string): boolean {
   const { authorId = userId, payerId } = expense;
   return [authorId, payerId].includes(userId) || event.permissions.includes('moderateContent');
+}
+
+function DetailSkeleton(): ReactNode {
+  return (
+    <View className="gap-4">
+      <Skeleton shape="card" width={56} height={56} className="self-center" />
+      <Skeleton width={120} height={18} className="self-center" />
+      <Skeleton width={160} height={36} className="self-center" />
+      <Skeleton shape="card" height={62} />
+      <ListSkeleton rowCount={4} leadingShape="circle" />
+    </View>
+  );
 }
 
 export function ExpenseDetailPage({ route, navigation }: PageProps<'ExpenseDetail'>): ReactNode {
@@ -87,7 +101,7 @@ export function ExpenseDetailPage({ route, navigation }: PageProps<'ExpenseDetai
       footer={renderFooter()}
     >
       <OfflineBanner />
-      <QueryState query={query} skeleton={<ListSkeleton leadingShape="circle" />}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(data) => (
           <ExpenseSummary
             expense={data.expense}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  AmountText,
   CATEGORY_ICONS,
   formatPaidBy,
   ReceiptThumbnail,
@@ -36,9 +37,9 @@ function ExpenseHeading({ expense }: { expense: LocalExpense }): ReactNode {
       <Text role="heading" variant="section" className="pt-2 text-center">
         {expense.title}
       </Text>
-      <Text variant="hero" isTabular className="text-center">
+      <AmountText variant="hero" className="text-center">
         {formatMoney(expense.amountMinor, expense.currency)}
-      </Text>
+      </AmountText>
       {originalAmountMinor && originalCurrency ? (
         <Text variant="label" weight="medium" className="text-center">
           {t('detail.original', { amount: formatMoney(originalAmountMinor, originalCurrency) })}
@@ -97,11 +98,7 @@ export function ExpenseSummary({ expense, participants, canEdit }: ExpenseSummar
             leading={<Avatar {...getMember(userId).avatar} size={36} />}
             title={getMember(userId).name}
             subtitle={shareCount ? t('detail.shareCount', { count: shareCount }) : undefined}
-            trailing={
-              <Text weight="semibold" isTabular className="max-w-[50%]">
-                {formatMoney(amountMinor, expense.currency)}
-              </Text>
-            }
+            detail={<AmountText>{formatMoney(amountMinor, expense.currency)}</AmountText>}
           />
         ))}
       </View>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { formatSchedule, invalidateLedger, useRecurrences } from '@/entities/expense';
 import { useStopRecurrence } from '@/shared/api';
 import { getErrorMessage } from '@/shared/i18n';
-import { Button, confirmAction, ListRow, showToast } from '@/shared/ui';
+import { Banner, Button, confirmAction, ListRow, showToast } from '@/shared/ui';
 
 interface RecurrenceRowProps {
   eventId: string;
@@ -24,6 +24,9 @@ export function RecurrenceRow({ eventId, recurrenceId, canStop }: RecurrenceRowP
     },
   });
   if (!recurrence) return null;
+  if (recurrence.stopReason === 'participantRemoved') {
+    return <Banner tone="warning" message={t('repeat.addAgain')} className="mb-3" />;
+  }
 
   async function stopRecurrence(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -39,7 +42,7 @@ export function RecurrenceRow({ eventId, recurrenceId, canStop }: RecurrenceRowP
       icon={Repeat}
       title={t('repeat.active')}
       subtitle={formatSchedule(recurrence)}
-      trailing={
+      detail={
         canStop && (
           <Button
             size="small"

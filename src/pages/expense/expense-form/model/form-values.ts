@@ -58,12 +58,19 @@ export function createFormValues(
   };
 }
 
-/** Lists the active participants, and the removed ones whom the expense already names. */
+/**
+ * Lists the active participants and everyone whom the expense already names. An unsent expense can
+ * name a guest who was claimed since and is not in `participants`; the server reassigns that split.
+ */
 function listSplitInputs(participants: Participant[], expense: LocalExpense): SplitInput[] {
   const splitsByUserId = new Map(expense.splits.map((split) => [split.userId, split]));
-  return participants.flatMap(({ userId, status }) => {
+  const namedUserIds = new Set([...splitsByUserId.keys(), expense.payerId]);
+  const participantIds = participants
+    .filter(({ userId, status }) => status === 'active' || namedUserIds.has(userId))
+    .map(({ userId }) => userId);
+
+  return [...new Set([...participantIds, ...namedUserIds])].map((userId) => {
     const split = splitsByUserId.get(userId);
-    if (!split && status !== 'active' && userId !== expense.payerId) return [];
     return {
       userId,
       isIncluded: split !== undefined && split.shareCount !== 0,

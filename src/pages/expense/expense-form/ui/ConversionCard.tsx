@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatAmountInput } from '@/shared/lib/money';
-import { Card, SwitchRow, Text, TextField } from '@/shared/ui';
+import { Card, SwitchRow, Text, TextField, useIsLargeText } from '@/shared/ui';
 
 import { calculateLedgerAmount, getRateText } from '../model/conversion';
 import { useExpenseField, useExpenseForm } from '../model/form-context';
@@ -12,12 +12,14 @@ import { useExpenseField, useExpenseForm } from '../model/form-context';
 /** Renders nothing while the expense is in the event's currency. */
 export function ConversionCard(): ReactNode {
   const { t } = useTranslation('expense');
+  const isLargeText = useIsLargeText();
   const { control } = useExpenseForm();
   const [amountText, currency] = useWatch({ control, name: ['amountText', 'currency'] });
   const { value: conversion, onChange, errorMessage } = useExpenseField('conversion');
   const { isEnabled, targetCurrency, source } = conversion;
   if (currency === targetCurrency) return null;
 
+  const fieldClassName = isLargeText ? '' : 'flex-1';
   const values = { amountText, currency, conversion };
   const { amountMinor } = calculateLedgerAmount(values);
   const derivedAmountText = amountMinor > 0 ? formatAmountInput(amountMinor, targetCurrency) : '';
@@ -32,20 +34,20 @@ export function ConversionCard(): ReactNode {
       />
       {isEnabled && (
         <View className="gap-1.5 pb-3.5">
-          <View className="flex-row items-end gap-2.5">
+          <View className={isLargeText ? 'gap-2.5' : 'flex-row items-end gap-2.5'}>
             <TextField
               label={t('conversion.rate', { currency, targetCurrency })}
               inputMode="decimal"
               value={getRateText(values)}
               onChangeText={(text) => onChange({ ...conversion, source: 'rate', text })}
-              className="flex-1"
+              className={fieldClassName}
             />
             <TextField
               label={t('conversion.charged', { currency: targetCurrency })}
               inputMode="decimal"
               value={source === 'chargedAmount' ? conversion.text : derivedAmountText}
               onChangeText={(text) => onChange({ ...conversion, source: 'chargedAmount', text })}
-              className="flex-1"
+              className={fieldClassName}
             />
           </View>
           {errorMessage ? (

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { confirmSettledChange, useMemberLookup, type LocalExpense } from '@/entities/expense';
 import { useGetBalances, type Event, type ExpenseInput, type Participant } from '@/shared/api';
 import { getErrorMessage } from '@/shared/i18n';
+import { formatDate, getToday } from '@/shared/lib/dates';
 import { triggerHaptic } from '@/shared/lib/haptics';
 import { useDiscardGuard } from '@/shared/navigation';
 import { useCurrentUserId } from '@/shared/session';
@@ -21,6 +22,7 @@ import {
   IconButton,
   OfflineBanner,
   Screen,
+  showToast,
 } from '@/shared/ui';
 
 import { convertToFormValues, createFormValues } from '../model/form-values';
@@ -60,8 +62,12 @@ export function ExpenseForm({ event, participants, original }: ExpenseFormProps)
 
   const saveMutation = useMutation({
     mutationFn: saveExpense,
-    onSuccess() {
+    onSuccess(_result, { expense: { date } }) {
       triggerHaptic('success');
+      // The list is ordered by date, so an earlier expense can be out of view.
+      if (!original && date < getToday()) {
+        showToast(t('form.addedOn', { date: formatDate(date) }), { tone: 'success' });
+      }
       disableGuard();
       navigation.goBack();
     },

@@ -22,7 +22,7 @@ function PayerButton({ getMember }: { getMember: MemberLookup }): ReactNode {
     <>
       <Touchable
         onPress={() => setIsSheetOpen(true)}
-        className="min-h-11 flex-1 flex-row items-center"
+        className="min-h-11 max-w-full grow flex-row items-center"
       >
         <Avatar {...payer.avatar} />
         <Text weight="semibold" className="ml-3 mr-1 shrink">
@@ -75,7 +75,7 @@ function DateChip(): ReactNode {
 
 export function PayerAndDateRow({ getMember }: { getMember: MemberLookup }): ReactNode {
   return (
-    <View className="flex-row items-center gap-2 py-2">
+    <View className="flex-row flex-wrap items-center gap-2 py-2">
       <PayerButton getMember={getMember} />
       <DateChip />
     </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { CATEGORY_ICONS } from '@/entities/expense';
 import { ExpenseCategory, requestSchemas } from '@/shared/api';
-import { IconTile, OptionSheet, Text, TextInput, Touchable } from '@/shared/ui';
+import { FontScaleLimit, IconTile, OptionSheet, Text, TextInput, Touchable } from '@/shared/ui';
 
 import { useExpenseField } from '../model/form-context';
 import { suggestCategory } from '../model/suggest-category';
@@ -27,17 +27,19 @@ export function TitleRow(): ReactNode {
         <IconTile icon={CATEGORY_ICONS[category]} />
       </Touchable>
       <View className="flex-1">
-        <TextInput
-          ref={titleRef}
-          aria-label={t('form.title')}
-          placeholder={t('form.titlePlaceholder')}
-          weight="semibold"
-          enterKeyHint="done"
-          maxLength={requestSchemas.createExpenseBodyTitleMax}
-          value={title.value}
-          onChangeText={title.onChange}
-          className="z-10 -mb-3 min-h-11 p-0"
-        />
+        <FontScaleLimit>
+          <TextInput
+            ref={titleRef}
+            aria-label={t('form.title')}
+            placeholder={t('form.titlePlaceholder')}
+            weight="semibold"
+            enterKeyHint="done"
+            maxLength={requestSchemas.createExpenseBodyTitleMax}
+            value={title.value}
+            onChangeText={title.onChange}
+            className="z-10 -mb-3 min-h-11 p-0"
+          />
+        </FontScaleLimit>
         {title.errorMessage ? (
           <Text role="alert" variant="label" color="danger">
             {title.errorMessage}

@@ -1,11 +1,12 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import type { Member } from '@/entities/expense';
+import { AmountText, type Member } from '@/entities/expense';
 import { requestSchemas, type SplitMode } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
 import { formatAmountInput, formatMoney, parseAmount } from '@/shared/lib/money';
-import { Avatar, Checkbox, ListRow, Stepper, Text, TextInput } from '@/shared/ui';
+import { Avatar, Checkbox, ListRow, Stepper, Text, TextInput, useIsLargeText } from '@/shared/ui';
 
 import type { SplitInput } from '../model/form-values';
 
@@ -33,6 +34,7 @@ function EqualSplitRow({
   onChange,
 }: SplitRowProps): ReactNode {
   const { t } = useTranslation('expense');
+  const isLargeText = useIsLargeText();
   const share = formatShare(shareMinor, currency);
 
   return (
@@ -42,44 +44,49 @@ function EqualSplitRow({
       onChange={(isIncluded) => onChange({ isIncluded })}
       className="py-2.5"
     >
-      <Avatar {...member.avatar} size={AVATAR_SIZE} />
-      <Text weight="semibold" className="flex-1">
-        {member.name}
-      </Text>
-      {input.isIncluded ? (
-        <Text weight="semibold" isTabular color={shareMinor ? 'foreground' : 'foreground-muted'}>
-          {share}
+      {!isLargeText && <Avatar {...member.avatar} size={AVATAR_SIZE} />}
+      <View
+        className={isLargeText ? 'flex-1' : 'flex-1 flex-row items-center justify-between gap-3'}
+      >
+        <Text weight="semibold" className="shrink">
+          {member.name}
         </Text>
-      ) : (
-        <Text variant="label" color="foreground-muted">
-          {share}
-        </Text>
-      )}
+        {input.isIncluded ? (
+          <AmountText color={shareMinor ? 'foreground' : 'foreground-muted'}>{share}</AmountText>
+        ) : (
+          <Text variant="label" color="foreground-muted">
+            {share}
+          </Text>
+        )}
+      </View>
     </Checkbox>
   );
 }
 
 function ExactSplitRow({ member, input, currency, onChange }: SplitRowProps): ReactNode {
   const { t } = useTranslation('expense');
+  const isLargeText = useIsLargeText();
   const { error } = parseAmount(input.amountText, currency);
   const isInvalid = error !== undefined && error.code !== 'amount_empty';
+  const amountField = (
+    <TextInput
+      aria-label={t('split.amountFor', { name: member.name })}
+      inputMode="decimal"
+      weight="semibold"
+      placeholder={formatAmountInput(0, currency)}
+      value={input.amountText}
+      onChangeText={(amountText) => onChange({ amountText })}
+      className={`min-h-11 rounded-control border bg-card px-3 py-0 ${isLargeText ? 'w-full' : '-my-1 w-2/5'} ${isInvalid ? 'border-danger' : 'border-border-strong'}`}
+      style={{ textAlign: 'right' }}
+    />
+  );
 
   return (
     <ListRow
       leading={<Avatar {...member.avatar} size={AVATAR_SIZE} />}
       title={member.name}
-      trailing={
-        <TextInput
-          aria-label={t('split.amountFor', { name: member.name })}
-          inputMode="decimal"
-          weight="semibold"
-          placeholder={formatAmountInput(0, currency)}
-          value={input.amountText}
-          onChangeText={(amountText) => onChange({ amountText })}
-          className={`-my-1 min-h-11 w-2/5 rounded-control border bg-card px-3 py-0 ${isInvalid ? 'border-danger' : 'border-border-strong'}`}
-          style={{ textAlign: 'right' }}
-        />
-      }
+      detail={isLargeText && amountField}
+      trailing={!isLargeText && amountField}
     />
   );
 }
@@ -98,7 +105,7 @@ function SharesSplitRow({
       leading={<Avatar {...member.avatar} size={AVATAR_SIZE} />}
       title={member.name}
       subtitle={formatShare(shareMinor, currency)}
-      trailing={
+      detail={
         <Stepper
           label={t('split.sharesFor', { name: member.name })}
           value={input.isIncluded ? input.shareCount : 0}

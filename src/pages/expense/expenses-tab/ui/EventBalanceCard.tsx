@@ -7,11 +7,12 @@ import { View } from 'react-native';
 import { EventCover } from '@/entities/event';
 import { formatBalance, getBalanceColor } from '@/entities/expense';
 import type { MyEventBalance } from '@/shared/api';
-import { Card, Icon, Text } from '@/shared/ui';
+import { Card, Icon, Text, useIsLargeText } from '@/shared/ui';
 
 export function EventBalanceCard({ item }: { item: MyEventBalance }): ReactNode {
   const { t } = useTranslation('expense');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { eventId, title, type, isRemoved, balances } = item;
   const openBalances = balances.filter((balance) => balance.amountMinor !== 0);
 
@@ -28,7 +29,9 @@ export function EventBalanceCard({ item }: { item: MyEventBalance }): ReactNode 
       onPress={() => navigation.navigate(isRemoved ? 'SettleUp' : 'Expenses', { eventId })}
       className="mb-2.5 flex-row items-center gap-3 p-2.5"
     >
-      <EventCover event={{ id: eventId, type }} className="h-16 w-16 rounded-control" />
+      {!isLargeText && (
+        <EventCover event={{ id: eventId, type }} className="h-16 w-16 rounded-control" />
+      )}
       <View className="flex-1 gap-0.5">
         <Text weight="semibold">{title}</Text>
         {openBalances.map((balance) => (

@@ -3,9 +3,13 @@ import { getDevice } from '@/shared/device';
 import { getErrorMessage, i18n } from '@/shared/i18n';
 import { showToast } from '@/shared/ui';
 
+const EXPORT_TIMEOUT_MS = 120_000;
+
 export async function shareExport(event: Event): Promise<void> {
   try {
-    const csv = String(await exportExpenses(event.id, { responseType: 'text' }));
+    const csv = String(
+      await exportExpenses(event.id, { responseType: 'text', timeout: EXPORT_TIMEOUT_MS }),
+    );
     await getDevice().sharing.shareTextFile({
       fileName: i18n.t('expense:export.fileName', { title: event.title }),
       mimeType: 'text/csv',

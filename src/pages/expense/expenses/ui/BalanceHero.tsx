@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatBalance, HeroAmount } from '@/entities/expense';
+import { formatBalance, HeroAmount, useSettlements } from '@/entities/expense';
 import { formatMoney } from '@/shared/lib/money';
 import { useCurrentUserId } from '@/shared/session';
 import { Button, Card, Icon, Text } from '@/shared/ui';
@@ -18,10 +18,26 @@ interface BalanceHeroProps {
   unsentCount: number;
 }
 
+/** Names something that the balances do not count yet. */
+function PendingNote({ text }: { text: string }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1.5 pt-1">
+      <Icon icon={Clock} size={14} color="on-hero-muted" />
+      <Text variant="label" color="on-hero-muted" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 export function BalanceHero({ eventId, groups, unsentCount }: BalanceHeroProps): ReactNode {
   const { t } = useTranslation('expense');
   const navigation = useNavigation();
   const currentUserId = useCurrentUserId();
+  const { data: settlements = [] } = useSettlements(eventId);
+  const unconfirmedCount = settlements.filter(
+    ({ status, fromId, toId }) => status === 'paid' && [fromId, toId].includes(currentUserId),
+  ).length;
 
   const openBalances = groups
     .flatMap((group) => group.balances)
@@ -44,7 +60,7 @@ export function BalanceHero({ eventId, groups, unsentCount }: BalanceHeroProps):
         ) : (
           <HeroAmount label={t('balance.yours')} amounts={[t('balance.settled')]} />
         )}
-        {openBalances.length > 0 && (
+        {(openBalances.length > 0 || unconfirmedCount > 0) && (
           <Button
             variant="onHero"
             size="small"
@@ -62,14 +78,10 @@ export function BalanceHero({ eventId, groups, unsentCount }: BalanceHeroProps):
       <Text variant="label" color="on-hero-muted" isTabular>
         {t('list.groupTotal', { amount: groupTotal })}
       </Text>
-      {unsentCount > 0 && (
-        <View className="flex-row items-center gap-1.5 pt-1">
-          <Icon icon={Clock} size={14} color="on-hero-muted" />
-          <Text variant="label" color="on-hero-muted" className="flex-1">
-            {t('list.unsentCount', { count: unsentCount })}
-          </Text>
-        </View>
+      {unconfirmedCount > 0 && (
+        <PendingNote text={t('list.unconfirmedCount', { count: unconfirmedCount })} />
       )}
+      {unsentCount > 0 && <PendingNote text={t('list.unsentCount', { count: unsentCount })} />}
     </Card>
   );
 }

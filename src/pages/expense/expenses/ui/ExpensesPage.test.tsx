@@ -99,6 +99,33 @@ describe('Expenses', () => {
     expect(screen.queryByText('Not saved')).not.toBeOnTheScreen();
   });
 
+  it("keeps a claimed guest's share when a rejected expense is fixed", async () => {
+    const { event, mira, jonas, expense, path } = await createTestLedger();
+    const guest = { id: randomUUID(), displayName: 'Oma' };
+    await mira.api.post(`/events/${event.id}/guests`, guest);
+    const { url } = await mira.api.get(`/events/${event.id}/guests/${guest.id}/claim-link`);
+    await jonas.api.post(`/claims/${url.split('/claim/')[1]}/accept`);
+    await renderApp({ user: mira, path });
+    await screen.findByText('Group total €90.00');
+    const splits = [mira, guest].map(({ id }) => ({ userId: id, amountMinor: 4500 }));
+    await enqueueInvalidExpense({ ...expense, splits });
+
+    await pressButton('Review');
+    await pressButton('Edit and send again');
+    await pressButton('Save expense');
+
+    expect(await screen.findByText('−€75.00')).toBeOnTheScreen();
+  });
+
+  it('says that the balance does not count an unconfirmed payment', async () => {
+    const { event, mira, jonas, path } = await createTestLedger();
+    await createTestPayment(event, jonas, mira);
+
+    await renderApp({ user: jonas, path });
+
+    expect(await screen.findByText("1 payment isn't confirmed yet")).toBeOnTheScreen();
+  });
+
   it('searches the cached expenses while offline', async () => {
     const { event, mira, path } = await createTestLedger();
     await createTestExpense(event, mira, { [mira.id]: 1800 }, { title: 'Fuel' });
@@ -128,10 +155,21 @@ describe('Expenses', () => {
     await renderApp({ user: mira, path });
 
     await pressButton('More options');
-    await pressButton('Spending by category');
+    await pressButton('Spending');
 
     expect(await screen.findByText('Food and drink')).toBeOnTheScreen();
-    expect(screen.getByText('1 expense · 100%')).toBeOnTheScreen();
+    expect(screen.getByText('100%')).toBeOnTheScreen();
+  });
+
+  it("shows the user's share of one month's spending", async () => {
+    const { event, mira } = await createTestLedger({ date: '2026-06-30' });
+    await createTestExpense(event, mira, { [mira.id]: 1800 }, { date: '2026-07-01' });
+    await renderApp({ user: mira, path: `/events/${event.id}/spending` });
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'June 2026, €90.00' }));
+    fireEvent.press(screen.getByRole('radio', { name: 'Your share' }));
+
+    expect(screen.getAllByText('€30.00')).toHaveLength(2);
   });
 
   it('shares the export as a CSV file with one byte order mark', async () => {

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EventLedgerSync } from '@/entities/expense';
 import { useParticipants } from '@/entities/participant';
 import { hasErrorStatus, useGetEvent } from '@/shared/api';
 import { combineQueries } from '@/shared/lib/combine-queries';
@@ -62,6 +63,7 @@ export function ExpensesPage({ route, navigation }: PageProps<'Expenses'>): Reac
       header={<Header title={t('title')} subtitle={event?.title} actions={actions} />}
       footer={footer}
     >
+      {event && <EventLedgerSync eventId={eventId} />}
       <OfflineBanner className="mx-4 mb-2" />
       <QueryState query={query} skeleton={<ExpensesSkeleton />}>
         {(data) => (isSearching ? <ExpenseSearch {...data} /> : <LedgerOverview {...data} />)}

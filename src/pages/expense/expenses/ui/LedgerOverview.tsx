@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useMemberLookup } from '@/entities/expense';
 import { ExpenseList, useExpenseList } from '@/features/browse-expenses';
 import { useGetBalances, type Event, type Participant } from '@/shared/api';
 import { combineQueries } from '@/shared/lib/combine-queries';
 import { useCurrentUserId } from '@/shared/session';
-import { EmptyState, QueryState } from '@/shared/ui';
+import { QueryState } from '@/shared/ui';
 
 import { groupBalances } from '../model/group-balances';
 import { BalanceHero } from './BalanceHero';
 import { BalancesSection } from './BalancesSection';
+import { EmptyLedger } from './EmptyLedger';
 import { ExpensesSkeleton } from './ExpensesSkeleton';
 
 interface LedgerOverviewProps {
@@ -19,7 +19,6 @@ interface LedgerOverviewProps {
 }
 
 export function LedgerOverview({ event, participants }: LedgerOverviewProps): ReactNode {
-  const { t } = useTranslation('expense');
   const currentUserId = useCurrentUserId();
   const getMember = useMemberLookup(participants);
   const list = useExpenseList(event.id);
@@ -39,13 +38,7 @@ export function LedgerOverview({ event, participants }: LedgerOverviewProps): Re
       getMember={getMember}
       subjectId={currentUserId}
       header={groups.length > 0 ? header : undefined}
-      emptyState={
-        <EmptyState
-          illustration="expenses"
-          title={t('list.emptyTitle')}
-          message={t('list.emptyMessage')}
-        />
-      }
+      emptyState={<EmptyLedger event={event} />}
     />
   );
 

@@ -27,6 +27,7 @@ import {
   showToast,
 } from '@/shared/ui';
 
+import { describeImportResult } from '../model/describe-import-result';
 import { importFile, type PreviewedFile } from '../model/import-requests';
 import { assignColumn, suggestMapping } from '../model/member-mapping';
 import { MemberMatchRow } from './MemberMatchRow';
@@ -53,10 +54,10 @@ export function ImportReview({
   const { mutate, isPending, error } = useMutation({
     mutationFn: () =>
       importFile(eventId, file, { members: mapping.join(), dateOrder: dateOrder || undefined }),
-    onSuccess({ importedRowCount }) {
+    onSuccess(result) {
       void invalidateLedger(eventId);
       void invalidateQueries(getListParticipantsQueryKey(eventId));
-      showToast(t('import.done', { count: importedRowCount }), { tone: 'success' });
+      showToast(describeImportResult(result), { tone: 'success' });
     },
   });
   const countTexts = [
@@ -84,7 +85,7 @@ export function ImportReview({
           icon={FileSpreadsheet}
           title={file.fileName}
           subtitle={countTexts.join(' · ')}
-          trailing={
+          detail={
             <Button
               size="small"
               variant="secondary"

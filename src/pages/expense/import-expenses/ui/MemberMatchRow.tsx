@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { describeMember, getBalanceColor, MemberSheet } from '@/entities/expense';
 import type { ImportBalance, Participant } from '@/shared/api';
 import { formatSignedMoney } from '@/shared/lib/money';
-import { Avatar, Chip, IconTile, Text } from '@/shared/ui';
+import { Avatar, Chip, IconTile, Text, useIsLargeText } from '@/shared/ui';
 
 import { NEW_GUEST } from '../model/member-mapping';
 
@@ -29,12 +29,13 @@ export function MemberMatchRow({
 }: MemberMatchRowProps): ReactNode {
   const { t } = useTranslation('expense');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const members = participants.map(describeMember);
   const member = members.find(({ userId }) => userId === value);
   const label = member?.name ?? t('import.newGuest');
 
   return (
-    <View className="flex-row items-center gap-3 py-2">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2">
       {member ? <Avatar {...member.avatar} /> : <IconTile icon={UserPlus} tone="neutral" />}
       <View accessible className="flex-1">
         <Text weight="semibold">{name}</Text>
@@ -50,7 +51,7 @@ export function MemberMatchRow({
           </Text>
         ))}
       </View>
-      <View className="max-w-[45%]">
+      <View className={isLargeText ? 'w-full items-start' : 'max-w-[45%]'}>
         <Chip
           label={label}
           aria-label={t('import.match', { name, member: label })}

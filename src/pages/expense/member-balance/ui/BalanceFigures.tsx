@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getBalanceColor } from '@/entities/expense';
+import { AmountText, getBalanceColor } from '@/entities/expense';
 import type { Balance } from '@/shared/api';
 import { formatSignedMoney } from '@/shared/lib/money';
 import { Card, Divider, Text } from '@/shared/ui';
@@ -24,17 +24,17 @@ export function BalanceFigures({ balance }: { balance: Balance }): ReactNode {
       {terms.map(([name, amountMinor]) => (
         <View key={name} accessible className={ROW_CLASS_NAME}>
           <Text color="foreground-muted">{t(`memberBalance.${name}`)}</Text>
-          <Text weight="medium" isTabular>
+          <AmountText weight="medium">
             {formatSignedMoney(amountMinor, balance.currency)}
-          </Text>
+          </AmountText>
         </View>
       ))}
       <Divider />
       <View accessible className={ROW_CLASS_NAME}>
         <Text weight="semibold">{t('memberBalance.total', { currency: balance.currency })}</Text>
-        <Text variant="title" color={getBalanceColor(balance.amountMinor)} isTabular>
+        <AmountText variant="title" color={getBalanceColor(balance.amountMinor)}>
           {formatSignedMoney(balance.amountMinor, balance.currency)}
-        </Text>
+        </AmountText>
       </View>
     </Card>
   );

@@ -6,7 +6,15 @@ import { ReceiptImage } from '@/entities/expense';
 import { ZoomableView } from '@/entities/media';
 import { formatAmountInput } from '@/shared/lib/money';
 import type { LocalImage } from '@/shared/media-files';
-import { BottomBar, Button, DateTimeField, Header, Screen, TextField } from '@/shared/ui';
+import {
+  BottomBar,
+  Button,
+  DateTimeField,
+  Header,
+  Screen,
+  TextField,
+  useIsLargeText,
+} from '@/shared/ui';
 
 import { useReceiptScan } from '../model/use-receipt-scan';
 import { ScanStatus } from './ScanStatus';
@@ -27,6 +35,7 @@ export function ReceiptReview({
   onConfirm,
 }: ReceiptReviewProps): ReactNode {
   const { t } = useTranslation(['expense', 'common']);
+  const isLargeText = useIsLargeText();
   const scanQuery = useReceiptScan(image, currency);
   const [typedAmountText, setTypedAmountText] = useState<string>();
   const [pickedDate, setPickedDate] = useState<string>();
@@ -39,7 +48,8 @@ export function ReceiptReview({
   return (
     <Screen
       header={<Header variant="close" title={t('receipt.reviewTitle')} />}
-      contentClassName="gap-3 px-4 pb-4"
+      isScrollable={isLargeText}
+      contentClassName={isLargeText ? undefined : 'gap-3 px-4 pb-4'}
       footer={
         <BottomBar className="flex-row">
           <Button
@@ -56,27 +66,29 @@ export function ReceiptReview({
         </BottomBar>
       }
     >
-      <View className="flex-1 overflow-hidden rounded-card bg-surface">
+      <View
+        className={`overflow-hidden rounded-card bg-surface ${isLargeText ? 'h-56' : 'flex-1'}`}
+      >
         <ZoomableView>
           <ReceiptImage fileName={image.fileName} contentFit="contain" allowDownscaling={false} />
         </ZoomableView>
       </View>
       <ScanStatus query={scanQuery} />
-      <View className="flex-row gap-2.5">
+      <View className={isLargeText ? 'gap-2.5' : 'flex-row gap-2.5'}>
         <TextField
           label={t('receipt.total', { currency })}
           inputMode="decimal"
           placeholder={formatAmountInput(0, currency)}
           value={amountText}
           onChangeText={setTypedAmountText}
-          className="flex-[2]"
+          className={isLargeText ? '' : 'flex-[2]'}
         />
         <DateTimeField
           mode="date"
           label={t('form.date')}
           value={date ?? null}
           onChange={setPickedDate}
-          className="flex-[3]"
+          className={isLargeText ? '' : 'flex-[3]'}
         />
       </View>
     </Screen>

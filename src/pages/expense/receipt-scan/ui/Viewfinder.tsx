@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { getDevice, type CameraSession } from '@/shared/device';
 import { importImage, type LocalImage } from '@/shared/media-files';
-import { IconButton, Spinner, Text, Touchable } from '@/shared/ui';
+import { FontScaleLimit, IconButton, Spinner, Text, Touchable } from '@/shared/ui';
 
 const CORNER_CLASS_NAMES = [
   'left-0 top-0 rounded-tl-card border-l-[3px] border-t-[3px]',
@@ -30,7 +30,7 @@ export function Viewfinder({ isBusy, onCapture, onChoosePhoto }: ViewfinderProps
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   return (
-    <>
+    <FontScaleLimit>
       <View className="mx-4 flex-1 overflow-hidden rounded-sheet bg-scrim">
         <Preview isTorchOn={isTorchOn} onReady={setSession} onError={() => setHasFailed(true)} />
         <View className="mx-9 mb-4 mt-7 flex-1">
@@ -75,6 +75,6 @@ export function Viewfinder({ isBusy, onCapture, onChoosePhoto }: ViewfinderProps
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
       </View>
-    </>
+    </FontScaleLimit>
   );
 }

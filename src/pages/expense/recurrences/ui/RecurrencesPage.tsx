@@ -1,8 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CATEGORY_ICONS, formatSchedule, LedgerList, useRecurrences } from '@/entities/expense';
-import type { Recurrence } from '@/shared/api';
+import {
+  AmountText,
+  CATEGORY_ICONS,
+  formatSchedule,
+  LedgerList,
+  useRecurrences,
+} from '@/entities/expense';
+import { useGetEvent, type Recurrence } from '@/shared/api';
 import { formatMoney } from '@/shared/lib/money';
 import type { PageProps } from '@/shared/navigation';
 import {
@@ -14,12 +20,12 @@ import {
   OfflineBanner,
   QueryState,
   Screen,
-  Text,
 } from '@/shared/ui';
 
 export function RecurrencesPage({ route, navigation }: PageProps<'Recurrences'>): ReactNode {
   const { t } = useTranslation('expense');
   const { eventId } = route.params;
+  const eventQuery = useGetEvent(eventId);
   const query = useRecurrences(eventId);
 
   function renderItem({ item }: { item: Recurrence }): ReactElement {
@@ -29,18 +35,14 @@ export function RecurrencesPage({ route, navigation }: PageProps<'Recurrences'>)
         icon={CATEGORY_ICONS[category]}
         title={title}
         subtitle={formatSchedule(item)}
-        trailing={
-          <Text weight="semibold" isTabular className="max-w-[45%]">
-            {formatMoney(amountMinor, currency)}
-          </Text>
-        }
+        detail={<AmountText>{formatMoney(amountMinor, currency)}</AmountText>}
         onPress={() => navigation.navigate('ExpenseDetail', { eventId, expenseId: id })}
       />
     );
   }
 
   return (
-    <Screen header={<Header title={t('repeat.listTitle')} />}>
+    <Screen header={<Header title={t('repeat.listTitle')} subtitle={eventQuery.data?.title} />}>
       <OfflineBanner className="mx-4 mb-2" />
       <QueryState query={query} skeleton={<ListSkeleton rowCount={3} className="px-4" />}>
         {(recurrences) => (

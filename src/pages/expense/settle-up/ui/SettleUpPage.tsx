@@ -1,38 +1,41 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { LedgerList } from '@/entities/expense';
+import { LedgerList, useSettlements } from '@/entities/expense';
 import { ConfirmedPaymentRow, PaymentCard } from '@/features/settle-payment';
-import {
-  getListSettlementsQueryKey,
-  listSettlements,
-  useGetSettlementPlan,
-  usePagedQuery,
-} from '@/shared/api';
+import { useGetSettlementPlan } from '@/shared/api';
 import { combineQueries } from '@/shared/lib/combine-queries';
 import type { PageProps } from '@/shared/navigation';
 import { useCurrentUserId } from '@/shared/session';
 import {
   EmptyState,
   Header,
-  ListSkeleton,
   OfflineBanner,
   QueryState,
   Screen,
   SectionHeader,
+  Skeleton,
 } from '@/shared/ui';
 
 import { buildListItems, type ListItem } from '../model/list-items';
+
+function PaymentsSkeleton(): ReactNode {
+  return (
+    <View className="gap-2.5 px-4">
+      <Skeleton width={128} height={18} className="mb-1 mt-3" />
+      <Skeleton shape="card" height={128} />
+      <Skeleton shape="card" height={128} />
+    </View>
+  );
+}
 
 export function SettleUpPage({ route }: PageProps<'SettleUp'>): ReactNode {
   const { t } = useTranslation('expense');
   const { eventId } = route.params;
   const currentUserId = useCurrentUserId();
   const planQuery = useGetSettlementPlan(eventId);
-  const settlementsQuery = usePagedQuery({
-    queryKey: getListSettlementsQueryKey(eventId),
-    fetchPage: (cursor, signal) => listSettlements(eventId, { cursor }, undefined, signal),
-  });
+  const settlementsQuery = useSettlements(eventId);
   const query = combineQueries({ plan: planQuery, settlements: settlementsQuery });
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
@@ -56,11 +59,8 @@ export function SettleUpPage({ route }: PageProps<'SettleUp'>): ReactNode {
 
   return (
     <Screen header={<Header title={t('settleUp.title')} subtitle={planQuery.data?.eventTitle} />}>
-      <OfflineBanner className="mx-4 mb-2" />
-      <QueryState
-        query={query}
-        skeleton={<ListSkeleton rowCount={3} leadingShape="circle" className="px-4" />}
-      >
+      <OfflineBanner message={t('settleUp.offline')} className="mx-4 mb-2" />
+      <QueryState query={query} skeleton={<PaymentsSkeleton />}>
         {({ plan, settlements }) => {
           const transfers = plan.transfers.map((transfer) => ({ ...transfer, eventId }));
           return (
