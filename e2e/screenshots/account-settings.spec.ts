@@ -22,14 +22,6 @@ test('settings', async ({ openPhone }) => {
   await capture('account-notifications');
   await pressButton('Back');
 
-  await pressButton('Blocked people');
-  await expect(page.getByLabel('Unblock Leo')).toBeVisible();
-  await capture('account-blocked');
-  await pressButton('Unblock Leo');
-  await expect(page.getByText('Nobody is blocked')).toBeVisible();
-  await capture('account-blocked-empty');
-  await pressButton('Back');
-
   await pressButton('Licences');
   await expect(page.getByText('GeoNames')).toBeVisible();
   await capture('account-licences');
@@ -44,6 +36,14 @@ test('settings', async ({ openPhone }) => {
   await expect(page.getByText('Hand these over first')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   await capture('account-delete-refused');
+  await pressButton('Back');
+
+  await pressButton('Blocked people');
+  await expect(page.getByLabel('Unblock Leo')).toBeVisible();
+  await capture('account-blocked');
+  await pressButton('Unblock Leo');
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  await capture('account-blocked-empty');
 });
 
 test('settings states', async ({ openPhone }) => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Illustration, type IllustrationName } from '../artwork/Illustration';
 import { Button, type ButtonAction } from '../controls/Button';
@@ -19,7 +19,7 @@ interface EmptyStateProps {
   isCompact?: boolean;
 }
 
-/** Centres itself in the free space. It does not scroll: put it in a scrollable Screen or a list. */
+/** Centres itself in the free space. At large text it scrolls if that space is too low. */
 export function EmptyState({
   illustration,
   title,
@@ -32,8 +32,8 @@ export function EmptyState({
   const isLargeText = useIsLargeText();
   const regularSize = Math.min(MAX_ILLUSTRATION_SIZE, Math.round(windowHeight / 4));
 
-  return (
-    <View className={`grow items-center justify-center ${isLargeText ? 'px-1 py-4' : 'px-4 py-6'}`}>
+  const content = (
+    <View className={`grow items-center justify-center ${isLargeText ? 'px-3 py-4' : 'px-4 py-6'}`}>
       <Illustration
         name={illustration}
         size={isCompact || isLargeText ? COMPACT_ILLUSTRATION_SIZE : regularSize}
@@ -55,5 +55,17 @@ export function EmptyState({
         )}
       </View>
     </View>
+  );
+
+  if (!isLargeText) return content;
+  return (
+    // Without a bounce, a scroll view whose content fits leaves the drag to an enclosing list.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      {content}
+    </ScrollView>
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Icon } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
+import { FontScaleLimit } from '../theme/font-scale';
 import { TextInput, type TextInputProps } from './TextInput';
 
 interface SearchFieldProps extends TextInputProps {
@@ -23,15 +24,17 @@ export function SearchField({ label, className = '', ...inputProps }: SearchFiel
       className={`min-h-11 flex-row items-center gap-2 rounded-full bg-surface pl-3.5 ${className}`}
     >
       <Icon icon={Search} size={18} color="foreground-muted" />
-      <TextInput
-        aria-label={label}
-        placeholder={label}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        {...inputProps}
-        className="flex-1 self-stretch px-0 py-2"
-      />
+      <FontScaleLimit>
+        <TextInput
+          aria-label={label}
+          placeholder={label}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          {...inputProps}
+          className="flex-1 self-stretch px-0 py-2"
+        />
+      </FontScaleLimit>
       {inputProps.value !== '' && (
         <Touchable
           aria-label={t('actions.clearSearch')}
