@@ -1,5 +1,6 @@
-import { SosBar, sosOperations, SosOverlay, startSosSync } from '@/features/manage-sos';
+import { SosBar, sosOperations, startSosSync } from '@/features/manage-sos';
 
+import { SosOverlay } from '../shell/SosOverlay';
 import type { AppModule } from './app-module';
 
 export const sosModule: AppModule = {

@@ -4,7 +4,7 @@ export {
   updateCachedMember,
   useEventLocations,
 } from './api/location-queries';
-export { calculateOffset, isDrawablePing } from './lib/geometry';
+export { calculateOffset, isAccurateFix } from './lib/geometry';
 export {
   formatAccuracy,
   formatCoordinates,

@@ -2,17 +2,19 @@ import type { MapPoint } from '@/shared/device';
 
 const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-const MAX_DRAWN_ACCURACY_M = 100;
+const MAX_TRUSTED_ACCURACY_M = 100;
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 interface Offset {
   distanceM: number;
+  /** Clockwise from north, from -180 to 180. */
+  bearingDegrees: number;
   direction: (typeof COMPASS_POINTS)[number];
 }
 
-/** Whether a ping is accurate enough to extend a trail before the server has filtered it. */
-export function isDrawablePing({ accuracyM }: { accuracyM: number }): boolean {
-  return accuracyM <= MAX_DRAWN_ACCURACY_M;
+/** Whether a position is accurate enough to use without the server's outlier filter. */
+export function isAccurateFix({ accuracyM }: { accuracyM: number }): boolean {
+  return accuracyM <= MAX_TRUSTED_ACCURACY_M;
 }
 
 /** The great-circle distance and the initial compass direction. */
@@ -24,8 +26,10 @@ export function calculateOffset(from: MapPoint, to: MapPoint): Offset {
   const east = cos(toLat) * sin(deltaLng);
   const north = cos(fromLat) * sin(toLat) - sin(fromLat) * cos(toLat) * cos(deltaLng);
   const up = sin(fromLat) * sin(toLat) + cos(fromLat) * cos(toLat) * cos(deltaLng);
+  const bearingDegrees = Math.atan2(east, north) / RADIANS_PER_DEGREE;
   return {
+    bearingDegrees,
     distanceM: EARTH_RADIUS_M * Math.atan2(Math.hypot(east, north), up),
-    direction: COMPASS_POINTS.at(Math.round(Math.atan2(east, north) / (Math.PI / 4))) ?? 'n',
+    direction: COMPASS_POINTS.at(Math.round(bearingDegrees / 45)) ?? 'n',
   };
 }

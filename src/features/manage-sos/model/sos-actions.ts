@@ -1,14 +1,15 @@
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { correctPositionTime, getServerTimeMs } from '@/entities/location';
-import type { Event, SosPosition } from '@/shared/api';
+import { getServerTimeMs } from '@/entities/location';
+import type { Event } from '@/shared/api';
 import { getDevice, type DevicePosition } from '@/shared/device';
 import { i18n } from '@/shared/i18n';
 import { outbox } from '@/shared/outbox';
 import { confirmAction, showToast } from '@/shared/ui';
 
 import { openSosSheet } from './alert-store';
+import { convertDevicePosition } from './newest-position';
 import {
   positionOperation,
   raiseOperation,
@@ -18,15 +19,6 @@ import {
 } from './operations';
 
 const CACHED_POSITION_TIMEOUT_MS = 500;
-
-function convertPosition({ lat, lng, accuracyM, timestampMs }: DevicePosition): SosPosition {
-  return {
-    lat,
-    lng,
-    accuracyM,
-    positionAt: new Date(correctPositionTime(timestampMs)).toISOString(),
-  };
-}
 
 function readCachedPosition(): Promise<DevicePosition | null> {
   const timeout = new Promise<null>((resolve) =>
@@ -40,7 +32,7 @@ async function queueFreshPosition(sosId: string): Promise<void> {
   await location.requestForegroundAccess();
   const position = await location.getCurrentPosition();
   if (position)
-    await outbox.enqueue(positionOperation, { sosId, position: convertPosition(position) });
+    await outbox.enqueue(positionOperation, { sosId, position: convertDevicePosition(position) });
 }
 
 /** The SOS waits neither for a permission prompt nor for the GPS. A fresh position follows it. */
@@ -53,7 +45,7 @@ export async function queueSos(event: Event): Promise<void> {
     at,
     eventId: event.id,
     eventTitle: event.title,
-    position: position && convertPosition(position),
+    position: position && convertDevicePosition(position),
   };
   // If the phone's storage is full, the SOS is sent without being stored.
   await outbox.enqueue(raiseOperation, sos).catch(() => sendSos(sos));

@@ -1,11 +1,13 @@
-import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import MapIcon from 'lucide-react-native/icons/map';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { openInMapsApp } from '@/entities/location';
 import { useGetEvent } from '@/shared/api';
 import { showErrorToast } from '@/shared/lib/run-request';
 import { navigationRef } from '@/shared/navigation';
@@ -37,7 +39,7 @@ export function SenderActions({ alert: { id, position } }: { alert: SosAlert }):
 }
 
 export function RecipientActions({
-  alert: { id, eventId, userId, ownResponse },
+  alert: { id, eventId, userId, displayName, position, ownResponse },
 }: {
   alert: SosAlert;
 }): ReactNode {
@@ -51,18 +53,30 @@ export function RecipientActions({
 
   return (
     <View className="gap-2">
-      {ownResponse === 'sent' && <Banner tone="primary" icon={Check} message={t('responded')} />}
       {ownResponse === 'pending' && (
         <Banner tone="warning" icon={Clock} message={t('responsePending')} />
       )}
       {!ownResponse && (
         <Button label={t('respond')} onPress={() => queueResponse(id).catch(showErrorToast)} />
       )}
-      <Button
-        variant={ownResponse ? 'primary' : 'secondary'}
-        label={t('showOnMap')}
-        onPress={showOnMap}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant={ownResponse ? 'primary' : 'secondary'}
+          icon={MapIcon}
+          label={t('showOnMap')}
+          onPress={showOnMap}
+          className="grow"
+        />
+        {position && (
+          <Button
+            variant="secondary"
+            icon={Navigation}
+            label={t('directions')}
+            onPress={() => openInMapsApp(position, displayName)}
+            className="grow"
+          />
+        )}
+      </View>
       <View>
         <Button
           variant="dangerText"

@@ -11,7 +11,7 @@ import { sendMediaOperation } from '@/features/chat-media';
 import { pingOperation, sharingOperation } from '@/features/share-location';
 import { outbox } from '@/shared/outbox';
 import { createTestEvent, listPushes, pressButton, renderApp } from '@test/support';
-import { renderLiveMap } from '@test/support/test-location';
+import { renderLiveMap, sendTestPing } from '@test/support/test-location';
 
 const HOUR_MS = 3_600_000;
 
@@ -69,6 +69,16 @@ it('offers a call and a text with the coordinates while it is not sent', async (
       `^sms:[${Platform.select({ ios: '&', android: '?' })}]body=SOS.*48.13740, 11.57550$`,
     ),
   ]);
+});
+
+it('shows the current coordinates to a sender who has walked on', async () => {
+  const { device, restart } = await raiseOfflineSos();
+  device.location.position = { ...device.location.position, lat: 48.14, timestampMs: Date.now() };
+
+  await restart('/');
+  await pressButton('SOS · Not sent yet');
+
+  expect(await screen.findByText('48.14000, 11.57550')).toBeOnTheScreen();
 });
 
 it('sends one alert with the original time when the app is reopened online 3 hours later', async () => {
@@ -178,4 +188,21 @@ it('alerts a recipient on any screen with the time at which it was raised, and t
   expect(screen.getByText('Mira needs help')).toBeOnTheScreen();
   expect(screen.getByText(`Raised ${formatRecentTime(at)} · Alps road trip`)).toBeOnTheScreen();
   expect(screen.queryByText('Mark as resolved')).not.toBeOnTheScreen();
+});
+
+it("shows a recipient the distance and direction to the sender's newest position", async () => {
+  const { event, organiser, members } = await createTestEvent();
+  await renderApp({ user: members[0] });
+  const at = new Date(Date.now() - HOUR_MS).toISOString();
+  await organiser.api.post(`/events/${event.id}/sos`, {
+    id: randomUUID(),
+    at,
+    lat: 48.1474,
+    lng: 11.5755,
+  });
+  await screen.findByText('1.1 km north');
+
+  await sendTestPing(organiser, event, { lat: 48.1354, lng: 11.5755 });
+
+  expect(await screen.findByText('220 m south')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { isDrawablePing } from '@/entities/location';
+import { isAccurateFix } from '@/entities/location';
 import type { PingInput } from '@/shared/api';
 import { useOutboxEntries } from '@/shared/outbox';
 
@@ -12,7 +12,7 @@ export function useUnsentPath(eventId: string): PingInput[] {
   return useMemo(
     () =>
       entries
-        .filter(({ payload }) => payload.eventId === eventId && isDrawablePing(payload.ping))
+        .filter(({ payload }) => payload.eventId === eventId && isAccurateFix(payload.ping))
         .map(({ payload }) => payload.ping),
     [entries, eventId],
   );

@@ -7,7 +7,7 @@ import type { Event } from '@/shared/api';
 import { getDevice } from '@/shared/device';
 import { showErrorToast } from '@/shared/lib/run-request';
 import { useOutboxEntries } from '@/shared/outbox';
-import { Banner, Switch, Text } from '@/shared/ui';
+import { Banner, FontScaleLimit, Switch, Text } from '@/shared/ui';
 
 import { sharingOperation } from '../model/operations';
 import { startSharing, stopSharing } from '../model/sharing-actions';
@@ -61,12 +61,14 @@ export function SharingSwitch({ event, isSharingOnServer }: SharingSwitchProps):
     <>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text role="heading" variant="section">
-            {isSharing ? onTitle : t('sharing.switchLabel')}
-          </Text>
-          <Text variant="label" color="foreground-muted">
-            {isSharing ? describeSharingEnd(event.endAt) : offHint}
-          </Text>
+          <FontScaleLimit>
+            <Text role="heading" variant="section">
+              {isSharing ? onTitle : t('sharing.switchLabel')}
+            </Text>
+            <Text variant="label" color="foreground-muted">
+              {isSharing ? describeSharingEnd(event.endAt) : offHint}
+            </Text>
+          </FontScaleLimit>
         </View>
         <Switch label={t('sharing.switchLabel')} value={isSharing} onChange={changeSharing} />
       </View>

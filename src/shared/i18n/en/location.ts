@@ -29,9 +29,11 @@ export const location = {
     allow: 'Allow',
     backgroundTitle: 'Keep sharing while your phone is locked?',
     backgroundIos:
-      'Choose “Always Allow” next, so your group still sees you when Wayfolk is closed. Your location is only used while sharing is on.',
+      'Choose “Always Allow” next, so your group still sees you while your phone is locked. Your location is only used while sharing is on.',
     backgroundAndroid:
       'Choose “Allow all the time” next, so your group still sees you when Wayfolk is closed. Your location is only used while sharing is on.',
+    approximate: 'Your position is only approximate. Turn on Precise Location for Wayfolk.',
+    settings: 'Settings',
     backgroundHint: 'Sharing may stop when Wayfolk is closed.',
   },
   mode: { label: 'Tracking mode', walk: 'Walk', drive: 'Drive' },
@@ -65,12 +67,14 @@ export const location = {
     altitude: '{{value}} m up',
     stopFollowing: 'Stop following',
     showAll: 'Show all {{count}}',
+    invite: 'Invite people',
     alone: 'Nobody else has joined yet. They’ll appear here when they share.',
   },
   openInMaps: 'Open in Maps',
   noMapsApp: 'No maps app is installed on this phone.',
   map: {
     showEveryone: 'Show everyone',
+    resizeSheet: 'Expand or shrink the panel',
     meetup: 'Meeting point: {{label}}',
     sharedPoint: 'Shared location',
     offline: 'You’re offline. Positions may be out of date.',

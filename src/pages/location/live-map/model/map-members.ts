@@ -1,5 +1,5 @@
 import { getMemberStatus, type MemberStatus } from '@/entities/location';
-import type { SosAlert } from '@/features/manage-sos';
+import { selectNewestPosition, type SosAlert } from '@/features/manage-sos';
 import type { MemberLocation, Participant } from '@/shared/api';
 import type { MapPoint } from '@/shared/device';
 
@@ -20,12 +20,6 @@ interface MemberSources {
   ownUserId: string;
   ownPosition: MapPoint | null;
   nowMs: number;
-}
-
-function selectNewestPoint(location?: MemberLocation, sos?: SosAlert): MapPoint | null {
-  const ping = location?.position ?? null;
-  if (!sos?.position) return ping;
-  return ping && ping.at > sos.position.positionAt ? ping : sos.position;
 }
 
 function getRank({ sos, status }: MapMember): number {
@@ -49,7 +43,9 @@ export function listMapMembers({
       const isOwn = participant.userId === ownUserId;
       const location = locationsByUserId.get(participant.userId);
       const sos = alerts.find(({ userId }) => userId === participant.userId);
-      const point = (isOwn ? ownPosition : null) ?? selectNewestPoint(location, sos);
+      const point =
+        (isOwn ? ownPosition : null) ??
+        selectNewestPosition(sos?.position ?? null, location?.position ?? null);
       return { participant, isOwn, location, sos, point, status: getMemberStatus(location, nowMs) };
     })
     .sort((first, second) => getRank(first) - getRank(second));

@@ -7,9 +7,6 @@ import type { RootStackParamList } from '@/shared/navigation';
 import type { MapMember } from './map-members';
 
 const MAX_FIT_ZOOM = 16;
-/** Fractions of the fitted height, which keep pins clear of the header and the SOS button. */
-const TOP_PADDING = 0.12;
-const BOTTOM_PADDING = 0.36;
 
 type Params = RootStackParamList['LiveMap'];
 
@@ -35,16 +32,8 @@ function parseSharedPoint(params: Params): MapPoint | undefined {
   return Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : undefined;
 }
 
-function buildFitCamera(points: MapPoint[]): MapCamera | null {
-  const [firstPoint] = points;
-  if (!firstPoint) return null;
-  const north = points.reduce((max, { lat }) => Math.max(max, lat), firstPoint.lat);
-  const south = points.reduce((min, { lat }) => Math.min(min, lat), firstPoint.lat);
-  const paddingPoints = [
-    { lat: north + (north - south) * TOP_PADDING, lng: firstPoint.lng },
-    { lat: south - (north - south) * BOTTOM_PADDING, lng: firstPoint.lng },
-  ];
-  return { kind: 'fit', points: [...points, ...paddingPoints], maxZoom: MAX_FIT_ZOOM };
+function buildFitCamera(points: MapPoint[]): MapCamera {
+  return { kind: 'fit', points, maxZoom: MAX_FIT_ZOOM };
 }
 
 function getInitialFocus(params: Params): MapFocus {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import { calculateOffset, isDrawablePing } from '@/entities/location';
+import { calculateOffset, isAccurateFix } from '@/entities/location';
 import { useUnsentPath } from '@/features/share-location';
 import { subscribeToSocket, useGetEventTrails, type LocationPing, type Trail } from '@/shared/api';
 import type { MapPoint } from '@/shared/device';
@@ -61,7 +61,7 @@ export function useTrails(eventId: string): MemberTrail[] {
   });
 
   const extendTrail = useEffectEvent((ping: LocationPing) => {
-    if (ping.eventId !== eventId || !isDrawablePing(ping)) return;
+    if (ping.eventId !== eventId || !isAccurateFix(ping)) return;
     const currentTrail = trails.find(({ userId }) => userId === ping.userId);
     if (currentTrail && ping.at <= currentTrail.endAt) return;
 

@@ -1,4 +1,6 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +17,7 @@ import type { RootStackParamList } from '@/shared/navigation';
 import { useCurrentUserId } from '@/shared/session';
 import {
   Banner,
+  Button,
   Divider,
   Header,
   IconButton,
@@ -44,7 +47,9 @@ interface LiveMapProps {
 /** The SOS button and the switch need only `event`, so they work when nothing else has loaded. */
 export function LiveMap({ event, params }: LiveMapProps): ReactNode {
   const { t } = useTranslation(['location', 'common']);
+  const navigation = useNavigation();
   const nowMs = useServerNow();
+  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const isOpen = isSharingOpen(event, nowMs);
   const isSharing = useIsSharing(event.id);
@@ -69,7 +74,7 @@ export function LiveMap({ event, params }: LiveMapProps): ReactNode {
     locations: query.data?.locations.members ?? [],
     alerts,
     ownUserId,
-    ownPosition: useOwnPosition(isOpen || alerts.length > 0),
+    ownPosition: useOwnPosition(isOpen || alerts.length > 0, isFocused),
     nowMs,
   });
   const ownLocation = members.find(({ isOwn }) => isOwn)?.location;
@@ -132,7 +137,7 @@ export function LiveMap({ event, params }: LiveMapProps): ReactNode {
           action={{ label: t('common:actions.retry'), onPress: query.refetch }}
         />
       )}
-      {isOpen && <Divider />}
+      {isOpen && !hasFailed && <Divider />}
       {!isOpen && members.some(({ sos, isOwn }) => sos && !isOwn) && (
         <MemberList
           members={members.filter(({ sos, isOwn }) => sos || isOwn)}
@@ -141,7 +146,11 @@ export function LiveMap({ event, params }: LiveMapProps): ReactNode {
         />
       )}
       {(query.data || !hasFailed) && (
-        <QueryState isCompact query={query} skeleton={<ListSkeleton rowCount={3} />}>
+        <QueryState
+          isCompact
+          query={query}
+          skeleton={<ListSkeleton rowCount={3} leadingShape="circle" leadingSize={40} />}
+        >
           {() =>
             isOpen ? (
               <MemberList members={members} focus={focus} nowMs={nowMs} />
@@ -150,6 +159,14 @@ export function LiveMap({ event, params }: LiveMapProps): ReactNode {
             )
           }
         </QueryState>
+      )}
+      {isOpen && members.length === 1 && event.status === 'published' && (
+        <Button
+          variant="soft"
+          icon={UserPlus}
+          label={t('member.invite')}
+          onPress={() => navigation.navigate('Invite', { eventId: event.id })}
+        />
       )}
       {trailMembers.some(({ isOwn }) => isOwn) && <DeleteTrailButton eventId={event.id} />}
     </MapSheetLayout>
