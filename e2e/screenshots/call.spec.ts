@@ -50,7 +50,10 @@ test('call in progress', async ({ createPhone }) => {
 test('call start', async ({ createPhone }) => {
   const { event, users } = await createGroup(['Mira', 'Jonas']);
   const phone = await createPhone({ user: users[0], permissions: ['microphone'] });
+  const releaseCall = await phone.holdRequests('GET /events/*/call');
   await phone.openApp(`/events/${event.id}/call`);
+  await captureState(phone, 'call-loading', 'Group call');
+  await releaseCall();
   await captureState(phone, 'call-empty', 'No one is on a call');
 
   const restoreRequests = await phone.holdRequests('POST /events/*/call/members');

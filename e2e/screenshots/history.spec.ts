@@ -79,18 +79,27 @@ test('history-other-states', async ({ createPhone }) => {
   const event = await createTestEvent(mira, { type: 'workshop', title: 'Pottery Saturdays' });
   const phone = await createPhone({ user: mira });
   const restore = await phone.failRequests('GET /events/*/replay');
+  const releaseReplay = await phone.holdRequests('GET /events/*/replay');
   await phone.openApp(`/events/${event.id}/replay`);
+  await captureState(phone, 'history-replay-loading', 'Replay');
+
+  await releaseReplay();
   await captureState(phone, 'history-replay-error', 'Retry');
 
   await restore();
   await pressButton(phone, 'Retry');
   await captureState(phone, 'history-replay-empty', 'Nothing to replay');
 
-  const release = await phone.holdRequests('GET /events/*/summary');
+  const restoreSummary = await phone.failRequests('GET /events/*/summary');
+  const releaseSummary = await phone.holdRequests('GET /events/*/summary');
   await pressButton(phone, 'See the summary');
   await captureState(phone, 'history-summary-loading', 'Summary');
 
-  await release();
+  await releaseSummary();
+  await captureState(phone, 'history-summary-error', 'Retry');
+
+  await restoreSummary();
+  await pressButton(phone, 'Retry');
   await expect(getVisibleText(phone, 'Photos')).toBeVisible();
   await phone.goOffline();
   await captureState(phone, 'history-summary-empty-offline', /^You’re offline/);

@@ -118,13 +118,28 @@ test('location-sos-sender', async ({ openPhone }) => {
 test('location-sos-recipient', async ({ openPhone }) => {
   const { event, mira, leo } = await createTrek();
   const phone = await openPhone({ user: mira, ...ON_THE_TRAIL });
-  await raiseTestSos(leo, event.id, { lat: 47.4368, lng: 11.2841, accuracyM: 20 });
+  await raiseTestSos(leo, event.id, { lat: 47.4312, lng: 11.2992, accuracyM: 20 });
   await captureMap(phone, 'sos-alert', 'Mark as resolved');
 
   await pressButton(phone, 'On my way');
   await expect(getVisibleText(phone, 'You’re on the way')).toBeVisible();
   await pressButton(phone, 'Show on map');
   await captureMap(phone, 'sos-map', 'Show the SOS');
+});
+
+test('location-sos-extremes', async ({ openPhone }) => {
+  const [mira, sender] = await Promise.all(
+    ['Mira', 'Maximiliane von Hohenberg-Wittgenstein'].map((name) => createTestUser(name)),
+  );
+  const title = 'The very long annual family reunion across the Karwendel with all of the cousins';
+  const event = await createTestEvent(sender, { members: [mira], title });
+  await raiseTestSos(sender, event.id);
+  const phone = await openPhone({ user: mira });
+  await expect(getVisibleText(phone, 'No position yet')).toBeVisible();
+  await phone.goOffline();
+
+  await pressButton(phone, 'On my way');
+  await captureMap(phone, 'sos-alert-extremes-offline', 'Your answer isn’t sent yet');
 });
 
 test('location-chat', async ({ openPhone }) => {
@@ -155,7 +170,11 @@ test('location-chat', async ({ openPhone }) => {
 test('location-other-states', async ({ createPhone }) => {
   const phone = await createPhone({ user: getDemoUser('leo') });
   const restore = await phone.failRequests('GET /events/*/locations');
+  const release = await phone.holdRequests('GET /events/*/locations');
   await phone.openApp(`/events/${extremes.id}/map`);
+  await captureMap(phone, 'location-map-loading', 'Share your location');
+
+  await release();
   await captureMap(phone, 'location-map-error', 'Retry');
 
   await restore();

@@ -1,4 +1,4 @@
-export type { MapCamera } from './geometry/camera';
+export { wrapLng, type MapCamera } from './geometry/camera';
 export { decodePolyline } from './geometry/polyline';
 export type { MapLine } from './views/LineLayer';
 export { MapSheetLayout } from './views/MapSheetLayout';

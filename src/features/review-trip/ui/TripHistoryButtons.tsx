@@ -12,18 +12,18 @@ export function TripHistoryButtons({ eventId }: { eventId: string }): ReactNode 
   const navigation = useNavigation();
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         icon={Play}
         label={t('replay.title')}
-        className="flex-1"
+        className="min-w-[45%] grow"
         onPress={() => navigation.navigate('Replay', { eventId })}
       />
       <Button
         variant="soft"
         icon={ChartNoAxesColumn}
         label={t('summary.title')}
-        className="flex-1"
+        className="min-w-[45%] grow"
         onPress={() => navigation.navigate('TripSummary', { eventId })}
       />
     </View>

@@ -7,7 +7,7 @@ import { formatDistance } from '../../lib/measurements';
 import { Text } from '../../ui';
 import { calculateScale } from '../geometry/camera';
 
-const MAX_SCALE_WIDTH = 64;
+const MAX_SCALE_WIDTH = 52;
 
 interface MapLegendProps {
   viewport: MapViewport;
@@ -27,12 +27,18 @@ export function MapLegend({ viewport, bottom }: MapLegendProps): ReactNode {
     >
       <View className="flex-row items-center gap-1.5 rounded-full bg-card/80 px-2 py-0.5">
         <View className="h-[5px] border-x border-b border-foreground" style={{ width }} />
-        <Text variant="micro" weight="medium" isTabular>
+        <Text variant="micro" weight="medium" isTabular allowFontScaling={false}>
           {formatDistance(distanceM)}
         </Text>
       </View>
       <View className="shrink rounded-full bg-card/80 px-2 py-0.5">
-        <Text variant="micro" weight="regular" color="foreground-muted" numberOfLines={1}>
+        <Text
+          variant="micro"
+          weight="regular"
+          color="foreground-muted"
+          numberOfLines={1}
+          allowFontScaling={false}
+        >
           {t('map.attribution')}
         </Text>
       </View>

@@ -4,16 +4,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SCREEN_MARGIN, SHADOWS } from '../../config';
-import { useThemeColors } from '../../ui';
+import { SCREEN_MARGIN } from '../../config';
 import { MapInsetsContext } from './insets-context';
+import { DEFAULT_SNAP_INDEX, MapSheetBackground, MapSheetHandle } from './map-sheet-parts';
 
 const HEADER_HEIGHT = 60;
-/** The floating header covers only the corners, so the map's content can extend into it. */
-const MAP_TOP_INSET = 28;
-const CONTROLS_HEIGHT = 72;
+/** With the camera's own margin, these keep a fitted pin clear of the header and the controls. */
+const MAP_TOP_INSET = 40;
+const CONTROLS_HEIGHT = 88;
 const COLLAPSED_SHEET_HEIGHT = 84;
-const DEFAULT_SNAP_INDEX = 1;
 
 interface MapSheetLayoutProps {
   /** A MapView. */
@@ -39,7 +38,6 @@ export function MapSheetLayout({
   sheetFraction = 0.4,
   children,
 }: MapSheetLayoutProps): ReactNode {
-  const colors = useThemeColors();
   const safeArea = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -88,14 +86,8 @@ export function MapSheetLayout({
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          backgroundStyle={{
-            ...SHADOWS.floating,
-            backgroundColor: colors.background,
-            borderRadius: 0,
-            borderTopLeftRadius: RADII.sheet,
-            borderTopRightRadius: RADII.sheet,
-          }}
-          handleIndicatorStyle={{ width: 36, backgroundColor: colors['border-strong'] }}
+          backgroundComponent={MapSheetBackground}
+          handleComponent={MapSheetHandle}
         >
           <BottomSheetScrollView
             contentContainerStyle={{ paddingBottom: bottomPadding + SCREEN_MARGIN }}

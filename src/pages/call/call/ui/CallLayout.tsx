@@ -54,7 +54,13 @@ export function CallLayout({
       </View>
       <View className="-mt-6 grow gap-4 rounded-t-sheet bg-background px-4 pt-5">
         <View className="items-center gap-0.5">
-          <Text role="heading" variant="title" numberOfLines={1} className="max-w-full">
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            className="text-center"
+          >
             {call?.eventTitle ?? event?.title ?? t('title')}
           </Text>
           {isReconnecting ? (

@@ -1,6 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { openCall, useCurrentCall } from '@/features/group-call';
 import { hasErrorStatus } from '@/shared/api';
@@ -18,6 +19,19 @@ import {
 import { CallLayout } from './CallLayout';
 import { MemberGrid } from './MemberGrid';
 
+function CallSkeleton(): ReactNode {
+  return (
+    <View className="grow items-center justify-center gap-3">
+      <Skeleton width="60%" height={24} />
+      <Skeleton width="35%" height={16} />
+      <View className="mt-4 flex-row justify-between self-stretch">
+        <Skeleton shape="card" width="48%" height={164} />
+        <Skeleton shape="card" width="48%" height={164} />
+      </View>
+    </View>
+  );
+}
+
 /** Shows the call to someone who has not joined it, as after a tap on its push. */
 export function CallPreviewScreen({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation('call');
@@ -32,7 +46,7 @@ export function CallPreviewScreen({ eventId }: { eventId: string }): ReactNode {
   if (!call) {
     return (
       <Screen isScrollable header={<Header title={t('title')} />}>
-        <QueryState query={query} skeleton={<Skeleton shape="card" height={176} />}>
+        <QueryState query={query} skeleton={<CallSkeleton />}>
           {() => (
             <EmptyState
               illustration="call"

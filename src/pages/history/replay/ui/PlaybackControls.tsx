@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Event } from '@/shared/api';
 import { Icon, SegmentedControl, Text, Touchable } from '@/shared/ui';
 
 import { useClockText } from '../model/use-clock-text';
@@ -17,7 +18,7 @@ const ACTION_ICONS = { play: Play, pause: Pause, restart: RotateCcw };
 interface PlaybackControlsProps {
   playback: Playback;
   frameTimesS: number[];
-  timezone: string;
+  event: Pick<Event, 'title' | 'timezone'>;
 }
 
 function getAction({ isPlaying, frame, lastFrame }: Playback): keyof typeof ACTION_ICONS {
@@ -28,7 +29,7 @@ function getAction({ isPlaying, frame, lastFrame }: Playback): keyof typeof ACTI
 export function PlaybackControls({
   playback,
   frameTimesS,
-  timezone,
+  event: { title, timezone },
 }: PlaybackControlsProps): ReactNode {
   const { t } = useTranslation('history');
   const { date, time } = useClockText(frameTimesS[Math.round(playback.frame)]!, timezone);
@@ -41,8 +42,8 @@ export function PlaybackControls({
           <Text variant="display" isTabular>
             {time}
           </Text>
-          <Text variant="label" color="foreground-muted">
-            {date}
+          <Text variant="label" color="foreground-muted" numberOfLines={1}>
+            {`${date} · ${title}`}
           </Text>
         </View>
         <Touchable

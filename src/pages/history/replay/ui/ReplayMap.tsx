@@ -94,7 +94,6 @@ export function ReplayMap({ tracks, playback, focus, onFocusChange }: ReplayMapP
       label: t('replay.pin', { name: displayName }),
       view: <ReplayPin participant={participant} />,
       zIndex: userId === focus.userId ? 2 : 1,
-      onPress: () => onFocusChange({ kind: 'member', userId }),
     });
   }
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Event, Participant, TripReplay } from '@/shared/api';
 import { MapSheetLayout } from '@/shared/map';
-import { Header } from '@/shared/ui';
+import { FontScaleLimit, Header } from '@/shared/ui';
 
 import { decodeTracks } from '../model/replay-tracks';
 import { usePlayback } from '../model/use-playback';
@@ -37,12 +37,10 @@ export function ReplayPlayer({ event, participants, replay }: ReplayPlayerProps)
       header={<Header variant="floating" />}
       sheetFraction={(SHEET_HEIGHT + insets.bottom) / windowHeight}
     >
-      <PlaybackControls
-        playback={playback}
-        frameTimesS={replay.frameTimesS}
-        timezone={event.timezone}
-      />
-      <FollowChips tracks={tracks} focus={focus} onFocusChange={setFocus} />
+      <FontScaleLimit>
+        <PlaybackControls playback={playback} frameTimesS={replay.frameTimesS} event={event} />
+        <FollowChips tracks={tracks} focus={focus} onFocusChange={setFocus} />
+      </FontScaleLimit>
     </MapSheetLayout>
   );
 }

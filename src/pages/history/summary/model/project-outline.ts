@@ -1,4 +1,5 @@
 import type { MapPoint } from '@/shared/device';
+import { wrapLng } from '@/shared/map';
 
 interface PlanePoint {
   x: number;
@@ -7,9 +8,10 @@ interface PlanePoint {
 
 /** Centres `lines` on the origin, north up, and scales their longer side to `size`. */
 export function projectOutline(lines: MapPoint[][], size: number): PlanePoint[][] {
-  const lngScale = Math.cos(((lines[0]?.[0]?.lat ?? 0) * Math.PI) / 180);
+  const start = lines[0]?.[0] ?? { lat: 0, lng: 0 };
+  const lngScale = Math.cos((start.lat * Math.PI) / 180);
   const planeLines = lines.map((line) =>
-    line.map(({ lat, lng }) => ({ x: lng * lngScale, y: -lat })),
+    line.map(({ lat, lng }) => ({ x: wrapLng(lng - start.lng) * lngScale, y: -lat })),
   );
   const xValues = planeLines.flat().map(({ x }) => x);
   const yValues = planeLines.flat().map(({ y }) => y);

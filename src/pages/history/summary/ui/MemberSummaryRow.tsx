@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDistance, formatDuration } from '@/shared/lib/measurements';
-import { Avatar, Text } from '@/shared/ui';
+import { Avatar, Text, useIsLargeText } from '@/shared/ui';
 
 import { formatAscent, type TrackedMember } from '../model/summary-figures';
 
@@ -11,8 +11,14 @@ import { formatAscent, type TrackedMember } from '../model/summary-figures';
 export function MemberSummaryRow({ member }: { member: TrackedMember }): ReactNode {
   const { t } = useTranslation('history');
   const { participant, distanceM, movingTimeS, ascentM } = member;
+  const isLargeText = useIsLargeText();
   const details = [formatDuration(movingTimeS)];
   if (ascentM) details.push(t('summary.memberAscent', { ascent: formatAscent(ascentM) }));
+  const distance = (
+    <Text weight="semibold" isTabular>
+      {formatDistance(distanceM)}
+    </Text>
+  );
 
   return (
     <View accessible className="flex-row items-center gap-3">
@@ -22,10 +28,9 @@ export function MemberSummaryRow({ member }: { member: TrackedMember }): ReactNo
         <Text variant="caption" color="foreground-muted">
           {details.join(' · ')}
         </Text>
+        {isLargeText && distance}
       </View>
-      <Text weight="semibold" isTabular>
-        {formatDistance(distanceM)}
-      </Text>
+      {!isLargeText && distance}
     </View>
   );
 }

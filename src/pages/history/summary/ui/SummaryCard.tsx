@@ -6,7 +6,7 @@ import { EventCover } from '@/entities/event';
 import type { Event, TripSummary } from '@/shared/api';
 import { formatDateRange } from '@/shared/lib/dates';
 import { formatDistance } from '@/shared/lib/measurements';
-import { Logo, Text } from '@/shared/ui';
+import { Logo, Text, useIsLargeText } from '@/shared/ui';
 
 import { listFigures, type TrackedMember } from '../model/summary-figures';
 import { FigureGrid } from './FigureGrid';
@@ -22,6 +22,7 @@ interface SummaryCardProps {
 
 export function SummaryCard({ event, summary, members }: SummaryCardProps): ReactNode {
   const { t } = useTranslation('history');
+  const isLargeText = useIsLargeText();
   const [longestTrack] = members;
   const dates = formatDateRange(event.startAt, event.endAt, { timezone: event.timezone });
 
@@ -33,8 +34,8 @@ export function SummaryCard({ event, summary, members }: SummaryCardProps): Reac
         </View>
       </EventCover>
       <View className="gap-3 bg-hero p-4">
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1 gap-2.5">
+        <View className={isLargeText ? 'gap-2' : 'flex-row items-center gap-2'}>
+          <View className={isLargeText ? 'gap-2.5' : 'flex-1 gap-2.5'}>
             <View>
               <Text role="heading" variant="section" color="on-hero">
                 {event.title}
