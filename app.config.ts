@@ -19,6 +19,20 @@ const motionPermission = 'Wayfolk checks whether you are moving, to save battery
 const localNetworkPermission =
   'Wayfolk connects calls directly to people who are on the same Wi-Fi.';
 
+/** What the server stores about a user, in the terms of Apple's privacy manifest. */
+const COLLECTED_DATA_TYPES = [
+  'Name',
+  'EmailAddress',
+  'PhoneNumber',
+  'UserID',
+  'DeviceID',
+  'PreciseLocation',
+  'EmailsOrTextMessages',
+  'PhotosorVideos',
+  'OtherFinancialInfo',
+  'OtherUserContent',
+];
+
 // The server's invite links open the app. Both platforms verify such links over HTTPS only.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
@@ -40,6 +54,16 @@ const config: ExpoConfig = {
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     // Lets an urgent push break through a Focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    // `pod install` adds the required-reason APIs that the libraries declare.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
     infoPlist: {
       NSLocalNetworkUsageDescription: localNetworkPermission,
       // Keeps a call connected. The expo-location plugin adds `location`.
@@ -106,7 +130,8 @@ const config: ExpoConfig = {
     ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
     '@maplibre/maplibre-react-native',
     '@react-native-community/datetimepicker',
-    'expo-localization',
+    // Android would otherwise mirror the English screens on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     'expo-apple-authentication',
     'expo-web-browser',
     // The query cache takes up to 15 MB, and the outbox must always have room.

@@ -10,6 +10,9 @@ const FORBIDDEN_SOURCE_PATTERNS = [
   /^\/(dev|test|e2e|scripts|server)\//,
   /^\/src\/.*\.test\.tsx?$/,
   /\/node_modules\/(react-native-web|react-dom|maplibre-gl|@testing-library)\//,
+  // The Node builds of axios and Socket.IO need Buffer and net, which a phone lacks.
+  /\/node_modules\/(ws|xmlhttprequest-ssl|axios\/dist\/node)\//,
+  /\/engine\.io-(client\/.*\.node|parser\/.*codePacket)\.js$/,
 ];
 /** Hermes ships no compiler for Linux on Arm. */
 const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');

@@ -27,6 +27,10 @@ function checkIosProject(projectDirectory: string, linkHost: string): void {
   }
   assert.deepEqual(new Set(info.UIBackgroundModes), EXPECTED_IOS_BACKGROUND_MODES);
   assert(info.UIApplicationSceneManifest, 'Info.plist lacks UIApplicationSceneManifest');
+  assert(
+    readPlist('PrivacyInfo.xcprivacy').NSPrivacyCollectedDataTypes?.length,
+    'PrivacyInfo.xcprivacy lacks NSPrivacyCollectedDataTypes',
+  );
   assert(entitlements['aps-environment'], 'the entitlements lack aps-environment');
   assert.deepEqual(entitlements['com.apple.developer.associated-domains'], [
     `applinks:${linkHost}`,
