@@ -32,7 +32,7 @@ const placeRows = rankedPlaces.map((place) => ({
   lat: roundNumber(place.lat, COORDINATE_DECIMAL_COUNT),
   lng: roundNumber(place.lng, COORDINATE_DECIMAL_COUNT),
   importance: roundNumber(place.importance, SCORE_DECIMAL_COUNT),
-  fame: roundNumber(place.fame, SCORE_DECIMAL_COUNT),
+  notability: roundNumber(place.notability, SCORE_DECIMAL_COUNT),
 }));
 
 await writeTableFile(adminAreas, [...adminAreasByKey.values()]);

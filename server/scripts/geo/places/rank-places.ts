@@ -8,13 +8,14 @@ import type { SourcePlace } from './merge-extracts.ts';
 const MIN_POPULATION = 500;
 const NAME_COUNT_WEIGHT = 1.2;
 const SUBURB_PENALTY = 1;
-/** Added to both name counts of the fame ratio, so that one extra name is not significant. */
-const FAME_SMOOTHING = 4;
+/** Added to both name counts of the notability ratio, so that one extra name is not significant. */
+const NOTABILITY_SMOOTHING = 4;
 
 const MIN_CITY_POPULATION = 100_000;
 const MAX_SUBURB_POPULATION_RATIO = 0.25;
 
-export type RankedPlace = SourcePlace & Pick<PlaceRow, 'id' | 'importance' | 'fame' | 'isSuburb'>;
+export type RankedPlace = SourcePlace &
+  Pick<PlaceRow, 'id' | 'importance' | 'notability' | 'isSuburb'>;
 
 /** 6 km for 100,000 inhabitants, 14 km for a million and 33 km for ten million. */
 export function estimateCityRadiusM(population: number): number {
@@ -63,8 +64,10 @@ export function rankPlaces(places: SourcePlace[]): RankedPlace[] {
           getLogPopulation(place) +
           NAME_COUNT_WEIGHT * Math.log10(nameCount) -
           (isSuburb ? SUBURB_PENALTY : 0);
-        const fame = Math.log2((nameCount + FAME_SMOOTHING) / (medianNameCount + FAME_SMOOTHING));
-        return { ...place, importance, fame, isSuburb };
+        const notability = Math.log2(
+          (nameCount + NOTABILITY_SMOOTHING) / (medianNameCount + NOTABILITY_SMOOTHING),
+        );
+        return { ...place, importance, notability, isSuburb };
       });
     })
     .sort((first, second) => second.importance - first.importance)

@@ -81,6 +81,34 @@ describe('questions', () => {
     },
   );
 
+  it.each([
+    ['harishchandragad night trek from Mumbai', 'notFound'],
+    ['trek to har ki dun from Delhi', 'notFound'],
+    ['trek to nandi hills from Bengaluru', 'ambiguous'],
+  ])('asks about "%s", which the data lacks, instead of going elsewhere', async (text, reason) => {
+    const { questions } = await requestPlan(`${text} tomorrow`);
+
+    expect(questions).toMatchObject([{ field: 'destination', reason }]);
+  });
+
+  it.each([
+    ['Overland Track', 'Ronny Creek'],
+    ['day hike near Mittenwald', 'Mittenwald'],
+    ['office outing pune to mumbai', 'Pune'],
+    ['drive to Agra, meet at Delhi airport,', 'Delhi'],
+  ])('needs no question for the origin of "%s"', async (text, expectedLabel) => {
+    const { body } = await postPlan(`${text} tomorrow`, { answers: {}, timezone: 'Asia/Kolkata' });
+
+    expect(body.draft.origin.label).toBe(expectedLabel);
+  });
+
+  it.each([
+    'Can you help me organise an exciting hike from Munich',
+    'a hike from Munich to clear our heads',
+  ])('takes no other word of "%s" for a place', async (text) => {
+    expect((await requestPlan(`${text} tomorrow`)).kind).toBe('draft');
+  });
+
   it('offers only options that work when the days are too few', async () => {
     const text = 'drive from Munich to Barcelona tomorrow for 2 days';
     const { questions } = await requestPlan(text);
@@ -149,6 +177,37 @@ describe('road trips', () => {
     expect(new Set(visits.map(({ label }) => label)).size).toBe(visits.length);
   });
 
+  it('spends the first spare day in a destination that is a city', async () => {
+    const { draft } = await requestPlan('road trip from Munich to Vienna tomorrow for 3 days');
+
+    expect(draft.days[1].notes).toBe('A free day in Vienna.');
+  });
+
+  it('orders the nights of a tour as a loop', async () => {
+    const { draft } = await requestPlan('tour of Tuscany from Florence tomorrow for 4 days');
+
+    const dayEnds = draft.days.map(({ stops }) => stops.at(-1).label);
+    expect(dayEnds).toEqual(['Siena', 'Volterra', 'Lucca', 'Florence']);
+  });
+
+  it.each([3, 5, 6, 9, 14, 30])('fills a tour of %i days exactly', async (dayCount) => {
+    const { draft } = await requestPlan(MOUNTAIN_TRIP_TEXT, { origin: MUNICH, dayCount });
+
+    expect(draft.days).toHaveLength(dayCount);
+  });
+
+  it('leaves the fastest road for "along the coast"', async () => {
+    const { draft } = await requestPlan('Seattle to San Francisco along the coast tomorrow');
+
+    expect(listLabels(draft)).toEqual(expect.arrayContaining(['Cannon Beach', 'Fort Bragg']));
+  });
+
+  it('drives to the named spot of a region, and not to its nearest town', async () => {
+    const { draft } = await requestPlan('Boston to Acadia this weekend');
+
+    expect(draft.destination.label).toBe('Bar Harbor');
+  });
+
   it('starts at the stated time in the time zone of the origin', async () => {
     const { draft } = await requestPlan('drive from Delhi to Agra on 5 March at 6am');
 
@@ -180,6 +239,41 @@ describe('treks', () => {
       kind: 'meetup',
       time: '07:00',
     });
+  });
+
+  it('drives from a stated meetup to the trailhead before the walk', async () => {
+    const { draft } = await requestPlan('Herzogstand hike on Saturday, meet at Munich Hbf at 6:30');
+
+    const [{ stops, legs }] = draft.days;
+    expect(stops[0]).toMatchObject({ ...MUNICH, label: 'Munich Hbf', time: '06:30' });
+    expect(legs.slice(0, 2).map(({ mode }) => mode)).toEqual(['drive', 'walk']);
+  });
+
+  it('spends the first day on a long drive from the meetup', async () => {
+    const { draft } = await requestPlan('Kedarkantha trek 5-9 March, meet at dehradun station');
+
+    expect(draft.days).toHaveLength(5);
+    expect(draft.days[0].stops).toMatchObject([
+      { label: 'Dehradun station', kind: 'meetup' },
+      { label: 'Sankri', kind: 'overnight' },
+    ]);
+  });
+
+  it('puts a meetup at "the car park" at the trailhead', async () => {
+    const { draft } = await requestPlan(
+      'Kedarkantha trek from Delhi on 5 March, meet at the car park',
+    );
+
+    expect(draft.meetup).toEqual({ label: 'The car park, Sankri', lat: 31.078, lng: 78.184 });
+  });
+
+  it.each([
+    ['Mittenwald', 'Innsbruck'],
+    ['Siena', 'Florence'],
+  ])('walks from %s all the way to %s', async (start, end) => {
+    const { draft } = await requestPlan(`trek from ${start} to ${end} tomorrow`);
+
+    expect(listLabels(draft).at(-1)).toBe(end);
   });
 
   it('marks the route as approximate', async () => {

@@ -5,7 +5,7 @@ import { formatDate, formatTime, toInstant } from './calendar.ts';
 import { toPlace } from './places/place-options.ts';
 import type { Plan, PlanInput } from './plan.ts';
 import type { Draft, DraftDay } from './schemas.ts';
-import { toTitle } from './wording.ts';
+import { capitalizeTownName, labelSpot, toTitle } from './wording.ts';
 
 /** Gives the days of `plan` their `dates`, and makes its first stop the meetup. */
 export function buildDraft(
@@ -27,21 +27,22 @@ export function buildDraft(
   }));
   const meetup = days[0]!.stops[0]!;
   if (meetup.kind === 'start') meetup.kind = 'meetup';
-  // A trek meets at its trailhead, which keeps its name.
-  if (parsed.meetupLabel && parsed.type !== 'trek') meetup.label = toTitle(parsed.meetupLabel);
+  if (parsed.meetupLabel && parsed.type === 'roadTrip')
+    meetup.label = labelSpot(origin, parsed.meetupLabel).label;
 
   const timezone = plan.timezone ?? origin.timezone;
   return {
     ...plan,
     ...sumTravelCosts(days.flatMap(({ legs }) => legs)),
     type: parsed.type,
-    title: toTitle(plan.title),
+    title: toTitle(capitalizeTownName(plan.title, origin)),
     startAt: toInstant(dates[0]!, plan.days[0]!.stops[0]!.minutes, timezone),
     endAt: toInstant(dates[days.length - 1]!, plan.days.at(-1)!.endMinutes, timezone),
     timezone,
     origin: toPlace(origin),
     meetup: toPlace(meetup),
     groupSize: answers.groupSize ?? parsed.groupSize,
+    capacity: parsed.capacity,
     days,
     agenda: plan.agenda ?? [],
     alternatives: plan.alternatives ?? [],

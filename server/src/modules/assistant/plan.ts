@@ -4,6 +4,8 @@ import type { Origin } from './places/rank-destinations.ts';
 import type { Targets } from './places/resolve-targets.ts';
 import type { Answers, Draft, DraftLeg, DraftStop } from './schemas.ts';
 
+export const DAY_END_MINUTES = 18 * 60;
+
 /** What a planner receives. */
 export interface PlanInput {
   parsed: ParsedRequest;
@@ -34,4 +36,9 @@ export interface Plan
     Pick<Draft, 'title'>,
     Partial<Pick<Draft, 'destination' | 'isRoundTrip' | 'agenda' | 'alternatives' | 'timezone'>> {
   days: PlannedDay[];
+}
+
+/** A day ends with a margin after its last arrival, because location sharing and invites end with the event. */
+export function getDayEndMinutes(lastArrivalMinutes: number): number {
+  return Math.max(DAY_END_MINUTES, Math.ceil(lastArrivalMinutes / 60 + 2) * 60);
 }

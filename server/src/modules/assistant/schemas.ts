@@ -99,6 +99,8 @@ const questionSchema = z
   .meta({ id: 'AssistantQuestion' });
 export type Question = z.infer<typeof questionSchema>;
 
+const capacitySchema = z.int().optional().describe('Set if the text limits the number of people');
+
 const summarySchema = z
   .object({
     type: planTypeSchema,
@@ -109,6 +111,7 @@ const summarySchema = z
     startTime: timeOfDaySchema.optional(),
     dayCount: z.int().optional(),
     groupSize: z.int().optional(),
+    capacity: capacitySchema,
   })
   .meta({ id: 'AssistantSummary' });
 export type Summary = z.infer<typeof summarySchema>;
@@ -155,6 +158,7 @@ const draftSchema = z
     meetup: placeSchema,
     destination: placeSchema.optional(),
     groupSize: z.int().optional(),
+    capacity: capacitySchema,
     isRoundTrip: z.boolean().optional().describe('Set for a road trip'),
     distanceM: z.int(),
     durationS: z.int(),

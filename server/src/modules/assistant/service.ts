@@ -67,6 +67,7 @@ function summarizeRequest(
     startTime: startMinutes === undefined ? undefined : formatTime(startMinutes),
     dayCount,
     groupSize: request.answers?.groupSize ?? parsed.groupSize,
+    capacity: parsed.capacity,
   };
 }
 

@@ -1,4 +1,6 @@
 // Helpers for the titles and notes of a draft, which users read.
+import type { Place } from '../../http/schemas.ts';
+import { foldText } from '../geo/index.ts';
 import { MAX_TITLE_LENGTH } from './schemas.ts';
 
 const listFormat = new Intl.ListFormat('en-GB');
@@ -13,6 +15,23 @@ export function toTitle(text: string): string {
     .slice(0, MAX_TITLE_LENGTH)
     .toWellFormed()
     .trim();
+}
+
+/** Writes the name of `town` in `text` as its label does. */
+export function capitalizeTownName(text: string, { label }: Place): string {
+  const index = ` ${text} `.toLowerCase().indexOf(` ${label} `.toLowerCase());
+  return index < 0 ? text : text.slice(0, index) + label + text.slice(index + label.length);
+}
+
+/** "Chamonix" counts as the name of Chamonix-Mont-Blanc. */
+export function hasTownName(text: string, { label }: Place): boolean {
+  return foldText(text).includes(foldText(label.split('-')[0]!));
+}
+
+/** Returns `town` with the label "Old Mill, Bath", or "Bath station" if `spotName` names the town. */
+export function labelSpot(town: Place, spotName: string): Place {
+  const label = hasTownName(spotName, town) ? spotName : `${spotName}, ${town.label}`;
+  return { ...town, label: toTitle(capitalizeTownName(label, town)) };
 }
 
 /** Returns "40 minutes", "1 hour" or "2½ hours". */

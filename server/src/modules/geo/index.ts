@@ -34,6 +34,6 @@ export { sumTravelCosts } from './roads/travel-model.ts';
 export { directionsSchema } from './schemas.ts';
 export { simplifyLine, simplifyLines } from './simplify-lines.ts';
 export { listTreks, type Trek } from './treks/trek-catalog.ts';
-export { estimateWalk, findTrekDirections } from './treks/walking.ts';
+export { estimateWalk, findTrekDirections, MIN_TRANSFER_DISTANCE_M } from './treks/walking.ts';
 
 export const geoModule: ServerModule = { routes: geoRoutes };

@@ -5,15 +5,23 @@ import {
   encodePolyline,
   findDirections,
   findTrekDirections,
+  MIN_TRANSFER_DISTANCE_M,
   type Coordinates,
 } from '../geo/index.ts';
+import type { PlanInput } from './schemas.ts';
 
-function findLeg(
-  eventType: EventRow['type'],
-  from: Coordinates,
-  to: Coordinates,
-): PlanLeg | undefined {
-  if (eventType === 'trek') return findTrekDirections(from, to);
+type Stop = PlanInput['days'][number]['stops'][number];
+
+function isTransfer(from: Stop, to: Stop): boolean {
+  return (
+    from.kind === 'meetup' &&
+    to.kind === 'start' &&
+    calculateDistanceM(from, to) > MIN_TRANSFER_DISTANCE_M
+  );
+}
+
+function findLeg(eventType: EventRow['type'], from: Stop, to: Stop): PlanLeg | undefined {
+  if (eventType === 'trek' && !isTransfer(from, to)) return findTrekDirections(from, to);
   const directions = findDirections(from, to);
   return directions && { ...directions, mode: 'drive' };
 }
@@ -28,7 +36,7 @@ function buildDirectLeg(from: Coordinates, to: Coordinates): PlanLeg {
   };
 }
 
-export function buildLegs(eventType: EventRow['type'], stops: Coordinates[]): PlanLeg[] {
+export function buildLegs(eventType: EventRow['type'], stops: Stop[]): PlanLeg[] {
   return stops.slice(1).map((to, index) => {
     const from = stops[index]!;
     return findLeg(eventType, from, to) ?? buildDirectLeg(from, to);

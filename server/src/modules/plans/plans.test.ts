@@ -97,6 +97,14 @@ describe('legs', () => {
     expect((await fetchPlan()).days[0].legs).toMatchObject([{ mode: 'direct', durationS: null }]);
   });
 
+  it("is a drive from a trek's meetup to its start", async () => {
+    const days = buildDays([0], [MUNICH, { ...DACHAU, kind: 'start' }]);
+
+    const { fetchPlan } = await createPlannedEvent(days, { type: 'trek' });
+
+    expect((await fetchPlan()).days[0].legs).toMatchObject([{ mode: 'drive' }]);
+  });
+
   it('becomes a walk when the event becomes a trek', async () => {
     const { fetchPlan, patchEvent } = await createPlannedEvent(buildDays([0], [MUNICH, DACHAU]));
 

@@ -24,6 +24,10 @@ describe('type', () => {
   it.each([
     ['roadtrip to Goa', 'roadTrip'],
     ['Delhi to Jaipur tomorrow', 'roadTrip'],
+    ['LA to Joshua Tree', 'roadTrip'],
+    ['toronto - ottawa - quebec city', 'roadTrip'],
+    ['vegas > zion > grand canyon', 'roadTrip'],
+    ['knitting for beginners', 'workshop'],
     ['hiking near Munich', 'trek'],
     ['West Highland Way in May', 'trek'],
     ['pottery class', 'workshop'],
@@ -66,6 +70,11 @@ describe('start date', () => {
     ['the third week of March', '2027-03-15'],
     ['Good Friday', '2027-03-26'],
     ['the Friday after Easter', '2027-04-02'],
+    ['6 April, 10 bikes', '2027-04-06'],
+    ['in May, start on the 8th', '2027-05-08'],
+    ['over Easter', '2027-03-26'],
+    ['not this weekend but the one after', '2027-01-16'],
+    ['not Friday, Saturday', '2027-01-09'],
     ['€12 December 27', '2027-12-27'],
   ])('reads "%s" as %s', (phrase, expectedDate) => {
     expect(formatDate(parseText(`hike ${phrase}`).dates.start)).toBe(expectedDate);
@@ -98,6 +107,7 @@ describe('start date', () => {
     'for 4 days from the city',
     'we may want some sun',
     'for my 30th',
+    'to Goa, back on Sunday',
     'on 31 February',
     'on 31st April',
   ])('finds no date in "%s"', (phrase) => {
@@ -113,6 +123,9 @@ describe('day count', () => {
     ['2N/3D', 3],
     ['for a week', 7],
     ['long weekend', 3],
+    ['Memorial Day weekend', 3],
+    ['Easter weekend', 4],
+    ['April 6, 10 bikes, 2 days', 2],
     ['day trip', 1],
     ['12-15 March', 4],
     ['March 12 to 15', 4],
@@ -151,6 +164,7 @@ describe('times', () => {
     ['10 to 4', '10:00', '16:00'],
     ['6 March 10 to 4', '10:00', '16:00'],
     ['7-9pm', '19:00', '21:00'],
+    ['Saturdays in May 10am-2pm', '10:00', '14:00'],
     ['9-11am', '09:00', '11:00'],
     ['9:30 – 17:00', '09:30', '17:00'],
     ['from 8pm till 1am', '20:00', '01:00'],
@@ -162,6 +176,9 @@ describe('times', () => {
 
   it.each([
     ['hike at 6', '06:00'],
+    ['Snowdon at 7', '07:00'],
+    ['night trek', '20:00'],
+    ['ride back on Sunday night, leaving Saturday at 6', '06:00'],
     ['dinner at 8', '20:00'],
     ['drive at 5.30pm', '17:30'],
     ['drive on Friday evening', '18:00'],
@@ -179,9 +196,28 @@ describe('group size', () => {
     ['a family of five', 5],
     ['2 adults and 3 kids', 5],
     ['3 couples', 6],
+    ['me + 3', 4],
+    ['w/ my wife and 2 kids', 4],
+    ['with my parents', 3],
     ['for 4 days', undefined],
   ])('reads "%s" as %s', (phrase, expectedGroupSize) => {
     expect(parseText(`road trip ${phrase}`).groupSize).toBe(expectedGroupSize);
+  });
+});
+
+describe('capacity', () => {
+  it.each([
+    ['max 12', 12],
+    ['12 people max', 12],
+    ['12 seats', 12],
+    ['10 places', 10],
+    ['limited to 8', 8],
+    ['up to 20 students', 20],
+    ['9 people', undefined],
+    ['a group of 9', undefined],
+    ['max 3 hours', undefined],
+  ])('reads "%s" as %s', (phrase, expectedCapacity) => {
+    expect(parseText(`workshop, ${phrase}`).capacity).toBe(expectedCapacity);
   });
 });
 
@@ -192,6 +228,14 @@ describe('place mentions', () => {
       { role: 'destination', text: 'Paris, Texas' },
       { role: 'via', text: 'Tulsa' },
     ]);
+  });
+
+  it.each([
+    ['easy rajgad trek', [{ role: 'location', text: 'rajgad' }]],
+    ['company hike', [{ role: 'bare', text: 'company' }]],
+    ['road trip in a camper', []],
+  ])('tells a name from a description in "%s"', (text, expectedMentions) => {
+    expect(parseText(text).mentions).toEqual(expectedMentions);
   });
 
   it('does not take "the city" for a name', () => {

@@ -1,6 +1,6 @@
 import type { Trek } from '../../geo/index.ts';
 import { parseDate, SATURDAY } from '../calendar.ts';
-import { MAX_GROUP_SIZE, type AssistantRequest, type PlanType } from '../schemas.ts';
+import type { AssistantRequest, PlanType } from '../schemas.ts';
 import { readDates, type DateReading } from './dates/read-dates.ts';
 import { readDayCount, readDistanceM } from './duration.ts';
 import { readGroupSize } from './group-size.ts';
@@ -9,7 +9,7 @@ import { findStatedType, inferType, readIsRoundTrip } from './plan-type.ts';
 import { pluralizeWeekdays, readRecurrence, type Recurrence } from './recurrence.ts';
 import { createScanner } from './scanner.ts';
 import { readSubject } from './subject.ts';
-import { readTimes, type Times } from './times.ts';
+import { readTimes, skipReturnTime, type Times } from './times.ts';
 import { findNamedTrek } from './trek-name.ts';
 
 const EVENING_EVENT_PATTERN = /\b(dinner|party|drinks|concert|(game|games|movie|quiz) night)\b/i;
@@ -26,6 +26,7 @@ export interface ParsedRequest {
   recurrence?: Recurrence;
   sessionCount?: number;
   groupSize?: number;
+  capacity?: number;
   distanceM?: number;
   isRoundTrip?: boolean;
   meetupLabel?: string;
@@ -56,7 +57,7 @@ function applyWeekend(dates: DateReading, request: AssistantRequest, dayCount = 
   return {
     ...dates,
     start: startsOnFriday ? start.subtract(1, 'day') : start,
-    impliedDayCount: isLong ? 3 : 2,
+    impliedDayCount: Math.max(isLong ? 3 : 2, dates.impliedDayCount ?? 0),
   };
 }
 
@@ -66,19 +67,25 @@ export function parseRequest(request: AssistantRequest): ParsedRequest {
   const { text } = scanner;
   const namedTrek = findNamedTrek(text);
   const knownType = findStatedType(text) ?? (namedTrek?.isTrail ? 'trek' : request.typeHint);
+  function resolveType(): PlanType {
+    const inferredType = inferType(scanner.text);
+    return knownType ?? (namedTrek && inferredType !== 'roadTrip' ? 'trek' : inferredType);
+  }
 
   scanner.consume(PRICE_PATTERN);
-  const groupSize = readGroupSize(scanner);
+  const { groupSize, capacity } = readGroupSize(scanner);
   const distanceM = readDistanceM(scanner);
-  const times = readTimes(scanner, getEarliestHour(knownType ?? inferType(text), text));
+  const likelyType = resolveType();
+  if (isJourney(likelyType)) skipReturnTime(scanner);
+  const times = readTimes(scanner, getEarliestHour(likelyType, text));
   const sessions = isJourney(knownType) ? {} : readRecurrence(scanner);
   const dayCount = readDayCount(scanner);
   const dates = readDates(scanner, {
     today: parseDate(request.referenceDate),
     locale: request.locale,
   });
-  const inferredType = inferType(scanner.text);
-  const type = knownType ?? (namedTrek && inferredType === 'other' ? 'trek' : inferredType);
+  // Without the dates, "from March" no longer looks like an origin.
+  const type = resolveType();
 
   return {
     type,
@@ -87,7 +94,8 @@ export function parseRequest(request: AssistantRequest): ParsedRequest {
     dayCount,
     distanceM,
     dates: applyWeekend(dates, request, dayCount),
-    groupSize: groupSize && groupSize <= MAX_GROUP_SIZE ? groupSize : undefined,
+    groupSize,
+    capacity,
     trek: type === 'trek' ? namedTrek?.trek : undefined,
     isRoundTrip: readIsRoundTrip(scanner),
     meetupLabel: readMeetupLabel(scanner),

@@ -1,6 +1,6 @@
 import type { Landscape } from '../../geo/index.ts';
-import { JOURNEY_WORD, ROAD_TRIP_WORD, TREK_WORD } from './plan-type.ts';
-import type { Scanner } from './scanner.ts';
+import { JOURNEY_WORD, ROAD_TRIP_WORD, TREK_WORD, WORKSHOP_WORD } from './plan-type.ts';
+import { MASK, type Scanner } from './scanner.ts';
 import { buildPattern } from './vocabulary.ts';
 
 /** `location` follows "in" or "around". `bare` has no preposition, as in "Tuscany road trip". */
@@ -35,7 +35,7 @@ const ROLE_PATTERNS = ROLE_WORDS.map(
 );
 
 /** Words that end a place's name. */
-const STOP_WORD = `${TREK_WORD}|${ROAD_TRIP_WORD}|${JOURNEY_WORD}|with|for|on|by|then|but|because|so|where|when|please|maybe|sometime|starting|start|returning|back|coming|we|we'd|we'll|i|i'd|i'll|let's|lets|plan|planning|organi[sz]e|want|go|going|head|heading|(?:long )?weekend|holiday|vacation|camping|between|until|during|every|this|next|only`;
+const STOP_WORD = `${TREK_WORD}|${ROAD_TRIP_WORD}|${JOURNEY_WORD}|${WORKSHOP_WORD}|circuit|with|for|on|over|by|then|but|because|so|where|when|hey|hello|(?:can|could|would) (?:you|we)|help (?:me|us)|please|maybe|sometime|starting|start|returning|back|coming|we|we'd|we'll|i|i'd|i'll|let's|lets|plan|planning|organi[sz]e|want|wanna|gonna|go|going|head|heading|(?:long )?weekend|holiday|vacation|camping|between|until|during|every|this|next|only`;
 /** A hyphen joins the words of a name, as in "Stow-on-the-Wold". */
 const SEPARATOR_PATTERN = buildPattern`((?<![-'])\b(?:${ROLE_WORDS.map(([, words]) => words).join('|')}|${STOP_WORD})\b(?![-'])|[|;:!?()"]+|(?<!\b(?:st|ste|mt|ft|[a-z]))\.| - )`;
 const INFINITIVE_PATTERN = new RegExp(
@@ -47,7 +47,14 @@ const EDGE_PATTERN = new RegExp(
   'gi',
 );
 const HOME_PATTERN = buildPattern`^(?:(?:the|my|our) )?(?:city|town|home|hometown|home (?:town|city)|here|place|house|office)$`;
-const MEETUP_PATTERN = buildPattern`\b(?:meet(?:ing)?(?:[ -]?up)?(?: point)?|pick[ -]?up)[ |:]+(?:is )?(?:at|outside|in front of) ([^|,;.!]+?)(?= (?:on|at|in|for|with|from|to|and|then)\b| ?[|,;.!]|$)`;
+const MEETUP_PATTERN = buildPattern`\b(?:meet(?:ing)?(?:[ -]?up)?(?: point)?|pick[ -]?up)[ |:]+(?:is )?(?:at|outside|in front of|in(?! the (?:morning|evening))) ([^|,;.!]+?)(?= (?:on|at|in|for|with|from|to|and|then)\b| ?[|,;.!]|$)`;
+const TREK_PATTERN = buildPattern`^${TREK_WORD}$`;
+const ALONG_PATTERN = buildPattern`^(?:along|up|down)$`;
+/** Words that describe a trek without naming it. */
+const TREK_ADJECTIVE_PATTERN = new RegExp(
+  buildPattern`\b(?:an?|the|my|our|some|to|me|us|and|is|are|like|need|take|any|first|one|multi|day|week|nights?|overnight|sunset|easy|moderate|hard|tough|gentle|short|long|quick|big|small|little|light|nice|good|fun|chill|casual|local|nearby|annual|beginners?|kids?|dog|girls|boys|lads|friends|couples|group|team|office|company|work|club|school|college|charity|birthday|photo\w*|waterfall|river|ridge|summit|wild\w*|love|\w+(?:ly|ing|ful|ous|ive|ic|ed|est))\b(?:'s?)?`,
+  'gi',
+);
 
 const LANDSCAPE_WORDS: Record<Landscape, string> = {
   mountains: 'mountains?|mtns|peaks|snow|alpine',
@@ -73,6 +80,19 @@ export function readMeetupLabel(scanner: Scanner): string | undefined {
   return scanner.consume(MEETUP_PATTERN)?.[1];
 }
 
+/**
+ * Makes `phrase`, the words before "trek", a location if the text has no other. An unknown name
+ * then gets a question, instead of a trek somewhere else.
+ */
+function markTrekLocation(mentions: PlaceMention[], phrase: string): PlaceMention[] {
+  const text = phrase.replace(TREK_ADJECTIVE_PATTERN, '').replace(EDGE_PATTERN, '');
+  if (!text || mentions.some(({ role }) => role === 'location' || role === 'destination'))
+    return mentions;
+  return mentions.map((mention) =>
+    mention.role === 'bare' && mention.text === phrase ? { role: 'location', text } : mention,
+  );
+}
+
 /** Splits what is left of the text into the phrases that can name places. */
 export function readPlaceMentions(scanner: Scanner): PlaceMention[] {
   // `split` puts each separator between the phrases around it.
@@ -81,11 +101,19 @@ export function readPlaceMentions(scanner: Scanner): PlaceMention[] {
     ROLE_PATTERNS.find(([, expression]) => expression.test(separator))?.[0] ?? 'bare';
   const getPhrase = (index: number): string => parts[index]?.replace(EDGE_PATTERN, '') ?? '';
 
-  return parts.flatMap((_, index): PlaceMention[] => {
+  const mentions = parts.flatMap((_, index): PlaceMention[] => {
     const text = getPhrase(index);
     if (index % 2 === 1 || !/\p{L}/u.test(text) || HOME_PATTERN.test(text)) return [];
+    const separator = parts[index - 1] ?? '';
+    // "In a camper" names no place.
+    if (/^in an? /i.test(separator + parts[index]) && !findLandscape(text)) return [];
     // "Munich - Venice" is a route.
-    const followsDash = parts[index - 1] === ' - ' && getPhrase(index - 2) !== '';
-    return [{ role: followsDash ? 'destination' : getRole(parts[index - 1]), text }];
+    if (separator === ' - ' && getPhrase(index - 2) !== '') return [{ role: 'destination', text }];
+    if (ALONG_PATTERN.test(separator) && findLandscape(text)) return [{ role: 'via', text }];
+    return [{ role: getRole(separator), text }];
   });
+  const trekWordIndex = parts.findIndex((part) => TREK_PATTERN.test(part));
+  // A consumed phrase, as in "Rajgad night trek", can stand between the name and the trek word.
+  const hasGap = !getPhrase(trekWordIndex - 1) && parts[trekWordIndex - 2]?.startsWith(MASK);
+  return markTrekLocation(mentions, getPhrase(trekWordIndex - (hasGap ? 3 : 1)));
 }

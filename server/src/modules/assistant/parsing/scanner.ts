@@ -14,7 +14,8 @@ export function createScanner(input: string): Scanner {
     .normalize('NFKC')
     .replace(/[‘’]/g, "'")
     .replace(/[\u2010-\u2015]/g, '-')
-    .replace(/→|➡|-+>/g, ' to ')
+    .replace(/→|➡|[-=]*>+/g, ' to ')
+    .replace(/\bw\/(?= |my|the|\d)/gi, 'with ')
     .replace(/[\r\n]+|\p{Extended_Pictographic}|\p{Variation_Selector}/gu, ' ; ')
     .replace(/\s+/g, ' ');
 

@@ -31,14 +31,15 @@ const CLOCK = String.raw`(?:(?:[01]?\d|2[0-3])(?:[:.h][0-5]\d)?${MERIDIEM}?|noon
 const NOT_IN_NUMBER = String.raw`(?<![\w/:$€£₹]|\d[.-])`;
 /** What follows a number that is part of a date, a duration or a distance. */
 const NOT_A_TIME = String.raw`(?![\w/]|[.:-]\d|(?<!m\.?|:\d\d)[ -](?:(?:of |in )?(?:${MONTH}(?! ${DAY_OF_MONTH}\b)|(?:this|next) month)|days?|nights?|weeks?|hours?|km|miles)\b)`;
-/** "March 10 to 14" and "on 4-22" are dates, but "6 March 10 to 4" ends in times. */
-const NOT_AFTER_DATE_WORD = String.raw`(?<!\b(?:on|the) |(?<!${DAY_OF_MONTH} (?:of )?)\b${MONTH}[. -]+)`;
+/** "March 10 to 14" and "on 4-22" are dates, but "6 March 10 to 4" and "May 10am-2pm" end in times. */
+const NOT_AFTER_DATE_WORD = String.raw`(?:(?=\d+(?::\d\d|${MERIDIEM}))|(?<!\b(?:on|the) |(?<!${DAY_OF_MONTH} (?:of )?)\b${MONTH}[. -]+))`;
 
 const RANGE_PATTERN = buildPattern`(?:\b(?:from|between) )?${NOT_IN_NUMBER}${NOT_AFTER_DATE_WORD}(${CLOCK}) ?(?:${RANGE_WORD}|(?<=between \S+ )and) ?(${CLOCK})${NOT_A_TIME}`;
 const TIME_PATTERN = buildPattern`(?:(?:\b(?:at|around|by|from)|@) ?)?${NOT_IN_NUMBER}((?=\d+(?:[:h]\d\d|(?:\.\d\d)?${MERIDIEM}| o'?clock))${CLOCK}|(?<=\bat |@ ?)${CLOCK})${NOT_A_TIME}(?: o'?clock)?`;
 const END_TIME_PATTERN = buildPattern`\b(?:till?|until|(?:back|home|end\w*|finish\w*) (?:by|at)) ((?=\d+(?::|${MERIDIEM})|noon|midnight)${CLOCK})`;
 const LENGTH_PATTERN = buildPattern`(?<!within |under |than |\d\.)\b(?:for )?(\d+\.\d+|${NUMBER}|an)[ -]?(?:hours?|hrs?)\b(?! (?:drive|away))|\bhalf[ -](?:a )?day\b`;
-const DAY_PART_PATTERN = buildPattern`\b(?:in the |at )?(dawn|sunrise|(?:early )?morning|noon|midday|afternoon|after work|evening|(?<=(?:${WEEKDAY}s?|tomorrow|at) )night)s?\b`;
+const DAY_PART_PATTERN = buildPattern`\b(?:in the |at )?(dawn|sunrise|(?:early )?morning|noon|midday|afternoon|after work|evening|(?<=(?:${WEEKDAY}s?|tomorrow|at) )night|night(?= (?:trek|hike|walk|ride|drive)\b)(?<!${NUMBER}[ -]night))s?\b`;
+const RETURN_TIME_PATTERN = buildPattern`(?<=\b(?:back|home|return\w*)(?: on| by)?(?: the)? (?:${WEEKDAY}|tomorrow|(?:next|same) day) )(?:morning|afternoon|evening|night|(?:at |by |around )?(?=\d+(?::|${MERIDIEM}))${CLOCK})|(?<=(?:${RANGE_WORD} ?${WEEKDAY}|\b(?:back|home) (?:by|in the|at)) )(?:afternoon|evening|night)`;
 
 /** Minutes after midnight. An end on the next day is above MINUTES_PER_DAY. */
 export interface Times {
@@ -82,6 +83,11 @@ function readLengthMinutes(scanner: Scanner): number | undefined {
   const hourCount = match[1] ? Number(match[1]) || parseNumber(match[1]) : HALF_DAY_SESSION_HOURS;
   const minutes = Math.round(hourCount * 60);
   return minutes > 0 && minutes < MINUTES_PER_DAY ? minutes : undefined;
+}
+
+/** Consumes the time in "back on Sunday night", which is not the start of the journey. */
+export function skipReturnTime(scanner: Scanner): void {
+  scanner.consume(RETURN_TIME_PATTERN);
 }
 
 /** An hour without am or pm is read as the first one from `earliestHour` on. */

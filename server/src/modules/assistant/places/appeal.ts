@@ -7,6 +7,7 @@ const MAX_IMPORTANCE = 7.5;
 const TOP_HIGHLIGHT_APPEAL = 9;
 const HIGHLIGHT_RANK_PENALTY = 0.3;
 const SHORE_DISTANCE_KM = 3;
+const MIN_CITY_POPULATION = 200_000;
 
 /** A town that a plan can include. */
 export interface Candidate extends Town {
@@ -15,12 +16,18 @@ export interface Candidate extends Town {
   highlight?: Highlight;
 }
 
+export function isCity({ population }: Town): boolean {
+  return population >= MIN_CITY_POPULATION;
+}
+
 function calculateAppeal(town: Town): number {
   const isOnShore = [town.coastDistanceKm, town.lakeDistanceKm].some(
     (distanceKm) => distanceKm !== null && distanceKm <= SHORE_DISTANCE_KM,
   );
   const scenery = Math.min(town.reliefM / 1000, 1) + (isOnShore ? 0.5 : 0);
-  return Math.min(town.importance, MAX_IMPORTANCE) * 0.6 + Math.max(town.fame, 0) * 0.6 + scenery;
+  return (
+    Math.min(town.importance, MAX_IMPORTANCE) * 0.6 + Math.max(town.notability, 0) * 0.6 + scenery
+  );
 }
 
 function toCandidate(town: Town): Candidate {

@@ -4,12 +4,16 @@ import type { PlaceMention } from '../parsing/place-mentions.ts';
 import { MAX_SUBJECT_LENGTH, type Option, type Question } from '../schemas.ts';
 import {
   assertNameCount,
+  isRemoteSmallTown,
   resolveNames,
   type ResolvedName,
   type ResolveOptions,
 } from './resolve-name.ts';
 
 const MAX_OPTION_COUNT = 5;
+const MAX_STOP_WORD_COUNT = 3;
+/** Marks a purpose, as in "to clear our heads". */
+const PURPOSE_PATTERN = / (?:an?|the|my|our|some|it|off|away|out|together)\b/;
 const MAX_BARE_MENTION_COUNT = 4;
 /** A smaller town needs a capital letter and a preposition to be told from an ordinary word. */
 const MIN_UNMARKED_IMPORTANCE = 6.3;
@@ -18,10 +22,17 @@ export interface ResolvedMention extends ResolvedName, ResolveOptions {
   mention: PlaceMention;
 }
 
-function isPlaceName({ mention: { role }, text, resolution }: ResolvedMention): boolean {
-  const hasPreposition = role !== 'bare' && role !== 'venue';
-  const isMarked = hasPreposition && (/\p{Lu}/u.test(text) || !text.includes(' '));
-  if (!resolution) return isMarked;
+/** Whether a phrase that matches no place is still meant as one, and needs a question. */
+function isUnknownName({ mention: { role }, text, near }: ResolvedMention): boolean {
+  const isStop =
+    near !== undefined && (role === 'destination' || role === 'via') && !PURPOSE_PATTERN.test(text);
+  return /\p{Lu}/u.test(text) || text.split(' ').length <= (isStop ? MAX_STOP_WORD_COUNT : 1);
+}
+
+function isPlaceName(resolved: ResolvedMention): boolean {
+  const { mention, resolution } = resolved;
+  const hasPreposition = mention.role !== 'bare' && mention.role !== 'venue';
+  if (!resolution) return hasPreposition && isUnknownName(resolved);
   if (resolution.kind === 'landscape' || hasPreposition) return true;
   if (resolution.kind === 'region') return resolution.region.isWellKnown;
   const town = resolution.kind === 'town' ? resolution.town : resolution.towns[0]!;
@@ -67,7 +78,11 @@ export async function buildPlaceQuestion(
   let towns: Town[];
   if (resolution?.kind === 'ambiguous') towns = resolution.towns;
   else if (resolution?.kind === 'region') towns = resolution.region.towns;
-  else towns = await searchPlaces(context, text, near);
+  else {
+    towns = (await searchPlaces(context, text, near)).filter(
+      (town) => !isRemoteSmallTown(town, near),
+    );
+  }
 
   const options = towns.slice(0, MAX_OPTION_COUNT).map(toOption);
   return { field, reason: resolution ? 'ambiguous' : 'notFound', subject: text, options };

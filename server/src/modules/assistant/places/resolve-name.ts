@@ -22,6 +22,7 @@ const USER_TIMEZONE_BONUS = 0.8;
 const SAME_PLACE_DISTANCE_M = 40_000;
 /** A less important town yields its name to a region, as Andes in Colombia does. */
 const MIN_DOMINANT_IMPORTANCE = 6;
+const MAX_SMALL_TOWN_DISTANCE_M = 1_500_000;
 const MAX_OPTION_COUNT = 5;
 const MAX_NAME_COUNT = 30;
 const MAX_NAME_WORD_COUNT = 6;
@@ -41,6 +42,15 @@ export type Resolution =
   | { kind: 'region'; region: Region }
   | { kind: 'landscape'; landscape: Landscape }
   | { kind: 'ambiguous'; towns: Town[] };
+
+/** A small town far from `near` is more likely a namesake of a spot that the data lacks. */
+export function isRemoteSmallTown(town: Town, near: Coordinates | undefined): boolean {
+  return (
+    near !== undefined &&
+    town.importance < MIN_DOMINANT_IMPORTANCE &&
+    calculateDistanceM(near, town) > MAX_SMALL_TOWN_DISTANCE_M
+  );
+}
 
 async function resolveCompleteName(
   context: ServerContext,
@@ -87,7 +97,10 @@ async function resolveCompleteName(
   const distantMatches = matches.filter(
     (match) => !match.isAreaMatch && calculateDistanceM(best, match) > SAME_PLACE_DISTANCE_M,
   );
-  if (distantMatches.every(({ score }) => best.score - score >= MIN_SCORE_LEAD))
+  const isLeading = distantMatches.every(({ score }) => best.score - score >= MIN_SCORE_LEAD);
+  const isPlausible =
+    best.highlight || name.includes(',') || !isRemoteSmallTown(best, options.near);
+  if (isLeading && isPlausible)
     return { kind: 'town', town: best, isHighlight: best.highlight !== undefined };
   return { kind: 'ambiguous', towns: [best, ...distantMatches].slice(0, MAX_OPTION_COUNT) };
 }
@@ -124,7 +137,12 @@ async function resolveName(
 ): Promise<Resolution | undefined> {
   for (const name of listNameVariants(phrase)) {
     const resolution = await resolveCompleteName(context, name, options);
-    if (resolution) return resolution;
+    // The "har" of "har ki dun" matches several villages abroad.
+    const isCoincidence =
+      name !== phrase &&
+      resolution?.kind === 'ambiguous' &&
+      resolution.towns.every((town) => isRemoteSmallTown(town, options.near));
+    if (resolution && !isCoincidence) return resolution;
   }
   return undefined;
 }

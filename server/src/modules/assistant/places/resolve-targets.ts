@@ -25,6 +25,8 @@ export interface Targets {
   place?: Place;
   region?: Region;
   landscape?: Landscape;
+  /** The landscape on the way to `place` or `region`, as in "along the coast". */
+  routeLandscape?: Landscape;
   vias: Via[];
 }
 
@@ -43,7 +45,10 @@ async function resolveVia(
   const answer = answers.via?.findLast(({ subject }) => subject === text);
   if (answer) return answer.place ? [answer.place] : [];
   if (resolution?.kind === 'town') return [resolution.town];
-  if (resolution?.kind === 'region') return resolution.region.towns;
+  if (resolution?.kind === 'region') {
+    const { targetTown, towns } = resolution.region;
+    return targetTown ? [targetTown] : towns;
+  }
 
   const question = await buildPlaceQuestion(context, 'via', mention, (town) => ({
     ...toViaOption(answers, text, toPlace(town)),
@@ -89,8 +94,9 @@ export async function resolveTargets(
     (landscape ? undefined : named.at(-1));
 
   const resolution = destination?.resolution;
-  const place = answers.destination ?? (resolution?.kind === 'town' ? resolution.town : undefined);
   const region = resolution?.kind === 'region' ? resolution.region : undefined;
+  const place =
+    answers.destination ?? (resolution?.kind === 'town' ? resolution.town : region?.targetTown);
   if (destination && !place && !region) {
     return buildPlaceQuestion(context, 'destination', destination, (town) =>
       toPlaceOption('destination', town),
@@ -109,5 +115,15 @@ export async function resolveTargets(
     if (isQuestion(places)) return places;
     if (places.length > 0) vias.push({ subject: mention.text, places });
   }
-  return { place, region, landscape, vias };
+  const isRouteLandscape =
+    destination !== undefined &&
+    resolved.some(
+      ({ resolution, mention }) => resolution?.kind === 'landscape' && mention.role === 'via',
+    );
+  return {
+    place,
+    region,
+    vias,
+    ...(isRouteLandscape ? { routeLandscape: landscape } : { landscape }),
+  };
 }

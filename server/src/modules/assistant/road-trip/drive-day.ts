@@ -19,6 +19,10 @@ export interface DriveDay {
   routes: Route[];
 }
 
+export function createRestDay(base: Place): DriveDay {
+  return { purpose: 'rest', stops: [base], routes: [] };
+}
+
 /** Returns undefined unless a road joins each stop to the next. */
 export function findRoutes(stops: Coordinates[]): Route[] | undefined {
   const routes = listSegments(stops).map(([from, to]) => findRoute(from, to));

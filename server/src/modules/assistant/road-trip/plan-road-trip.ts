@@ -15,14 +15,22 @@ import {
   type DayAllocation,
 } from './allocate-days.ts';
 import { chooseDestination } from './choose-destination.ts';
-import { findRoutes, isSamePlace, sumHours, type DriveDay } from './drive-day.ts';
+import {
+  createRestDay,
+  findRoutes,
+  isSamePlace,
+  isVisited,
+  sumHours,
+  type DriveDay,
+} from './drive-day.ts';
 import { buildNoRoadQuestion, buildTooFewDaysQuestion } from './problems.ts';
+import { listScenicVias } from './scenic-vias.ts';
 import { planStayDays } from './stay-days.ts';
 import { scheduleDays } from './timetable.ts';
 import { planTravelDays } from './travel-days.ts';
 
 /** A longer stay in one town runs out of day trips, and becomes a tour. */
-const MAX_SINGLE_BASE_DAY_COUNT = 6;
+const MAX_SINGLE_BASE_DAY_COUNT = 5;
 /** Leaves room for the detours to breaks on the way home. */
 const RETURN_MARGIN_HOURS = 0.75;
 
@@ -74,10 +82,9 @@ async function planDays(
     returnDayCount,
     listVisitedPlaces(),
   );
-  const restDay: DriveDay = { purpose: 'rest', stops: [lastBase], routes: [] };
   return [
     ...days,
-    ...Array.from({ length: returnDayCount - returnDays.length }, () => restDay),
+    ...Array.from({ length: returnDayCount - returnDays.length }, () => createRestDay(lastBase)),
     ...returnDays.map((day) => ({ ...day, purpose: 'homeward' as const })),
   ];
 }
@@ -87,18 +94,19 @@ async function planDayTrip(context: ServerContext, waypoints: Place[]): Promise<
   return days.map((day) => ({ ...day, purpose: 'dayTrip' }));
 }
 
-async function getDestinationName(
+async function buildTitle(
   context: ServerContext,
-  targets: Targets,
+  { origin, targets: { region, landscape } }: PlanInput,
   destination: Place,
 ): Promise<string> {
-  if (targets.region?.towns.some((town) => isSamePlace(town, destination)))
-    return targets.region.name;
-  const highlights = targets.landscape ? await listHighlights(context) : [];
-  return (
-    highlights.find(({ town }) => isSamePlace(town, destination))?.region.names[0] ??
-    destination.label
-  );
+  if (region && isVisited(destination, region.towns)) {
+    return isVisited(origin, region.towns)
+      ? `${region.name} from ${origin.label}`
+      : `${origin.label} to ${region.name}`;
+  }
+  const highlights = landscape ? await listHighlights(context) : [];
+  const highlight = highlights.find(({ town }) => isSamePlace(town, destination));
+  return `${origin.label} to ${highlight?.region.names[0] ?? destination.label}`;
 }
 
 export async function planRoadTrip(
@@ -119,6 +127,8 @@ export async function planRoadTrip(
         (place) => -calculateDistanceM(origin, place) - calculateDistanceM(place, destination),
       )[0]!,
   );
+  if (targets.routeLandscape && viaPlaces.length === 0)
+    viaPlaces.push(...(await listScenicVias(context, origin, destination, targets.routeLandscape)));
   const waypoints = [origin, ...viaPlaces, destination];
   const outboundRoutes = findRoutes(waypoints);
   const returnRoutes = isRoundTrip ? findRoutes([destination, origin]) : [];
@@ -140,7 +150,7 @@ export async function planRoadTrip(
       ? await planDayTrip(context, waypoints)
       : await planDays(context, input, waypoints, allocateDays(journey, dayCount));
   return {
-    title: `${origin.label} to ${await getDestinationName(context, targets, destination)}`,
+    title: await buildTitle(context, input, destination),
     destination: toPlace(destination),
     isRoundTrip,
     alternatives,

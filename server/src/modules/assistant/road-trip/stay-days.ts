@@ -1,118 +1,48 @@
 import type { ServerContext } from '../../../context.ts';
 import type { Place } from '../../../http/schemas.ts';
-import {
-  calculateDistanceM,
-  getBoundingBox,
-  getNearestTown,
-  isWithinDistance,
-  listTowns,
-  type Route,
-} from '../../geo/index.ts';
-import { buildCandidates, sortByScore, type Candidate } from '../places/appeal.ts';
-import {
-  calculateBorderPenalty,
-  calculateLandscapeFit,
-  LANDSCAPE_WEIGHT,
-} from '../places/rank-destinations.ts';
-import type { Targets } from '../places/resolve-targets.ts';
-import { findRoutes, isVisited, sumHours, type DriveDay } from './drive-day.ts';
+import { calculateDistanceM, findRoute, getNearestTown, type Route } from '../../geo/index.ts';
+import { isCity, sortByScore, type Candidate } from '../places/appeal.ts';
+import { createRestDay, findRoutes, isVisited, sumHours, type DriveDay } from './drive-day.ts';
+import { listStayCandidates, MAX_STAY_DAY_HOURS, type Stay } from './stay.ts';
+import { selectTourBases } from './tour-bases.ts';
 
-const NEARBY_RADIUS_M = 110_000;
-const TOUR_RADIUS_M_PER_DAY = 25_000;
-const MAX_TOUR_RADIUS_M = 300_000;
-const NEARBY_TOWN_COUNT = 80;
-const MAX_DAY_HOURS = 5;
 const ROUTED_CANDIDATE_COUNT = 5;
-const REGION_BONUS = 2.5;
-const TOURING_REGION_BONUS = 1;
-/** On the last move of a tour, this much extra distance from home costs 1 of appeal. */
-const HOMEWARD_METRES_PER_APPEAL = 50_000;
-/** The appeal that an hour of driving costs. */
+/** Before routing, this straight distance from the base costs 1 of appeal. */
+const METRES_PER_APPEAL = 25_000;
+const IDEAL_EXCURSION_HOURS = 1.5;
+/** The appeal that each hour more or less than IDEAL_EXCURSION_HOURS costs. */
 const HOUR_PENALTY = 1.1;
+const MAX_AFTERNOON_HOURS = 3;
 const MAX_EXTRA_STOP_HOURS = 1;
 const MAX_EXTRA_STOP_DETOUR_M = 30_000;
 /** A second stop may be this much less appealing than the day's main one. */
 const MAX_APPEAL_GAP = 4.5;
 
-interface Stay {
-  base: Place;
-  /** Undefined for a one-way trip. */
-  home?: Place;
-  dayCount: number;
-  targets: Targets;
-  /** Whether the nights move from town to town. */
-  isTour: boolean;
-  /** Whether the days that are left for the way home suffice from `place`. */
-  canReturnFrom(place: Place): boolean;
-}
-
-async function listNearbyCandidates(
-  context: ServerContext,
-  { base, dayCount, targets, isTour }: Stay,
-): Promise<Candidate[]> {
-  const radiusM = Math.min(
-    MAX_TOUR_RADIUS_M,
-    NEARBY_RADIUS_M + (isTour ? TOUR_RADIUS_M_PER_DAY * dayCount : 0),
-  );
-  const regionTowns = targets.region?.towns ?? [];
-  const baseTown = await getNearestTown(context, base);
-  const towns = await listTowns(
-    context.db,
-    { box: getBoundingBox(base, 0.7 * radiusM) },
-    NEARBY_TOWN_COUNT,
-  );
-  const candidates = await buildCandidates(context, [...towns, ...regionTowns], ({ town }) =>
-    isWithinDistance(base, town, radiusM),
-  );
-  const baseRegion = candidates.find(({ id }) => id === baseTown.id)?.highlight?.region;
-  return candidates.map((candidate) => ({
-    ...candidate,
-    isSight: true,
-    appeal:
-      candidate.appeal +
-      LANDSCAPE_WEIGHT * calculateLandscapeFit(candidate, targets.landscape) +
-      (regionTowns.some(({ id }) => id === candidate.id) ? REGION_BONUS : 0) +
-      (baseRegion && candidate.highlight?.region === baseRegion ? TOURING_REGION_BONUS : 0) -
-      2 * calculateBorderPenalty(baseTown, candidate),
-  }));
-}
-
 interface Outing {
   target: Candidate;
-  /** The appeal of `target` after any penalty. */
-  appeal: number;
   stops: Place[];
   routes: Route[];
 }
 
-/** Ranks the drives from `base` to one candidate, and back again if `returnsToBase`. */
-function rankOutings(
-  base: Place,
-  candidates: Candidate[],
-  returnsToBase: boolean,
-  getAppeal = ({ appeal }: Candidate): number => appeal,
-): Outing[] {
-  const metresPerAppeal = returnsToBase ? 25_000 : 35_000;
-  const outings = sortByScore(
+/** Finds the best drive from `base` to one candidate and back. */
+function findExcursion(base: Place, candidates: Candidate[]): Outing | undefined {
+  const options = sortByScore(
     candidates,
-    (candidate) => getAppeal(candidate) - calculateDistanceM(base, candidate) / metresPerAppeal,
+    (candidate) => candidate.appeal - calculateDistanceM(base, candidate) / METRES_PER_APPEAL,
   )
     .slice(0, ROUTED_CANDIDATE_COUNT)
-    .flatMap((target) => {
-      const stops = returnsToBase ? [base, target, base] : [base, target];
-      const routes = findRoutes(stops);
-      return routes && sumHours(routes) <= MAX_DAY_HOURS
-        ? { target, appeal: getAppeal(target), stops, routes }
-        : [];
-    });
-  // Changing hotels is not worthwhile for less than an hour's drive.
-  return sortByScore(
-    outings,
-    ({ appeal, routes }) =>
-      appeal -
-      HOUR_PENALTY * Math.abs(sumHours(routes) - 1.5) -
-      (!returnsToBase && sumHours(routes) < 1 ? 1.5 : 0),
+    .map((target) => ({
+      target,
+      hours: (2 * (findRoute(base, target)?.durationS ?? Infinity)) / 3600,
+    }))
+    .filter(({ hours }) => hours <= MAX_STAY_DAY_HOURS);
+  const [best] = sortByScore(
+    options,
+    ({ target, hours }) => target.appeal - HOUR_PENALTY * Math.abs(hours - IDEAL_EXCURSION_HOURS),
   );
+  if (!best) return undefined;
+  const stops = [base, best.target, base];
+  return { target: best.target, stops, routes: findRoutes(stops)! };
 }
 
 /** Adds a stop on the way to the outing's target, if one lies close to that way. */
@@ -121,11 +51,11 @@ function addExtraStop(outing: Outing, candidates: Candidate[]): Outing {
   const getPathM = (stop: Place): number =>
     calculateDistanceM(base, stop) + calculateDistanceM(stop, outing.target);
   const maxPathM = getPathM(outing.target) + MAX_EXTRA_STOP_DETOUR_M;
-  const maxHours = Math.min(MAX_DAY_HOURS, sumHours(outing.routes) + MAX_EXTRA_STOP_HOURS);
+  const maxHours = Math.min(MAX_STAY_DAY_HOURS, sumHours(outing.routes) + MAX_EXTRA_STOP_HOURS);
   const extraStops = sortByScore(
     candidates.filter(
       (stop) =>
-        stop.appeal >= outing.appeal - MAX_APPEAL_GAP &&
+        stop.appeal >= outing.target.appeal - MAX_APPEAL_GAP &&
         !isVisited(stop, outing.stops) &&
         getPathM(stop) <= maxPathM,
     ),
@@ -139,36 +69,17 @@ function addExtraStop(outing: Outing, candidates: Candidate[]): Outing {
   return outing;
 }
 
-/** Makes a tour turn towards home as it goes on. */
-function calculateHomeDistancePenalty(
-  { home, dayCount }: Stay,
-  base: Place,
-  dayIndex: number,
-  candidate: Candidate,
-): number {
-  if (!home) return 0;
-  const weight = ((dayIndex + 1) / dayCount) ** 2 / HOMEWARD_METRES_PER_APPEAL;
-  return weight * Math.max(0, calculateDistanceM(home, candidate) - calculateDistanceM(home, base));
+function planMoveDay(base: Place, target: Candidate, candidates: Candidate[]): DriveDay {
+  const stops = [base, target];
+  const move = { target, stops, routes: findRoutes(stops)! };
+  return { purpose: 'travel', ...addExtraStop(move, candidates) };
 }
 
-function planStayDay(stay: Stay, base: Place, dayIndex: number, candidates: Candidate[]): DriveDay {
-  // A short tour moves every day. A longer one spends two nights in each town.
-  const prefersMove = stay.isTour && (stay.dayCount <= 3 || dayIndex % 2 === 1);
-  const getMoveAppeal = (candidate: Candidate): number =>
-    candidate.appeal - calculateHomeDistancePenalty(stay, base, dayIndex, candidate);
-  const move = stay.isTour
-    ? rankOutings(base, candidates, false, getMoveAppeal).find(({ target }) =>
-        stay.canReturnFrom(target),
-      )
-    : undefined;
-  const [excursion] = rankOutings(base, candidates, true);
-
-  if (move && (!excursion || move.appeal + (prefersMove ? 2 : -2) >= excursion.appeal)) {
-    return { purpose: 'travel', ...addExtraStop(move, candidates) };
-  }
-  if (!excursion) return { purpose: 'rest', stops: [base], routes: [] };
+function planDayAtBase(base: Place, candidates: Candidate[], isFirstDay: boolean): DriveDay {
+  const excursion = findExcursion(base, candidates);
+  if (!excursion) return createRestDay(base);
   // The first day leaves the morning for the destination itself.
-  if (dayIndex === 0 && sumHours(excursion.routes) <= 3)
+  if (isFirstDay && sumHours(excursion.routes) <= MAX_AFTERNOON_HOURS)
     return { purpose: 'afternoonExcursion', ...excursion };
   return { purpose: 'excursion', ...addExtraStop(excursion, candidates) };
 }
@@ -180,14 +91,31 @@ export async function planStayDays(
   visitedPlaces: Place[],
 ): Promise<DriveDay[]> {
   if (stay.dayCount === 0) return [];
-  let candidates = (await listNearbyCandidates(context, stay)).filter(
-    (candidate) => !isVisited(candidate, visitedPlaces),
-  );
-  const days: DriveDay[] = [];
-  for (let dayIndex = 0; dayIndex < stay.dayCount; dayIndex++) {
-    const day = planStayDay(stay, days.at(-1)?.stops.at(-1) ?? stay.base, dayIndex, candidates);
-    candidates = candidates.filter((candidate) => !isVisited(candidate, day.stops));
+  const baseTown = await getNearestTown(context, stay.base);
+  let candidates = await listStayCandidates(context, stay, baseTown);
+  function removeCandidates(places: Place[]): void {
+    candidates = candidates.filter((candidate) => !isVisited(candidate, places));
+  }
+  removeCandidates(visitedPlaces);
+  const laterBases = stay.isTour ? selectTourBases(stay, candidates) : [];
+  removeCandidates(laterBases);
+
+  const spareDayCount = stay.dayCount - laterBases.length;
+  // A group that drives to a city wants a whole day in it.
+  const hasCityDay = stay.targets.place && isCity(baseTown) && spareDayCount > 0;
+  const days = hasCityDay ? [createRestDay(stay.base)] : [];
+  function addDay(day: DriveDay): void {
+    removeCandidates(day.stops);
     days.push(day);
+  }
+  const bases = [stay.base, ...laterBases];
+  const daysPerBase = spareDayCount / bases.length;
+  for (const [baseIndex, base] of bases.entries()) {
+    const departureDayIndex = baseIndex + Math.round((baseIndex + 1) * daysPerBase);
+    while (days.length < departureDayIndex)
+      addDay(planDayAtBase(base, candidates, days.length === 0));
+    const nextBase = laterBases[baseIndex];
+    if (nextBase) addDay(planMoveDay(base, nextBase, candidates));
   }
   return days;
 }

@@ -1,13 +1,12 @@
 import { sumTravelCosts, toDirections } from '../../geo/index.ts';
 import { toScheduleMinutes } from '../calendar.ts';
-import type { PlannedDay, PlannedStop } from '../plan.ts';
+import { DAY_END_MINUTES, getDayEndMinutes, type PlannedDay, type PlannedStop } from '../plan.ts';
 import { formatDuration, formatList } from '../wording.ts';
 import { sumHours, type DriveDay } from './drive-day.ts';
 
 const LONG_DAY_HOURS = 5.5;
 const EARLIEST_LUNCH_MINUTES = 11.5 * 60;
 const LATEST_LUNCH_MINUTES = 14.5 * 60;
-const DAY_END_MINUTES = 18 * 60;
 const STOP_MINUTES = { break: 20, lunch: 60, minVisit: 60, maxVisit: 300 };
 
 function getDefaultStartMinutes(day: DriveDay, isFirstDay: boolean): number {
@@ -85,8 +84,7 @@ function scheduleDay(day: DriveDay, startMinutes: number, isLastDay: boolean): P
   return {
     stops,
     legs: day.routes.map((route) => ({ ...toDirections(route), mode: 'drive' })),
-    // The event ends with a margin, because location sharing and invites end with it.
-    endMinutes: Math.max(DAY_END_MINUTES, Math.ceil(minutes / 60 + 2) * 60),
+    endMinutes: getDayEndMinutes(minutes),
     notes: describeDay(day, isLastDay),
   };
 }

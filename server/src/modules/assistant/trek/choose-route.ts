@@ -9,7 +9,7 @@ import {
   listTreks,
   type Trek,
 } from '../../geo/index.ts';
-import { buildCandidates, sortByScore } from '../places/appeal.ts';
+import { buildCandidates, isCity, sortByScore } from '../places/appeal.ts';
 import { toPlaceOption } from '../places/place-options.ts';
 import {
   calculateLandscapeFit,
@@ -20,7 +20,7 @@ import type { PlanInput } from '../plan.ts';
 import type { Option, Question } from '../schemas.ts';
 import { addRestDays, fitStages, listStages } from './catalog-stages.ts';
 import { planVillageLoop, planVillageTraverse } from './village-stages.ts';
-import { MAX_DAILY_WALK_M, measureStageM, type Stage } from './walking-days.ts';
+import { MAX_DAILY_WALK_M, type Stage } from './walking-days.ts';
 
 const DEFAULT_DAILY_WALK_M = 15_000;
 const PLANNED_DAILY_WALK_M = 20_000;
@@ -30,13 +30,17 @@ const MAX_TRAVERSE_START_POPULATION = 300_000;
 const MAX_TRAILHEAD_POPULATION = 60_000;
 const MAX_TRAILHEAD_COUNT = 4;
 const MAX_TRAILHEAD_OFFSET_M = 50_000;
-/** An answer that picks a town means a trek from that town. */
+/** An answer, a meetup or "to" picks one town, whereas "near" allows its surroundings. */
 const MAX_CHOSEN_TRAILHEAD_OFFSET_M = 15_000;
 
 export interface TrekRoute {
   title: string;
   stages: Stage[];
   alternatives?: Option[];
+}
+
+function hasMention({ mentions }: PlanInput['parsed'], role: 'origin' | 'destination'): boolean {
+  return mentions.some((mention) => mention.role === role);
 }
 
 function getTrailheadReach(dayCount: number): Reach {
@@ -64,7 +68,9 @@ function findCatalogTrek({
   if (parsed.distanceM || (landscape && landscape !== 'mountains' && landscape !== 'hills'))
     return undefined;
   const areaPlaces = place ? [place] : region?.towns;
-  const maxOffsetM = answers.destination ? MAX_CHOSEN_TRAILHEAD_OFFSET_M : MAX_TRAILHEAD_OFFSET_M;
+  const isTownChosen =
+    answers.destination ?? (place && (parsed.meetupLabel ?? hasMention(parsed, 'destination')));
+  const maxOffsetM = isTownChosen ? MAX_CHOSEN_TRAILHEAD_OFFSET_M : MAX_TRAILHEAD_OFFSET_M;
   const treks = listTreks().filter((trek) => {
     const stageCount = listStages(trek).length;
     const hasRightLength = dayCount
@@ -91,14 +97,14 @@ function findCatalogTrek({
 /** Returns the walk from the origin to `end`, if the request means one and villages allow it. */
 async function findTraverse(
   context: ServerContext,
-  { origin, dayCount, answers }: PlanInput,
+  { origin, dayCount, answers, parsed }: PlanInput,
   end: Place,
 ): Promise<TrekRoute | undefined> {
   const { distanceM } = estimateWalk(origin, end);
   const { population, isSuburb } = await getNearestTown(context, origin);
   const startsInCity = isSuburb || population > MAX_TRAVERSE_START_POPULATION;
   if (
-    answers.origin ||
+    (answers.origin && !hasMention(parsed, 'origin')) ||
     answers.destination ||
     startsInCity ||
     distanceM > MAX_TRAVERSE_M ||
@@ -112,7 +118,6 @@ async function findTraverse(
     end,
     dayCount ?? countWalkingDays(distanceM),
   );
-  if (stages.some((stage) => measureStageM(stage) > MAX_DAILY_WALK_M)) return undefined;
   return {
     title: `${origin.label} to ${end.label} on foot`,
     stages: addRestDays(stages, dayCount ?? 0),
@@ -140,17 +145,22 @@ async function planFirstLoop(
   return firstStages;
 }
 
-export async function chooseTrekRoute(
+/** "A hike near Munich" is in the country around that city, and not in its streets. */
+async function moveSearchOutOfCity(context: ServerContext, input: PlanInput): Promise<PlanInput> {
+  const { targets, answers } = input;
+  if (!targets.place || answers.destination) return input;
+  const town = await getNearestTown(context, targets.place);
+  return isCity(town)
+    ? { ...input, origin: town, targets: { ...targets, place: undefined } }
+    : input;
+}
+
+/** Chooses a catalogue trek or a village loop in the area of the request. */
+async function chooseRouteInArea(
   context: ServerContext,
   input: PlanInput,
 ): Promise<TrekRoute | Question> {
   const { parsed, answers, origin, targets } = input;
-  if (parsed.trek && !answers.destination) return toCatalogRoute(parsed.trek, input.dayCount);
-  const isPointToPoint = parsed.mentions.some(({ role }) => role === 'destination');
-  const traverse =
-    targets.place && isPointToPoint ? await findTraverse(context, input, targets.place) : undefined;
-  if (traverse) return traverse;
-
   const dayCount = input.dayCount ?? (targets.region ? 3 : 1);
   const landscape = targets.landscape ?? (dayCount === 1 ? 'hills' : 'mountains');
   const namesTown = targets.place && !answers.destination;
@@ -196,4 +206,17 @@ export async function chooseTrekRoute(
     stages,
     alternatives: listAlternatives(trailhead),
   };
+}
+
+export async function chooseTrekRoute(
+  context: ServerContext,
+  input: PlanInput,
+): Promise<TrekRoute | Question> {
+  const { parsed, answers, targets } = input;
+  if (parsed.trek && !answers.destination) return toCatalogRoute(parsed.trek, input.dayCount);
+  const traverse =
+    targets.place && hasMention(parsed, 'destination')
+      ? await findTraverse(context, input, targets.place)
+      : undefined;
+  return traverse ?? chooseRouteInArea(context, await moveSearchOutOfCity(context, input));
 }

@@ -13,6 +13,7 @@ import { MAX_DAILY_WALK_M, type Stage } from './walking-days.ts';
 const NEARBY_VILLAGE_COUNT = 120;
 const MAX_VILLAGE_POPULATION = 60_000;
 const MIN_STAGE_M = 3000;
+const UNNAMED_OVERNIGHT_LABEL = 'Hut or camp, to be chosen';
 
 type Village = Candidate & { walkM: number };
 
@@ -93,12 +94,13 @@ export async function planVillageTraverse(
       return onwardM >= MIN_STAGE_M && onwardM <= remainingM - MIN_STAGE_M;
     },
   );
+  if (villages.length === 0 && remainingM <= MAX_DAILY_WALK_M) return [[start, end]];
+
   const idealPoint = interpolatePoint(start, end, 1 / stageCount);
-  const [overnight] = sortByScore(
+  const [overnight = { ...idealPoint, label: UNNAMED_OVERNIGHT_LABEL }] = sortByScore(
     villages,
     (village) => village.appeal - calculateDistanceM(village, idealPoint) / 1000,
   );
-  if (!overnight) return [[start, end]];
   return [
     [start, overnight],
     ...(await planVillageTraverse(context, overnight, end, stageCount - 1)),

@@ -1,12 +1,11 @@
 import type { Place } from '../../../http/schemas.ts';
 import { estimateWalk, listSegments, sumTravelCosts } from '../../geo/index.ts';
 import { toScheduleMinutes } from '../calendar.ts';
-import type { PlannedDay, PlannedStop } from '../plan.ts';
+import { getDayEndMinutes, type PlannedDay, type PlannedStop } from '../plan.ts';
 import { formatDuration, formatList } from '../wording.ts';
 
 export const MAX_DAILY_WALK_M = 25_000;
 export const EARLY_START_MINUTES = 7 * 60;
-const DAY_END_MINUTES = 18 * 60;
 const PAUSE_MINUTES = 40;
 
 /** One day's places in walking order. A single place is a day without a fixed route. */
@@ -42,6 +41,6 @@ export function scheduleStage(stage: Stage, startMinutes: number, isLastDay: boo
       minutes,
     });
   }
-  const endMinutes = Math.max(DAY_END_MINUTES, Math.ceil(stops.at(-1)!.minutes / 60 + 2) * 60);
+  const endMinutes = getDayEndMinutes(stops.at(-1)!.minutes);
   return { stops, legs, endMinutes, notes: describeStage(stage, sumTravelCosts(legs)) };
 }

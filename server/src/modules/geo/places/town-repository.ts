@@ -14,7 +14,7 @@ export type Town = { label: string } & Omit<PlaceRow, 'name' | 'adminAreaId'> &
 
 /** The columns of `Town`, from `places` joined with `admin_areas`. */
 export const TOWN_COLUMNS = sql`places.id, places.name as label, district, region, country,
-  country_code as "countryCode", lat, lng, timezone, population, importance, fame,
+  country_code as "countryCode", lat, lng, timezone, population, importance, notability,
   is_suburb as "isSuburb", elevation_m as "elevationM", relief_m as "reliefM",
   coast_distance_km as "coastDistanceKm", lake_distance_km as "lakeDistanceKm",
   desert_distance_km as "desertDistanceKm"`;
@@ -94,7 +94,7 @@ export function listTowns(db: Database, filter: TownFilter, limit: number): Prom
   return queryTowns(
     db,
     sql`${SELECT_TOWNS} where ${condition}
-      order by importance / 2 + fame + 2 * ${criteria?.bonus ?? sql`0`} desc, places.id limit ${limit}`,
+      order by importance / 2 + notability + 2 * ${criteria?.bonus ?? sql`0`} desc, places.id limit ${limit}`,
   );
 }
 

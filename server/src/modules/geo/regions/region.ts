@@ -5,6 +5,8 @@ export interface Region {
   name: string;
   /** Its best-known towns. Never empty. */
   towns: Town[];
+  /** The town to drive to, if the name is that of one spot in the region. */
+  targetTown?: Town;
   /** False if the name can also be an ordinary word, as that of a county can. */
   isWellKnown: boolean;
 }

@@ -13,6 +13,14 @@ it('finds every town of the touring regions among the places', async () => {
   expect(highlights.map(({ town }) => town.label)).toEqual(expectedNames);
 });
 
+it('lists each target town among the towns of its region', () => {
+  const unlistedNames = readTouringRegions().flatMap(({ targetTownNames, townNames }) =>
+    targetTownNames.filter((name) => name && !townNames.includes(name)),
+  );
+
+  expect(unlistedNames).toEqual([]);
+});
+
 it('combines the touring regions that share a name', async () => {
   const region = await findTouringRegion(context, 'the Alps');
 

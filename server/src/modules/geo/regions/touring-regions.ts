@@ -14,6 +14,8 @@ interface TouringRegion {
   /** The first is the display name. Several regions can share another, such as "Alps". */
   names: string[];
   keys: string[];
+  /** For each of `names`, the town after "=", as in "Acadia=Bar Harbor". */
+  targetTownNames: (string | undefined)[];
   landscapes: Landscape[];
   center: Coordinates;
   townNames: string[];
@@ -29,13 +31,18 @@ export interface Highlight {
 
 export function readTouringRegions(): TouringRegion[] {
   return readCsv<'names' | 'landscapes' | 'lat' | 'lng' | 'towns'>('touring-regions.csv').map(
-    (row) => ({
-      names: row.names.split(';'),
-      keys: row.names.split(';').map(toRegionKey),
-      landscapes: row.landscapes.split(';').filter(Boolean) as Landscape[],
-      center: { lat: Number(row.lat), lng: Number(row.lng) },
-      townNames: row.towns.split(';'),
-    }),
+    (row) => {
+      const entries = row.names.split(';').map((entry) => entry.split('='));
+      const names = entries.map(([name]) => name!);
+      return {
+        names,
+        keys: names.map(toRegionKey),
+        targetTownNames: entries.map(([, townName]) => townName),
+        landscapes: row.landscapes.split(';').filter(Boolean) as Landscape[],
+        center: { lat: Number(row.lat), lng: Number(row.lng) },
+        townNames: row.towns.split(';'),
+      };
+    },
   );
 }
 
@@ -81,11 +88,14 @@ export async function findTouringRegion(
   const region = highlights[0]?.region;
   if (!region) return undefined;
 
-  const listedName = region.names[region.keys.indexOf(key)]!;
+  const nameIndex = region.keys.indexOf(key);
+  const listedName = region.names[nameIndex]!;
+  const towns = highlights.map(({ town }) => town);
   const article = /^the /i.test(name) && !listedName.startsWith('the ') ? 'the ' : '';
   return {
     name: article + listedName,
-    towns: highlights.map(({ town }) => town),
+    towns,
+    targetTown: towns.find(({ label }) => label === region.targetTownNames[nameIndex]),
     isWellKnown: true,
   };
 }

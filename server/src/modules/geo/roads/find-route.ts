@@ -58,14 +58,21 @@ export function findRoute(
   return findRouteWithSearch(network, sharedSearch, origin, getEndpoint(network, destinationPoint));
 }
 
+/** Keyed by object identity: the steps of one plan continue the same search. */
+const searchesByOrigin = new WeakMap<Coordinates, PathSearch>();
+
 /** Returns `findRoute` bound to `originPoint`. One graph search serves all its destinations. */
 export function createRouteFinder(
   originPoint: Coordinates,
 ): (destinationPoint: Coordinates) => Route | undefined {
   const network = getRoadNetwork();
   const origin = getEndpoint(network, originPoint);
-  const search = new PathSearch(network.graph);
-  search.start(origin.drivesByNodeId.values());
+  let search = searchesByOrigin.get(originPoint);
+  if (!search) {
+    search = new PathSearch(network.graph);
+    search.start(origin.drivesByNodeId.values());
+    searchesByOrigin.set(originPoint, search);
+  }
   return (destinationPoint) =>
     findRouteWithSearch(network, search, origin, getEndpoint(network, destinationPoint));
 }

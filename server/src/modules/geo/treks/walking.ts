@@ -10,6 +10,8 @@ const WALKING_SPEED_KMH = 3.2;
 const HIGH_ALTITUDE_SPEED_KMH = 2.2;
 /** A longer leg of a trek is a transfer by road. */
 const MAX_WALK_DISTANCE_M = 45_000;
+/** From a meetup that is farther from the trailhead, the group drives there. */
+export const MIN_TRANSFER_DISTANCE_M = 3000;
 
 type TrekDirections = Directions & { mode: 'drive' | 'walk' };
 

@@ -1,6 +1,6 @@
 import type { ManipulateType } from 'dayjs';
 
-import { getWeekdayInWeek, getWeekdayOnOrAfter, MONDAY, SATURDAY } from '../../calendar.ts';
+import { FRIDAY, getWeekdayInWeek, getWeekdayOnOrAfter, MONDAY, SATURDAY } from '../../calendar.ts';
 import type { Scanner } from '../scanner.ts';
 import { NUMBER, parseNumber, parseWeekday, buildPattern, WEEKDAY } from '../vocabulary.ts';
 import type { DateMatch } from './date-match.ts';
@@ -12,11 +12,12 @@ const PERIOD_AFTER_PATTERN = buildPattern`^ (?:long )?weekend\b(?! (?:trip|getaw
 
 function moveToWeekend(match: DateMatch): DateMatch {
   if (match.end) return match;
-  // The weekend of a Monday holiday is the one before it.
+  if (match.start.day() === FRIDAY) return { impliedDayCount: 3, ...match };
+  // The weekend of a Monday holiday is the one before it, and includes it.
   return {
     ...match,
     start: getWeekdayOnOrAfter(match.start.subtract(2, 'day'), SATURDAY),
-    impliedDayCount: 2,
+    impliedDayCount: match.start.day() === MONDAY ? 3 : 2,
   };
 }
 

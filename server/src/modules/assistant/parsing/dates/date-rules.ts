@@ -87,6 +87,16 @@ const relativeMonthRule: DateRule = {
   },
 };
 
+/** "Not this weekend but the one after". */
+const secondOccurrenceRule: DateRule = {
+  expression: buildPattern`\b(?:not this (${WEEKDAY}|weekend),? (?:but )?(?:the (?:one after|next(?: one)?|following(?: one)?)|next(?: one)?(?! \1))|(${WEEKDAY}|weekend) after this(?: one)?)\b`,
+  resolve([negatedName, dayName = negatedName ?? ''], { today }) {
+    const isWeekend = /weekend/i.test(dayName);
+    const firstDate = getWeekdayOnOrAfter(today, isWeekend ? SATURDAY : parseWeekday(dayName));
+    return { start: firstDate.add(1, 'week'), impliedDayCount: isWeekend ? 2 : undefined };
+  },
+};
+
 /** "Two Sundays from now". */
 const countedWeekdayRule: DateRule = {
   expression: buildPattern`\b(${NUMBER}) (${WEEKDAY})s? from now\b`,
@@ -158,6 +168,7 @@ export const RULES_BEFORE_CHRONO = [
   ordinalWeekdayRule,
   relativeMonthRule,
   numericRule,
+  secondOccurrenceRule,
   countedWeekdayRule,
   nextDaysRule,
   restOfPeriodRule,

@@ -15,9 +15,11 @@ const HIDDEN_PATTERN = new RegExp(
 );
 const ACCEPTED_PATTERN = buildPattern`\b${MONTH}(?![a-z])|\d${MONTH}|^in (?!a few|several).*(?:day|week|month|year)`;
 const SPELLED_DAY_PATTERN = buildPattern`(?<=\b${MONTH} )(?![\da])${NUMBER}\b(?![ -]\w+(?:st|nd|rd|th)\b)`;
+/** chrono-node would read the 10 of "6 April, 10 bikes" as a year. */
+const COUNT_AFTER_DATE_PATTERN = buildPattern`(?<=(?:${DAY_OF_MONTH} ${MONTH}|${MONTH} ${DAY_OF_MONTH}), )\d\d(?= (?!${MONTH}\b)[a-z])`;
 const LIST_SEPARATOR = '(?:,? and |, ?| ?& ?)(?:the )?';
 const DAYS_BEFORE_PATTERN = buildPattern`(?<!${MONTH} )\b(?:${DAY_OF_MONTH}${LIST_SEPARATOR})+$`;
-const DAYS_AFTER_PATTERN = buildPattern`(?<=\b${MONTH} ${DAY_OF_MONTH})(?:${LIST_SEPARATOR}${DAY_OF_MONTH}\b(?! (?:of )?${MONTH}))+`;
+const DAYS_AFTER_PATTERN = buildPattern`(?<=\b${MONTH} ${DAY_OF_MONTH})(?:${LIST_SEPARATOR}${DAY_OF_MONTH}\b(?! (?:(?:of )?${MONTH}|(?!this\b)[a-z]{3,}s\b)))+`;
 
 function applyRule(scanner: Scanner, rule: DateRule, context: DateContext): DateMatch[] {
   return [...scanner.text.matchAll(new RegExp(rule.expression, 'gi'))].flatMap((match) => {
@@ -48,6 +50,7 @@ function applyChrono(scanner: Scanner, { today }: DateContext): DateMatch[] {
   const daysAfter = scanner.consume(DAYS_AFTER_PATTERN);
   // Each replacement keeps the length, so that the indexes of the results stay valid.
   const text = scanner.text
+    .replace(COUNT_AFTER_DATE_PATTERN, MASK.repeat(2))
     .replace(HIDDEN_PATTERN, (word) => MASK.repeat(word.length))
     .replace(/(?<=[a-z])[.,/](?= ?\d)/gi, ' ')
     .replace(/\bin(?= 20\d\d\b)/gi, '  ')

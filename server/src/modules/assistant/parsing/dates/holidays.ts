@@ -41,7 +41,16 @@ const HOLIDAYS: Record<string, (year: number, locale: string) => Dayjs | undefin
       : getWeekdayFrom(year, 11, 22, THURSDAY),
 };
 
-export const HOLIDAY_RULES = Object.entries(HOLIDAYS).map(([name, getDate]): DateRule => ({
+/** From Good Friday to Easter Monday. */
+const easterWeekendRule: DateRule = {
+  expression: buildPattern`\b(?:(?:over|for) easter(?! [sm][uo]nday| week| holiday| break| 20)|easter(?= (?:long )?weekend))\b`,
+  resolve(_, { today }) {
+    const start = findYearlyDate((year) => getEasterSunday(year).subtract(2, 'day'), today);
+    return start && { start, impliedDayCount: 4 };
+  },
+};
+
+const SINGLE_DAY_RULES = Object.entries(HOLIDAYS).map(([name, getDate]): DateRule => ({
   // A "Christmas party" is rarely on Christmas Day.
   expression: buildPattern`\b(?:next |this )?(?:${name})\b(?! (?:party|market|island|holiday|break))(?: (20\d\d))?`,
   resolve([year], { today, locale }) {
@@ -49,3 +58,5 @@ export const HOLIDAY_RULES = Object.entries(HOLIDAYS).map(([name, getDate]): Dat
     return start && { start };
   },
 }));
+
+export const HOLIDAY_RULES = [easterWeekendRule, ...SINGLE_DAY_RULES];

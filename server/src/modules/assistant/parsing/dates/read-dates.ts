@@ -1,6 +1,6 @@
 import type { Dayjs } from 'dayjs';
 
-import { getWeekdayInWeek, getWeekdayOnOrAfter } from '../../calendar.ts';
+import { createDate, getWeekdayInWeek, getWeekdayOnOrAfter } from '../../calendar.ts';
 import type { Scanner } from '../scanner.ts';
 import { buildPattern, RANGE_WORD } from '../vocabulary.ts';
 import type { DateContext, DateMatch, DateValue } from './date-match.ts';
@@ -11,6 +11,9 @@ import { readVaguePeriod, type VaguePeriod } from './vague-dates.ts';
 const RANGE_GAP_PATTERN = buildPattern`(?:^[ |.]*${RANGE_WORD}|\b(?:till?|until|back|home|return\w*|end\w*|finish\w*))(?: (?:on|by))?(?: the)? ?$`;
 const LIST_GAP_PATTERN = buildPattern`^(?:,|,? and| ?&)(?: on)?(?: the)? ?$`;
 const ADJACENT_GAP_PATTERN = buildPattern`^[ ,|(]*(?:on |the )?$`;
+const NEGATION_PATTERN = buildPattern`\b(?:not|except|can'?t do)(?: on)?(?: the)? $`;
+/** In "to Goa, back on Sunday", the only date is not the start. */
+const RETURN_PATTERN = buildPattern`[,;] (?:back|home|return(?:ing)?) (?:on|by)(?: the)? $`;
 
 export interface DateReading extends Partial<DateValue> {
   /** Every day of a list such as "6, 13 and 20 March". */
@@ -56,12 +59,15 @@ function resolveRangeEnd(start: Dayjs, { start: end, repeatUnit }: DateMatch): D
 export function readDates(scanner: Scanner, context: DateContext): DateReading {
   const { text } = scanner;
   const matches = mergeMatches(
-    findDates(scanner, context).map((match) => applyDateModifiers(match, text, scanner)),
+    findDates(scanner, context)
+      .filter(({ startIndex }) => !NEGATION_PATTERN.test(text.slice(0, startIndex)))
+      .map((match) => applyDateModifiers(match, text, scanner)),
     text,
   );
   const vaguePeriod = readVaguePeriod(scanner, context.today);
   const [first, second] = matches;
-  if (!first) return { vaguePeriod };
+  if (!first || (!second && RETURN_PATTERN.test(text.slice(0, first.startIndex))))
+    return { vaguePeriod };
   if (/within $/i.test(text.slice(0, first.startIndex))) {
     return { vaguePeriod: { phrase: `within ${text.slice(first.startIndex, first.endIndex)}` } };
   }
@@ -75,6 +81,13 @@ export function readDates(scanner: Scanner, context: DateContext): DateReading {
     const isOneWeek = vaguePeriod.start.add(6, 'day').isSame(vaguePeriod.end);
     if (!isOneWeek) return { vaguePeriod, weekday: first.start.day() };
     first.start = getWeekdayOnOrAfter(vaguePeriod.start, first.start.day());
+  }
+  if (first.repeatUnit === 'month' && vaguePeriod?.start?.isAfter(first.start)) {
+    // In "in May, from the 8th", the month is named apart from its day.
+    const { start: month } = vaguePeriod;
+    const start = createDate(month.year(), month.month() + 1, first.start.date());
+    if (!start) return { vaguePeriod };
+    first.start = start;
   }
   if (!second) return first;
 

@@ -31,7 +31,7 @@ export function readVaguePeriod(scanner: Scanner, today: Dayjs): VaguePeriod | u
   if (monthMatch) {
     const month = resolveMonth(monthMatch[3]!, today);
     return {
-      phrase: monthMatch[0].replace(/^(in|during|for) /i, ''),
+      phrase: monthMatch[0].replace(/^(in|during|for) (the (?!month|next))?/i, ''),
       start: month.date(getFirstDayOfPart(monthMatch[1] ?? monthMatch[2])),
       end: month.date(month.daysInMonth()),
     };
