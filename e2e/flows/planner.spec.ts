@@ -16,7 +16,7 @@ test('acceptance 2: a sentence becomes a four-day road trip that prefills Create
     .fill('road trip to the mountains next Friday for 4 days from the city');
   await pressButton(phone, 'Draft my plan');
   await expect(page.getByRole('heading', { name: 'Where are you starting from?' })).toBeVisible();
-  await pressButton(phone, /^Starting point/);
+  await page.getByRole('radio', { name: 'Find a place' }).click();
   await page.getByLabel('Search for a town or city').fill('Munich');
   await pressButton(phone, 'Munich, Bavaria, Germany');
   await pressButton(phone, 'Continue');

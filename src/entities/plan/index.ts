@@ -1,6 +1,6 @@
 export { usePlannedRoute } from './api/use-planned-route';
 export { convertToPlanInput, createStopNumbering } from './lib/itinerary';
-export { describePlan, formatTimeRange } from './lib/plan-text';
+export { describePlan, formatDayCount, formatTimeRange } from './lib/plan-text';
 export { DayChips } from './ui/DayChips';
 export { PlanDays } from './ui/PlanDays';
 export { PlanMapLayout } from './ui/PlanMapLayout';

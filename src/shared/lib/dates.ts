@@ -27,7 +27,11 @@ export function isTimezoneSupported(timezone: string): boolean {
 
 /** Uses the device's zone if it does not support `timezone`. */
 export function parseInstant(instant: string, timezone?: string): Dayjs {
-  return timezone && isTimezoneSupported(timezone) ? dayjs(instant).tz(timezone) : dayjs(instant);
+  try {
+    return timezone ? dayjs(instant).tz(timezone) : dayjs(instant);
+  } catch {
+    return dayjs(instant);
+  }
 }
 
 /** Returns midnight UTC of the calendar day, so that day arithmetic ignores clock changes. */

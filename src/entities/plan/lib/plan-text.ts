@@ -25,11 +25,13 @@ export function describeLeg({ distanceM, durationS, hasFerry }: PlanLeg): string
     .join(' · ');
 }
 
+export function formatDayCount(count: number, type: EventType): string {
+  return i18n.t(type === 'workshop' ? 'plan:summary.sessions' : 'plan:summary.days', { count });
+}
+
 /** "4 days · 545 km · about 6 h driving". If the plan has walking legs, only those count. */
 export function describePlan({ days }: Itinerary, type: EventType): string {
-  const dayCount = i18n.t(type === 'workshop' ? 'plan:summary.sessions' : 'plan:summary.days', {
-    count: days.length,
-  });
+  const dayCount = formatDayCount(days.length, type);
   const allLegs = days.flatMap((day) => day.legs);
   const mode = allLegs.some((leg) => leg.mode === 'walk') ? 'walk' : 'drive';
   const legs = allLegs.filter((leg) => leg.mode === mode);

@@ -11,18 +11,20 @@ import type { PlanLeg, PlanStop } from '@/shared/api';
 import { formatTimeOfDay } from '@/shared/lib/dates';
 import { Card, Icon, ListRow, Text } from '@/shared/ui';
 
-import type { ItineraryDay } from '../lib/itinerary';
+import { getStopTime, hasTimeConflict, type ItineraryDay } from '../lib/itinerary';
 import { describeLeg } from '../lib/plan-text';
 import { StopNumber } from './StopNumber';
 
 const LEG_ICONS = { drive: Car, walk: Footprints, direct: MoveRight };
 
-function LegRow({ leg }: { leg: PlanLeg }): ReactNode {
+function LegRow({ leg, hasConflict }: { leg: PlanLeg; hasConflict: boolean }): ReactNode {
+  const { t } = useTranslation('plan');
+  const color = hasConflict ? 'warning' : 'foreground-muted';
   return (
     <View className="min-h-8 flex-row items-center gap-2 py-1 pl-5">
-      <Icon icon={leg.hasFerry ? Ship : LEG_ICONS[leg.mode]} size={15} color="foreground-muted" />
-      <Text variant="label" color="foreground-muted" className="shrink">
-        {describeLeg(leg)}
+      <Icon icon={leg.hasFerry ? Ship : LEG_ICONS[leg.mode]} size={15} color={color} />
+      <Text variant="label" color={color} className="shrink">
+        {hasConflict ? t('leg.conflict', { leg: describeLeg(leg) }) : describeLeg(leg)}
       </Text>
     </View>
   );
@@ -48,7 +50,7 @@ export function StopList({ day, getStopNumber }: StopListProps): ReactNode {
   const { t } = useTranslation('plan');
 
   function renderStop(stop: PlanStop, stopIndex: number): ReactNode {
-    const time = stopIndex === 0 ? day.startTime : stop.time;
+    const time = getStopTime(day, stopIndex);
     const leg = day.legs[stopIndex];
     return (
       <Fragment key={stopIndex}>
@@ -57,10 +59,10 @@ export function StopList({ day, getStopNumber }: StopListProps): ReactNode {
             leading={<StopNumber number={getStopNumber(stop)} />}
             title={stop.label}
             subtitle={t(`stopKinds.${stop.kind}`)}
-            trailing={time ? <TimeTag time={time} /> : null}
+            detail={time ? <TimeTag time={time} /> : null}
           />
         </Card>
-        {leg && <LegRow leg={leg} />}
+        {leg && <LegRow leg={leg} hasConflict={hasTimeConflict(day, stopIndex)} />}
       </Fragment>
     );
   }

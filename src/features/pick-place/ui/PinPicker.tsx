@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TRANSIENT_QUERY_OPTIONS, useGetMe, useGetNearestPlace } from '@/shared/api';
 import { SHADOWS } from '@/shared/config';
 import { MapView } from '@/shared/map';
-import { Button, ListRow } from '@/shared/ui';
+import { Button, FontScaleLimit, ListRow } from '@/shared/ui';
 
 import { selectPoint, type PlaceSelection } from '../model/selection';
 import type { SearchCenter } from '../model/use-place-search';
@@ -56,28 +56,30 @@ export function PinPicker({ initialPoint, onSelect, onCancel }: PinPickerProps):
         />
         <CenterPin />
       </View>
-      <View className="gap-1 px-4 pb-3 pt-1">
-        <ListRow
-          icon={MapPin}
-          title={selection?.title ?? t('pin.defaultLabel')}
-          subtitle={t('pin.hint')}
-          numberOfLines={1}
-        />
-        <View className="flex-row gap-2.5">
-          <Button
-            variant="secondary"
-            label={t('common:actions.cancel')}
-            onPress={onCancel}
-            className="flex-[3]"
+      <FontScaleLimit>
+        <View className="gap-1 px-4 pb-3 pt-1">
+          <ListRow
+            icon={MapPin}
+            title={selection?.title ?? t('pin.defaultLabel')}
+            subtitle={t('pin.hint')}
+            numberOfLines={1}
           />
-          <Button
-            label={t('pin.confirm')}
-            isDisabled={!selection}
-            onPress={() => selection && onSelect(selection)}
-            className="flex-[5]"
-          />
+          <View className="flex-row gap-2.5">
+            <Button
+              variant="secondary"
+              label={t('common:actions.cancel')}
+              onPress={onCancel}
+              className="grow"
+            />
+            <Button
+              label={t('pin.confirm')}
+              isDisabled={!selection}
+              onPress={() => selection && onSelect(selection)}
+              className="shrink grow-[4]"
+            />
+          </View>
         </View>
-      </View>
+      </FontScaleLimit>
     </View>
   );
 }

@@ -44,7 +44,7 @@ export function PlaceDetails({
         title={title}
         subtitle={area}
         numberOfLines={2}
-        trailing={
+        detail={
           <Button
             size="small"
             variant="secondary"

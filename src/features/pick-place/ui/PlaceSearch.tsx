@@ -27,6 +27,7 @@ export function PlaceSearch({ near, isExact, actions, onSelect }: PlaceSearchPro
         autoFocus
         autoCapitalize="words"
         label={t('search.label')}
+        placeholder={t('search.placeholder')}
         value={query}
         onChangeText={setQuery}
         maxLength={MAX_QUERY_LENGTH}

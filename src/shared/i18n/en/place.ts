@@ -10,6 +10,7 @@ export const place = {
   field: { placeholder: 'Choose a place' },
   search: {
     label: 'Search for a town or city',
+    placeholder: 'Town or city',
     promptTitle: 'Anywhere in the world',
     promptMessage: 'Add a state or country to narrow it down, like "Paris, Texas".',
     exactPromptTitle: 'Start with the nearest town',

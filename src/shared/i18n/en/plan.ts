@@ -21,7 +21,12 @@ export const plan = {
     finish: 'Finish',
     venue: 'Venue',
   },
-  leg: { duration: 'about {{duration}}', ferry: 'with a ferry', direct: 'in a straight line' },
+  leg: {
+    duration: 'about {{duration}}',
+    ferry: 'with a ferry',
+    direct: 'in a straight line',
+    conflict: '{{leg}} · longer than planned',
+  },
   summary: {
     days_one: '{{count}} day',
     days_other: '{{count}} days',

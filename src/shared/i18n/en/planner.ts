@@ -1,5 +1,5 @@
 export const planner = {
-  title: 'Plan with assistant',
+  title: 'Assistant',
   prompt: {
     heading: 'What do you have in mind?',
     message:
@@ -19,6 +19,7 @@ export const planner = {
     other: 'Birthday picnic on Sunday at 1 pm for 12 people',
   },
   loading: 'Working out your plan…',
+  quotedText: '“{{text}}”',
   people_one: '{{count}} person',
   people_other: '{{count}} people',
   questions: {
@@ -37,7 +38,7 @@ export const planner = {
     venue_notFound: "We couldn't find “{{subject}}”. Which town is it in?",
     destination: 'Where would you like to go?',
     destination_ambiguous: 'Which “{{subject}}” are you going to?',
-    destination_notFound: "We couldn't find “{{subject}}”. Where would you like to go?",
+    destination_notFound: "We couldn't find “{{subject}}”. Which town are you heading for?",
     destination_noRoad: 'No road leads to {{subject}} from there. Where to instead?',
     destination_tooFar: '{{subject}} is more than 30 days away. Where to instead?',
     destination_nothingInReach: 'We found no {{subject}} within reach. What would work instead?',
@@ -54,6 +55,8 @@ export const planner = {
     roundTrip: 'There and back',
     skipStop: 'Leave it out',
     skip: 'Not sure yet',
+    pickDate: 'Pick a date',
+    findPlace: 'Find a place',
   },
   inputs: {
     startDate: 'Start date',
@@ -64,7 +67,7 @@ export const planner = {
     destination: 'Destination',
     via: 'Stop on the way',
     groupSize: 'Group size',
-    groupSizeLimit: 'Optional, up to {{count}}',
+    groupSizeLimit: '1 to {{count}}',
     isRoundTrip: 'Include the way home',
   },
   draft: { badge: 'Draft', adjust: 'Adjust', use: 'Use draft' },

@@ -46,6 +46,37 @@ it('acceptance 2: drafts four dated days with stops and prefills Create Event', 
   expect(listDayChips()).toHaveLength(4);
 });
 
+it.each([
+  ['for 9 people', ''],
+  ['max 12', '12'],
+])('prefills the capacity of a picnic "%s" with "%s"', async (phrase, expectedCapacity) => {
+  await openPlanner();
+  await submitDescription(`picnic in Munich tomorrow ${phrase}`);
+
+  await pressButton('Use draft');
+
+  expect(await screen.findByLabelText('Capacity')).toHaveDisplayValue(expectedCapacity);
+});
+
+it('shows what it understood above the questions', async () => {
+  await openPlanner();
+
+  await submitDescription(ROAD_TRIP_TEXT);
+
+  expect(await screen.findByText('4 days')).toBeOnTheScreen();
+});
+
+it('drafts for a date from the picker', async () => {
+  await openPlanner();
+  await submitDescription('picnic in Munich for 9 people');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Pick a date' }));
+  fireEvent.changeText(screen.getByTestId('date-picker'), '2040-06-02');
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Sat 2 Jun 2040 · 9 people')).toBeOnTheScreen();
+});
+
 it('drafts again with an adjusted day count', async () => {
   await openDraft();
 
@@ -89,7 +120,7 @@ describe('a failed request', () => {
   async function failRequest() {
     const app = await openPlanner();
     await submitDescription(ROAD_TRIP_TEXT);
-    await pressButton(/^Starting point/);
+    fireEvent.press(await screen.findByRole('radio', { name: 'Find a place' }));
     fireEvent.changeText(screen.getByLabelText('Search for a town or city'), 'Innsbruck');
     await pressButton('Innsbruck, Tyrol, Austria');
     await app.setOnline(false);

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
+import { getLocales } from 'expo-localization';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getLocales } from 'expo-localization';
 
 import { EventCover } from '@/entities/event';
 import { requestSchemas } from '@/shared/api';
@@ -22,6 +22,7 @@ import {
   Text,
   TextField,
   Touchable,
+  useIsLargeText,
 } from '@/shared/ui';
 
 const TYPE_HINTS = ['roadTrip', 'trek', 'workshop', 'other'] as const;
@@ -33,6 +34,7 @@ export function PlannerPage({ navigation }: PageProps<'Planner'>): ReactNode {
   const [typeHint, setTypeHint] = useState<TypeHint>();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const description = text.trim();
+  const isLargeText = useIsLargeText();
   const isFocused = useIsFocused();
   const isExample = TYPE_HINTS.some((type) => description === t(`examples.${type}`));
   useDiscardGuard(isFocused && description !== '' && !isExample);
@@ -63,7 +65,9 @@ export function PlannerPage({ navigation }: PageProps<'Planner'>): ReactNode {
     }
     return (
       <Touchable key={type} onPress={selectExample} className="flex-row items-center gap-3 py-1.5">
-        <EventCover event={{ id: type, type }} className="h-12 w-12 rounded-control" />
+        {!isLargeText && (
+          <EventCover event={{ id: type, type }} className="h-12 w-12 rounded-control" />
+        )}
         <Text className="flex-1">{example}</Text>
         <Icon icon={ArrowUpLeft} size={18} color="foreground-subtle" />
       </Touchable>

@@ -2,6 +2,7 @@ import {
   requestSchemas,
   type AssistantAnswers,
   type AssistantOption,
+  type AssistantQuestion,
   type EventType,
 } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
@@ -9,13 +10,16 @@ import { formatWeekdayDate } from '@/shared/lib/dates';
 
 export const MAX_DAY_COUNT = requestSchemas.draftPlanBodyAnswersDayCountMax;
 
-export function getInitialDayCount(minDayCount = 1): number {
-  return Math.min(minDayCount, MAX_DAY_COUNT);
-}
-
-/** For the other types, the origin is the town of the venue. */
 export function isJourney(type: EventType): boolean {
   return type === 'roadTrip' || type === 'trek';
+}
+
+/** Selects the texts of `field`. Unless `type` is a journey, the origin is the town of the venue. */
+export function getTopic(
+  field: AssistantQuestion['field'],
+  type: EventType,
+): AssistantQuestion['field'] | 'venue' {
+  return field === 'origin' && !isJourney(type) ? 'venue' : field;
 }
 
 /** A later answer replaces an earlier one for the same field, or in `via` for the same subject. */

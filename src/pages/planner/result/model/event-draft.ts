@@ -6,7 +6,7 @@ import type { RootStackParamList } from '@/shared/navigation';
 type EventDraft = RootStackParamList['PlannerResult']['understood'];
 
 export function convertDraft(draft: AssistantDraft): EventDraft {
-  const { title, type, origin, meetup, timezone, startAt, endAt, groupSize } = draft;
+  const { title, type, origin, meetup, timezone, startAt, endAt, capacity } = draft;
   return {
     title,
     type,
@@ -17,7 +17,7 @@ export function convertDraft(draft: AssistantDraft): EventDraft {
     startTime: parseInstant(startAt, timezone).format('HH:mm'),
     endDate: getCalendarDate(endAt, timezone),
     endTime: parseInstant(endAt, timezone).format('HH:mm'),
-    capacity: groupSize,
+    capacity,
     plan: convertToPlanInput(draft),
   };
 }
@@ -31,8 +31,8 @@ export function convertSummary(summary: AssistantSummary, answers: AssistantAnsw
     startDate,
     startTime,
     dayCount = 1,
-    groupSize,
+    capacity,
   } = { ...summary, ...answers };
   const endDate = startDate && addDays(startDate, dayCount - 1);
-  return { title, type, timezone, origin, startDate, startTime, endDate, capacity: groupSize };
+  return { title, type, timezone, origin, startDate, startTime, endDate, capacity };
 }

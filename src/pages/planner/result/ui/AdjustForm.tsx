@@ -2,11 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { AssistantAnswers, AssistantDraft, AssistantQuestion } from '@/shared/api';
-import { Button, Chip, SwitchRow } from '@/shared/ui';
+import { PlaceField } from '@/features/pick-place';
+import type { AssistantAnswers, AssistantDraft } from '@/shared/api';
+import { getToday } from '@/shared/lib/dates';
+import { Button, Chip, DateTimeField, SwitchRow } from '@/shared/ui';
 
-import { describeOption, isJourney } from '../model/answers';
-import { AnswerInput } from './AnswerInput';
+import { describeOption, getTopic, isJourney } from '../model/answers';
+import { DayCountRow, GroupSizeField } from './CountInputs';
 
 interface AdjustFormProps {
   draft: AssistantDraft;
@@ -32,16 +34,21 @@ export function AdjustForm({ draft, onSubmit }: AdjustFormProps): ReactNode {
     setChanges((previous) => ({ ...previous, ...newChanges }));
   }
 
-  function renderInput(field: AssistantQuestion['field']): ReactNode {
-    return (
-      <AnswerInput question={{ field }} summary={draft} answers={answers} onChange={addChanges} />
-    );
-  }
-
   return (
     <View className="gap-3">
-      {renderInput('origin')}
-      {isJourney(draft.type) && renderInput('destination')}
+      <PlaceField
+        label={t(`inputs.${getTopic('origin', draft.type)}`)}
+        value={answers.origin}
+        onChange={(place) => addChanges({ origin: place })}
+      />
+      {isJourney(draft.type) && (
+        <PlaceField
+          label={t('inputs.destination')}
+          near={answers.origin}
+          value={answers.destination}
+          onChange={(place) => addChanges({ destination: place })}
+        />
+      )}
       {alternatives.length > 0 && !changes.origin && (
         <View
           role="radiogroup"
@@ -58,10 +65,23 @@ export function AdjustForm({ draft, onSubmit }: AdjustFormProps): ReactNode {
           ))}
         </View>
       )}
-      {renderInput('startDate')}
+      <DateTimeField
+        mode="date"
+        label={t('inputs.startDate')}
+        minimumDate={getToday()}
+        value={answers.startDate ?? null}
+        onChange={(startDate) => addChanges({ startDate })}
+      />
+      <GroupSizeField
+        value={answers.groupSize}
+        onChange={(value) => addChanges({ groupSize: value })}
+      />
       <View>
-        {renderInput('dayCount')}
-        {renderInput('groupSize')}
+        <DayCountRow
+          type={draft.type}
+          value={answers.dayCount}
+          onChange={(dayCount) => addChanges({ dayCount })}
+        />
         {answers.isRoundTrip !== undefined && (
           <SwitchRow
             label={t('inputs.isRoundTrip')}

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 
 import { describePlan, PlanMapLayout } from '@/entities/plan';
 import type { AssistantAnswers, AssistantDraft } from '@/shared/api';
-import { Badge, BottomBar, Button, Sheet, Text } from '@/shared/ui';
+import { formatDateRange } from '@/shared/lib/dates';
+import { Badge, BottomBar, Button, Sheet, Text, useIsLargeText } from '@/shared/ui';
 
 import { AdjustForm } from './AdjustForm';
 
@@ -18,6 +19,10 @@ interface DraftScreenProps {
 export function DraftScreen({ draft, onAdjust, onUse }: DraftScreenProps): ReactNode {
   const { t } = useTranslation('planner');
   const [isAdjusting, setIsAdjusting] = useState(false);
+  const isLargeText = useIsLargeText();
+  const dateText = formatDateRange(draft.days[0]!.date, draft.days.at(-1)!.date, {
+    hasWeekdays: true,
+  });
   const groupText = draft.groupSize && t('people', { count: draft.groupSize });
 
   function submitChanges(changes: AssistantAnswers): void {
@@ -31,10 +36,13 @@ export function DraftScreen({ draft, onAdjust, onUse }: DraftScreenProps): React
         <Text role="heading" variant="section" className="flex-1">
           {draft.title}
         </Text>
-        <Badge tone="primary" icon={Sparkles} label={t('draft.badge')} />
+        {!isLargeText && <Badge tone="primary" icon={Sparkles} label={t('draft.badge')} />}
       </View>
+      <Text variant="label" weight="medium">
+        {[dateText, groupText].filter(Boolean).join(' · ')}
+      </Text>
       <Text variant="label" color="foreground-muted">
-        {[describePlan(draft, draft.type), groupText].filter(Boolean).join(' · ')}
+        {describePlan(draft, draft.type)}
       </Text>
     </View>
   );
@@ -44,9 +52,9 @@ export function DraftScreen({ draft, onAdjust, onUse }: DraftScreenProps): React
         variant="secondary"
         label={t('draft.adjust')}
         onPress={() => setIsAdjusting(true)}
-        className="flex-[3]"
+        className="grow"
       />
-      <Button label={t('draft.use')} onPress={onUse} className="flex-[5]" />
+      <Button label={t('draft.use')} onPress={onUse} className="shrink grow-[4]" />
     </BottomBar>
   );
 

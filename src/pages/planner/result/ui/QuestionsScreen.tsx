@@ -1,14 +1,12 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { AssistantAnswers, AssistantQuestion, AssistantSummary } from '@/shared/api';
-import { BottomBar, Button, Header, Icon, Screen, Text } from '@/shared/ui';
+import { BottomBar, Button, Header, Screen, SectionHeader } from '@/shared/ui';
 
-import { getInitialDayCount, mergeAnswers } from '../model/answers';
-import { QuestionCard } from './QuestionCard';
-import { RequestBubble } from './RequestBubble';
+import { mergeAnswers } from '../model/answers';
+import { QuestionSection } from './QuestionSection';
+import { SummaryCard } from './SummaryCard';
 
 interface QuestionsScreenProps {
   text: string;
@@ -17,10 +15,9 @@ interface QuestionsScreenProps {
   onSubmit(answers: AssistantAnswers): void;
 }
 
-/** The day stepper always shows a value, so that value counts as an answer. */
-function getInitialAnswers(question: AssistantQuestion): AssistantAnswers | undefined {
-  if (question.field !== 'dayCount') return undefined;
-  return { dayCount: getInitialDayCount(question.minDayCount) };
+/** The day stepper always shows a value, so its question starts with the first option. */
+function getInitialAnswers({ field, options }: AssistantQuestion): AssistantAnswers | undefined {
+  return field === 'dayCount' ? options[0]?.answers : undefined;
 }
 
 export function QuestionsScreen({
@@ -34,6 +31,9 @@ export function QuestionsScreen({
     () => ({ ...questions.map(getInitialAnswers) }),
   );
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const answers = questions
+    .map((_question, index) => answersByIndex[index] ?? {})
+    .reduce(mergeAnswers, {});
 
   function isUnanswered({ field }: AssistantQuestion, questionIndex: number): boolean {
     return field !== 'groupSize' && !answersByIndex[questionIndex];
@@ -41,10 +41,7 @@ export function QuestionsScreen({
 
   function submitAnswers(): void {
     setIsSubmitted(true);
-    if (questions.some(isUnanswered)) return;
-    onSubmit(
-      questions.map((_question, index) => answersByIndex[index] ?? {}).reduce(mergeAnswers, {}),
-    );
+    if (!questions.some(isUnanswered)) onSubmit(answers);
   }
 
   return (
@@ -57,22 +54,17 @@ export function QuestionsScreen({
         </BottomBar>
       }
     >
-      <RequestBubble text={text} />
-      <View className="flex-row items-center gap-2">
-        <Icon icon={Sparkles} color="primary" />
-        <Text role="heading" variant="section" className="flex-1">
-          {t('questions.heading', { count: questions.length })}
-        </Text>
-      </View>
+      <SummaryCard text={text} summary={{ ...summary, ...answers }} />
+      <SectionHeader title={t('questions.heading', { count: questions.length })} />
       {questions.map((question, index) => (
-        <QuestionCard
+        <QuestionSection
           key={index}
           question={question}
           summary={summary}
           answers={answersByIndex[index]}
           hasError={isSubmitted && isUnanswered(question, index)}
-          onChange={(answers) =>
-            setAnswersByIndex((previous) => ({ ...previous, [index]: answers }))
+          onChange={(newAnswers) =>
+            setAnswersByIndex((previous) => ({ ...previous, [index]: newAnswers }))
           }
         />
       ))}
