@@ -8,6 +8,10 @@ test('place search', async ({ openPhone }) => {
   await expect(page.getByText('Anywhere in the world')).toBeVisible();
   await phone.capture('place-search-prompt');
 
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await expect(page.getByText('Location access is off')).toBeVisible();
+  await phone.capture('place-search-denied');
+
   const releaseRequests = await phone.holdRequests('GET /places');
   await searchField.fill('Neustadt');
   await phone.capture('place-search-loading');

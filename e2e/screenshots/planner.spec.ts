@@ -19,6 +19,12 @@ test('road trip', async ({ openPhone }) => {
   await expect(page.getByText('Try one of these')).toBeVisible();
   await phone.capture('planner-prompt');
 
+  await phone.goOffline();
+  await pressButton(phone, 'Draft my plan');
+  await expect(page.getByText('The assistant needs a connection')).toBeVisible();
+  await phone.capture('planner-prompt-offline');
+  await phone.goOnline();
+
   await submitDescription(phone, 'road trip to the mountains next month for 4 days from the city');
   await page.getByRole('radio', { name: /^Munich/ }).click();
   await page.getByRole('radio').first().click();
@@ -49,6 +55,15 @@ test('other drafts', async ({ openPhone }) => {
 test('loading, conflict and failure', async ({ openPhone }) => {
   const phone = await openPhone({ user: getDemoUser('mira'), path: '/planner' });
   const { page } = phone;
+  await submitDescription(
+    phone,
+    `Family reunion in Springfield, ${'with everyone from both sides of the family, '.repeat(5)}`,
+  );
+  await pressButton(phone, 'Continue');
+  await page.getByRole('radio', { name: 'Find a place' }).scrollIntoViewIfNeeded();
+  await phone.capture('planner-questions-extremes');
+  await pressButton(phone, 'Back');
+
   const releaseRequests = await phone.holdRequests('POST /assistant/plan');
   await submitDescription(
     phone,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { describePlan, PlanMapLayout } from '@/entities/plan';
 import { hasErrorStatus, useGetEvent, useGetPlan } from '@/shared/api';
 import type { PageProps } from '@/shared/navigation';
-import { Header, ListSkeleton, QueryState, Screen, Text } from '@/shared/ui';
+import { Header, ListSkeleton, QueryState, Screen, Skeleton, Text } from '@/shared/ui';
 
 export function PlanMapPage({ route }: PageProps<'PlanMap'>): ReactNode {
   const { t } = useTranslation('plan');
@@ -19,7 +19,12 @@ export function PlanMapPage({ route }: PageProps<'PlanMap'>): ReactNode {
       <Screen header={<Header title={t('itinerary')} />}>
         <QueryState<unknown>
           query={event ? planQuery : eventQuery}
-          skeleton={<ListSkeleton className="px-4" />}
+          skeleton={
+            <View className="gap-4 px-4">
+              <Skeleton shape="card" height={320} />
+              <ListSkeleton rowCount={3} />
+            </View>
+          }
         >
           {() => null}
         </QueryState>

@@ -10,7 +10,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { AssistantAnswers, AssistantQuestion, AssistantSummary } from '@/shared/api';
+import type {
+  AssistantAnswers,
+  AssistantOption,
+  AssistantQuestion,
+  AssistantSummary,
+} from '@/shared/api';
 import { Chip, Field, IconTile, Text, useIsLargeText } from '@/shared/ui';
 
 import { describeOption, getTopic } from '../model/answers';
@@ -97,6 +102,13 @@ export function QuestionSection({
     <IconTile size={32} icon={FIELD_ICONS[field]} tone={hasError ? 'danger' : 'neutral'} />
   );
 
+  function getOptionLabel(option: AssistantOption): string {
+    const { destination } = option.answers;
+    return field === 'dayCount' && destination
+      ? t('options.otherDestination', { label: destination.label })
+      : describeOption(option);
+  }
+
   return (
     <Field error={hasError ? t('questions.required') : undefined} className="mb-2">
       <View className="flex-row items-center gap-2.5">
@@ -109,7 +121,7 @@ export function QuestionSection({
         {options.map((option, optionIndex) => (
           <Chip
             key={optionIndex}
-            label={describeOption(option)}
+            label={getOptionLabel(option)}
             icon={option.isHome ? House : undefined}
             isSelected={option.answers === answers}
             onPress={() => onChange(option.answers)}

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssistantAnswers, AssistantQuestion, AssistantSummary } from '@/shared/api';
-import { BottomBar, Button, Header, Screen, SectionHeader } from '@/shared/ui';
+import { BottomBar, Button, Header, Screen, SectionHeader, showToast } from '@/shared/ui';
 
 import { mergeAnswers } from '../model/answers';
 import { QuestionSection } from './QuestionSection';
@@ -41,7 +41,10 @@ export function QuestionsScreen({
 
   function submitAnswers(): void {
     setIsSubmitted(true);
-    if (!questions.some(isUnanswered)) onSubmit(answers);
+    const unansweredCount = questions.filter(isUnanswered).length;
+    // The error of a question can be outside the visible part of the screen.
+    if (unansweredCount > 0) showToast(t('questions.unanswered', { count: unansweredCount }));
+    else onSubmit(answers);
   }
 
   return (
