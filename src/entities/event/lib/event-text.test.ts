@@ -1,6 +1,9 @@
 import { formatEventPhase, formatEventTime } from './event-text';
 
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: true }] }));
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ uses24hourClock: true }],
+  getLocales: () => [{ decimalSeparator: '.' }],
+}));
 
 const event = {
   status: 'published',
@@ -24,6 +27,12 @@ it('describes an event that lasts a year as ongoing', () => {
   const household = { ...event, endAt: '2028-01-15T09:00:00Z' };
 
   expect(formatEventPhase(household, Date.parse('2027-06-01T00:00Z'))).toBe('Ongoing');
+});
+
+it('describes a weekly workshop between two sessions as ongoing', () => {
+  const course = { ...event, type: 'workshop', endAt: '2027-01-22T16:00:00+07:00' };
+
+  expect(formatEventPhase(course, Date.parse('2027-01-19T00:00Z'))).toBe('Ongoing');
 });
 
 it("names the city of a time zone that differs from the device's", () => {

@@ -27,6 +27,10 @@ export function formatEventSummary(event: EventSummary): string {
   ].join(' · ');
 }
 
+export function getOriginLabel(type: Event['type']): string {
+  return i18n.t(type === 'roadTrip' || type === 'trek' ? 'event:origin' : 'event:location');
+}
+
 /** Returns "New York" for America/New_York. */
 export function getTimezoneCity(timezone: string): string {
   return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');

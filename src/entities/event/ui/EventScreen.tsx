@@ -3,7 +3,14 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SCREEN_MARGIN } from '@/shared/config';
-import { Header, Screen, Text, useBottomClearance, useRefreshControl } from '@/shared/ui';
+import {
+  Header,
+  Screen,
+  Text,
+  useBottomClearance,
+  useRefreshControl,
+  FontScaleLimit,
+} from '@/shared/ui';
 
 import { formatEventSummary, type EventSummary } from '../lib/event-text';
 import { EventCover } from './EventCover';
@@ -34,9 +41,11 @@ function CollapsedHeader({ title }: { title: string }): ReactNode {
       className="absolute left-0 right-0 top-0 z-10 justify-center border-b border-border bg-background px-[72px]"
       style={{ height: insets.top + HEADER_HEIGHT, paddingTop: insets.top }}
     >
-      <Text variant="section" numberOfLines={1} className="text-center">
-        {title}
-      </Text>
+      <FontScaleLimit>
+        <Text variant="section" numberOfLines={1} className="text-center">
+          {title}
+        </Text>
+      </FontScaleLimit>
     </View>
   );
 }
@@ -77,7 +86,7 @@ export function EventScreen({
           className="justify-end px-4 pb-9"
           style={{ height: insets.top + COVER_HEIGHT }}
         >
-          {badge}
+          <FontScaleLimit>{badge}</FontScaleLimit>
         </EventCover>
         <View className="-mt-6 gap-4 rounded-t-sheet bg-background px-4 pt-5">
           <View className="gap-0.5">

@@ -7,7 +7,7 @@ import { ListRow } from '@/shared/ui';
 
 interface GroupRowProps {
   group: GroupListItem;
-  trailing: ReactNode;
+  detail: ReactNode;
   onPress?(): void;
 }
 

@@ -21,12 +21,17 @@ export function getFeeState({
   return paymentStatus === 'paid' && amountPaidMinor < priceMinor ? 'partial' : paymentStatus;
 }
 
-/** "€60.00 of €120.00 paid" or "€120.00 to be returned". */
+export function isFeeOutstanding(fee: Fee | undefined): boolean {
+  return fee !== undefined && ['none', 'partial'].includes(getFeeState(fee));
+}
+
+/** "€60.00 left to pay" or "€120.00 due back". */
 export function describeFee(fee: Fee): string {
   const { amountPaidMinor = 0, refundAmountMinor = 0, priceMinor = 0, currency } = fee;
   return i18n.t(`event:payments.details.${getFeeState(fee)}`, {
     paid: formatMoney(amountPaidMinor, currency),
     price: formatMoney(priceMinor, currency),
+    remainder: formatMoney(priceMinor - amountPaidMinor, currency),
     refund: formatMoney(refundAmountMinor, currency),
   });
 }

@@ -12,7 +12,7 @@ export function FeeRow({ title, fee }: { title: string; fee: Fee }): ReactNode {
       icon={Ticket}
       title={title}
       subtitle={describeFee(fee)}
-      trailing={<FeeBadge fee={fee} />}
+      detail={<FeeBadge fee={fee} />}
     />
   );
 }

@@ -20,7 +20,7 @@ it.each([
     'organiser',
     paid,
     { paymentStatus: 'paid' },
-    ['recordPayment', 'promote', 'transferOwnership', 'refund'],
+    ['changePayment', 'promote', 'transferOwnership', 'refund'],
   ],
   ['organiser', paid, { paymentStatus: 'paid', status: 'removed', hasLeft: true }, ['refund']],
   [

@@ -2,6 +2,7 @@ import type { Event, Participant } from '@/shared/api';
 
 export type ActionName =
   | 'recordPayment'
+  | 'changePayment'
   | 'completeRefund'
   | 'changeRefund'
   | 'withdrawRefund'
@@ -25,11 +26,12 @@ export function listAvailableActions(event: Event, participant: Participant): Ac
   const isOrganiser = role === 'organiser';
   const isRefundPending = paymentStatus === 'refundPending';
   const isAssignable = canChangeRoles && isActive && !isOrganiser && !isPlaceholder;
-  const isFeeOpen =
-    event.isPaid && !isCancelled && (paymentStatus === 'none' || paymentStatus === 'paid');
+  const canRecordFee =
+    canManagePayments && event.isPaid && !isCancelled && isActive && !isOrganiser;
 
   const availability: Record<ActionName, boolean> = {
-    recordPayment: canManagePayments && isFeeOpen && isActive && !isOrganiser,
+    recordPayment: canRecordFee && paymentStatus === 'none',
+    changePayment: canRecordFee && paymentStatus === 'paid',
     completeRefund: canManagePayments && isRefundPending,
     changeRefund: canManagePayments && isRefundPending,
     withdrawRefund: canManagePayments && isRefundPending && !isCancelled,

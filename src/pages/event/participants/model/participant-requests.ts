@@ -48,13 +48,14 @@ export function runParticipantRequest(
   };
   const needsConfirmation =
     name === 'completeRefund' || name === 'transferOwnership' || name === 'remove';
+  // A refund does not remove the organiser, or someone who has already left.
+  const isRemovable = participant.role !== 'organiser' && participant.status === 'active';
 
   return runRequest({
     confirmation: needsConfirmation
       ? {
           title: t(`${name}.title`, values),
-          // The organiser stays in the event after their own refund.
-          message: participant.role === 'organiser' ? undefined : t(`${name}.message`),
+          message: isRemovable ? t(`${name}.message`) : undefined,
           confirmLabel: t(`${name}.confirm`, values),
           isDestructive: name === 'remove',
         }

@@ -22,6 +22,7 @@ import { PaymentForm, RefundForm } from './fee-forms';
 
 const ICONS: Record<ActionName, IconComponent> = {
   recordPayment: Banknote,
+  changePayment: Banknote,
   completeRefund: BadgeCheck,
   changeRefund: Pencil,
   withdrawRefund: Undo2,
@@ -53,7 +54,7 @@ export function ParticipantSheets({
   const closeForm = (): void => setOpenForm(undefined);
 
   function runAction(name: ActionName): void {
-    if (name === 'recordPayment') setOpenForm('payment');
+    if (name === 'recordPayment' || name === 'changePayment') setOpenForm('payment');
     else if (name === 'refund' || name === 'changeRefund') setOpenForm('refund');
     else if (name === 'shareClaimLink') void shareClaimLink(event.id, participant);
     else void runParticipantRequest(name, event, participant);

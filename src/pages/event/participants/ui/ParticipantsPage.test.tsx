@@ -3,8 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestEvent, pressButton, renderApp } from '@test/support';
 import { createPaidTestEvent } from '@test/support/paid-event';
 
-async function openMemberMenu({ event, organiser }) {
-  await renderApp({ user: organiser, path: `/events/${event.id}/participants` });
+function openParticipants({ event, organiser }) {
+  return renderApp({ user: organiser, path: `/events/${event.id}/participants` });
+}
+
+async function openMemberMenu(testEvent) {
+  await openParticipants(testEvent);
   await pressButton(/^Jonas/);
 }
 
@@ -52,7 +56,44 @@ it('updates the totals after a part payment', async () => {
   expect(await screen.findByText('€30.00 outstanding')).toBeOnTheScreen();
 });
 
-it('hands the event over', async () => {
+it('records the full price with one press', async () => {
+  await openParticipants(await createPaidTestEvent({ amountPaidMinor: 0 }));
+
+  await pressButton('Mark paid: Jonas');
+
+  expect(await screen.findByText('Member · €50.00 paid')).toBeOnTheScreen();
+});
+
+it('restores a part payment when Mark paid is undone', async () => {
+  await openParticipants(await createPaidTestEvent({ amountPaidMinor: 2000 }));
+  await pressButton('Mark paid: Jonas');
+  await screen.findByText('Member · €50.00 paid');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Member · €30.00 left to pay')).toBeOnTheScreen();
+});
+
+it('filters by outstanding fee', async () => {
+  await openParticipants(await createPaidTestEvent({ amountPaidMinor: 2000 }));
+
+  fireEvent.press(await screen.findByRole('radio', { name: '1 to pay' }));
+
+  expect(screen.getByText('Jonas')).toBeOnTheScreen();
+  expect(screen.queryByText('Mira (you)')).not.toBeOnTheScreen();
+});
+
+it('searches a long list by name, ignoring diacritics', async () => {
+  const memberNames = [...'ABCDEFGHIJK', 'Élodie'];
+  await openParticipants(await createTestEvent({ memberNames }));
+
+  fireEvent.changeText(await screen.findByLabelText('Search by name'), 'elo');
+
+  expect(await screen.findByText('Élodie')).toBeOnTheScreen();
+  expect(screen.queryByText('Mira (you)')).not.toBeOnTheScreen();
+});
+
+it('transfers the ownership', async () => {
   await openMemberMenu(await createTestEvent());
 
   await pressButton('Make organiser');

@@ -1,6 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useParticipants } from '@/entities/participant';
 import { AddGuestSheet } from '@/features/manage-guests';
@@ -15,12 +16,22 @@ import {
   OfflineBanner,
   QueryState,
   Screen,
+  Skeleton,
+  useIsLargeText,
 } from '@/shared/ui';
 
 import { ParticipantList } from './ParticipantList';
 
+const skeleton = (
+  <View className="gap-2 px-4 pt-2">
+    <Skeleton shape="card" height={180} />
+    <ListSkeleton leadingShape="circle" rowCount={4} />
+  </View>
+);
+
 export function ParticipantsPage({ route, navigation }: PageProps<'Participants'>): ReactNode {
   const { t } = useTranslation('event');
+  const isLargeText = useIsLargeText();
   const { eventId } = route.params;
   const eventQuery = useGetEvent(eventId);
   const query = combineQueries({ event: eventQuery, participants: useParticipants(eventId) });
@@ -29,9 +40,11 @@ export function ParticipantsPage({ route, navigation }: PageProps<'Participants'
 
   return (
     <Screen
+      isScrollable={!query.data}
+      contentClassName=""
       header={
         <Header
-          title={t(canManage ? 'participants.manageTitle' : 'participants.title')}
+          title={t(canManage && !isLargeText ? 'participants.manageTitle' : 'participants.title')}
           subtitle={eventQuery.data?.title}
         />
       }
@@ -55,7 +68,7 @@ export function ParticipantsPage({ route, navigation }: PageProps<'Participants'
       }
     >
       <OfflineBanner message={t('offlineMessage')} className="mx-4 mb-2" />
-      <QueryState query={query} skeleton={<ListSkeleton leadingShape="circle" className="px-4" />}>
+      <QueryState query={query} skeleton={skeleton}>
         {(data) => <ParticipantList {...data} />}
       </QueryState>
       <AddGuestSheet

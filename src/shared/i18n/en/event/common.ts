@@ -35,6 +35,8 @@ export const commonText = {
     cancelled: 'Cancelled',
   },
   working: 'One moment…',
+  origin: 'Starting from',
+  location: 'Location',
   free: 'Free',
   people_one: '{{count}} person',
   people_other: '{{count}} people',

@@ -9,10 +9,10 @@ export const detailText = {
     goingWithCapacity: '{{count}} of {{capacity}} going',
     organiser: '{{name}} is the organiser',
     ownEvent: "You're the organiser",
+    editPlan: 'Edit plan',
     details: 'Details',
     start: 'Starts',
     end: 'Ends',
-    origin: 'From',
     price: 'Price',
     pricePerPerson: '{{amount}} per person',
     seeAll: 'See all',
@@ -21,6 +21,7 @@ export const detailText = {
     published: 'Published. You can invite people now.',
     cancelledNotice: 'This event was cancelled. Its chat and expenses stay open.',
     formerTitle: "You're no longer going",
+    formerMessage: 'The chat and the plan are closed to you. Your entry fee stays on record here.',
   },
   menu: {
     edit: 'Edit event',
@@ -66,5 +67,12 @@ export const detailText = {
     draftKept: 'Your event is saved as a draft.',
     start: 'Get verified',
     viewStatus: 'See status',
+    verify: 'Verify',
+    draftNotices: {
+      none: 'This paid event stays a draft until you are verified.',
+      pending: "We're checking your ID. You can publish this draft once that's done.",
+      rejected: "We couldn't verify you, so this paid event is still a draft.",
+    },
+    publishableDrafts: 'Ready to publish',
   },
 } as const;

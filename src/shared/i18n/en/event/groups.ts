@@ -5,6 +5,8 @@ export const groupText = {
     edit: 'Edit group',
     emptyTitle: 'No groups yet',
     description: 'Save the people you often plan with, and invite them all in one tap.',
+    detailTitle: 'Group',
+    usage: 'To invite everyone at once, open an event and choose Invite.',
     owner: 'Owner',
     name: 'Group name',
     namePlaceholder: 'Sunday riders',
