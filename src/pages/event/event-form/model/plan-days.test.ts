@@ -1,4 +1,10 @@
-import { buildPlanInput, changeStartTime, createNextDay, swapStops } from './plan-days';
+import {
+  buildPlanInput,
+  changeStartTime,
+  createNextDay,
+  moveAgendaItem,
+  swapStops,
+} from './plan-days';
 
 const MUNICH = { label: 'Munich', lat: 48, lng: 11, kind: 'meetup', time: '09:00' };
 const SALZBURG = { label: 'Salzburg', lat: 47, lng: 13, kind: 'overnight', time: '11:00' };
@@ -34,6 +40,10 @@ it('shifts stops and agenda items with the start time', () => {
     stops: [{ time: '11:30' }],
     agenda: [{ start: '12:30', end: '13:30' }],
   });
+});
+
+it('keeps the duration of an agenda item when its start moves', () => {
+  expect(moveAgendaItem(LUNCH, '13:30')).toMatchObject({ start: '13:30', end: '14:30' });
 });
 
 it('keeps the times in order when two stops swap', () => {

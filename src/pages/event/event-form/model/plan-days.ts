@@ -48,6 +48,10 @@ function addMinutes(time: string, minuteCount: number): string {
   return parseTime(time).add(minuteCount, 'minute').format('HH:mm');
 }
 
+function countMinutesBetween(startTime: string, endTime: string): number {
+  return parseTime(endTime).diff(parseTime(startTime), 'minute');
+}
+
 /** The day repeats the last interval, as in a weekly course, and starts where the last one ended. */
 export function createNextDay(days: EditableDay[], eventStartTime: string): EditableDay {
   const lastDay = days.at(-1);
@@ -72,7 +76,7 @@ export function createNextDay(days: EditableDay[], eventStartTime: string): Edit
 
 /** Moves the day's stops and agenda by the same amount. */
 export function changeStartTime(day: EditableDay, startTime: string): EditableDay {
-  const offsetMinutes = parseTime(startTime).diff(parseTime(day.startTime), 'minute');
+  const offsetMinutes = countMinutesBetween(day.startTime, startTime);
   const shiftTime = (time: string): string => addMinutes(time, offsetMinutes);
   return {
     ...day,
@@ -84,6 +88,11 @@ export function changeStartTime(day: EditableDay, startTime: string): EditableDa
       end: shiftTime(item.end),
     })),
   };
+}
+
+/** Moves the end by the same amount, so that the item keeps its duration. */
+export function moveAgendaItem(item: DayAgendaItem, start: string): DayAgendaItem {
+  return { ...item, start, end: addMinutes(item.end, countMinutesBetween(item.start, start)) };
 }
 
 export function appendStop(stops: PlanStop[], place: Place): PlanStop[] {

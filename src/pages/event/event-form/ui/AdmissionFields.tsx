@@ -2,13 +2,13 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CurrencySheet } from '@/features/pick-currency';
 import { getCurrencySymbol } from '@/shared/lib/money';
 import { SelectField, SwitchRow, Text } from '@/shared/ui';
 
 import type { EventFormValues } from '../model/form-schema';
+import { FieldRow } from './FieldRow';
 import { FormSection } from './FormSection';
 import { FormTextField } from './FormTextField';
 
@@ -21,21 +21,20 @@ export function AdmissionFields(): ReactNode {
 
   return (
     <FormSection title={t('form.peopleAndMoney')}>
-      <View className="flex-row gap-2.5">
+      <FieldRow layout="equal">
         <FormTextField
           name="capacity"
           label={t('form.capacity')}
           placeholder={t('form.capacityPlaceholder')}
+          hint={t('form.capacityHint')}
           inputMode="numeric"
-          className="flex-1"
         />
         <SelectField
           label={t('form.currency')}
           value={currency.field.value}
           onPress={() => setIsCurrencySheetOpen(true)}
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <SwitchRow
         icon={Ticket}
         label={t('form.isPaid')}

@@ -1,8 +1,9 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getOriginLabel } from '@/entities/event';
 import { PlaceField } from '@/features/pick-place';
 
 import type { EventFormValues } from '../model/form-schema';
@@ -11,13 +12,14 @@ import { FormSection } from './FormSection';
 export function PlaceFields({ isTimezoneChosen }: { isTimezoneChosen: boolean }): ReactNode {
   const { t } = useTranslation('event');
   const { control, setValue } = useFormContext<EventFormValues>();
+  const type = useWatch({ control, name: 'type' });
   const origin = useController({ control, name: 'origin' });
   const meetup = useController({ control, name: 'meetup' });
 
   return (
     <FormSection title={t('form.where')}>
       <PlaceField
-        label={t('form.origin')}
+        label={getOriginLabel(type)}
         value={origin.field.value}
         error={origin.fieldState.error?.message}
         onChange={(place, timezone) => {

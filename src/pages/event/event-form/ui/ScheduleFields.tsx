@@ -2,22 +2,19 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { addDays, countDaysBetween } from '@/shared/lib/dates';
 import { DateTimeField, OptionSheet, SelectField } from '@/shared/ui';
 
 import type { EventFormValues } from '../model/form-schema';
+import { applyStartTime } from '../model/schedule';
 import { formatTimezone, TIMEZONE_OPTIONS } from '../model/timezone-options';
+import { FieldRow } from './FieldRow';
 import { FormSection } from './FormSection';
-
-const ROW_CLASS_NAME = 'flex-row flex-wrap gap-2.5';
-const DATE_CLASS_NAME = 'grow-[3] basis-40';
-const TIME_CLASS_NAME = 'grow basis-28';
 
 export function ScheduleFields({ onTimezoneChosen }: { onTimezoneChosen(): void }): ReactNode {
   const { t } = useTranslation('event');
-  const { control } = useFormContext<EventFormValues>();
+  const { control, getValues, setValue } = useFormContext<EventFormValues>();
   // The error of `endDate` depends on both times.
   const rules = { deps: 'endDate' } as const;
   const startDate = useController({ control, name: 'startDate' });
@@ -34,25 +31,28 @@ export function ScheduleFields({ onTimezoneChosen }: { onTimezoneChosen(): void 
     endDate.field.onChange(addDays(endDate.field.value, dayOffset));
   }
 
+  function moveStartTime(time: string): void {
+    setValue('plan', applyStartTime(getValues(), time), { shouldDirty: true });
+    startTime.field.onChange(time);
+  }
+
   return (
     <FormSection title={t('form.when')}>
-      <View className={ROW_CLASS_NAME}>
+      <FieldRow layout="dateTime">
         <DateTimeField
           mode="date"
           label={t('form.startDate')}
           value={startDate.field.value}
           onChange={moveStartDate}
-          className={DATE_CLASS_NAME}
         />
         <DateTimeField
           mode="time"
           label={t('form.startTime')}
           value={startTime.field.value}
-          onChange={startTime.field.onChange}
-          className={TIME_CLASS_NAME}
+          onChange={moveStartTime}
         />
-      </View>
-      <View className={ROW_CLASS_NAME}>
+      </FieldRow>
+      <FieldRow layout="dateTime">
         <DateTimeField
           mode="date"
           label={t('form.endDate')}
@@ -60,16 +60,14 @@ export function ScheduleFields({ onTimezoneChosen }: { onTimezoneChosen(): void 
           minimumDate={startDate.field.value}
           onChange={endDate.field.onChange}
           error={endDate.fieldState.error?.message}
-          className={DATE_CLASS_NAME}
         />
         <DateTimeField
           mode="time"
           label={t('form.endTime')}
           value={endTime.field.value}
           onChange={endTime.field.onChange}
-          className={TIME_CLASS_NAME}
         />
-      </View>
+      </FieldRow>
       <SelectField
         icon={Globe}
         label={t('form.timezone')}

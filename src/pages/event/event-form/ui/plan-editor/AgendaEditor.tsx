@@ -2,7 +2,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { formatTimeRange } from '@/entities/plan';
 import { requestSchemas } from '@/shared/api';
@@ -10,11 +9,13 @@ import { Button, Card, DateTimeField, Icon, showToast, TextField } from '@/share
 
 import {
   createAgendaItem,
+  moveAgendaItem,
   removeItem,
   replaceItem,
   type DayAgendaItem,
   type EditableDay,
 } from '../../model/plan-days';
+import { FieldRow } from '../FieldRow';
 import { ExpandableRow } from './ExpandableRow';
 
 const MAX_ITEM_COUNT =
@@ -67,13 +68,12 @@ export function AgendaEditor({ day, onChange }: AgendaEditorProps): ReactNode {
           value={item.title}
           onChangeText={(text) => changeItem({ title: text })}
         />
-        <View className="flex-row gap-3">
+        <FieldRow layout="equal">
           <DateTimeField
             mode="time"
             label={t('editor.from')}
             value={item.start}
-            onChange={(start) => changeItem({ start })}
-            className="flex-1"
+            onChange={(start) => changeItem(moveAgendaItem(item, start))}
           />
           <DateTimeField
             mode="time"
@@ -81,9 +81,8 @@ export function AgendaEditor({ day, onChange }: AgendaEditorProps): ReactNode {
             hint={item.end < item.start ? t('editor.nextDay') : undefined}
             value={item.end}
             onChange={(end) => changeItem({ end })}
-            className="flex-1"
           />
-        </View>
+        </FieldRow>
         <Button
           size="small"
           variant="dangerText"

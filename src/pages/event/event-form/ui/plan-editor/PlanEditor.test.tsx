@@ -57,6 +57,14 @@ it('extends the event for a day that is added after its end', async () => {
   await waitFor(async () => expect((await fetchPlan()).days[6]?.date).toBe('2040-03-07'));
 });
 
+it("moves the first day with the event's start time", async () => {
+  await openEditor({ timezone: 'Asia/Bangkok' });
+
+  await pickDate(/^Start time/, '10:30');
+
+  expect(await screen.findByRole('button', { name: /^Day starts at, 10:30/ })).toBeOnTheScreen();
+});
+
 it('refuses a date that another day has', async () => {
   await openEditor();
 

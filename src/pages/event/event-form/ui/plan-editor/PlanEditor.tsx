@@ -26,6 +26,7 @@ import {
   replaceItem,
   type EditableDay,
 } from '../../model/plan-days';
+import { FieldRow } from '../FieldRow';
 import { AgendaEditor } from './AgendaEditor';
 import { StopsEditor } from './StopsEditor';
 
@@ -42,16 +43,15 @@ interface PlanEditorProps {
     startTime: string;
     endDate: string;
   };
-  /** Called when a day is added or moved after `event.endDate`. */
-  onExtend(endDate: string): void;
 }
 
-export function PlanEditor({ value, onChange, event, onExtend }: PlanEditorProps): ReactNode {
+export function PlanEditor({ value, onChange, event }: PlanEditorProps): ReactNode {
   const { t } = useTranslation(['plan', 'common']);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const days = listEditableDays(value);
   const dayIndex = Math.min(selectedIndex, days.length - 1);
   const day = days[dayIndex];
+  const canMoveStart = event.type === 'workshop' && days[0]?.dayOffset === 0;
   const getDate = ({ dayOffset }: EditableDay): string => addDays(event.startDate, dayOffset);
 
   function changeDay(changes: Partial<EditableDay>): void {
@@ -66,7 +66,6 @@ export function PlanEditor({ value, onChange, event, onExtend }: PlanEditorProps
       return showToast(t('editor.dayLimit', { count: MAX_DAY_COUNT }));
     onChange(buildPlanInput([...otherDays, newDay]));
     setSelectedIndex(otherDays.filter((other) => other.dayOffset < newDay.dayOffset).length);
-    if (date > event.endDate) onExtend(date);
   }
 
   async function removeDay({ stops, agenda, notes }: EditableDay): Promise<void> {
@@ -103,12 +102,12 @@ export function PlanEditor({ value, onChange, event, onExtend }: PlanEditorProps
       {day && (
         <Fragment key={day.dayOffset}>
           {getDate(day) > event.endDate && <Banner tone="warning" message={t('editor.afterEnd')} />}
-          <View className="flex-row gap-3">
+          <FieldRow layout="dateTime">
             <DateTimeField
               mode="date"
               label={t('editor.date', { number: dayIndex + 1 })}
               value={getDate(day)}
-              minimumDate={event.startDate}
+              minimumDate={canMoveStart ? undefined : event.startDate}
               maximumDate={addDays(
                 event.startDate,
                 requestSchemas.createEventBodyPlanDaysItemDayOffsetMax,
@@ -119,16 +118,14 @@ export function PlanEditor({ value, onChange, event, onExtend }: PlanEditorProps
                   dayOffset: countDaysBetween(event.startDate, date),
                 })
               }
-              className="flex-[3]"
             />
             <DateTimeField
               mode="time"
               label={t('editor.startTime')}
               value={day.startTime}
               onChange={(time) => changeDay(changeStartTime(day, time))}
-              className="flex-[2]"
             />
-          </View>
+          </FieldRow>
           <StopsEditor
             day={day}
             near={event.origin}
