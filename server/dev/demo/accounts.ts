@@ -5,8 +5,10 @@ import { and, desc, eq, ne } from 'drizzle-orm';
 import sharp from 'sharp';
 
 import type { ServerContext } from '../../src/context.ts';
+import { dayjs } from '../../src/dates.ts';
 import { messages } from '../../src/db/tables/chats.ts';
 import { users } from '../../src/db/tables/users.ts';
+import { verificationRequests } from '../../src/db/tables/verification.ts';
 import { createUpload } from '../../src/modules/media/service.ts';
 import { storeUploadContent } from '../../src/modules/media/upload-content.ts';
 import { reportMessage } from '../../src/modules/moderation/service.ts';
@@ -18,11 +20,13 @@ const APPLICANTS = [
     displayName: 'Tomás',
     legalName: 'Tomás Ferreira Lima',
     payoutNote: 'Bank transfer before each ride. I refund to the same account within a week.',
+    ageHours: 52,
   },
   {
     displayName: 'Anke',
     legalName: 'Anke Vogelsang',
     payoutNote: 'Cash at the studio, with a receipt.',
+    ageHours: 3,
   },
 ];
 
@@ -41,7 +45,7 @@ function drawSpecimenDocument(legalName: string): Promise<Buffer> {
 }
 
 async function seedVerificationRequests(context: ServerContext): Promise<void> {
-  for (const { displayName, ...details } of APPLICANTS) {
+  for (const { displayName, ageHours, ...details } of APPLICANTS) {
     const userId = randomUUID();
     const documentKey = randomUUID();
     const document = await drawSpecimenDocument(details.legalName);
@@ -54,6 +58,10 @@ async function seedVerificationRequests(context: ServerContext): Promise<void> {
     });
     await storeUploadContent(context, userId, documentKey, { stream: Readable.from(document) });
     await submitVerification(context, userId, { ...details, id: randomUUID(), documentKey });
+    await context.db
+      .update(verificationRequests)
+      .set({ createdAt: dayjs().subtract(ageHours, 'hour').toISOString() })
+      .where(eq(verificationRequests.userId, userId));
   }
 }
 

@@ -2,14 +2,18 @@ export const staff = {
   title: 'Staff review',
   imageError: "The image couldn't be loaded.",
   queueLabel: 'Queue',
+  queueCountLabel: '{{name}}, {{countText}} waiting',
+  order: 'Oldest first',
   queues: { verifications: 'Verification', reports: 'Reports' },
   verifications: {
-    submitted: '{{name}} · {{age}}',
+    heading: 'Organisers to verify',
+    profileName: 'Profile name: {{name}}',
+    checkDocument: 'Check ID document',
     emptyTitle: 'No requests waiting',
     emptyMessage: 'New organiser requests appear here.',
   },
   review: {
-    title: 'Verification request',
+    title: 'Check ID',
     document: 'ID document',
     documentNote: 'Check that the name matches. The document is deleted when you decide.',
     approve: 'Approve',
@@ -18,6 +22,20 @@ export const staff = {
     approveConfirm: 'Verify organiser',
     reject: 'Reject',
     rejectTitle: 'Reject this request',
+    presets: {
+      unreadable: {
+        label: 'Hard to read',
+        text: "We can't read the photo. Take it again in good light, with the whole document in view.",
+      },
+      nameMismatch: {
+        label: 'Name differs',
+        text: "Your legal name doesn't match the name on the document.",
+      },
+      expired: {
+        label: 'Expired',
+        text: 'The document has expired. Send one that is still valid.',
+      },
+    },
     reason: 'Reason',
     reasonHint: 'The organiser sees this, and can try again.',
     reasonRequired: 'Say what they need to change.',
@@ -27,6 +45,7 @@ export const staff = {
     goneMessage: 'This request is no longer waiting.',
   },
   reports: {
+    heading: 'Reported messages',
     source: 'Reported by {{name}} in {{eventTitle}}',
     photo: 'Reported photo',
     noText: 'This message has no text.',

@@ -13,6 +13,7 @@ import {
 
 // Both queues hold other people's private data, so neither is stored on the phone.
 
+export type QueueName = 'verifications' | 'reports';
 export type QueueQuery<Item> = UseInfiniteQueryResult<Item[], ApiError>;
 
 export function useVerificationQueue(): QueueQuery<PendingVerification> {

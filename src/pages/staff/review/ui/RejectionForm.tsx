@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { requestSchemas } from '@/shared/api';
-import { Button, TextField } from '@/shared/ui';
+import { Button, Chip, TextField } from '@/shared/ui';
+
+const PRESET_NAMES = ['unreadable', 'nameMismatch', 'expired'] as const;
 
 interface RejectionFormProps {
   isSending: boolean;
@@ -12,11 +15,22 @@ interface RejectionFormProps {
 
 export function RejectionForm({ isSending, onSubmit }: RejectionFormProps): ReactNode {
   const { t } = useTranslation('staff');
-  const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
+  const { control, handleSubmit, setValue } = useForm({ defaultValues: { reason: '' } });
   const submitForm = handleSubmit(({ reason }) => onSubmit(reason));
 
   return (
     <>
+      <View className="flex-row flex-wrap gap-x-2">
+        {PRESET_NAMES.map((name) => (
+          <Chip
+            key={name}
+            label={t(`review.presets.${name}.label`)}
+            onPress={() =>
+              setValue('reason', t(`review.presets.${name}.text`), { shouldValidate: true })
+            }
+          />
+        ))}
+      </View>
       <Controller
         control={control}
         name="reason"

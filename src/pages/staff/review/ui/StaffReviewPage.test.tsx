@@ -39,6 +39,15 @@ it('rejects a request with a reason', async () => {
   });
 });
 
+it('fills in a preset rejection reason', async () => {
+  await openRequest();
+  await pressButton('Reject');
+
+  await pressButton('Expired');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue(/^The document has expired/);
+});
+
 it("offers no decision on the user's own request", async () => {
   const staff = await createStaffUser();
   const requestId = await submitTestVerification(staff);
@@ -60,7 +69,7 @@ it('removes a reported message', async () => {
   });
   await organiser.api.post(`/messages/${id}/reports`, { reason: 'spam' });
   await renderApp({ user: await createStaffUser(), path: '/staff' });
-  fireEvent.press(await screen.findByRole('radio', { name: 'Reports' }));
+  fireEvent.press(await screen.findByRole('radio', { name: /^Reports/ }));
 
   await pressButton(`Remove message from ${senderName}`);
   await pressButton('Remove for everyone');

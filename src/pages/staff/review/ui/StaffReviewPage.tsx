@@ -1,64 +1,56 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatAge } from '@/shared/lib/dates';
-import { Avatar, Header, ListRow, Screen, SegmentedControl } from '@/shared/ui';
+import { FontScaleLimit, Header, OfflineBanner, Screen } from '@/shared/ui';
 
-import { useReportQueue, useVerificationQueue } from '../model/queues';
-import { QueueList, type QueueName } from './QueueList';
+import { useReportQueue, useVerificationQueue, type QueueName } from '../model/queues';
+import { QueueList } from './QueueList';
+import { QueueTab } from './QueueTab';
 import { ReportCard } from './ReportCard';
+import { RequestCard } from './RequestCard';
 
 const QUEUE_NAMES: QueueName[] = ['verifications', 'reports'];
 
-function VerificationQueue(): ReactNode {
-  const { t } = useTranslation('staff');
-  const navigation = useNavigation();
-  const query = useVerificationQueue();
-
-  return (
-    <QueueList
-      name="verifications"
-      query={query}
-      renderItem={({ id, legalName, displayName, avatarUrl, createdAt }) => (
-        <ListRow
-          leading={<Avatar displayName={displayName} avatarUrl={avatarUrl} />}
-          title={legalName}
-          subtitle={t('verifications.submitted', { name: displayName, age: formatAge(createdAt) })}
-          onPress={() => navigation.navigate('VerificationReview', { requestId: id })}
-        />
-      )}
-    />
-  );
-}
-
-function ReportQueue(): ReactNode {
-  const query = useReportQueue();
-  return (
-    <QueueList
-      name="reports"
-      query={query}
-      renderItem={(report) => <ReportCard report={report} />}
-    />
-  );
-}
-
 export function StaffReviewPage(): ReactNode {
-  const { t } = useTranslation('staff');
-  const [queueName, setQueueName] = useState<QueueName>('verifications');
+  const { t } = useTranslation(['staff', 'event']);
+  const [selectedName, setSelectedName] = useState<QueueName>('verifications');
+  const queries = { verifications: useVerificationQueue(), reports: useReportQueue() };
 
   return (
     <Screen header={<Header title={t('title')} />}>
-      <View className="px-4 pb-3 pt-1">
-        <SegmentedControl<QueueName>
-          label={t('queueLabel')}
-          options={QUEUE_NAMES.map((name) => ({ value: name, label: t(`queues.${name}`) }))}
-          value={queueName}
-          onChange={setQueueName}
-        />
+      <OfflineBanner message={t('event:offlineMessage')} className="mx-4 mb-2" />
+      <View
+        role="radiogroup"
+        aria-label={t('queueLabel')}
+        className="flex-row gap-2.5 px-4 pb-2 pt-1"
+      >
+        <FontScaleLimit>
+          {QUEUE_NAMES.map((name) => (
+            <QueueTab
+              key={name}
+              name={name}
+              query={queries[name]}
+              isSelected={name === selectedName}
+              onPress={() => setSelectedName(name)}
+            />
+          ))}
+        </FontScaleLimit>
       </View>
-      {queueName === 'verifications' ? <VerificationQueue /> : <ReportQueue />}
+      {selectedName === 'verifications' && (
+        <QueueList
+          name="verifications"
+          query={queries.verifications}
+          renderItem={(request, index) => <RequestCard request={request} index={index} />}
+        />
+      )}
+      {selectedName === 'reports' && (
+        <QueueList
+          name="reports"
+          query={queries.reports}
+          renderItem={(report) => <ReportCard report={report} />}
+        />
+      )}
     </Screen>
   );
 }
