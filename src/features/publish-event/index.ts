@@ -1,1 +1,2 @@
 export { promptVerification } from './model/prompt-verification';
+export { PublishBar } from './ui/PublishBar';

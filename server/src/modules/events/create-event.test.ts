@@ -61,6 +61,14 @@ describe('POST /events', () => {
     expect(body.code).toBe('id_conflict');
   });
 
+  it('accepts an event that lasts a year', async () => {
+    const dates = { startAt: '2030-01-01T00:00:00.000Z', endAt: '2031-01-01T00:00:00.000Z' };
+
+    const { body } = await postEvent(await createTestUser(server), dates).expect(200);
+
+    expect(body).toMatchObject(dates);
+  });
+
   it('accepts an endAt that equals startAt', async () => {
     const dates = { startAt: '2030-05-01T10:00:00+02:00', endAt: '2030-05-01T08:00:00Z' };
 

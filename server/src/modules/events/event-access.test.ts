@@ -41,6 +41,14 @@ describe('access to an event', () => {
     expect(body.code).toBe('event_not_found');
   });
 
+  it('gives a family member no permission, as it does a member', async () => {
+    const family = await createTestEvent(server, { type: 'family' });
+
+    const { body } = await family.members[0].api.get(`/events/${family.event.id}`).expect(200);
+
+    expect(body).toMatchObject({ role: 'familyMember', permissions: [] });
+  });
+
   it.each(writes)('%s returns 403 to a member', async (_, sendRequest) => {
     const { body } = await sendRequest(member.api).expect(403);
 

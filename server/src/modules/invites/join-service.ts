@@ -11,6 +11,7 @@ import {
   runWithEventLock,
   type Participant,
 } from '../participants/index.ts';
+import { loadPlan } from '../plans/index.ts';
 import { requireInvitee } from './group-invites.ts';
 import { findInviteByToken, type InviteWithEvent } from './repository.ts';
 import { validateInvite } from './rules.ts';
@@ -26,6 +27,7 @@ async function requireValidInvite(context: ServerContext, token: string): Promis
 export async function previewInvite(context: ServerContext, token: string): Promise<InvitePreview> {
   const { event, organiserName } = await requireValidInvite(context, token);
   const participantCount = await countActiveParticipants(context.db, event.id);
+  const plan = event.type === 'workshop' ? await loadPlan(context, event) : undefined;
   return {
     ...event,
     eventId: event.id,
@@ -33,6 +35,7 @@ export async function previewInvite(context: ServerContext, token: string): Prom
     organiserName,
     participantCount,
     isFull: participantCount >= getParticipantLimit(event),
+    sessionDates: plan?.days.map((day) => day.date),
     expiresAt: event.endAt,
   };
 }

@@ -8,7 +8,8 @@ import { createTestEvent } from '../../../test/support/test-event.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { connectTestSocket } from '../../../test/support/test-socket.ts';
 import { createAnonymousClient, createTestUser } from '../../../test/support/test-user.ts';
-import { events } from '../../db/tables/events.ts';
+import { events, participants } from '../../db/tables/events.ts';
+import { users } from '../../db/tables/users.ts';
 
 const server = await startTestServer();
 
@@ -51,6 +52,25 @@ describe('GET /invites/{token}', () => {
       isFull: false,
       expiresAt: event.endAt,
     });
+  });
+
+  it('lists the session dates of a workshop', async () => {
+    const days = [0, 7].map((dayOffset) => ({
+      dayOffset,
+      startTime: '10:00',
+      stops: [],
+      notes: '',
+    }));
+    const { invite } = await createTestInvite({
+      type: 'workshop',
+      startAt: '2090-05-06T08:00:00Z',
+      endAt: '2090-05-13T14:00:00Z',
+      plan: { days, agenda: [] },
+    });
+
+    const { body } = await previewInvite(invite).expect(200);
+
+    expect(body.sessionDates).toEqual(['2090-05-06', '2090-05-13']);
   });
 
   it('reports a full event', async () => {
@@ -140,6 +160,26 @@ describe('POST /invites/{token}/accept', () => {
 
     const outcomes = responses.map(({ body }) => body.code ?? body.status).sort();
     expect(outcomes).toEqual(['active', 'event_full', 'event_full', 'event_full']);
+  });
+
+  it('refuses participant 501 of an event without a capacity', async () => {
+    const { event, invite, invitee } = await createTestInvite();
+    const userRows = Array.from({ length: 499 }, () => ({ id: randomUUID() }));
+    await server.db.insert(users).values(userRows);
+    await server.db
+      .insert(participants)
+      .values(
+        userRows.map(({ id }, index) => ({
+          eventId: event.id,
+          userId: id,
+          joinIndex: index + 1,
+          role: 'member',
+        })),
+      );
+
+    const { body } = await acceptInvite(invitee, invite).expect(409);
+
+    expect(body).toMatchObject({ code: 'event_full', details: { limit: 500 } });
   });
 
   it('reuses the seat of a removed participant, but not the joinIndex', async () => {

@@ -48,6 +48,7 @@ export const invitePreviewSchema = eventSchema
     organiserName: z.string(),
     participantCount: z.int(),
     isFull: z.boolean(),
+    sessionDates: z.array(z.iso.date()).optional().describe("The dates of a workshop's plan"),
     expiresAt: instantSchema,
   })
   .meta({ id: 'InvitePreview' });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildEventFields } from '../../../bench/support/bench-client.ts';
+import { buildEventInput } from '../../support/event-input.ts';
 import { ANY_PROFILE, ORGANISER_ONLY, ORGANISERS, PARTICIPANTS } from '../access-rows.ts';
 import { getEventInput, prepareEventList, type Example } from '../example.ts';
 import { PAID_FIELDS } from '../fixture.ts';
@@ -24,7 +24,7 @@ export const eventExamples: Example[] = [
     operationId: 'createEvent',
     access: ANY_PROFILE,
     prepareInput: () => ({
-      body: { id: randomUUID(), ...buildEventFields(), meetup: MUNICH, plan: buildPlan() },
+      body: buildEventInput({ meetup: MUNICH, plan: buildPlan() }),
     }),
   },
   { operationId: 'listEvents', access: ANY_PROFILE, prepareInput: prepareEventList },
@@ -35,7 +35,7 @@ export const eventExamples: Example[] = [
     access: ORGANISERS,
     prepareInput: ({ event }) => ({
       params: { id: event.id },
-      body: { ...buildEventFields(), ...PAID_FIELDS, capacity: null, plan: buildPlan() },
+      body: buildEventInput({ ...PAID_FIELDS, id: undefined, capacity: null, plan: buildPlan() }),
     }),
   },
   {

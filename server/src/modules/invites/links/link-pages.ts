@@ -39,7 +39,7 @@ export async function buildJoinPage(context: ServerContext, token: string): Prom
     eyebrow: "You're invited",
     title: preview.title,
     lines: [
-      `${formatDates(preview)} · From ${preview.originLabel}`,
+      `${formatDates(preview)} · ${preview.originLabel}`,
       `Organised by ${preview.organiserName} · ${formatPrice(preview)}`,
       preview.isFull ? 'Every place is taken for now.' : `${preview.participantCount} going`,
     ],

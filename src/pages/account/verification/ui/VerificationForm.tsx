@@ -15,9 +15,11 @@ import {
   Button,
   Header,
   Illustration,
+  OfflineBanner,
   Screen,
   Text,
   TextField,
+  useIsLargeText,
 } from '@/shared/ui';
 
 import { sendVerificationRequest } from '../model/send-request';
@@ -36,7 +38,8 @@ export function VerificationForm({
 }: {
   rejectedRequest?: VerificationRequest;
 }): ReactNode {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'event']);
+  const isLargeText = useIsLargeText();
   const [requestId] = useState(() => randomUUID());
   const { legalName = '', payoutNote = '', rejectionReason } = rejectedRequest ?? {};
   const { control, handleSubmit, formState } = useForm<FormValues, unknown, ValidValues>({
@@ -63,8 +66,9 @@ export function VerificationForm({
         </BottomBar>
       }
     >
+      <OfflineBanner message={t('event:offlineMessage')} />
       <View className="flex-row items-center gap-4">
-        <Illustration name="verification" size={76} />
+        {!isLargeText && <Illustration name="verification" size={76} />}
         <View className="flex-1 gap-0.5">
           <Text variant="section">{t('verification.introductionTitle')}</Text>
           <Text color="foreground-muted">{t('verification.introduction')}</Text>

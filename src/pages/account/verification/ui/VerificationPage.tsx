@@ -17,6 +17,7 @@ import {
   Text,
 } from '@/shared/ui';
 
+import { PublishableDrafts } from './PublishableDrafts';
 import { VerificationForm } from './VerificationForm';
 
 const BADGE_PROPS = {
@@ -69,6 +70,7 @@ export function VerificationPage(): ReactNode {
         {({ status, latestRequest }) => (
           <>
             <StatusSummary status={status === 'verified' ? 'verified' : 'pending'} />
+            {status === 'verified' && <PublishableDrafts />}
             {latestRequest && <VerificationDetails request={latestRequest} />}
           </>
         )}

@@ -3,16 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatEventDateTime } from '@/entities/event';
+import { formatEventDateTime, getOriginLabel } from '@/entities/event';
 import type { Event } from '@/shared/api';
 import { formatMoney } from '@/shared/lib/money';
-import { Card, SectionHeader, Text } from '@/shared/ui';
+import { Card, SectionHeader, Text, useIsLargeText } from '@/shared/ui';
 
 function DetailRow({ label, value }: { label: string; value: string }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible className="flex-row gap-4">
+    <View accessible className={isLargeText ? '' : 'flex-row gap-4'}>
       <Text color="foreground-muted">{label}</Text>
-      <Text weight="medium" className="flex-1 text-right">
+      <Text weight="medium" className={isLargeText ? '' : 'flex-1 text-right'}>
         {value}
       </Text>
     </View>
@@ -41,7 +42,7 @@ export function DetailsSection({ event }: { event: Event }): ReactNode {
       <Card className="gap-3">
         <DetailRow label={t('detail.start')} value={formatEventDateTime(startAt, timezone)} />
         <DetailRow label={t('detail.end')} value={formatEventDateTime(endAt, timezone)} />
-        <DetailRow label={t('detail.origin')} value={event.origin.label} />
+        <DetailRow label={getOriginLabel(event.type)} value={event.origin.label} />
         {event.isPaid && (
           <DetailRow
             label={t('detail.price')}

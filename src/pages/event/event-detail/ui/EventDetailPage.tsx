@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventPhaseBadge, EventScreen, getEventPhase } from '@/entities/event';
+import { PublishBar } from '@/features/publish-event';
 import { TripHistoryButtons } from '@/features/review-trip';
 import {
   getGetPlanQueryKey,
@@ -15,12 +16,12 @@ import type { PageProps } from '@/shared/navigation';
 import { Banner, OfflineBanner } from '@/shared/ui';
 
 import { DetailsSection } from './DetailsSection';
+import { DraftNotice } from './DraftNotice';
 import { EventHighlights } from './EventHighlights';
 import { EventMenu } from './EventMenu';
 import { EventShortcuts } from './EventShortcuts';
 import { Itinerary } from './Itinerary';
 import { ParticipantsSection } from './ParticipantsSection';
-import { PublishBar } from './PublishBar';
 import { UnavailableEvent } from './UnavailableEvent';
 
 export function EventDetailPage({ route }: PageProps<'EventDetail'>): ReactNode {
@@ -47,8 +48,8 @@ export function EventDetailPage({ route }: PageProps<'EventDetail'>): ReactNode 
         )
       }
     >
-      <OfflineBanner />
-      {isDraft && <Banner tone="primary" message={t('detail.draftNotice')} />}
+      <OfflineBanner message={t('offlineMessage')} />
+      {isDraft && <DraftNotice event={event} />}
       {event.status === 'cancelled' && (
         <Banner tone="warning" message={t('detail.cancelledNotice')} />
       )}

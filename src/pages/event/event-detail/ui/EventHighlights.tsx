@@ -5,9 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatEventTime } from '@/entities/event';
+import { formatEventTime, isEventOver } from '@/entities/event';
 import { FeeRow, getFee, listActiveParticipants, useParticipants } from '@/entities/participant';
 import type { Event } from '@/shared/api';
+import { useNow } from '@/shared/lib/use-now';
 import { useCurrentUserId } from '@/shared/session';
 import { AvatarStack, ListRow } from '@/shared/ui';
 
@@ -22,6 +23,10 @@ export function EventHighlights({ event }: { event: Event }): ReactNode {
   const { meetup, origin, capacity } = event;
   const count = participants.length;
   const time = formatEventTime(event.startAt, event.timezone);
+  const isOver = isEventOver(event, useNow());
+  const goingText = capacity
+    ? t('detail.goingWithCapacity', { count, capacity })
+    : t('going', { count });
 
   return (
     <View className="-my-2">
@@ -33,15 +38,13 @@ export function EventHighlights({ event }: { event: Event }): ReactNode {
       {organiser && (
         <ListRow
           icon={Users}
-          title={
-            capacity ? t('detail.goingWithCapacity', { count, capacity }) : t('going', { count })
-          }
+          title={isOver ? t('people', { count }) : goingText}
           subtitle={
             event.role === 'organiser'
               ? t('detail.ownEvent')
               : t('detail.organiser', { name: organiser.displayName })
           }
-          trailing={<AvatarStack people={participants} />}
+          detail={<AvatarStack people={participants} />}
           onPress={() => navigation.navigate('Participants', { eventId: event.id })}
         />
       )}

@@ -47,7 +47,7 @@ function SavedPlan({ event, plan }: { event: Event; plan: Plan }): ReactNode {
 }
 
 export function Itinerary({ event }: { event: Event }): ReactNode {
-  const { t } = useTranslation(['plan', 'common']);
+  const { t } = useTranslation(['plan', 'event']);
   const navigation = useNavigation();
   const planQuery = useGetPlan(event.id);
   const canEdit = event.permissions.includes('editEvent') && event.status !== 'cancelled';
@@ -63,7 +63,9 @@ export function Itinerary({ event }: { event: Event }): ReactNode {
       <SectionHeader
         title={t(event.type === 'workshop' ? 'agenda' : 'itinerary')}
         action={
-          canEdit && dayCount ? { label: t('common:actions.edit'), onPress: openEditor } : undefined
+          canEdit && dayCount
+            ? { label: t('event:detail.editPlan'), onPress: openEditor }
+            : undefined
         }
       />
       <QueryState isCompact query={planQuery} skeleton={<ListSkeleton rowCount={2} />}>

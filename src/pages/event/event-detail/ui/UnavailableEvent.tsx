@@ -26,7 +26,11 @@ export function UnavailableEvent({ eventId, query }: UnavailableEventProps): Rea
       header={<Header title={payment.eventTitle} />}
     >
       <View>
-        <EmptyState illustration="people" title={t('detail.formerTitle')} />
+        <EmptyState
+          illustration="people"
+          title={t('detail.formerTitle')}
+          message={t('detail.formerMessage')}
+        />
         <Card padding="rows">
           <FeeRow title={t('payments.ownFee')} fee={payment} />
         </Card>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { EventCover, type EventPhase } from '@/entities/event';
 import type { EventListItem } from '@/shared/api';
-import { Card, Icon, Text } from '@/shared/ui';
+import { Card, Icon, Text, useIsLargeText } from '@/shared/ui';
 
 import { formatCardSubtitle } from '../model/card-text';
 import { EventBadges } from './EventBadges';
@@ -18,19 +18,20 @@ export function EventCard({
   phase: EventPhase;
 }): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card
       padding="none"
-      className="flex-row items-center gap-3 p-2.5"
+      className={`gap-3 p-2.5 ${isLargeText ? '' : 'flex-row items-center'}`}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
     >
       <EventCover
         event={event}
         isMuted={phase === 'ended' || phase === 'cancelled'}
-        className="h-[72px] w-[72px] self-start rounded-control"
+        className={`h-[72px] rounded-control ${isLargeText ? '' : 'w-[72px] self-start'}`}
       />
-      <View className="flex-1 gap-1.5">
+      <View className={isLargeText ? 'gap-1.5' : 'flex-1 gap-1.5'}>
         <View className="gap-0.5">
           <Text weight="semibold">{event.title}</Text>
           <Text variant="label" color="foreground-muted">
@@ -39,7 +40,7 @@ export function EventCard({
         </View>
         <EventBadges event={event} />
       </View>
-      <Icon icon={ChevronRight} color="foreground-subtle" />
+      {!isLargeText && <Icon icon={ChevronRight} color="foreground-subtle" />}
     </Card>
   );
 }

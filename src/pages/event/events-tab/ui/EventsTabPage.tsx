@@ -45,6 +45,8 @@ export function EventsTabPage(): ReactNode {
 
   return (
     <Screen
+      isScrollable={!query.data}
+      contentClassName=""
       header={<Header variant="large" title={t('list.title')} actions={!isEmpty && createButton} />}
     >
       <OfflineBanner className="mx-4 mb-2" />

@@ -4,13 +4,14 @@ import { View } from 'react-native';
 
 import { EventCover, EventPhaseBadge, type EventPhase } from '@/entities/event';
 import type { EventListItem } from '@/shared/api';
-import { AvatarStack, Card, Text } from '@/shared/ui';
+import { AvatarStack, Card, Text, useIsLargeText } from '@/shared/ui';
 
 import { formatHeroSubtitle } from '../model/card-text';
 import { EventBadges } from './EventBadges';
 
 export function HeroCard({ event, phase }: { event: EventListItem; phase: EventPhase }): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card padding="none" onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
@@ -25,7 +26,9 @@ export function HeroCard({ event, phase }: { event: EventListItem; phase: EventP
               {formatHeroSubtitle(event, phase)}
             </Text>
           </View>
-          <AvatarStack people={event.participantPreviews} totalCount={event.participantCount} />
+          {!isLargeText && (
+            <AvatarStack people={event.participantPreviews} totalCount={event.participantCount} />
+          )}
         </View>
         <EventBadges event={event} />
       </View>

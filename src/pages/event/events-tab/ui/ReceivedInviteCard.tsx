@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { EventCover } from '@/entities/event';
 import type { ReceivedInvite } from '@/shared/api';
 import { formatDateRange } from '@/shared/lib/dates';
-import { Card, ListRow } from '@/shared/ui';
+import { Card, ListRow, useIsLargeText } from '@/shared/ui';
 
 export function ReceivedInviteCard({ invite }: { invite: ReceivedInvite }): ReactNode {
   const { t } = useTranslation('event');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { eventId, type, startAt, endAt, timezone, token } = invite;
   const dates = formatDateRange(startAt, endAt, { timezone });
 
@@ -19,7 +20,11 @@ export function ReceivedInviteCard({ invite }: { invite: ReceivedInvite }): Reac
         hasChevron
         title={invite.title}
         subtitle={`${dates} · ${t('list.invitedBy', { name: invite.inviterName })}`}
-        leading={<EventCover event={{ id: eventId, type }} className="h-12 w-12 rounded-control" />}
+        leading={
+          !isLargeText && (
+            <EventCover event={{ id: eventId, type }} className="h-12 w-12 rounded-control" />
+          )
+        }
       />
     </Card>
   );

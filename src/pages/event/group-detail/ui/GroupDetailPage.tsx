@@ -28,6 +28,8 @@ import {
   useRefreshControl,
 } from '@/shared/ui';
 
+import { GroupSummary } from './GroupSummary';
+
 export function GroupDetailPage({ route, navigation }: PageProps<'GroupDetail'>): ReactNode {
   const { t } = useTranslation('event');
   const { groupId } = route.params;
@@ -67,28 +69,21 @@ export function GroupDetailPage({ route, navigation }: PageProps<'GroupDetail'>)
   );
 
   return (
-    <Screen
-      header={
-        <Header
-          title={group?.name}
-          subtitle={group && t('people', { count: group.members.length })}
-        />
-      }
-      footer={group && footer}
-    >
+    <Screen header={<Header title={t('groups.detailTitle')} />} footer={group && footer}>
       <OfflineBanner message={t('offlineMessage')} className="mx-4 mb-2" />
       <QueryState query={query} skeleton={<ListSkeleton leadingShape="circle" className="px-4" />}>
-        {({ members, ownerId }) => (
+        {(loadedGroup) => (
           <FlashList
-            data={members}
+            data={loadedGroup.members}
             keyExtractor={(member) => member.userId}
             renderItem={({ item: member, index }) => (
               <ListRow
                 title={formatParticipantName(member)}
-                subtitle={member.userId === ownerId ? t('groups.owner') : undefined}
+                subtitle={member.userId === loadedGroup.ownerId ? t('groups.owner') : undefined}
                 leading={<Avatar {...member} joinIndex={index} />}
               />
             )}
+            ListHeaderComponent={<GroupSummary group={loadedGroup} />}
             refreshControl={refreshControl}
             contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN }}
           />

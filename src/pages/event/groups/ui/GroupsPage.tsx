@@ -34,7 +34,7 @@ export function GroupsPage({ navigation }: PageProps<'Groups'>): ReactNode {
       <Card padding="rows" className="mb-2.5">
         <GroupRow
           group={group}
-          trailing={<AvatarStack people={people} totalCount={group.memberCount} />}
+          detail={<AvatarStack people={people} totalCount={group.memberCount} />}
           onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
         />
       </Card>
@@ -43,7 +43,8 @@ export function GroupsPage({ navigation }: PageProps<'Groups'>): ReactNode {
 
   return (
     <Screen
-      isScrollable={isEmpty}
+      isScrollable={!query.data?.length}
+      contentClassName=""
       header={<Header title={t('groups.title')} />}
       footer={
         <BottomBar>

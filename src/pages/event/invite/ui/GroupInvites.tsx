@@ -52,14 +52,14 @@ export function GroupInvites({
           icon={MailCheck}
           title={invite.targetGroupName ?? ''}
           subtitle={t('invite.groupInvited')}
-          trailing={<RevokeButton invite={invite} />}
+          detail={<RevokeButton invite={invite} />}
         />
       ))}
       {uninvitedGroups.map((group) => (
         <GroupRow
           key={group.id}
           group={group}
-          trailing={<InviteButton eventId={eventId} group={group} />}
+          detail={<InviteButton eventId={eventId} group={group} />}
         />
       ))}
       {hasNextPage && (

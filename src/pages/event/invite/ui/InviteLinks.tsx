@@ -36,7 +36,7 @@ export function InviteLinks({ event, invites }: { event: Event; invites: Invite[
               key={invite.id}
               icon={Link}
               title={t('invite.createdAt', { date: formatDateTime(invite.createdAt) })}
-              trailing={<RevokeButton invite={invite} />}
+              detail={<RevokeButton invite={invite} />}
             />
           ))}
         </View>

@@ -1,8 +1,10 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { getEventPhase } from '@/entities/event';
+import { PublishBar } from '@/features/publish-event';
 import { useGetEvent, useListInvites, type Event, type Invite } from '@/shared/api';
 import { getDevice } from '@/shared/device';
 import { combineQueries } from '@/shared/lib/combine-queries';
@@ -13,6 +15,7 @@ import {
   Button,
   EmptyState,
   Header,
+  ListSkeleton,
   OfflineBanner,
   QueryState,
   Screen,
@@ -22,6 +25,13 @@ import {
 import { CreateLinkBar } from './CreateLinkBar';
 import { GroupInvites } from './GroupInvites';
 import { InviteLinks } from './InviteLinks';
+
+const skeleton = (
+  <View className="gap-6">
+    <Skeleton shape="card" height={380} />
+    <ListSkeleton rowCount={2} />
+  </View>
+);
 
 function isOpenLink(invite: Invite): boolean {
   return !invite.targetGroupId;
@@ -59,7 +69,7 @@ function InviteFooter({ event, invite }: { event: Event; invite?: Invite }): Rea
   );
 }
 
-export function InvitePage({ route }: PageProps<'Invite'>): ReactNode {
+export function InvitePage({ route, navigation }: PageProps<'Invite'>): ReactNode {
   const { t } = useTranslation('event');
   const nowMs = useNow();
   const eventQuery = useGetEvent(route.params.eventId);
@@ -71,12 +81,20 @@ export function InvitePage({ route }: PageProps<'Invite'>): ReactNode {
   const header = <Header title={t('invite.title')} subtitle={event?.title} />;
 
   if (phase === 'draft' || phase === 'ended' || phase === 'cancelled') {
+    const canExtend = phase === 'ended' && event?.permissions.includes('editEvent');
+    const openForm = (): void =>
+      navigation.navigate('EventForm', { eventId: route.params.eventId });
     return (
-      <Screen isScrollable header={header}>
+      <Screen
+        isScrollable
+        header={header}
+        footer={event?.status === 'draft' && <PublishBar event={event} />}
+      >
         <EmptyState
           illustration={phase === 'draft' ? 'people' : 'expiredInvite'}
           title={t(`invite.${phase}Title`)}
           message={t(`invite.${phase}Message`)}
+          action={canExtend ? { label: t('invite.extend'), onPress: openForm } : undefined}
         />
       </Screen>
     );
@@ -89,7 +107,7 @@ export function InvitePage({ route }: PageProps<'Invite'>): ReactNode {
       onRefresh={query.refetch}
     >
       <OfflineBanner message={t('offlineMessage')} />
-      <QueryState query={query} skeleton={<Skeleton shape="card" height={380} />}>
+      <QueryState query={query} skeleton={skeleton}>
         {(data) => <InviteSections event={data.event} invites={data.invitePage.items} />}
       </QueryState>
     </Screen>

@@ -14,7 +14,7 @@ import {
 } from '@/shared/api';
 import { getErrorMessage } from '@/shared/i18n';
 import type { PageProps } from '@/shared/navigation';
-import { Badge, Banner, BottomBar, Button } from '@/shared/ui';
+import { Badge, Banner, BottomBar, Button, OfflineBanner } from '@/shared/ui';
 
 import { getRefusalCode } from '../model/refusal';
 import { PreviewDetails } from './PreviewDetails';
@@ -66,6 +66,7 @@ function JoinPreview({ token, onOpenEvent }: JoinPreviewProps): ReactNode {
         </BottomBar>
       }
     >
+      <OfflineBanner message={t('join.offlineMessage')} />
       <PreviewDetails preview={preview} />
       <Banner icon={ShieldCheck} message={t('join.privacyNote')} />
     </EventScreen>

@@ -1,18 +1,20 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatEventDateTime } from '@/entities/event';
+import { formatEventDateTime, getOriginLabel } from '@/entities/event';
 import type { InvitePreview } from '@/shared/api';
+import { formatWeekdayDate } from '@/shared/lib/dates';
 import { formatMoney } from '@/shared/lib/money';
 import { Card, Divider, ListRow } from '@/shared/ui';
 
 export function PreviewDetails({ preview }: { preview: InvitePreview }): ReactNode {
-  const { t } = useTranslation('event');
-  const { startAt, endAt, timezone, priceMinor, currency } = preview;
+  const { t } = useTranslation(['event', 'plan']);
+  const { startAt, endAt, timezone, priceMinor, currency, sessionDates = [] } = preview;
 
   return (
     <Card padding="rows">
@@ -22,7 +24,17 @@ export function PreviewDetails({ preview }: { preview: InvitePreview }): ReactNo
         subtitle={t('join.endsOn', { date: formatEventDateTime(endAt, timezone) })}
       />
       <Divider />
-      <ListRow icon={MapPin} title={preview.originLabel} subtitle={t('join.origin')} />
+      {sessionDates.length > 1 && (
+        <>
+          <ListRow
+            icon={Repeat}
+            title={t('plan:summary.sessions', { count: sessionDates.length })}
+            subtitle={sessionDates.map((date) => formatWeekdayDate(date)).join(', ')}
+          />
+          <Divider />
+        </>
+      )}
+      <ListRow icon={MapPin} title={preview.originLabel} subtitle={getOriginLabel(preview.type)} />
       <Divider />
       <ListRow
         icon={Users}

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { cacheSavedEvent } from '@/entities/event';
-import { promptVerification } from '@/features/publish-event';
 import { useUpdateEvent, type Event } from '@/shared/api';
 import { getErrorMessage } from '@/shared/i18n';
 import { Banner, BottomBar, Button, showToast } from '@/shared/ui';
+
+import { promptVerification } from '../model/prompt-verification';
 
 export function PublishBar({ event }: { event: Event }): ReactNode {
   const { t } = useTranslation('event');
