@@ -68,6 +68,7 @@ export function ExpenseRow({ expense, payer, subject }: ExpenseRowProps): ReactN
         subtitle={
           payer.isCurrentUser ? t('list.paidByYou') : t('list.paidBy', { name: payer.name })
         }
+        numberOfLines={2}
         onPress={handlePress}
         detail={
           <View className={`max-w-full gap-0.5 ${isLargeText ? 'items-start' : 'items-end'}`}>

@@ -11,13 +11,15 @@ const COMMON_CODES = ['EUR', 'USD', 'GBP', 'CHF', 'INR', 'JPY', 'AUD', 'CAD'];
 interface CurrencySheetProps {
   isOpen: boolean;
   value: string;
+  /** Listed before the common currencies. */
+  preferredCodes?: string[];
   onSelect(currency: string): void;
   onClose(): void;
 }
 
-/** Lists `selectedCode` first, then the common currencies, then the others by code. */
-function listCurrencyOptions(selectedCode: string): SheetOption[] {
-  const rankedCodes = [selectedCode, ...COMMON_CODES];
+/** Lists `firstCodes` first, then the common currencies, then the others by code. */
+function listCurrencyOptions(firstCodes: string[]): SheetOption[] {
+  const rankedCodes = [...firstCodes, ...COMMON_CODES];
   const getRank = (code: string): number =>
     rankedCodes.includes(code) ? rankedCodes.indexOf(code) : rankedCodes.length;
 
@@ -32,9 +34,17 @@ function listCurrencyOptions(selectedCode: string): SheetOption[] {
     }));
 }
 
-export function CurrencySheet({ value, onSelect, ...sheetProps }: CurrencySheetProps): ReactNode {
+export function CurrencySheet({
+  value,
+  preferredCodes,
+  onSelect,
+  ...sheetProps
+}: CurrencySheetProps): ReactNode {
   const { t } = useTranslation('expense');
-  const options = useMemo(() => listCurrencyOptions(value), [value]);
+  const options = useMemo(
+    () => listCurrencyOptions([value, ...(preferredCodes ?? [])]),
+    [value, preferredCodes],
+  );
 
   return (
     <OptionSheet

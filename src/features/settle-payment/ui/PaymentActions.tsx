@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/shared/i18n';
+import { useCurrentUserId } from '@/shared/session';
 import { Banner, Button, Sheet, type ButtonAction } from '@/shared/ui';
 
 import type { Payment } from '../model/payment';
@@ -15,13 +16,15 @@ import { PaymentAmountForm } from './PaymentAmountForm';
 
 export function PaymentActions({ payment }: { payment: Payment }): ReactNode {
   const { t } = useTranslation('expense');
+  const currentUserId = useCurrentUserId();
   const { mutate, isPending, error } = usePaymentMutation(payment);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { status, allowedStatuses, canWithdraw } = payment;
 
   // Someone who acts for the recipient records the payment as confirmed in one step.
   const recordedStatus = allowedStatuses.includes('confirmed') ? 'confirmed' : 'paid';
-  const isSender = allowedStatuses.includes('paid');
+  const actsForSender = allowedStatuses.includes('paid');
+  const isSender = actsForSender && payment.toId !== currentUserId;
   const recordLabel = t(isSender ? 'settleUp.markPaid' : 'settleUp.markReceived');
 
   function listActions(): ButtonAction[] {
@@ -35,7 +38,7 @@ export function PaymentActions({ payment }: { payment: Payment }): ReactNode {
       ];
     }
     const actions: ButtonAction[] = [{ label: recordLabel, onPress: () => setIsSheetOpen(true) }];
-    if (allowedStatuses.includes('proposed') && !isSender) {
+    if (allowedStatuses.includes('proposed') && !actsForSender) {
       actions.push({ label: t('settleUp.request'), onPress: () => mutate({ status: 'proposed' }) });
     }
     if (canWithdraw) {

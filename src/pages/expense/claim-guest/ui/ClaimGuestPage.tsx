@@ -46,6 +46,10 @@ export function ClaimGuestPage({ route, navigation }: PageProps<'ClaimGuest'>): 
       },
     },
   });
+  const closeAction = {
+    label: t('claim.openEvents'),
+    onPress: () => navigation.popTo('Home', { screen: 'EventsTab' }),
+  };
 
   return (
     <Screen
@@ -69,6 +73,7 @@ export function ClaimGuestPage({ route, navigation }: PageProps<'ClaimGuest'>): 
           illustration="expiredInvite"
           title={t('claim.usedTitle')}
           message={t('claim.usedMessage')}
+          action={closeAction}
         />
       ) : (
         <QueryState
@@ -79,6 +84,7 @@ export function ClaimGuestPage({ route, navigation }: PageProps<'ClaimGuest'>): 
               illustration="expiredInvite"
               title={t('claim.unknownTitle')}
               message={t('claim.unknownMessage')}
+              action={closeAction}
             />
           }
         >

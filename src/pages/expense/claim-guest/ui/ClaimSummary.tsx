@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EventCover } from '@/entities/event';
-import { formatBalance, getBalanceColor } from '@/entities/expense';
+import { getBalanceColor } from '@/entities/expense';
 import type { ClaimPreview } from '@/shared/api';
+import { formatMoney } from '@/shared/lib/money';
 import { Banner, Card, Text } from '@/shared/ui';
 
 export function ClaimSummary({ preview }: { preview: ClaimPreview }): ReactNode {
@@ -36,7 +37,9 @@ export function ClaimSummary({ preview }: { preview: ClaimPreview }): ReactNode 
             color={getBalanceColor(balance.amountMinor)}
             isTabular
           >
-            {formatBalance(balance)}
+            {t(balance.amountMinor > 0 ? 'claim.owed' : 'claim.owing', {
+              amount: formatMoney(Math.abs(balance.amountMinor), balance.currency),
+            })}
           </Text>
         ))}
       </Card>

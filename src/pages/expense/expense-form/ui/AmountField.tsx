@@ -15,7 +15,12 @@ const MAX_AMOUNT_LENGTH = 20;
 /** The width of Inter Bold's widest digit, as a fraction of the font size. */
 const DIGIT_WIDTH_RATIO = 0.68;
 
-export function AmountField({ autoFocus }: { autoFocus: boolean }): ReactNode {
+interface AmountFieldProps {
+  autoFocus: boolean;
+  recentCurrencies: string[];
+}
+
+export function AmountField({ autoFocus, recentCurrencies }: AmountFieldProps): ReactNode {
   const { t } = useTranslation('expense');
   const { getValues, setFocus, setValue } = useExpenseForm();
   const { ref: amountRef, ...amount } = useExpenseField('amountText');
@@ -82,6 +87,7 @@ export function AmountField({ autoFocus }: { autoFocus: boolean }): ReactNode {
       <CurrencySheet
         isOpen={isSheetOpen}
         value={currency.value}
+        preferredCodes={recentCurrencies}
         onSelect={selectCurrency}
         onClose={() => setIsSheetOpen(false)}
       />

@@ -28,6 +28,7 @@ import {
 import { convertToFormValues, createFormValues } from '../model/form-values';
 import { resolveExpenseForm } from '../model/resolve-form';
 import { hasBalanceChange, isNewExpense, saveExpense } from '../model/save-expense';
+import { useRecentCurrencies } from '../model/use-recent-currencies';
 import { useScannedReceipt } from '../model/use-scanned-receipt';
 import { AmountField } from './AmountField';
 import { ConversionCard } from './ConversionCard';
@@ -58,6 +59,7 @@ export function ExpenseForm({ event, participants, original }: ExpenseFormProps)
   const form = useForm({ defaultValues, resolver: resolveExpenseForm });
   const { disableGuard } = useDiscardGuard(form.formState.isDirty);
   const hasScannedAmount = useScannedReceipt(form.setValue);
+  const recentCurrencies = useRecentCurrencies(event.id);
   const balancesQuery = useGetBalances(event.id);
 
   const saveMutation = useMutation({
@@ -116,7 +118,10 @@ export function ExpenseForm({ event, participants, original }: ExpenseFormProps)
         }
       >
         <OfflineBanner />
-        <AmountField autoFocus={!original && !hasScannedAmount} />
+        <AmountField
+          autoFocus={!original && !hasScannedAmount}
+          recentCurrencies={recentCurrencies}
+        />
         <ConversionCard />
         <Card padding="rows">
           <TitleRow />

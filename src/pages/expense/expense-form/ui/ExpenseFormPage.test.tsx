@@ -139,6 +139,18 @@ it('offers the last rate for the next expense in that currency', async () => {
   expect(screen.getByLabelText('1 JPY in EUR')).toHaveDisplayValue('0.0062');
 });
 
+it("lists the last expense's currency before the common ones", async () => {
+  const { saveExpense } = await openForm({ amount: '10000' });
+  await convertFromYen();
+  await saveExpense();
+
+  await pressButton('Add expense');
+  await pressButton('Currency, EUR');
+
+  const options = await screen.findAllByRole('radio', { name: /JPY|USD/ });
+  expect(options[0]).toHaveTextContent(/^JPY/);
+});
+
 it('starts a repeating expense', async () => {
   const { saveExpense } = await openForm();
   await pressButton(/^Repeat/);

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CurrencyChips, type MemberLookup } from '@/entities/expense';
+import { useCurrentUserId } from '@/shared/session';
 import { SectionHeader } from '@/shared/ui';
 
+import { collapseBalances, COLLAPSED_ROW_COUNT } from '../model/collapse-balances';
 import type { CurrencyGroup } from '../model/group-balances';
 import { BalanceRow } from './BalanceRow';
-
-const COLLAPSED_ROW_COUNT = 6;
 
 interface BalancesSectionProps {
   eventId: string;
@@ -20,6 +20,7 @@ interface BalancesSectionProps {
 export function BalancesSection({ eventId, groups, getMember }: BalancesSectionProps): ReactNode {
   const { t } = useTranslation('expense');
   const navigation = useNavigation();
+  const currentUserId = useCurrentUserId();
   const [selectedCurrency, setSelectedCurrency] = useState<string>();
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -43,7 +44,7 @@ export function BalancesSection({ eventId, groups, getMember }: BalancesSectionP
         value={group?.currency}
         onChange={setSelectedCurrency}
       />
-      {balances.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((balance) => (
+      {(isExpanded ? balances : collapseBalances(balances, currentUserId)).map((balance) => (
         <BalanceRow
           key={balance.userId}
           member={getMember(balance.userId)}

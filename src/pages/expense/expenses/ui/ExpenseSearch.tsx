@@ -46,7 +46,9 @@ export function ExpenseSearch({
               isCompact
               illustration="search"
               title={t('common:states.noMatchesTitle')}
-              message={t('common:states.noMatchesMessage')}
+              message={t(
+                list.query.isPaused ? 'list.offlineSearch' : 'common:states.noMatchesMessage',
+              )}
             />
           )
         }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useMemberLookup } from '@/entities/expense';
 import { ExpenseList, useExpenseList } from '@/features/browse-expenses';
 import { useGetBalances, type Event, type Participant } from '@/shared/api';
 import { combineQueries } from '@/shared/lib/combine-queries';
 import { useCurrentUserId } from '@/shared/session';
-import { QueryState } from '@/shared/ui';
+import { Banner, QueryState } from '@/shared/ui';
 
 import { groupBalances } from '../model/group-balances';
 import { BalanceHero } from './BalanceHero';
@@ -19,6 +20,7 @@ interface LedgerOverviewProps {
 }
 
 export function LedgerOverview({ event, participants }: LedgerOverviewProps): ReactNode {
+  const { t } = useTranslation('expense');
   const currentUserId = useCurrentUserId();
   const getMember = useMemberLookup(participants);
   const list = useExpenseList(event.id);
@@ -32,12 +34,14 @@ export function LedgerOverview({ event, participants }: LedgerOverviewProps): Re
       <BalancesSection eventId={event.id} groups={groups} getMember={getMember} />
     </>
   );
+  const unsentNote =
+    list.unsentCount > 0 ? <Banner message={t('list.noBalancesYet')} /> : undefined;
   const content = (
     <ExpenseList
       list={list}
       getMember={getMember}
       subjectId={currentUserId}
-      header={groups.length > 0 ? header : undefined}
+      header={groups.length > 0 ? header : unsentNote}
       emptyState={<EmptyLedger event={event} />}
     />
   );

@@ -13,7 +13,6 @@ async function chooseFile(row) {
     byteCount: buffer.byteLength,
     readBytes: async () => buffer,
   });
-  await pressButton('More options');
   await pressButton('Import from Splitwise');
   await pressButton('Choose a file');
 }

@@ -24,6 +24,7 @@ import {
   OfflineBanner,
   QueryState,
   Screen,
+  Skeleton,
   Text,
 } from '@/shared/ui';
 
@@ -74,6 +75,16 @@ function MemberLedger({ event, participants, ledger, userId }: MemberLedgerProps
   return <ExpenseList list={list} getMember={getMember} subjectId={userId} header={header} />;
 }
 
+function BalanceSkeleton(): ReactNode {
+  return (
+    <View className="gap-3 px-4">
+      <ListSkeleton rowCount={1} leadingShape="circle" leadingSize={52} />
+      <Skeleton shape="card" height={192} />
+      <ListSkeleton rowCount={4} />
+    </View>
+  );
+}
+
 export function MemberBalancePage({ route }: PageProps<'MemberBalance'>): ReactNode {
   const { t } = useTranslation('expense');
   const { eventId, userId } = route.params;
@@ -88,7 +99,7 @@ export function MemberBalancePage({ route }: PageProps<'MemberBalance'>): ReactN
   return (
     <Screen header={<Header title={t('memberBalance.title')} subtitle={eventQuery.data?.title} />}>
       <OfflineBanner className="mx-4 mb-2" />
-      <QueryState query={query} skeleton={<ListSkeleton className="px-4" />}>
+      <QueryState query={query} skeleton={<BalanceSkeleton />}>
         {(data) => <MemberLedger {...data} userId={userId} />}
       </QueryState>
     </Screen>

@@ -49,7 +49,9 @@ export function RecurrencesPage({ route, navigation }: PageProps<'Recurrences'>)
           <LedgerList
             pagedQuery={query}
             onRefresh={query.refetch}
-            data={recurrences}
+            data={[...recurrences].sort(
+              (first, second) => Date.parse(first.nextDate) - Date.parse(second.nextDate),
+            )}
             renderItem={renderItem}
             keyExtractor={(item) => item.id}
             ListHeaderComponent={

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CurrencyChips } from '@/entities/expense';
-import type { Spending } from '@/shared/api';
+import type { Event, Spending } from '@/shared/api';
 import { EmptyState, SegmentedControl } from '@/shared/ui';
 
 import { summarizeSpending, type SpendingScope } from '../model/summarize-spending';
@@ -13,12 +14,13 @@ const SCOPES: SpendingScope[] = ['group', 'own'];
 
 interface SpendingBreakdownProps {
   spending: Spending;
-  eventCurrency: string;
+  event: Event;
 }
 
-export function SpendingBreakdown({ spending, eventCurrency }: SpendingBreakdownProps): ReactNode {
+export function SpendingBreakdown({ spending, event }: SpendingBreakdownProps): ReactNode {
   const { t } = useTranslation('expense');
-  const [selectedCurrency, setSelectedCurrency] = useState(eventCurrency);
+  const navigation = useNavigation();
+  const [selectedCurrency, setSelectedCurrency] = useState(event.currency);
   const [scope, setScope] = useState<SpendingScope>('group');
   const [month, setMonth] = useState<string>();
   const currencies = [...new Set(spending.categories.map((row) => row.currency))].sort();
@@ -29,6 +31,10 @@ export function SpendingBreakdown({ spending, eventCurrency }: SpendingBreakdown
         illustration="expenses"
         title={t('list.emptyTitle')}
         message={t('spending.emptyMessage')}
+        action={{
+          label: t('add'),
+          onPress: () => navigation.navigate('ExpenseForm', { eventId: event.id }),
+        }}
       />
     );
   }

@@ -34,9 +34,7 @@ export function SpendingPage({ route }: PageProps<'Spending'>): ReactNode {
     >
       <OfflineBanner />
       <QueryState query={query} skeleton={<SpendingSkeleton />}>
-        {({ event, spending }) => (
-          <SpendingBreakdown spending={spending} eventCurrency={event.currency} />
-        )}
+        {({ event, spending }) => <SpendingBreakdown spending={spending} event={event} />}
       </QueryState>
     </Screen>
   );
