@@ -6,17 +6,19 @@ import {
   pressButton,
   test,
 } from '../support';
-import { chooseFile, OCR_WAIT_OPTIONS, RECEIPT_PATH } from '../support/expense-actions';
+import {
+  buildCsvFile,
+  chooseFile,
+  OCR_WAIT_OPTIONS,
+  RECEIPT_PATH,
+} from '../support/expense-actions';
 
+const FILE_NAME = 'ski-week_export.csv';
 const CSV = `Date,Description,Category,Cost,Currency,Mira Koch,Jonas Weber,Oma Hilde
 3/4/2026,Cabin,Hotel,360.00,EUR,240.00,-120.00,-120.00
 3/5/2026,Fondue,Dining out,96.00,CHF,-32.00,64.00,-32.00
 3/5/2026,Postcards,General,4.00,EUR,0.00,0.00,0.00
 3/8/2026,Jonas paid Mira,Payment,100.00,EUR,-100.00,100.00,0.00`;
-
-function buildCsvFile(text: string) {
-  return { name: 'ski-week_export.csv', mimeType: 'text/csv', buffer: Buffer.from(text) };
-}
 
 async function createTrip() {
   const [mira, jonas] = await Promise.all([createTestUser('Mira'), createTestUser('Jonas')]);
@@ -70,17 +72,16 @@ test('receipt offline and denied', async ({ openPhone }) => {
 test('import and claim', async ({ openPhone }) => {
   const { mira, eventPath } = await createTrip();
   const phone = await openPhone({ user: mira, path: `${eventPath}/expenses` });
-  await pressButton(phone, 'More options');
-  await pressButton(phone, 'Import from Splitwise');
-  await chooseFile(phone, 'Choose a file', buildCsvFile(CSV.replace('64.00', '46.00')));
+  await pressButton(phone, /^Import from Splitwise/);
+  await chooseFile(phone, 'Choose a file', buildCsvFile(FILE_NAME, CSV.replace('64.00', '46.00')));
   await expect(getVisibleText(phone, /^Row 3/)).toBeVisible();
   await phone.capture('expense-import-error');
 
-  await chooseFile(phone, 'Choose a file', buildCsvFile(CSV));
+  await chooseFile(phone, 'Choose a file', buildCsvFile(FILE_NAME, CSV));
   await phone.page.getByRole('radio', { name: '4 Mar' }).click();
   await phone.capture('expense-import-review');
   await pressButton(phone, 'Import');
-  await pressButton(phone, /^Oma Hilde −/);
+  await pressButton(phone, /^Oma Hilde Guest/);
   await expect(getVisibleText(phone, 'Share link')).toBeVisible();
   await phone.capture('expense-balance-guest');
 
@@ -92,4 +93,11 @@ test('import and claim', async ({ openPhone }) => {
   });
   await expect(getVisibleText(guestPhone, 'Are you Oma Hilde?')).toBeVisible();
   await guestPhone.capture('expense-claim');
+
+  await pressButton(guestPhone, "Yes, that's me");
+  await expect(guestPhone.page.getByText('Group total')).toBeVisible();
+  await phone.failRequests('GET /claims/*', { status: 410, code: 'claim_used' });
+  await phone.openApp(new URL(url).pathname);
+  await expect(getVisibleText(phone, 'This link has been used')).toBeVisible();
+  await phone.capture('expense-claim-used');
 });
