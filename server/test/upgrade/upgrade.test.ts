@@ -41,6 +41,16 @@ it('keeps the values of the renamed places column', async () => {
   expect(await runQuery('select id, notability as score from places')).toEqual(releasedScores);
 });
 
+it('clears the trail segments that were cached in the old format', async () => {
+  await runQuery("update trail_chunks set segments = '[[[47.7, 11.7, 1799000000000]]]'");
+
+  await migrateDatabase(databaseUrl);
+
+  expect(await runQuery('select distinct segments from trail_chunks')).toEqual([
+    { segments: null },
+  ]);
+});
+
 it('repairs a read marker that counted a cancelled upload', async () => {
   const [{ chat_id: chatId }] = await runQuery(`
     with event as (select id, owner_id from events limit 1),

@@ -34,8 +34,12 @@ export interface Ping {
   isStationary: boolean;
 }
 
-/** `[lat, lng, epoch milliseconds]` */
-export type TrailPoint = [number, number, number];
+/** A stretch of a trail as an encoded polyline, with the epoch milliseconds of its ends. */
+export interface TrailSegment {
+  polyline: string;
+  startMs: number;
+  endMs: number;
+}
 
 /** A member's sharing state. Deleting a row deletes the member's pings and trail. */
 export const memberLocations = pgTable(
@@ -94,7 +98,7 @@ export const trailChunks = pgTable(
     chunkIndex: integer().notNull(),
     /** Replaced with each insert of pings, which also sets `segments` to null. */
     revision: uuid().notNull().defaultRandom(),
-    segments: jsonb().$type<TrailPoint[][]>(),
+    segments: jsonb().$type<TrailSegment[]>(),
   },
   (table) => [
     primaryKey({ columns: [table.eventId, table.userId, table.chunkIndex] }),
