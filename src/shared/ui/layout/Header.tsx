@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -25,7 +26,7 @@ interface HeaderProps {
   actions?: ReactNode;
   /** Replaces `navigation.goBack`. */
   onBack?(): void;
-  /** Makes the title of a `back` header a button. */
+  /** Makes the title of a `back` header a button, with a chevron. */
   onTitlePress?(): void;
   hasDivider?: boolean;
 }
@@ -83,25 +84,28 @@ function BarHeader({
   onTitlePress,
   hasDivider,
 }: HeaderProps): ReactNode {
-  const textClassName = variant === 'close' ? 'text-center' : undefined;
+  const isCentred = variant === 'close';
   const titles = (
     <>
       {title ? (
-        <Text
-          role="heading"
-          variant="section"
-          numberOfLines={subtitle ? 1 : 2}
-          className={textClassName}
-        >
-          {title}
-        </Text>
+        <View className="flex-row items-center gap-1">
+          <Text
+            role="heading"
+            variant="section"
+            numberOfLines={subtitle ? 1 : 2}
+            className={isCentred ? 'flex-1 text-center' : 'shrink'}
+          >
+            {title}
+          </Text>
+          {onTitlePress && <Icon icon={ChevronDown} size={16} color="foreground-muted" />}
+        </View>
       ) : null}
       {subtitle ? (
         <Text
           variant="caption"
           color="foreground-muted"
           numberOfLines={1}
-          className={textClassName}
+          className={isCentred ? 'text-center' : undefined}
         >
           {subtitle}
         </Text>
