@@ -10,8 +10,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, SHADOWS } from '@/shared/config';
 import { HeroScene, Icon, Logo, Text } from '@/shared/ui';
 
-/** In a lower scene, the captions would cover the logo and the van. */
-const MIN_CAPTIONED_HEIGHT = 380;
+/** In a lower scene, the captions would cover the van, and the wordmark lies on a white peak. */
+const MIN_FULL_SCENE_HEIGHT = 380;
 const CAPTION_DELAY_MS = 120;
 
 const CAPTIONS = [
@@ -47,16 +47,19 @@ function Captions(): ReactNode {
 /** Takes the height that the sign-in methods leave free. */
 export function SignInHero(): ReactNode {
   const insets = useSafeAreaInsets();
-  const [height, setHeight] = useState(0);
+  // It is undefined until the first layout.
+  const [isCropped, setIsCropped] = useState<boolean>();
 
   return (
     <HeroScene
       className="min-h-[220px] grow px-4"
       style={{ paddingTop: insets.top + SCREEN_MARGIN }}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      onLayout={(event) => setIsCropped(event.nativeEvent.layout.height < MIN_FULL_SCENE_HEIGHT)}
     >
-      <Logo size={36} />
-      {height >= MIN_CAPTIONED_HEIGHT && <Captions />}
+      <View className={`self-start rounded-card ${isCropped ? 'bg-card p-1.5 pr-3' : ''}`}>
+        <Logo size={isCropped ? 28 : 36} />
+      </View>
+      {isCropped === false && <Captions />}
     </HeroScene>
   );
 }
