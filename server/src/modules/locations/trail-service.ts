@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/connection.ts';
-import type { TrailChunkRow, TrailPoint } from '../../db/tables/locations.ts';
+import type { TrailChunkRow, TrailSegment } from '../../db/tables/locations.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { emitEventUpdate, findMembership, requireParticipant } from '../access/index.ts';
@@ -21,10 +21,10 @@ function rebuildStaleChunks(db: Database, chunks: TrailChunkRow[]): Promise<void
   });
 }
 
-function buildTrail(userId: string, segments: TrailPoint[][]): Trail | [] {
-  const lastPoint = segments.at(-1)?.at(-1);
-  if (!lastPoint) return [];
-  const endAt = new Date(Math.min(lastPoint[2], Date.now())).toISOString();
+function buildTrail(userId: string, segments: TrailSegment[]): Trail | [] {
+  const lastSegment = segments.at(-1);
+  if (!lastSegment) return [];
+  const endAt = new Date(Math.min(lastSegment.endMs, Date.now())).toISOString();
   return { userId, polylines: encodeTrail(segments), endAt };
 }
 
@@ -37,7 +37,7 @@ export async function getEventTrails(
   const chunks = await listChunks(context.db, eventId);
   await rebuildStaleChunks(context.db, chunks);
 
-  const segmentsByUserId = new Map<string, TrailPoint[][]>();
+  const segmentsByUserId = new Map<string, TrailSegment[]>();
   for (const chunk of chunks) {
     segmentsByUserId.set(chunk.userId, [
       ...(segmentsByUserId.get(chunk.userId) ?? []),
