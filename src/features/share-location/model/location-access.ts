@@ -9,7 +9,7 @@ import { isAccessGranted, useTrackerStatus } from './tracker-status';
 /** Resolves to whether positions are available. */
 export async function requestLocationAccess(): Promise<boolean> {
   const access = await getDevice().location.requestForegroundAccess();
-  useTrackerStatus.setState({ access });
+  useTrackerStatus.setState({ access, wasAccessRequested: true });
   return isAccessGranted(access);
 }
 

@@ -5,6 +5,8 @@ import { registerUserDataCleanup } from '@/shared/user-data';
 
 interface TrackerStatus {
   access?: LocationAccess;
+  /** `access` is also `denied` before the first request, which is not a refusal. */
+  wasAccessRequested?: boolean;
   /** True if the system refused to start location updates. */
   isRefused?: boolean;
   lastPosition?: DevicePosition;

@@ -30,6 +30,7 @@ export function SharingSwitch({ event, isSharingOnServer }: SharingSwitchProps):
   const isSharing = useIsSharing(event.id);
   const isBlocked = useIsLocationBlocked();
   const access = useTrackerStatus((status) => status.access);
+  const wasAccessRequested = useTrackerStatus((status) => status.wasAccessRequested);
   const isApproximate = useTrackerStatus(
     ({ lastPosition }) => (lastPosition?.accuracyM ?? 0) >= MIN_APPROXIMATE_ACCURACY_M,
   );
@@ -38,7 +39,7 @@ export function SharingSwitch({ event, isSharingOnServer }: SharingSwitchProps):
   );
   const [wasStartRefused, setWasStartRefused] = useState(false);
   const hasNotice = isBlocked && (isSharing || wasStartRefused);
-  const offHint = t(isBlocked && !hasNotice ? 'access.title' : 'sharing.off');
+  const offHint = t(isBlocked && wasAccessRequested && !hasNotice ? 'access.title' : 'sharing.off');
   const onTitle = t(isBlocked ? 'bar.paused' : 'sharing.on');
 
   useFocusEffect(

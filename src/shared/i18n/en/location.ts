@@ -64,7 +64,7 @@ export const location = {
     pin: '{{name}} on the map',
     battery: 'Battery {{percent}}%',
     speed: '{{value}} km/h',
-    altitude: '{{value}} m up',
+    altitude: '{{value}} m altitude',
     stopFollowing: 'Stop following',
     showAll: 'Show all {{count}}',
     invite: 'Invite people',

@@ -28,28 +28,25 @@ export function listTrackedMembers(
   });
 }
 
-/** The number of days takes the place of an unknown ascent. */
+/** Omits the figures that are zero. The number of days fills the grid's last row. */
 export function listFigures(
   event: Event,
   { photoCount, spending }: TripSummary,
   longestTrack?: MemberSummary,
 ): SummaryFigure[] {
-  const ascentM = longestTrack?.ascentM ?? null;
+  const figures: SummaryFigure[] = [];
+  if (longestTrack?.movingTimeS)
+    figures.push({ name: 'movingTime', value: formatDuration(longestTrack.movingTimeS) });
+  if (longestTrack?.ascentM)
+    figures.push({ name: 'ascent', value: formatAscent(longestTrack.ascentM) });
+  if (photoCount > 0)
+    figures.push({ name: 'photos', value: photoCount.toLocaleString(i18n.language) });
+  if (spending.length > 0) {
+    const amounts = spending.map(({ amountMinor, currency }) => formatMoney(amountMinor, currency));
+    figures.push({ name: 'spending', value: amounts.join('\n') });
+  }
+  if (figures.length > 0 && figures.length % 2 === 0) return figures;
+
   const dayCount = countDaysBetween(event.startAt, event.endAt, event.timezone) + 1;
-  const totals = spending.length > 0 ? spending : [{ amountMinor: 0, currency: event.currency }];
-  const figures: SummaryFigure[] = [
-    ascentM === null
-      ? { name: 'days', value: String(dayCount) }
-      : { name: 'ascent', value: formatAscent(ascentM) },
-    { name: 'photos', value: photoCount.toLocaleString(i18n.language) },
-    {
-      name: 'spending',
-      value: totals
-        .map(({ amountMinor, currency }) => formatMoney(amountMinor, currency))
-        .join('\n'),
-    },
-  ];
-  return longestTrack
-    ? [{ name: 'movingTime', value: formatDuration(longestTrack.movingTimeS) }, ...figures]
-    : figures;
+  return [{ name: 'days', value: String(dayCount) }, ...figures];
 }

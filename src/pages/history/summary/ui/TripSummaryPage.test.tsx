@@ -14,6 +14,15 @@ it("opens from an ended event and shows each member's figures", async () => {
   expect(screen.getByText('800 m')).toBeOnTheScreen();
 });
 
+it('omits the figures that are zero', async () => {
+  const { event, mira } = await createPastTrip();
+
+  await renderApp({ user: mira, path: `/events/${event.id}/summary` });
+
+  await screen.findByText('Moving time');
+  expect(screen.queryByText(/^(Photos|Spent together)$/)).not.toBeOnTheScreen();
+});
+
 it('shares the card as a picture', async () => {
   const { event, mira } = await createPastTrip();
   const { device } = await renderApp({ user: mira, path: `/events/${event.id}/summary` });

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
 
 import { getGetEventLocationsQueryKey, queryClient } from '@/shared/api';
+import { navigationRef } from '@/shared/navigation';
 import { createTestEvent, pressButton, renderApp } from '@test/support';
 import { renderLiveMap, sendTestPing } from '@test/support/test-location';
 import { createPastTrip } from '@test/support/test-past-trip';
@@ -12,6 +13,7 @@ it("acceptance 10: without permission, sharing shows the prompt and keeps the ot
     device.location.access = 'denied';
     return sendTestPing(jonas, event);
   });
+  expect(screen.queryByText('Enable location to share')).not.toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('switch', { name: 'Share your location' }));
 
@@ -134,6 +136,15 @@ it("lists a member who needs help after the trip's end", async () => {
   await pressButton('Show on map');
 
   expect(await screen.findByText('Needs help · 32 km east')).toBeOnTheScreen();
+});
+
+it('leads an organiser who is alone to the invite', async () => {
+  const { event, organiser } = await createTestEvent({ memberNames: [] });
+  await renderApp({ user: organiser, path: `/events/${event.id}/map` });
+
+  await pressButton('Invite people');
+
+  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Invite'));
 });
 
 it("deletes the user's own trail after a confirmation", async () => {
