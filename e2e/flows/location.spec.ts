@@ -11,6 +11,7 @@ import {
   completeSosHold,
   shareTrack,
   startSosHold,
+  toggleSharing,
 } from '../support/location';
 
 const IN_MUNICH = buildGeolocationOptions(48.1374, 11.5755);
@@ -32,9 +33,10 @@ test("acceptance 10: without permission, sharing shows the prompt and keeps the 
 }) => {
   const { event, mira, jonas, path } = await createTrip();
   await shareTrack(jonas, event.id, [{ lat: 48.1, lng: 11.6 }]);
-  const { page } = await openPhone({ user: mira, path, permissions: [] });
+  const phone = await openPhone({ user: mira, path, permissions: [] });
+  const { page } = phone;
 
-  await page.getByRole('switch', { name: 'Share your location' }).click();
+  await toggleSharing(phone);
 
   await expect(page.getByRole('heading', { name: 'Enable location to share' })).toBeVisible();
   await expect(page.getByRole('switch')).not.toBeChecked();
@@ -77,6 +79,18 @@ test('sends no SOS after a short press', async ({ openPhone }) => {
 
   await expect(getVisibleText(phone, 'Hold for 2 seconds to send an SOS')).toBeVisible();
   expect((await mira.api.get('/sos')).items).toEqual([]);
+});
+
+test("expands the map's sheet with a tap on its handle", async ({ openPhone }) => {
+  const { mira, path } = await createTrip();
+  const phone = await openPhone({ user: mira, path });
+  await expect(phone.page.getByRole('switch')).toBeInViewport();
+
+  await pressButton(phone, 'Expand or shrink the panel');
+
+  await expect
+    .poll(async () => (await phone.page.getByRole('switch').boundingBox()).y)
+    .toBeLessThan(200);
 });
 
 test('shares a live location in the chat until one tap stops it', async ({ openPhone }) => {

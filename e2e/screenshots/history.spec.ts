@@ -45,9 +45,9 @@ test('history-past-trip', async ({ openPhone }) => {
 
   await pressButton(phone, 'Back');
   await pressButton(phone, 'Replay');
-  await phone.page
-    .getByRole('slider', { name: 'Time of the trip' })
-    .click({ position: { x: 140, y: 22 } });
+  const scrubber = phone.page.getByRole('slider', { name: 'Time of the trip' });
+  await expect(scrubber).toBeInViewport();
+  await scrubber.click({ position: { x: 140, y: 22 } });
   await captureState(phone, 'history-replay', 'Everyone');
 
   await phone.page.getByRole('radio', { name: 'Jonas' }).click();
@@ -100,7 +100,7 @@ test('history-other-states', async ({ createPhone }) => {
 
   await restoreSummary();
   await pressButton(phone, 'Retry');
-  await expect(getVisibleText(phone, 'Photos')).toBeVisible();
+  await expect(getVisibleText(phone, 'Days')).toBeVisible();
   await phone.goOffline();
   await captureState(phone, 'history-summary-empty-offline', /^You’re offline/);
 });

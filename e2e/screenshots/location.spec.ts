@@ -16,6 +16,7 @@ import {
   completeSosHold,
   raiseTestSos,
   shareTrack,
+  toggleSharing,
 } from '../support/location';
 
 const { roadTrip, pastTrip, extremes } = demo.events;
@@ -79,7 +80,7 @@ test('location-road-trip', async ({ openPhone }) => {
   phone.page.setDefaultTimeout(60_000);
   await captureMap(phone, 'location-map-not-sharing', /^No signal/);
 
-  await phone.page.getByRole('switch').click();
+  await toggleSharing(phone);
   await captureMap(phone, 'location-map', /^Moving · \d+ km/);
 
   await pressButton(phone, /Jonas.*Moving/);
@@ -95,7 +96,7 @@ test('location-trek', async ({ openPhone }) => {
   const phone = await openPhone({ user: mira, path });
   await captureMap(phone, 'location-map-walk', /^Resting/);
 
-  await phone.page.getByRole('switch').click();
+  await toggleSharing(phone);
   await captureMap(phone, 'location-map-denied', 'Open Settings');
 });
 

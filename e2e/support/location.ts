@@ -41,6 +41,13 @@ export function raiseTestSos(user: TestUser, eventId: string, position?: object)
   });
 }
 
+/** A click before the sheet's first layout would scroll the sheet's clipped parent. */
+export async function toggleSharing({ page }: Phone) {
+  const sharingSwitch = page.getByRole('switch', { name: 'Share your location' });
+  await expect(sharingSwitch).toBeInViewport();
+  await sharingSwitch.click();
+}
+
 export async function startSosHold({ page }: Phone) {
   await page.getByRole('button', { name: 'Send an SOS' }).hover();
   await page.mouse.down();
