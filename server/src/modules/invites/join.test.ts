@@ -165,17 +165,15 @@ describe('POST /invites/{token}/accept', () => {
   it('refuses participant 501 of an event without a capacity', async () => {
     const { event, invite, invitee } = await createTestInvite();
     const userRows = Array.from({ length: 499 }, () => ({ id: randomUUID() }));
-    await server.db.insert(users).values(userRows);
-    await server.db
-      .insert(participants)
-      .values(
-        userRows.map(({ id }, index) => ({
-          eventId: event.id,
-          userId: id,
-          joinIndex: index + 1,
-          role: 'member',
-        })),
-      );
+    await server.context.db.insert(users).values(userRows);
+    await server.context.db.insert(participants).values(
+      userRows.map(({ id }, index) => ({
+        eventId: event.id,
+        userId: id,
+        joinIndex: index + 1,
+        role: 'member',
+      })),
+    );
 
     const { body } = await acceptInvite(invitee, invite).expect(409);
 
