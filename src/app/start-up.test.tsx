@@ -23,6 +23,7 @@ jest.mock('react-native-video-trim', () => mockDeferredLibrary('react-native-vid
 jest.mock('react-native-webrtc', () => mockDeferredLibrary('react-native-webrtc'));
 
 jest.mock('@react-native-clipboard/clipboard', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({}));
 jest.mock('expo-notifications', () => ({}));
 jest.mock('react-native-view-shot', () => ({}));
