@@ -159,7 +159,7 @@ export const chat = {
   },
   system: {
     participantJoined: '{{name}} joined',
-    participantsJoined: '{{names}} and {{count}} others joined',
+    participantsJoined: '{{name}} and {{count}} others joined',
     participantLeft: '{{name}} left',
     participantRemoved: '{{name}} removed {{subject}}',
     participantReadmitted: '{{name}} let {{subject}} back in',

@@ -96,7 +96,7 @@ export function ChatRow({ chat, onOpenMenu }: { chat: Chat; onOpenMenu(): void }
           <Text
             variant="label"
             color={hasUnread ? 'foreground' : 'foreground-muted'}
-            numberOfLines={2}
+            numberOfLines={isSideChat ? 1 : 2}
             className="flex-1"
           >
             {previewText.replace(/\s+/g, ' ')}

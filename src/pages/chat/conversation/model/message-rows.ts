@@ -8,7 +8,7 @@ import {
 import type { Message } from '@/shared/api';
 
 const MAX_GROUP_INTERVAL_MS = 5 * 60 * 1000;
-const MIN_MERGED_JOIN_COUNT = 4;
+const MIN_MERGED_JOIN_COUNT = 3;
 
 /** One row of the list. The dividers are part of a row, so that every row's key is a message id. */
 export interface MessageRow {
@@ -22,8 +22,8 @@ export interface MessageRow {
   hasUnreadDivider: boolean;
   isGroupStart: boolean;
   isGroupEnd: boolean;
-  /** Set on a row that stands for several consecutive joins. */
-  joinedUserIds?: string[];
+  /** The number of joins that directly follow this one and share its row. */
+  laterJoinCount?: number;
 }
 
 /** The read marker at the instant the chat was opened. */
@@ -66,9 +66,7 @@ function mergeJoinRows(rows: MessageRow[]): MessageRow[] {
     else runs.push([row]);
   }
   return runs.flatMap((run) =>
-    run.length < MIN_MERGED_JOIN_COUNT
-      ? run
-      : { ...run[0], joinedUserIds: run.map(({ message }) => message.senderId) },
+    run.length < MIN_MERGED_JOIN_COUNT ? run : { ...run[0], laterJoinCount: run.length - 1 },
   );
 }
 

@@ -6,31 +6,22 @@ import { useCurrentUserId } from '@/shared/session';
 
 import { usePersonLookup } from './chat-context';
 
-const NAMED_JOIN_COUNT = 2;
-
 /** Returns a function that words a system message with the names of the chat's participants. */
 export function useSystemMessageText(): (
   message: SystemMessage,
-  joinedUserIds?: string[],
+  laterJoinCount?: number,
 ) => string {
   const { t } = useTranslation('chat');
   const currentUserId = useCurrentUserId();
   const getPerson = usePersonLookup();
 
-  function describeJoins(userIds: string[]): string {
-    const names = userIds.slice(0, NAMED_JOIN_COUNT).map((userId) => getPerson(userId).displayName);
-    return t('system.participantsJoined', {
-      names: names.join(', '),
-      count: userIds.length - names.length,
-    });
-  }
-
-  return (message, joinedUserIds) =>
-    joinedUserIds
-      ? describeJoins(joinedUserIds)
-      : describeSystemMessage(message, (userId) =>
-          userId === currentUserId && userId === message.senderId
-            ? t('you')
-            : getPerson(userId).displayName,
-        );
+  return (message, laterJoinCount) => {
+    const getName = (userId: string): string =>
+      userId === currentUserId && userId === message.senderId
+        ? t('you')
+        : getPerson(userId).displayName;
+    return laterJoinCount
+      ? t('system.participantsJoined', { name: getName(message.senderId), count: laterJoinCount })
+      : describeSystemMessage(message, getName);
+  };
 }

@@ -66,12 +66,12 @@ describe('reading', () => {
     }
   });
 
-  it('shows four consecutive joins as one line', async () => {
-    const { mira, path } = await createTestChat({ memberNames: ['Jonas', 'Leo', 'Priya', 'Noor'] });
+  it('shows three consecutive joins as one line', async () => {
+    const { mira, path } = await createTestChat({ memberNames: ['Jonas', 'Leo', 'Priya'] });
 
     await renderApp({ user: mira, path });
 
-    expect(await screen.findByText('Jonas, Leo and 2 others joined')).toBeOnTheScreen();
+    expect(await screen.findByText('Jonas and 2 others joined')).toBeOnTheScreen();
   });
 
   it('shows a live message and marks it as read', async () => {

@@ -58,7 +58,7 @@ export const MessageListItem = memo(function MessageListItem(row: MessageRow): R
       {row.hasDayDivider && <DayDivider sentAt={message.sentAt} />}
       {row.hasUnreadDivider && <UnreadDivider />}
       {message.kind === 'system' ? (
-        <SystemLine message={message} joinedUserIds={row.joinedUserIds} />
+        <SystemLine message={message} laterJoinCount={row.laterJoinCount} />
       ) : (
         <UserMessage row={row} />
       )}

@@ -50,10 +50,10 @@ const ICONS_BY_TYPE: Partial<Record<SystemPayload['type'], IconComponent>> = {
 
 interface SystemLineProps {
   message: SystemMessage;
-  joinedUserIds?: string[];
+  laterJoinCount?: number;
 }
 
-export function SystemLine({ message, joinedUserIds }: SystemLineProps): ReactNode {
+export function SystemLine({ message, laterJoinCount }: SystemLineProps): ReactNode {
   const navigation = useNavigation();
   const { eventId } = use(ChatContext);
   const getText = useSystemMessageText();
@@ -62,7 +62,7 @@ export function SystemLine({ message, joinedUserIds }: SystemLineProps): ReactNo
   const caption = (
     <IconCaption
       icon={ICONS_BY_TYPE[payload.type] ?? Info}
-      text={getText(message, joinedUserIds)}
+      text={getText(message, laterJoinCount)}
       color={payload.type === 'sosRaised' ? 'danger' : undefined}
     />
   );
