@@ -11,6 +11,7 @@ import { Avatar, Badge, Card, Icon, Text, useIsLargeText, type Tone } from '@/sh
 import { describePayment, getPaymentKey, type Payment } from '../model/payment';
 import { PaymentActions } from './PaymentActions';
 
+const MAX_AMOUNT_LENGTH_BESIDE_AVATARS = 10;
 const TONES_BY_STATUS: Record<SettlementStatus, Tone> = {
   proposed: 'neutral',
   paid: 'warning',
@@ -28,6 +29,8 @@ export function PaymentCard({
   const { t } = useTranslation('expense');
   const isLargeText = useIsLargeText();
   const { status } = payment;
+  const amount = formatMoney(payment.amountMinor, payment.currency);
+  const hasRoomForAvatars = !isLargeText && amount.length <= MAX_AMOUNT_LENGTH_BESIDE_AVATARS;
 
   return (
     <Card className="mb-2.5 gap-2">
@@ -36,11 +39,9 @@ export function PaymentCard({
           <Text variant="label" color="foreground-muted">
             {describePayment(payment)}
           </Text>
-          <AmountText variant="title">
-            {formatMoney(payment.amountMinor, payment.currency)}
-          </AmountText>
+          <AmountText variant="title">{amount}</AmountText>
         </View>
-        {!isLargeText && (
+        {hasRoomForAvatars && (
           <View className="flex-row items-center gap-1">
             <Avatar {...describeMember(payment.sender).avatar} size={32} />
             <Icon icon={ArrowRight} size={16} color="foreground-subtle" />

@@ -231,7 +231,7 @@ export const expense = {
     introMessage:
       "In Splitwise, export your group as a spreadsheet, then choose that CSV file here. You'll see the balances before anything is added.",
     chooseFile: 'Choose a file',
-    change: 'Change',
+    change: 'Choose another file',
     expenseCount_one: '{{count}} expense',
     expenseCount_other: '{{count}} expenses',
     paymentCount_one: '{{count}} payment',

@@ -33,7 +33,9 @@ export function EventBalanceCard({ item }: { item: MyEventBalance }): ReactNode 
         <EventCover event={{ id: eventId, type }} className="h-16 w-16 rounded-control" />
       )}
       <View className="flex-1 gap-0.5">
-        <Text weight="semibold">{title}</Text>
+        <Text weight="semibold" numberOfLines={2}>
+          {title}
+        </Text>
         {openBalances.map((balance) => (
           <Text
             key={balance.currency}

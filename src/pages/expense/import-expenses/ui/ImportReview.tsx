@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,6 +21,7 @@ import {
   Button,
   Card,
   Header,
+  IconButton,
   ListRow,
   Screen,
   SectionHeader,
@@ -85,10 +87,11 @@ export function ImportReview({
           icon={FileSpreadsheet}
           title={file.fileName}
           subtitle={countTexts.join(' · ')}
-          detail={
-            <Button
-              size="small"
-              variant="secondary"
+          numberOfLines={1}
+          trailing={
+            <IconButton
+              icon={X}
+              color="foreground-muted"
               label={t('import.change')}
               onPress={onChangeFile}
             />

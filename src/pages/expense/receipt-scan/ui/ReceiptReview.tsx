@@ -81,14 +81,14 @@ export function ReceiptReview({
           placeholder={formatAmountInput(0, currency)}
           value={amountText}
           onChangeText={setTypedAmountText}
-          className={isLargeText ? '' : 'flex-[2]'}
+          className={isLargeText ? '' : 'flex-[5]'}
         />
         <DateTimeField
           mode="date"
           label={t('form.date')}
           value={date ?? null}
           onChange={setPickedDate}
-          className={isLargeText ? '' : 'flex-[3]'}
+          className={isLargeText ? '' : 'flex-[9]'}
         />
       </View>
     </Screen>

@@ -2,14 +2,14 @@ import type { CategorySpending, ExpenseCategory, Spending } from '@/shared/api';
 
 export type SpendingScope = 'group' | 'own';
 
-export interface SpendingFilter {
+interface SpendingFilter {
   currency: string;
   scope: SpendingScope;
   /** YYYY-MM. Without it, all months are summed. */
   month?: string;
 }
 
-export interface MonthTotal {
+interface MonthTotal {
   month: string;
   amountMinor: number;
 }
