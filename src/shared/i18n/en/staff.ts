@@ -8,7 +8,6 @@ export const staff = {
   verifications: {
     heading: 'Organisers to verify',
     profileName: 'Profile name: {{name}}',
-    checkDocument: 'Check ID document',
     emptyTitle: 'No requests waiting',
     emptyMessage: 'New organiser requests appear here.',
   },

@@ -1,20 +1,27 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { EventCover } from '@/entities/event';
 import type { EventType } from '@/shared/api';
-import { Field, Text, Touchable } from '@/shared/ui';
+import { SCREEN_MARGIN } from '@/shared/config';
+import { Field, Text, Touchable, useIsLargeText } from '@/shared/ui';
 
 import type { EventFormValues } from '../model/form-schema';
 
 const EVENT_TYPES: EventType[] = ['roadTrip', 'trek', 'workshop', 'family', 'other'];
+const MAX_COVER_SIZE = 60;
+/** The selection ring and the gap to the next option. */
+const COVER_CLEARANCE = 14;
 
 /** `eventId` selects the palette, so each thumbnail is the cover that the event would get. */
 export function TypePicker({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation('event');
   const { field } = useController<EventFormValues, 'type'>({ name: 'type' });
+  const isLargeText = useIsLargeText();
+  const optionWidth = (useWindowDimensions().width - 2 * SCREEN_MARGIN) / EVENT_TYPES.length;
+  const coverSize = Math.min(MAX_COVER_SIZE, Math.floor(optionWidth - COVER_CLEARANCE));
 
   function renderOption(type: EventType): ReactNode {
     const isSelected = type === field.value;
@@ -29,7 +36,11 @@ export function TypePicker({ eventId }: { eventId: string }): ReactNode {
         <View
           className={`rounded-card border-2 p-0.5 ${isSelected ? 'border-primary' : 'border-background'}`}
         >
-          <EventCover event={{ id: eventId, type }} className="h-[60px] w-[60px] rounded-control" />
+          <EventCover
+            event={{ id: eventId, type }}
+            className="rounded-control"
+            style={{ width: coverSize, height: coverSize }}
+          />
         </View>
         <Text
           variant="caption"
@@ -44,21 +55,13 @@ export function TypePicker({ eventId }: { eventId: string }): ReactNode {
 
   return (
     <Field label={t('form.type')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-4"
-        contentContainerClassName="grow px-4"
+      <View
+        role="radiogroup"
+        aria-label={t('form.type')}
+        className={`flex-row flex-wrap gap-y-2 ${isLargeText ? 'gap-x-4' : 'justify-between'}`}
       >
-        <View
-          role="radiogroup"
-          aria-label={t('form.type')}
-          className="grow flex-row justify-between gap-1"
-        >
-          {EVENT_TYPES.map(renderOption)}
-        </View>
-      </ScrollView>
+        {EVENT_TYPES.map(renderOption)}
+      </View>
     </Field>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { EventCover, type EventPhase } from '@/entities/event';
 import type { EventListItem } from '@/shared/api';
@@ -9,6 +9,8 @@ import { Card, Icon, Text, useIsLargeText } from '@/shared/ui';
 
 import { formatCardSubtitle } from '../model/card-text';
 import { EventBadges } from './EventBadges';
+
+const MIN_CHEVRON_WINDOW_WIDTH = 360;
 
 export function EventCard({
   event,
@@ -19,6 +21,7 @@ export function EventCard({
 }): ReactNode {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const hasChevron = useWindowDimensions().width >= MIN_CHEVRON_WINDOW_WIDTH && !isLargeText;
 
   return (
     <Card
@@ -40,7 +43,7 @@ export function EventCard({
         </View>
         <EventBadges event={event} />
       </View>
-      {!isLargeText && <Icon icon={ChevronRight} color="foreground-subtle" />}
+      {hasChevron && <Icon icon={ChevronRight} color="foreground-subtle" />}
     </Card>
   );
 }

@@ -29,6 +29,7 @@ export function ParticipantRow({ event, participant, onOpenMenu }: ParticipantRo
   const fee = getFee(event, participant);
   const canMarkPaid = event.permissions.includes('managePayments') && isFeeOutstanding(fee);
   const hasActions = listAvailableActions(event, participant).length > 0;
+  const hasWideDetail = canMarkPaid || participant.paymentStatus === 'refundPending';
   const removalLabel = t(participant.hasLeft ? 'participants.left' : 'participants.removed');
   const label = participant.status === 'active' ? getRoleLabel(participant.role) : removalLabel;
 
@@ -42,7 +43,7 @@ export function ParticipantRow({ event, participant, onOpenMenu }: ParticipantRo
         subtitle={fee ? `${label} · ${describeFee(fee)}` : label}
         leading={<ParticipantAvatar participant={participant} />}
         detail={fee && !canMarkPaid && <FeeBadge fee={fee} />}
-        hasChevron={hasActions && !canMarkPaid}
+        hasChevron={hasActions && !hasWideDetail}
         onPress={hasActions ? onOpenMenu : undefined}
         className={isLargeText ? '' : 'flex-1'}
       />

@@ -1,4 +1,3 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -60,7 +59,6 @@ export function ParticipantsPage({ route, navigation }: PageProps<'Participants'
           )}
           <Button
             label={t('invite.title')}
-            icon={UserPlus}
             onPress={() => navigation.navigate('Invite', { eventId })}
             className="grow"
           />

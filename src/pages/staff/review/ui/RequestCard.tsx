@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
-import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,13 +35,6 @@ export function RequestCard({ request, index }: RequestCardProps): ReactNode {
         leading={!isLargeText && <Avatar {...request} joinIndex={index} />}
         title={request.legalName}
         subtitle={t('verifications.profileName', { name: request.displayName })}
-        detail={
-          <Badge
-            icon={Clock}
-            tone={isOverdue ? 'warning' : 'neutral'}
-            label={formatAge(request.createdAt, nowMs)}
-          />
-        }
         className="my-1"
       />
       <View className="mb-3 gap-0.5 rounded-control bg-surface px-3 py-2.5">
@@ -54,12 +46,19 @@ export function RequestCard({ request, index }: RequestCardProps): ReactNode {
         </Text>
       </View>
       <Divider />
-      <View className="flex-row items-center gap-2 py-3">
-        <Icon icon={IdCard} color="primary" />
-        <Text variant="label" weight="semibold" color="primary" className="flex-1">
-          {t('verifications.checkDocument')}
-        </Text>
-        <Icon icon={ChevronRight} color="primary" />
+      <View className="flex-row flex-wrap items-center justify-between gap-2 py-2.5">
+        {' '}
+        <Badge
+          icon={Clock}
+          tone={isOverdue ? 'warning' : 'neutral'}
+          label={formatAge(request.createdAt, nowMs)}
+        />
+        <View className="flex-row items-center gap-0.5">
+          <Text variant="label" weight="semibold" color="primary">
+            {t('review.title')}
+          </Text>
+          <Icon icon={ChevronRight} size={18} color="primary" />
+        </View>
       </View>
     </Card>
   );
