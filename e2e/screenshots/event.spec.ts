@@ -1,29 +1,23 @@
-import { createTestEvent, createTestUser, demo, expect, getDemoUser, test } from '../support';
+import {
+  createTestEvent,
+  createTestUser,
+  demo,
+  expect,
+  getDemoUser,
+  getVisibleText,
+  pressButton,
+  test,
+} from '../support';
+import { captureQueryStates } from '../support/query-states';
 
 const { roadTrip, workshop, pastTrip, extremes } = demo.events;
 
 /** Screens that need no interaction: name, demo user, path, and a text that shows once loaded. */
 const STATIC_SCREENS = [
-  ['event-list', 'mira', '/', 'Karwendel hut to hut'],
-  ['event-list-empty', 'noor', '/', 'Plan something'],
-  ['event-list-extremes', 'sofia', '/', 'twenty-fifth'],
-  ['event-detail', 'mira', `/events/${roadTrip.id}`, 'Co-organiser'],
-  ['event-detail-paid', 'priya', `/events/${workshop.id}`, 'Mira is the organiser'],
-  ['event-detail-ended', 'leo', `/events/${pastTrip.id}`, 'Mira is the organiser'],
-  ['event-detail-extremes', 'leo', `/events/${extremes.id}`, 'Sofia is the organiser'],
   ['event-detail-not-found', 'noor', `/events/${roadTrip.id}`, 'No longer available'],
   ['event-detail-refund-pending', 'leo', `/events/${workshop.id}`, 'Refund pending'],
   ['event-detail-refunded', 'jonas', `/events/${workshop.id}`, 'no longer going'],
-  ['event-groups-empty', 'noor', '/groups', 'No groups yet'],
-  ['event-participants', 'mira', `/events/${roadTrip.id}/participants`, 'Co-organiser'],
-  ['event-participants-extremes', 'sofia', `/events/${extremes.id}/participants`, 'Hannah'],
-  ['event-invite', 'mira', `/events/${roadTrip.id}/invite`, 'Share link'],
-  ['event-invite-ended', 'mira', `/events/${pastTrip.id}/invite`, 'This event has ended'],
-  ['event-join', 'noor', '/join/demo-road-trip', 'Join event'],
-  ['event-join-paid', 'noor', '/join/demo-workshop', 'Join event'],
   ['event-join-expired', 'noor', '/join/demo-expired', 'Invite expired'],
-  ['event-join-full', 'noor', '/join/demo-full-trek', 'Event full'],
-  ['event-form-edit', 'mira', `/event-form/${workshop.id}`, 'Save changes'],
 ] as const;
 
 for (const [name, userName, path, expectedText] of STATIC_SCREENS) {
@@ -34,63 +28,121 @@ for (const [name, userName, path, expectedText] of STATIC_SCREENS) {
   });
 }
 
-for (const [name, path, request] of [
-  ['event-list', '/', 'GET /events'],
-  ['event-join', '/join/demo-road-trip', 'GET /invites/*'],
-] as const) {
-  test(`${name}-loading`, async ({ createPhone }) => {
-    const phone = await createPhone({ user: getDemoUser('mira') });
-    await phone.holdRequests(request);
-    await phone.openApp(path);
-    await expect(phone.page.getByRole('progressbar')).toBeVisible();
-    await phone.capture(`${name}-loading`);
-  });
-
-  test(`${name}-error`, async ({ createPhone }) => {
-    const phone = await createPhone({ user: getDemoUser('mira') });
-    await phone.failRequests(request);
-    await phone.openApp(path);
-    await expect(phone.page.getByRole('button', { name: 'Retry' })).toBeVisible();
-    await phone.capture(`${name}-error`);
-  });
+async function captureWithText(phone, name, expectedText) {
+  await expect(getVisibleText(phone, expectedText).first()).toBeVisible();
+  await phone.capture(name);
 }
 
-test('event-list-offline', async ({ openPhone }) => {
-  const phone = await openPhone({ user: getDemoUser('mira') });
-  await phone.page.getByText('Karwendel hut to hut').hover();
-  await phone.goOffline();
-  await phone.page.mouse.wheel(0, 2000);
-  await expect(phone.page.getByText('Tegernsee weekend')).toBeInViewport();
-  await phone.capture('event-list-offline');
+async function scrollListToEnd(phone) {
+  await getVisibleText(phone, 'Describe a trip, get a plan').hover();
+  await phone.page.mouse.wheel(0, 5000);
+}
+
+test('event-list', async ({ createPhone }) => {
+  const phone = await createPhone({ user: getDemoUser('mira') });
+  await captureQueryStates(phone, {
+    name: 'event-list',
+    path: '/',
+    requests: ['GET /events'],
+    expectedText: 'Over the Alps to Venice',
+  });
+
+  await scrollListToEnd(phone);
+  await captureWithText(phone, 'event-list-scrolled', 'Tegernsee weekend');
 });
 
-test('event-detail-menu', async ({ openPhone }) => {
-  const phone = await openPhone({ user: getDemoUser('mira'), path: `/events/${roadTrip.id}` });
-  await phone.page.getByText('Leo', { exact: true }).scrollIntoViewIfNeeded();
+test('event-detail', async ({ createPhone }) => {
+  const phone = await createPhone({ user: getDemoUser('mira') });
+  await captureQueryStates(phone, {
+    name: 'event-detail',
+    path: `/events/${roadTrip.id}`,
+    requests: ['GET /events', 'GET /events/*'],
+    expectedText: 'Co-organiser',
+  });
+
+  await getVisibleText(phone, 'Leo').scrollIntoViewIfNeeded();
   await phone.capture('event-detail-scrolled');
-  await phone.page.getByRole('button', { name: 'More options' }).click();
-  await expect(phone.page.getByText('Edit event')).toBeInViewport();
+
+  await pressButton(phone, 'More options');
+  await expect(getVisibleText(phone, 'Edit event')).toBeInViewport();
   await phone.capture('event-detail-menu');
 });
 
-test('event-detail-draft', async ({ openPhone }) => {
+test('event-ended', async ({ openPhone }) => {
+  const phone = await openPhone({ user: getDemoUser('leo'), path: `/events/${pastTrip.id}` });
+  await captureWithText(phone, 'event-detail-ended', 'Mira is the organiser');
+
+  await pressButton(phone, 'Invite');
+  await captureWithText(phone, 'event-invite-ended', 'This event has ended');
+});
+
+test('event-extremes', async ({ openPhone }) => {
+  const phone = await openPhone({ user: getDemoUser('sofia'), path: `/events/${extremes.id}` });
+  await captureWithText(phone, 'event-detail-extremes', "You're the organiser");
+
+  await pressButton(phone, 'Manage');
+  await expect(phone.page.getByLabel('Search by name')).toBeVisible();
+  await phone.capture('event-participants-extremes');
+
+  await phone.page.getByLabel('Search by name').fill('ma');
+  await phone.capture('event-participants-search');
+
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'Back');
+  await scrollListToEnd(phone);
+  await captureWithText(phone, 'event-list-extremes', /twenty-fifth/);
+});
+
+test('event-lifecycle', async ({ openPhone }) => {
   const user = await createTestUser('Hannah');
   const event = await createTestEvent(user, { status: 'draft', type: 'trek', title: 'Zugspitze' });
   const phone = await openPhone({ user, path: `/events/${event.id}` });
-  await expect(phone.page.getByText('Hannah (you)')).toBeVisible();
-  await phone.capture('event-detail-draft');
+  await captureWithText(phone, 'event-detail-draft', 'Hannah (you)');
+
+  await pressButton(phone, 'Invite');
+  await captureWithText(phone, 'event-invite-draft', 'Publish first');
+
+  await user.api.patch(`/events/${event.id}`, { status: 'published' });
+  await captureWithText(phone, 'event-invite-empty', 'Create link');
+
+  await pressButton(phone, 'Back');
+  await user.api.patch(`/events/${event.id}`, { status: 'cancelled' });
+  await captureWithText(phone, 'event-detail-cancelled', 'Cancelled');
 });
 
-test('event-invite-empty', async ({ openPhone }) => {
-  const user = await createTestUser('Hannah');
-  const event = await createTestEvent(user);
-  const phone = await openPhone({ user, path: `/events/${event.id}/invite` });
-  await expect(phone.page.getByRole('button', { name: 'Create link' })).toBeVisible();
-  await phone.capture('event-invite-empty');
+test('event-invite', async ({ createPhone }) => {
+  const phone = await createPhone({ user: getDemoUser('mira') });
+  await captureQueryStates(phone, {
+    name: 'event-invite',
+    path: `/events/${roadTrip.id}/invite`,
+    requests: ['GET /events/*/invites'],
+    expectedText: 'Share link',
+  });
+
+  await getVisibleText(phone, 'New group').scrollIntoViewIfNeeded();
+  await phone.capture('event-invite-groups');
+});
+
+test('event-join', async ({ createPhone }) => {
+  await captureQueryStates(await createPhone({ user: getDemoUser('noor') }), {
+    name: 'event-join',
+    path: '/join/demo-workshop',
+    requests: ['GET /invites/*'],
+    expectedText: 'Join event',
+  });
+});
+
+test('event-join-full', async ({ openPhone }) => {
+  const phone = await openPhone({ user: getDemoUser('noor'), path: '/join/demo-full-trek' });
+  await captureWithText(phone, 'event-join-full', 'Event full');
+
+  await pressButton(phone, 'Go to my events');
+  await captureWithText(phone, 'event-list-empty', 'Plan something');
 });
 
 test('event-form', async ({ openPhone }) => {
-  const { page, capture } = await openPhone({ user: getDemoUser('mira'), path: '/event-form' });
+  const phone = await openPhone({ user: getDemoUser('mira'), path: '/event-form' });
+  const { page, capture } = phone;
   await expect(page.getByLabel('Title')).toBeVisible();
   await capture('event-form');
 
@@ -98,11 +150,21 @@ test('event-form', async ({ openPhone }) => {
   await page.getByLabel('Price per person').fill('45');
   await capture('event-form-paid');
 
-  await page.getByRole('button', { name: 'Create event' }).click();
+  await pressButton(phone, 'Create event');
   await expect(page.getByText('Give your event a title.')).toBeInViewport();
   await capture('event-form-errors');
 
-  await page.getByRole('button', { name: /^Time zone/ }).click();
+  await pressButton(phone, /^Time zone/);
   await page.getByLabel('Search by city or country').fill('aus');
   await capture('event-form-timezone');
+});
+
+test('event-form-edit', async ({ openPhone }) => {
+  const phone = await openPhone({ user: getDemoUser('mira'), path: `/event-form/${workshop.id}` });
+  await captureWithText(phone, 'event-form-edit', 'Save changes');
+
+  await phone.goOffline();
+  await pressButton(phone, 'Save changes');
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await phone.capture('event-form-offline');
 });
