@@ -29,8 +29,9 @@ export function formatCoordinates({ lat, lng }: MapPoint): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
+/** "±20 m", with a no-break space. */
 export function formatAccuracy(accuracyM: number): string {
-  return `±${formatDistance(Math.max(accuracyM, MIN_SHOWN_ACCURACY_M))}`;
+  return `±${formatDistance(Math.max(accuracyM, MIN_SHOWN_ACCURACY_M))}`.replace(' ', '\u00A0');
 }
 
 /** As `formatAge`, with "just now" in place of "now". */

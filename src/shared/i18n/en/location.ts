@@ -13,7 +13,7 @@ export const location = {
   sharing: {
     switchLabel: 'Share your location',
     on: 'Sharing your location',
-    off: 'Only this group will see where you are',
+    off: 'Only this group will see it',
     untilTime: 'Until the trip ends at {{time}}',
     untilDay: 'Until the trip ends on {{day}}',
     otherPhone: 'Sharing is still on from another phone.',
