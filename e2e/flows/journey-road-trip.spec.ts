@@ -11,13 +11,12 @@ import {
   test,
   type Phone,
 } from '../support';
+import { fillExpenseForm } from '../support/expense-actions';
 
 const API_MEMBER_NAMES = ['Jonas', 'Priya', 'Noor', 'Sofia', 'Ben', 'Aiko', 'Omar'];
 
 async function fillExpenseInFrancs(phone: Phone, title: string, amount: string) {
-  await pressButton(phone, 'Add expense');
-  await phone.page.getByRole('textbox', { name: 'Amount' }).fill(amount);
-  await phone.page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await fillExpenseForm(phone, title, amount);
   await pressButton(phone, /^Currency/);
   await phone.page.getByRole('radio', { name: 'CHF' }).click();
   await expect(phone.page.getByRole('dialog')).toBeHidden();

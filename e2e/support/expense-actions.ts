@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 
-import type { FileChooser } from '@playwright/test';
+import { expect, type FileChooser } from '@playwright/test';
 
 import { getApiUrl } from './environment';
 import type { Phone } from './phone';
 import type { TestUser } from './test-user';
-import { pressButton } from './user-actions';
+import { getVisibleText, pressButton } from './user-actions';
 
 /** A drawn restaurant bill of EUR 86.40, dated 3 July 2026. */
 export const RECEIPT_PATH = join(__dirname, '../../test/fixtures/receipt.jpg');
@@ -41,6 +41,13 @@ export async function fillExpenseForm(phone: Phone, title: string, amount: strin
   await pressButton(phone, 'Add expense');
   await phone.page.getByRole('textbox', { name: 'Amount' }).fill(amount);
   await phone.page.getByRole('textbox', { name: 'Title' }).fill(title);
+}
+
+/** Adds an equally split expense from an event's Expenses screen. */
+export async function addExpense(phone: Phone, title: string, amount: string): Promise<void> {
+  await fillExpenseForm(phone, title, amount);
+  await pressButton(phone, 'Save expense');
+  await expect(getVisibleText(phone, title)).toBeVisible();
 }
 
 /** Presses an item of the menu of an event's Expenses screen. */

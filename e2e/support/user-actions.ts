@@ -34,12 +34,3 @@ export async function sendMessage(phone: Phone, body: string): Promise<void> {
   await pressButton(phone, 'Send');
   await expect(messageField).toHaveValue('');
 }
-
-/** Adds an equally split expense from an event's Expenses screen. */
-export async function addExpense(phone: Phone, title: string, amount: string): Promise<void> {
-  await pressButton(phone, 'Add expense');
-  await phone.page.getByRole('textbox', { name: 'Amount' }).fill(amount);
-  await phone.page.getByRole('textbox', { name: 'Title' }).fill(title);
-  await pressButton(phone, 'Save expense');
-  await expect(getVisibleText(phone, title)).toBeVisible();
-}

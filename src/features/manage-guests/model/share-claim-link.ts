@@ -1,7 +1,7 @@
 import { getClaimLink, type Participant } from '@/shared/api';
 import { getDevice } from '@/shared/device';
-import { getErrorMessage, i18n } from '@/shared/i18n';
-import { showToast } from '@/shared/ui';
+import { i18n } from '@/shared/i18n';
+import { showErrorToast } from '@/shared/lib/run-request';
 
 /** Opens the share sheet with the guest's claim link. A failure is shown as a toast. */
 export async function shareClaimLink(
@@ -14,6 +14,6 @@ export async function shareClaimLink(
       i18n.t('expense:guests.shareText', { name: guest.displayName, url }),
     );
   } catch (error) {
-    showToast(getErrorMessage(error), { tone: 'error' });
+    showErrorToast(error);
   }
 }

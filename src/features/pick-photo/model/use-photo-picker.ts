@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import type { MediaPickerOptions, MediaPickerSource } from '@/shared/device';
-import { getErrorMessage } from '@/shared/i18n';
+import { showErrorToast } from '@/shared/lib/run-request';
 import { pickImage, type LocalImage } from '@/shared/media-files';
-import { showToast } from '@/shared/ui';
 
 interface PhotoPicker {
   pickPhoto(source: MediaPickerSource): void;
@@ -17,13 +16,10 @@ export function usePhotoPicker(
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
   function pickPhoto(source: MediaPickerSource): void {
-    pickImage(source, options).then(
-      (result) => {
-        setIsCameraDenied(result.status === 'permissionDenied');
-        if (result.status === 'picked') onPicked(result.image);
-      },
-      (error: unknown) => showToast(getErrorMessage(error), { tone: 'error' }),
-    );
+    pickImage(source, options).then((result) => {
+      setIsCameraDenied(result.status === 'permissionDenied');
+      if (result.status === 'picked') onPicked(result.image);
+    }, showErrorToast);
   }
 
   return { pickPhoto, isCameraDenied };

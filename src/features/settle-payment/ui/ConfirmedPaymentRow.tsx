@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountText } from '@/entities/expense';
 import type { Settlement } from '@/shared/api';
-import { getErrorMessage } from '@/shared/i18n';
 import { formatDate } from '@/shared/lib/dates';
 import { formatMoney } from '@/shared/lib/money';
-import { ListRow, showToast } from '@/shared/ui';
+import { showErrorToast } from '@/shared/lib/run-request';
+import { ListRow } from '@/shared/ui';
 
 import { describePayment } from '../model/payment';
 import { confirmDispute, usePaymentMutation } from '../model/use-payment-mutation';
@@ -19,10 +19,7 @@ export function ConfirmedPaymentRow({ settlement }: { settlement: Settlement }):
 
   async function disputePayment(): Promise<void> {
     if (!(await confirmDispute())) return;
-    mutate(
-      { status: 'disputed' },
-      { onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }) },
-    );
+    mutate({ status: 'disputed' }, { onError: showErrorToast });
   }
 
   return (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestCode, type CodeRecipient } from '@/shared/api';
-import { getErrorMessage } from '@/shared/i18n';
+import { showErrorToast } from '@/shared/lib/run-request';
 import { Button, showToast, Text } from '@/shared/ui';
 
 import { useCountdown } from '../model/use-countdown';
@@ -25,7 +25,7 @@ export function ResendButton({ recipient, onResent }: ResendButtonProps): ReactN
         onResent();
         showToast(t('code.resent'), { tone: 'success' });
       },
-      onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+      onError: showErrorToast,
     },
   });
 

@@ -14,7 +14,7 @@ import {
   useUpdateNotificationSettings,
   type NotificationSettings,
 } from '@/shared/api';
-import { getErrorMessage } from '@/shared/i18n';
+import { showErrorToast } from '@/shared/lib/run-request';
 import {
   Banner,
   Card,
@@ -23,7 +23,6 @@ import {
   OfflineBanner,
   QueryState,
   Screen,
-  showToast,
   SwitchRow,
   type IconComponent,
 } from '@/shared/ui';
@@ -43,7 +42,7 @@ function CategoryRow({ category, icon, settings }: CategoryRowProps): ReactNode 
       scope: { id: 'notificationSettings' },
       onSuccess: (newSettings) =>
         queryClient.setQueryData(getGetNotificationSettingsQueryKey(), newSettings),
-      onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+      onError: showErrorToast,
     },
   });
   const pendingValue = isPending ? variables.data[category] : undefined;

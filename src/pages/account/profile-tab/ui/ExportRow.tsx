@@ -1,16 +1,19 @@
-import { useMutation } from '@tanstack/react-query';
+import { onlineManager, useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getAuthorizationHeaders } from '@/shared/api';
+import { createOfflineError, getAuthorizationHeaders } from '@/shared/api';
 import { getDevice } from '@/shared/device';
-import { getErrorMessage } from '@/shared/i18n';
 import { getToday } from '@/shared/lib/dates';
-import { ListRow, showToast, Spinner } from '@/shared/ui';
+import { showErrorToast } from '@/shared/lib/run-request';
+import { ListRow, Spinner } from '@/shared/ui';
 
 /** The export goes directly to a file, because years of pings do not fit in JavaScript memory. */
 async function shareAccountExport(): Promise<void> {
+  // A failed native download does not report its cause.
+  if (!onlineManager.isOnline()) throw createOfflineError();
+
   const { apiUrl, mediaCache, sharing } = getDevice();
   const fileUri = await mediaCache.downloadFile(`wayfolk-data-${getToday()}.json`, {
     uri: `${apiUrl}/me/export`,
@@ -24,7 +27,7 @@ export function ExportRow(): ReactNode {
   const { t } = useTranslation('account');
   const { mutate, isPending } = useMutation({
     mutationFn: shareAccountExport,
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 
   return (

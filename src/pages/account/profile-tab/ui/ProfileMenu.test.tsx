@@ -82,6 +82,18 @@ it('shares the export as a JSON file', async () => {
   );
 });
 
+it('says that the export needs a connection', async () => {
+  const app = await renderApp({ user: await createTestUser('Mira'), path: '/profile' });
+  await screen.findByText('Export my data');
+  await app.setOnline(false);
+
+  fireEvent.press(screen.getByText('Export my data'));
+
+  expect(
+    await screen.findByText("You're offline. Check your connection and try again."),
+  ).toBeOnTheScreen();
+});
+
 it("shows a package's licence", async () => {
   await openMenuItem('Licences and data credits');
 

@@ -8,16 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { SignInMethod } from '@/shared/api';
-import { getErrorMessage } from '@/shared/i18n';
-import {
-  ActionSheet,
-  Button,
-  IconTile,
-  ListRow,
-  ProviderLogo,
-  showToast,
-  useIsLargeText,
-} from '@/shared/ui';
+import { showErrorToast } from '@/shared/lib/run-request';
+import { ActionSheet, Button, IconTile, ListRow, ProviderLogo, useIsLargeText } from '@/shared/ui';
 
 import { confirmMethodRemoval } from '../model/method-changes';
 
@@ -44,7 +36,7 @@ export function MethodRow({ method, linkedLabel, onAdd }: MethodRowProps): React
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { mutate: runChange, isPending } = useMutation({
     mutationFn: async (change: () => unknown) => change(),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
   const title = t(`methods.${method}`);
   const leading = !isLargeText && <MethodIcon method={method} />;

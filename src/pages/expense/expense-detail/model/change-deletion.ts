@@ -1,5 +1,6 @@
 import { changeExpenseOperation, type LocalExpense } from '@/entities/expense';
-import { getErrorMessage, i18n } from '@/shared/i18n';
+import { i18n } from '@/shared/i18n';
+import { showErrorToast } from '@/shared/lib/run-request';
 import { outbox } from '@/shared/outbox';
 import { showToast } from '@/shared/ui';
 
@@ -11,7 +12,7 @@ async function enqueueChange(
   try {
     await outbox.enqueue(changeExpenseOperation, { action, eventId, expense, receiptImage });
   } catch (error) {
-    showToast(getErrorMessage(error), { tone: 'error' });
+    showErrorToast(error);
   }
 }
 

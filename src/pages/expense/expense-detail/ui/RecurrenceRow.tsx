@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { formatSchedule, invalidateLedger, useRecurrences } from '@/entities/expense';
 import { useStopRecurrence } from '@/shared/api';
-import { getErrorMessage } from '@/shared/i18n';
-import { Banner, Button, confirmAction, ListRow, showToast } from '@/shared/ui';
+import { showErrorToast } from '@/shared/lib/run-request';
+import { Banner, Button, confirmAction, ListRow } from '@/shared/ui';
 
 interface RecurrenceRowProps {
   eventId: string;
@@ -20,7 +20,7 @@ export function RecurrenceRow({ eventId, recurrenceId, canStop }: RecurrenceRowP
   const { mutate, isPending } = useStopRecurrence({
     mutation: {
       onSuccess: () => invalidateLedger(eventId),
-      onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+      onError: showErrorToast,
     },
   });
   if (!recurrence) return null;

@@ -1,7 +1,7 @@
 import { exportExpenses, type Event } from '@/shared/api';
 import { getDevice } from '@/shared/device';
-import { getErrorMessage, i18n } from '@/shared/i18n';
-import { showToast } from '@/shared/ui';
+import { i18n } from '@/shared/i18n';
+import { showErrorToast } from '@/shared/lib/run-request';
 
 const EXPORT_TIMEOUT_MS = 120_000;
 
@@ -17,6 +17,6 @@ export async function shareExport(event: Event): Promise<void> {
       content: csv.replace(/^\ufeff?/, '\ufeff'),
     });
   } catch (error) {
-    showToast(getErrorMessage(error), { tone: 'error' });
+    showErrorToast(error);
   }
 }

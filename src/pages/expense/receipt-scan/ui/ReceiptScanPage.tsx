@@ -5,18 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/shared/i18n';
+import { showErrorToast } from '@/shared/lib/run-request';
 import { pickImage, type LocalImage } from '@/shared/media-files';
 import type { PageProps, RootStackParamList } from '@/shared/navigation';
-import {
-  BottomBar,
-  Button,
-  Header,
-  Illustration,
-  PermissionNotice,
-  Screen,
-  showToast,
-} from '@/shared/ui';
+import { BottomBar, Button, Header, Illustration, PermissionNotice, Screen } from '@/shared/ui';
 
 import { useCameraPermission } from '../model/use-camera-permission';
 import { ReceiptReview } from './ReceiptReview';
@@ -33,7 +25,7 @@ export function ReceiptScanPage({ route, navigation }: PageProps<'ReceiptScan'>)
   const isGranted = useCameraPermission();
   const photoMutation = useMutation({
     mutationFn: (getPhoto: () => Promise<LocalImage | null>) => getPhoto(),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
   const choosePhoto = (): void => photoMutation.mutate(pickLibraryPhoto);
 

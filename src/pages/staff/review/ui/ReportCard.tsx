@@ -11,8 +11,8 @@ import {
   type MessageReport,
 } from '@/shared/api';
 import { getDevice } from '@/shared/device';
-import { getErrorMessage } from '@/shared/i18n';
 import { formatAge } from '@/shared/lib/dates';
+import { showErrorToast } from '@/shared/lib/run-request';
 import { getMediaSource, isVideoMime } from '@/shared/media-files';
 import { Badge, Button, Card, confirmAction, showToast, Text } from '@/shared/ui';
 
@@ -38,7 +38,7 @@ export function ReportCard({ report }: { report: MessageReport }): ReactNode {
     mutation: {
       onSuccess: (_, { data }) =>
         showToast(t(`reports.resolved.${data.status}`), { tone: 'success' }),
-      onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+      onError: showErrorToast,
       onSettled: () => void invalidateQueries(getListOpenReportsQueryKey()),
     },
   });
