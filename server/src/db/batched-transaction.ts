@@ -12,7 +12,7 @@ async function commitBatch(context: ServerContext, writes: QueuedWrite[]): Promi
     });
   } catch (error) {
     if (writes.length === 1) return writes[0]?.reject(error);
-    await Promise.all(writes.map((write) => commitBatch(context, [write])));
+    for (const write of writes) await commitBatch(context, [write]);
   }
 }
 

@@ -19,7 +19,9 @@ async function readRowsByTable() {
   const tables = await runQuery("select tablename from pg_tables where schemaname = 'public'");
   const rowsByTable = {};
   for (const { tablename } of tables) {
-    rowsByTable[tablename] = await runQuery(`select * from ${tablename}`);
+    rowsByTable[tablename] = await runQuery(
+      `select * from ${tablename} order by ${tablename}::text`,
+    );
   }
   return rowsByTable;
 }
@@ -34,11 +36,13 @@ it('keeps every value that release 1.0.0 stored', async () => {
 });
 
 it('keeps the values of the renamed places column', async () => {
-  const releasedScores = await runQuery('select id, fame as score from places');
+  const releasedScores = await runQuery('select id, fame as score from places order by id');
 
   await migrateDatabase(databaseUrl);
 
-  expect(await runQuery('select id, notability as score from places')).toEqual(releasedScores);
+  expect(await runQuery('select id, notability as score from places order by id')).toEqual(
+    releasedScores,
+  );
 });
 
 it('clears the trail segments that were cached in the old format', async () => {
