@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 
+import { readMarkerOperation } from '@/entities/message';
+import { outbox } from '@/shared/outbox';
 import { createTestEvent, createTestUser, renderApp } from '@test/support';
+
+beforeEach(() => focusManager.setFocused(true));
 
 it('shows the cached events after a restart without a connection', async () => {
   const { organiser } = await createTestEvent({ title: 'Alps road trip' });
@@ -34,4 +39,24 @@ it('stores the owner id of a session that the keychain kept through a reinstall'
   await app.restart();
 
   expect(await AsyncStorage.getItem('ownerId')).toBe(user.id);
+});
+
+it('keeps the outbox of a session without a stored owner id', async () => {
+  const app = await renderApp({ user: await createTestUser('Mira') });
+  await app.setOnline(false);
+  await outbox.enqueue(readMarkerOperation, { chatId: 'chat-1', sequence: 3 });
+  await AsyncStorage.removeItem('ownerId');
+
+  await app.restart();
+
+  expect(outbox.listEntries(readMarkerOperation)).toMatchObject([{ payload: { sequence: 3 } }]);
+});
+
+it('flushes the outbox when the app leaves the foreground', async () => {
+  await renderApp({ user: await createTestUser('Mira') });
+  const flush = jest.spyOn(outbox, 'flush');
+
+  act(() => focusManager.setFocused(false));
+
+  expect(flush).toHaveBeenCalled();
 });

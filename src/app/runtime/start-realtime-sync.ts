@@ -25,9 +25,13 @@ export function startRealtimeSync(): Unsubscribe {
     subscribeToSocket('connect', synchronizeWithServer),
     onlineManager.subscribe((isOnline) => (isOnline ? reconnectSocket() : suspendSocket())),
     focusManager.subscribe((isFocused) => {
-      if (!isFocused || !onlineManager.isOnline()) return;
-      reconnectSocket();
-      synchronizeWithServer();
+      if (!isFocused) {
+        // Timers stop in the background, so an entry with a send delay would stay unsent.
+        void outbox.flush();
+      } else if (onlineManager.isOnline()) {
+        reconnectSocket();
+        synchronizeWithServer();
+      }
     }),
     connectSocket(),
   );

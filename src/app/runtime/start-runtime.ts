@@ -5,7 +5,7 @@ import { queryClient, startQueryPersistence } from '@/shared/api';
 import { getDevice } from '@/shared/device';
 import { outbox } from '@/shared/outbox';
 import { getSession, restoreSession } from '@/shared/session';
-import { setUserDataOwner } from '@/shared/user-data';
+import { storeOwnerId } from '@/shared/user-data';
 
 import { appModules } from '../modules';
 
@@ -29,7 +29,7 @@ async function loadRuntime(): Promise<Runtime> {
   await outbox.start(appModules.flatMap((appModule) => appModule.outboxOperations ?? []));
   // The iOS keychain keeps the session through a reinstall, which deletes the stored owner id.
   const session = getSession();
-  if (session) await setUserDataOwner(session.userId);
+  if (session) await storeOwnerId(session.userId);
   const unsubscribeFromNetwork = onlineManager.subscribe(() => void outbox.flush());
 
   return {

@@ -3,4 +3,5 @@ export {
   DEVICE_STORAGE_KEY_PREFIX,
   registerUserDataCleanup,
   setUserDataOwner,
+  storeOwnerId,
 } from './user-data';

@@ -26,9 +26,14 @@ export async function clearUserData(): Promise<void> {
   await Promise.all(userKeys.map((key) => AsyncStorage.removeItem(key)));
 }
 
+/** Marks the stored data as that of `userId`, without clearing it. */
+export function storeOwnerId(userId: string): Promise<void> {
+  return AsyncStorage.setItem(OWNER_STORAGE_KEY, userId);
+}
+
 /** Keeps the stored data if it belongs to `userId`, and clears it otherwise. Call before sign-in. */
 export async function setUserDataOwner(userId: string): Promise<void> {
   const ownerId = await AsyncStorage.getItem(OWNER_STORAGE_KEY);
   if (ownerId !== userId) await clearUserData();
-  await AsyncStorage.setItem(OWNER_STORAGE_KEY, userId);
+  await storeOwnerId(userId);
 }
