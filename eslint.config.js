@@ -86,13 +86,23 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
-    // `require` resolves the asset types that metro.config.js adds, and keeps WebRTC, the camera
-    // and MapLibre off the start-up path.
-    files: ['src/app/adapters/{call,camera}.ts', 'src/app/adapters/map/{asset-urls,index}.ts'],
+    // `require` resolves the asset types that metro.config.js adds, and keeps WebRTC, MapLibre, the
+    // camera and the media libraries off the start-up path.
+    files: [
+      'src/app/adapters/{call,camera}.ts',
+      'src/app/adapters/map/{asset-urls,index}.ts',
+      'src/app/adapters/media/index.ts',
+    ],
     rules: {
       '@typescript-eslint/no-require-imports': [
         'error',
-        { allow: ['\\.(pmtiles|pbf)$', '^\\./(native-call-audio|native-camera|renderer)$'] },
+        {
+          allow: [
+            '\\.(pmtiles|pbf)$',
+            '^\\./(native-call-audio|native-camera|renderer)$',
+            '^\\./(media-(picker|encoder|library)|video-editor|VideoPlayer)$',
+          ],
+        },
       ],
     },
   },
