@@ -1,4 +1,5 @@
 import type { MapPoint, MapViewport } from '../../device';
+import { projectLat, RADIANS_PER_DEGREE, unprojectLat, WORLD_SIZE } from './mercator';
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 17;
@@ -8,11 +9,7 @@ const DEFAULT_FIT_MAX_ZOOM = 14;
 const SINGLE_POINT_ZOOM = 9;
 /** Keeps a marker at the edge of the fitted area fully visible. */
 const FIT_MARGIN = 40;
-/** MapLibre's width of the world at zoom 0, in points. */
-const WORLD_SIZE = 512;
-const MAX_MERCATOR_LAT = 85;
 const EQUATOR_LENGTH_M = 40_075_017;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export type MapCamera =
   | { kind: 'fit'; points: readonly MapPoint[]; maxZoom?: number }
@@ -28,16 +25,6 @@ interface MapInsets {
 interface MapFrame extends MapInsets {
   width: number;
   height: number;
-}
-
-/** Web Mercator, from 0 at the north edge to 1 at the south edge. */
-function projectLat(lat: number): number {
-  const clampedLat = Math.max(-MAX_MERCATOR_LAT, Math.min(MAX_MERCATOR_LAT, lat));
-  return 0.5 - Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
-}
-
-function unprojectLat(y: number): number {
-  return Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE;
 }
 
 export function wrapLng(lng: number): number {

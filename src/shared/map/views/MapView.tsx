@@ -4,9 +4,10 @@ import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { TRANSIENT_QUERY_OPTIONS } from '../../api';
-import { getDevice, type MapPoint, type MapRenderer, type MapViewport } from '../../device';
+import { getDevice, type MapRenderer, type MapViewport } from '../../device';
 import { ColorSchemeContext, ErrorState } from '../../ui';
 import { MAX_ZOOM, MIN_ZOOM, resolveCamera, wrapLng, type MapCamera } from '../geometry/camera';
+import { separateMarkers, type MarkerPlacement } from '../geometry/separate-markers';
 import { MAP_COLORS } from '../style/map-colors';
 import { buildMapStyle } from '../style/map-style';
 import { MapInsetsContext } from './insets-context';
@@ -16,14 +17,12 @@ import { MapLegend } from './MapLegend';
 const TRANSITION_MS = 450;
 const WORLD_VIEWPORT: MapViewport = { center: { lat: 30, lng: 15 }, zoom: MIN_ZOOM };
 
-export interface MapMarker {
+export interface MapMarker extends MarkerPlacement {
   id: string;
-  position: MapPoint;
   /** Read by screen readers. */
   label: string;
   /** Centred on `position`. It needs a fixed size and holds no touchables. */
   view: ReactElement;
-  zIndex?: number;
   onPress?(): void;
 }
 
@@ -73,6 +72,8 @@ function LoadedMap({
     camera && resolveCamera(camera, { width, height, ...insets }, viewport?.zoom),
   );
   const [initialViewport] = useState(targetViewport ?? WORLD_VIEWPORT);
+  const currentViewport = viewport ?? initialViewport;
+  const separatedMarkers = separateMarkers(markers, currentViewport.zoom);
 
   function handleViewportChange({ center, zoom }: MapViewport): void {
     // Without rounding, floating-point noise in `zoom` would move a following camera again.
@@ -99,7 +100,7 @@ function LoadedMap({
         {lines.map((line) => (
           <LineLayer key={line.id} Line={Line} {...line} />
         ))}
-        {markers.map(({ id, position, label, view, zIndex = 0, onPress }) => (
+        {separatedMarkers.map(({ id, position, label, view, zIndex = 0, onPress }) => (
           <Marker key={id} position={position} zIndex={zIndex} onPress={onPress}>
             <View
               accessible
@@ -112,7 +113,7 @@ function LoadedMap({
           </Marker>
         ))}
       </Canvas>
-      <MapLegend viewport={viewport ?? initialViewport} bottom={insets.sheetHeight} />
+      <MapLegend viewport={currentViewport} bottom={insets.sheetHeight} />
     </>
   );
 }

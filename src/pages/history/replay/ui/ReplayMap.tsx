@@ -94,6 +94,8 @@ export function ReplayMap({ tracks, playback, focus, onFocusChange }: ReplayMapP
       label: t('replay.pin', { name: displayName }),
       view: <ReplayPin participant={participant} />,
       zIndex: userId === focus.userId ? 2 : 1,
+      // Moving pins would jump between offsets.
+      avoidsOverlap: !playback.isPlaying,
     });
   }
 

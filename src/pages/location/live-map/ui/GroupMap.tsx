@@ -34,6 +34,11 @@ function getTrailWidth(index: number, trailCount: number): number {
   return MIN_TRAIL_WIDTH + step * (trailCount - 1 - index);
 }
 
+function getPinZIndex({ participant, sos }: MapMember, followedUserId?: string): number {
+  if (sos) return 3;
+  return participant.userId === followedUserId ? 2 : 1;
+}
+
 export function GroupMap({
   members,
   trails,
@@ -84,7 +89,8 @@ export function GroupMap({
       position: point,
       label: t(sos ? 'sos:marker' : 'member.pin', { name: isOwn ? t('member.you') : displayName }),
       view: <MemberPin member={member} />,
-      zIndex: sos || userId === followedUserId ? 2 : 1,
+      zIndex: getPinZIndex(member, followedUserId),
+      avoidsOverlap: true,
       onPress: () => setFocus({ kind: 'member', userId }),
     };
   });
@@ -101,7 +107,7 @@ export function GroupMap({
       position: sharedPoint,
       label: t('map.sharedPoint'),
       view: <PlacePin icon={MapPin} />,
-      zIndex: 3,
+      zIndex: 4,
     });
 
   return (
