@@ -31,7 +31,7 @@ export function TypePicker({ eventId }: { eventId: string }): ReactNode {
         role="radio"
         aria-checked={isSelected}
         onPress={() => field.onChange(type)}
-        className="items-center gap-1"
+        className={`items-center gap-1 ${isLargeText ? 'w-1/2' : ''}`}
       >
         <View
           className={`rounded-card border-2 p-0.5 ${isSelected ? 'border-primary' : 'border-background'}`}
@@ -58,7 +58,7 @@ export function TypePicker({ eventId }: { eventId: string }): ReactNode {
       <View
         role="radiogroup"
         aria-label={t('form.type')}
-        className={`flex-row flex-wrap gap-y-2 ${isLargeText ? 'gap-x-4' : 'justify-between'}`}
+        className="flex-row flex-wrap justify-between gap-y-2"
       >
         {EVENT_TYPES.map(renderOption)}
       </View>
