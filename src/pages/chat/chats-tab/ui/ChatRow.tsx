@@ -70,12 +70,16 @@ export function ChatRow({ chat, onOpenMenu }: { chat: Chat; onOpenMenu(): void }
       onLongPress={onOpenMenu}
       accessibilityActions={[{ name: 'openMenu', label: t('options.title') }]}
       onAccessibilityAction={onOpenMenu}
-      className="flex-row gap-3 px-4 py-2.5"
+      className={`flex-row gap-3 px-4 py-2.5 ${isLargeText ? 'border-b border-border' : ''}`}
     >
       {!isLargeText && <ChatCover chat={chat} />}
       <View className="flex-1 justify-center gap-0.5">
-        <View className={isLargeText ? '' : 'flex-row items-center justify-between gap-2'}>
-          <Text variant="control" numberOfLines={isLargeText ? 2 : 1} className="shrink">
+        <View className={isLargeText ? '' : 'flex-row items-center gap-2'}>
+          <Text
+            variant="control"
+            numberOfLines={isLargeText ? 2 : 1}
+            className={isLargeText ? '' : 'flex-1'}
+          >
             {title}
           </Text>
           <Text

@@ -85,7 +85,7 @@ export function TrimSlider({
           />
         ))}
       </View>
-      <View className="flex-row items-center gap-2 px-8">
+      <View className="flex-row items-center gap-2 px-4">
         <FontScaleLimit>
           <Text variant="caption" color="foreground-muted" isTabular>
             {formatVideoTime(range.startMs)}
