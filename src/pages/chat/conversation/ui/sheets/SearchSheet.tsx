@@ -1,12 +1,4 @@
-import {
-  use,
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
+import { use, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -153,10 +145,13 @@ export function SearchSheet({ rows, history, onSelect, onClose }: SearchSheetPro
     })
     .reverse();
 
-  const loadHistory = useEffectEvent(() =>
-    history.loadMessages(SEARCH_MESSAGE_COUNT - rows.length),
-  );
-  useEffect(() => loadHistory(), []);
+  // `loadMessages` does nothing while a page is in flight, so the first request waits for it.
+  const hasRequestedHistory = useRef(false);
+  useEffect(() => {
+    if (hasRequestedHistory.current || history.isLoading) return;
+    hasRequestedHistory.current = true;
+    history.loadMessages(SEARCH_MESSAGE_COUNT - rows.length);
+  }, [history, rows.length]);
 
   function selectMessage(messageId: string): void {
     onClose();
