@@ -1,10 +1,21 @@
-import { onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { notifyManager, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import { isTransientError } from './api-error';
 
 /** Socket events and reconnects invalidate queries, so a screen need not refetch on each mount. */
 const STALE_TIME_MS = 30_000;
+
+const pendingNotifications: (() => void)[] = [];
+
+// The first timer runs every pending notification, so that a burst of results, such as an album's
+// tiles, causes one render. React throws after 50 consecutive synchronous renders.
+notifyManager.setScheduler((notify) => {
+  pendingNotifications.push(notify);
+  setTimeout(() => {
+    for (const runNotification of pendingNotifications.splice(0)) runNotification();
+  }, 0);
+});
 
 export const queryClient = new QueryClient({
   defaultOptions: {
