@@ -40,7 +40,7 @@ const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : 
 const config: ExpoConfig = {
   name: 'Wayfolk',
   slug: 'wayfolk',
-  version: '1.0.0',
+  version: '1.1.0',
   // Google's sign-in page redirects to the second scheme.
   scheme: ['wayfolk', APPLICATION_ID],
   platforms: ['ios', 'android'],

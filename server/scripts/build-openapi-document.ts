@@ -65,6 +65,6 @@ export function buildOpenApiDocument(): object {
   ]);
   return generator.generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Wayfolk API', version: '1.0.0' },
+    info: { title: 'Wayfolk API', version: '1.1.0' },
   });
 }
