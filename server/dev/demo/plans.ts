@@ -1,4 +1,6 @@
 import type { ServerContext } from '../../src/context.ts';
+import { dayjs } from '../../src/dates.ts';
+import type { EventRow } from '../../src/db/tables/events.ts';
 import type { PlanStop } from '../../src/db/tables/plans.ts';
 import { requireParticipant } from '../../src/modules/access/index.ts';
 import { savePlan, type PlanInput } from '../../src/modules/plans/index.ts';
@@ -43,16 +45,20 @@ function buildDay(dayOffset: number, stops: DemoStop[], notes = ''): PlanInput['
   };
 }
 
-const ROAD_TRIP_DAYS = [
-  buildDay(
+/** The trip is always in progress, so it starts before 08:00 if it is seeded before then. */
+function buildFirstRoadTripDay({ startAt, timezone }: EventRow): PlanInput['days'][number] {
+  return buildDay(
     0,
     [
-      ['Munich', 'meetup', '08:00'],
+      ['Munich', 'meetup', dayjs(startAt).tz(timezone).format('HH:mm')],
       ['Rosenheim', 'break', '08:50'],
       ['Salzburg', 'overnight', '10:30'],
     ],
     'Buy the Austrian motorway vignette before the border.',
-  ),
+  );
+}
+
+const LATER_ROAD_TRIP_DAYS = [
   buildDay(1, [
     ['Salzburg', 'start', '10:00'],
     ['Spittal an der Drau', 'lunch', '12:00'],
@@ -133,15 +139,20 @@ const EXTREMES_PLAN: PlanInput = {
   ],
 };
 
+async function getDemoEvent(context: ServerContext, eventId: string): Promise<EventRow> {
+  const { event } = await requireParticipant(context, eventId, demo.users.priya.id);
+  return event;
+}
+
 export async function seedPlans(context: ServerContext): Promise<void> {
+  const roadTrip = await getDemoEvent(context, demo.events.roadTrip.id);
   const plans: [eventId: string, plan: PlanInput][] = [
-    [demo.events.roadTrip.id, { days: ROAD_TRIP_DAYS, agenda: [] }],
+    [roadTrip.id, { days: [buildFirstRoadTripDay(roadTrip), ...LATER_ROAD_TRIP_DAYS], agenda: [] }],
     [demo.events.trek.id, { days: TREK_DAYS, agenda: [] }],
     [demo.events.workshop.id, WORKSHOP_PLAN],
     [demo.events.extremes.id, EXTREMES_PLAN],
   ];
   for (const [eventId, plan] of plans) {
-    const { event } = await requireParticipant(context, eventId, demo.users.priya.id);
-    await savePlan(context, event, plan);
+    await savePlan(context, await getDemoEvent(context, eventId), plan);
   }
 }
