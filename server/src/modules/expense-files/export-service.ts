@@ -1,4 +1,4 @@
-import { stringify } from 'csv-stringify/sync';
+import { stringify, type CastingContext } from 'csv-stringify/sync';
 
 import type { ServerContext } from '../../context.ts';
 import { getCalendarDate } from '../../dates.ts';
@@ -14,20 +14,30 @@ const FIXED_COLUMN_TITLES = ['Date', 'Description', 'Category', 'Cost', 'Currenc
 const CURRENCY_COLUMN_INDEX = FIXED_COLUMN_TITLES.indexOf('Currency');
 const BYTE_ORDER_MARK = '\ufeff';
 
-/** A number is an amount in the minor unit of its record's currency. */
-type Cell = string | number | null;
+/** A number is an amount in the minor unit of its record's currency. An array fills a column each. */
+type Cell = string | number | number[] | null;
 /** In column order. */
 type NamesByUserId = Map<string, string>;
 
 /** Escapes text that a spreadsheet would run as a formula, but not the minus sign of an amount. */
 function formatRecords(records: Cell[][]): string {
+  const formatAmount = (amountMinor: number, { records: recordIndex }: CastingContext): string =>
+    formatDecimal(amountMinor, String(records[recordIndex]?.[CURRENCY_COLUMN_INDEX]));
+
   return stringify(records, {
     record_delimiter: 'windows',
     escape_formulas: true,
     quoted_string: true,
     cast: {
-      number: (amountMinor, { records: recordIndex }) =>
-        formatDecimal(amountMinor, String(records[recordIndex]?.[CURRENCY_COLUMN_INDEX])),
+      number: formatAmount,
+      // Amounts need no escaping, and checking each one is most of the work for a large group.
+      object: (amountsMinor, context) => ({
+        value: (amountsMinor as unknown as number[])
+          .map((amount) => formatAmount(amount, context))
+          .join(),
+        quote: false,
+        escape_formulas: false,
+      }),
     },
   });
 }
@@ -60,7 +70,7 @@ async function formatCsv(
         getCategoryName(kind),
         costMinor,
         currency,
-        ...netAmountsMinor,
+        netAmountsMinor,
       ];
     });
     chunks.push(formatRecords(records));
@@ -72,7 +82,7 @@ async function formatCsv(
     '',
     null,
     currency,
-    ...sums,
+    sums,
   ]);
   return chunks.join('') + formatRecords(footers);
 }
