@@ -38,6 +38,7 @@ export const common = {
     offlineTitle: 'No signal',
     offlineMessage: "This isn't saved on your phone yet. It will load once you're back online.",
     errorTitle: "Couldn't load this",
+    goBack: 'Go back',
     notFoundTitle: 'No longer available',
     notFoundMessage: "It may have been deleted, or you're no longer part of it.",
     noMatchesTitle: 'No matches',

@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import type { FetchStatus } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorStatus } from '../../api';
@@ -19,6 +20,24 @@ interface QueryStateProps<Data> {
   children(data: Data): ReactNode;
 }
 
+function NotFoundState({ isCompact }: { isCompact?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = use(NavigationContext);
+  const backAction = navigation?.canGoBack()
+    ? { label: t('states.goBack'), onPress: () => navigation.goBack() }
+    : undefined;
+
+  return (
+    <EmptyState
+      illustration="search"
+      title={t('states.notFoundTitle')}
+      message={t('states.notFoundMessage')}
+      action={isCompact ? undefined : backAction}
+      isCompact={isCompact}
+    />
+  );
+}
+
 /** Renders cached data even if a refetch failed, unless the server answered 404. */
 export function QueryState<Data>({
   query,
@@ -29,18 +48,7 @@ export function QueryState<Data>({
 }: QueryStateProps<Data>): ReactNode {
   const { t } = useTranslation();
 
-  if (hasErrorStatus(query.error, 404)) {
-    return (
-      notFound ?? (
-        <EmptyState
-          illustration="search"
-          title={t('states.notFoundTitle')}
-          message={t('states.notFoundMessage')}
-          isCompact={isCompact}
-        />
-      )
-    );
-  }
+  if (hasErrorStatus(query.error, 404)) return notFound ?? <NotFoundState isCompact={isCompact} />;
   if (query.data !== undefined) return children(query.data);
   if (query.fetchStatus === 'paused') {
     return (

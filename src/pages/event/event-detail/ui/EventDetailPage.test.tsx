@@ -39,6 +39,15 @@ it('hides the event as soon as the user is removed', async () => {
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });
 
+it('returns to Home from an event that is not available', async () => {
+  const { event } = await createTestEvent();
+  await renderApp({ user: await createTestUser('Priya'), path: `/events/${event.id}` });
+
+  await pressButton('Go back');
+
+  expect(await screen.findByText('Plan something')).toBeOnTheScreen();
+});
+
 it('publishes a draft', async () => {
   const { event, organiser } = await createTestEvent({ memberNames: [], status: 'draft' });
   await renderApp({ user: organiser, path: `/events/${event.id}` });

@@ -52,7 +52,7 @@ export function Itinerary({ event }: { event: Event }): ReactNode {
   const planQuery = useGetPlan(event.id);
   const canEdit = event.permissions.includes('editEvent') && event.status !== 'cancelled';
   const dayCount = planQuery.data?.days.length;
-  if (dayCount === 0 && !canEdit) return null;
+  if (dayCount === 0 && (!canEdit || event.status === 'ended')) return null;
 
   function openEditor(): void {
     navigation.navigate('EventForm', { eventId: event.id, section: 'plan' });
