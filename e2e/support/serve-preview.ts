@@ -17,6 +17,8 @@ runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory], { cwd:
 
 const serveFile = sirv(outputDirectory, { single: true, etag: true });
 const server = createServer((request, response) => {
+  // Chromium's cache can return wrong bytes for concurrent ranges of a map archive.
+  if (request.headers.range) response.setHeader('Cache-Control', 'no-store');
   // Chromium requests an icon by itself, and would log the 404 as a console error.
   if (request.url === '/favicon.ico') response.writeHead(204).end();
   else serveFile(request, response);
