@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
-import { View, type NativeScrollEvent } from 'react-native';
+import { Keyboard, View, type NativeScrollEvent } from 'react-native';
 
 import { ChatContext } from '../model/chat-context';
 import type { MessageRow } from '../model/message-rows';
@@ -75,7 +75,7 @@ export function MessageList({ rows, history }: MessageListProps): ReactNode {
         onStartReachedThreshold={1}
         ListHeaderComponent={<HistoryHeader history={history} />}
         contentContainerStyle={CONTENT_STYLE}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => setIsScrolledUp(isFarFromEnd(nativeEvent))}
       />
