@@ -16,7 +16,6 @@ function createProject(platform) {
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
-    testEnvironment: '<rootDir>/test/support/environment.js',
     setupFiles: [...preset.setupFiles, '<rootDir>/test/support/mock-native-libraries.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/reset-storage.ts'],
     transformIgnorePatterns: [
