@@ -47,7 +47,6 @@ export function RequestCard({ request, index }: RequestCardProps): ReactNode {
       </View>
       <Divider />
       <View className="flex-row flex-wrap items-center justify-between gap-2 py-2.5">
-        {' '}
         <Badge
           icon={Clock}
           tone={isOverdue ? 'warning' : 'neutral'}
