@@ -6,8 +6,12 @@ test('a member receives only the trimmed part of a video', async ({ openPhone })
   const path = `/chats/${(await createTestEvent(mira, { members: [leo] })).chatId}`;
   const { page } = await openPhone({ user: mira, path });
   await attachFiles(page, [VIDEO_FILE]);
+  const startHandle = page.getByRole('slider', { name: 'Start of the clip' });
+  // Waits until the handle is laid out and the closing sheet no longer covers it.
+  await startHandle.hover();
 
-  await dragElement(page, page.getByRole('slider', { name: 'Start of the clip' }), { x: 210 });
+  await dragElement(page, startHandle, { x: 210 });
+  await expect(startHandle).not.toHaveAttribute('aria-valuenow', '0');
   await page.getByRole('button', { name: 'Send', disabled: false }).click();
 
   const { page: leoPage } = await openPhone({ user: leo, path });
