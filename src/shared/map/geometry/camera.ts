@@ -22,7 +22,7 @@ interface MapInsets {
   bottom: number;
 }
 
-interface MapFrame extends MapInsets {
+export interface MapFrame extends MapInsets {
   width: number;
   height: number;
 }

@@ -1,9 +1,12 @@
-import type { MapPoint } from '../../device';
+import type { MapPoint, MapViewport } from '../../device';
+import { wrapLng, type MapFrame } from './camera';
 import { projectLat, unprojectLat, WORLD_SIZE } from './mercator';
 
 /** In points, between the centres of two markers. */
 const MIN_DISTANCE = 34;
-const OFFSET_LENGTHS = [18, 36, 64];
+/** In points, between the centre of a moved marker and the frame's sides and insets. */
+const EDGE_MARGIN = 32;
+const OFFSET_LENGTHS = [18, 36, 64, 100];
 const DIRECTION_COUNT = 12;
 
 export interface MarkerPlacement {
@@ -26,15 +29,46 @@ const OFFSETS: ScreenPoint[] = OFFSET_LENGTHS.flatMap((length) =>
   }),
 );
 
+function projectToScreen(
+  { lat, lng }: MapPoint,
+  { center, zoom }: MapViewport,
+  frame: MapFrame,
+): ScreenPoint {
+  const worldSize = WORLD_SIZE * 2 ** zoom;
+  return {
+    x: frame.width / 2 + (wrapLng(lng - center.lng) / 360) * worldSize,
+    y: frame.height / 2 + (projectLat(lat) - projectLat(center.lat)) * worldSize,
+  };
+}
+
+function shiftPosition({ lat, lng }: MapPoint, offset: ScreenPoint, zoom: number): MapPoint {
+  const worldSize = WORLD_SIZE * 2 ** zoom;
+  return {
+    lat: unprojectLat(projectLat(lat) + offset.y / worldSize),
+    lng: lng + (offset.x / worldSize) * 360,
+  };
+}
+
+function shiftPoint({ x, y }: ScreenPoint, offset: ScreenPoint): ScreenPoint {
+  return { x: x + offset.x, y: y + offset.y };
+}
+
+/** Returns how far `point` lies outside the part of `frame` that nothing covers, or 0. */
+function calculateOverflow({ x, y }: ScreenPoint, frame: MapFrame): number {
+  const overflowX = EDGE_MARGIN - Math.min(x, frame.width - x);
+  const overflowY = EDGE_MARGIN - Math.min(y - frame.top, frame.height - frame.bottom - y);
+  return Math.max(0, overflowX) + Math.max(0, overflowY);
+}
+
 /**
- * Moves each overlapping marker to the nearest free offset at `zoom`, in descending `zIndex`.
- * A marker without a free offset keeps its position.
+ * Moves each overlapping marker to the nearest free offset, in descending `zIndex`, and never
+ * further off the screen or under an inset. A marker without such an offset keeps its position.
  */
 export function separateMarkers<Marker extends MarkerPlacement>(
   markers: readonly Marker[],
-  zoom: number,
+  viewport: MapViewport,
+  frame: MapFrame,
 ): Marker[] {
-  const worldSize = WORLD_SIZE * 2 ** zoom;
   const movableMarkers = markers
     .filter(({ avoidsOverlap }) => avoidsOverlap)
     .sort((first, second) => (second.zIndex ?? 0) - (first.zIndex ?? 0));
@@ -44,16 +78,19 @@ export function separateMarkers<Marker extends MarkerPlacement>(
   const movedMarkers = new Map<Marker, Marker>();
 
   for (const marker of movableMarkers) {
-    const x = (marker.position.lng / 360) * worldSize;
-    const y = projectLat(marker.position.lat) * worldSize;
-    if (isFree({ x, y })) {
-      occupiedPoints.push({ x, y });
+    const point = projectToScreen(marker.position, viewport, frame);
+    if (isFree(point)) {
+      occupiedPoints.push(point);
       continue;
     }
-    const point = OFFSETS.map((offset) => ({ x: x + offset.x, y: y + offset.y })).find(isFree);
-    if (!point) continue;
-    occupiedPoints.push(point);
-    const position = { lat: unprojectLat(point.y / worldSize), lng: (point.x / worldSize) * 360 };
+    const maxOverflow = calculateOverflow(point, frame);
+    const offset = OFFSETS.find((candidate) => {
+      const shiftedPoint = shiftPoint(point, candidate);
+      return calculateOverflow(shiftedPoint, frame) <= maxOverflow && isFree(shiftedPoint);
+    });
+    if (!offset) continue;
+    occupiedPoints.push(shiftPoint(point, offset));
+    const position = shiftPosition(marker.position, offset, viewport.zoom);
     movedMarkers.set(marker, { ...marker, position });
   }
   return markers.map((marker) => movedMarkers.get(marker) ?? marker);

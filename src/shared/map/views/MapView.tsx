@@ -68,12 +68,11 @@ function LoadedMap({
   const isMotionReduced = useReducedMotion();
   const mapStyle = useMemo(() => buildMapStyle(colorScheme, assetUrls), [colorScheme, assetUrls]);
   const [viewport, setViewport] = useState<MapViewport>();
-  const targetViewport = useStableViewport(
-    camera && resolveCamera(camera, { width, height, ...insets }, viewport?.zoom),
-  );
+  const frame = { width, height, ...insets };
+  const targetViewport = useStableViewport(camera && resolveCamera(camera, frame, viewport?.zoom));
   const [initialViewport] = useState(targetViewport ?? WORLD_VIEWPORT);
   const currentViewport = viewport ?? initialViewport;
-  const separatedMarkers = separateMarkers(markers, currentViewport.zoom);
+  const separatedMarkers = separateMarkers(markers, currentViewport, frame);
 
   function handleViewportChange({ center, zoom }: MapViewport): void {
     // Without rounding, floating-point noise in `zoom` would move a following camera again.
