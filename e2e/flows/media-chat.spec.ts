@@ -7,7 +7,7 @@ test('a member receives only the trimmed part of a video', async ({ openPhone })
   const { page } = await openPhone({ user: mira, path });
   await attachFiles(page, [VIDEO_FILE]);
   const startHandle = page.getByRole('slider', { name: 'Start of the clip' });
-  // Waits until the handle is laid out and the closing sheet no longer covers it.
+  // Waits until the closing sheet no longer covers the handle.
   await startHandle.hover();
 
   await dragElement(page, startHandle, { x: 210 });

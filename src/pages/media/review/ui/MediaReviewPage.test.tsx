@@ -21,6 +21,9 @@ async function openReview(assets) {
 }
 
 function adjustHandle(label, actionName) {
+  fireEvent(screen.getByTestId('trim-track'), 'layout', {
+    nativeEvent: { layout: { width: 290 } },
+  });
   fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
@@ -41,6 +44,12 @@ it('sends a photo and a trimmed video in order, each with its caption', async ()
     startMs: 1000,
     endMs: 6000,
   });
+});
+
+it('shows no trim handle before the track is measured', async () => {
+  await openReview([VIDEO_ASSET]);
+
+  expect(screen.queryByLabelText(/of the clip$/)).not.toBeOnTheScreen();
 });
 
 it('does not send an item that was removed from the selection', async () => {

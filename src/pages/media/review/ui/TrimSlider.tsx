@@ -53,6 +53,7 @@ export function TrimSlider({
       {/* The margin keeps the handles out of Android's back gesture zones. */}
       <View className="mx-5" style={{ paddingHorizontal: HANDLE_OUTSET }}>
         <View
+          testID="trim-track"
           className="h-14 flex-row bg-border"
           onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
         >
@@ -74,16 +75,18 @@ export function TrimSlider({
             style={{ left: startX, width: endX - startX }}
           />
         </View>
-        {EDGES.map((edge) => (
-          <TrimHandle
-            key={edge}
-            edge={edge}
-            timeMs={range[edge]}
-            durationMs={video.durationMs}
-            trackWidth={trackWidth}
-            onChange={(timeMs) => onMoveEdge(edge, timeMs)}
-          />
-        ))}
+        {/* At a `trackWidth` of 0, the end handle would cover the start handle. */}
+        {trackWidth > 0 &&
+          EDGES.map((edge) => (
+            <TrimHandle
+              key={edge}
+              edge={edge}
+              timeMs={range[edge]}
+              durationMs={video.durationMs}
+              trackWidth={trackWidth}
+              onChange={(timeMs) => onMoveEdge(edge, timeMs)}
+            />
+          ))}
       </View>
       <View className="flex-row items-center gap-2 px-4">
         <FontScaleLimit>
