@@ -51,7 +51,7 @@ export { OptionSheet, type SheetOption } from './overlays/OptionSheet';
 export { Sheet } from './overlays/Sheet';
 export { useHasOpenSheet } from './overlays/sheet-stack';
 export { SheetList } from './overlays/SheetList';
-export { showToast } from './overlays/toast-store';
+export { hideToast, showToast } from './overlays/toast-store';
 export { ToastHost } from './overlays/ToastHost';
 export { Divider } from './primitives/Divider';
 export { Icon, type IconComponent } from './primitives/Icon';

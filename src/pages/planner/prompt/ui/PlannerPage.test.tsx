@@ -105,6 +105,17 @@ it('requires the origin but not the group size', async () => {
   expect(await screen.findAllByText('Choose an answer to continue.')).toHaveLength(1);
 });
 
+it('hides the count of unanswered questions after an answer', async () => {
+  await openPlanner();
+  await submitDescription(ROAD_TRIP_TEXT);
+  await pressButton('Continue');
+  const toast = await screen.findByText('One question still needs an answer.');
+
+  await selectHomeCity();
+
+  expect(toast).not.toBeOnTheScreen();
+});
+
 it('drafts three Saturday sessions from the workshop example', async () => {
   await openPlanner();
   await pressButton(/^Pottery workshop/);

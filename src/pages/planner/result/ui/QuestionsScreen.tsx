@@ -2,7 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssistantAnswers, AssistantQuestion, AssistantSummary } from '@/shared/api';
-import { BottomBar, Button, Header, Screen, SectionHeader, showToast } from '@/shared/ui';
+import {
+  BottomBar,
+  Button,
+  Header,
+  hideToast,
+  Screen,
+  SectionHeader,
+  showToast,
+} from '@/shared/ui';
 
 import { mergeAnswers } from '../model/answers';
 import { QuestionSection } from './QuestionSection';
@@ -39,6 +47,11 @@ export function QuestionsScreen({
     return field !== 'groupSize' && !answersByIndex[questionIndex];
   }
 
+  function changeAnswers(questionIndex: number, newAnswers: AssistantAnswers | undefined): void {
+    hideToast();
+    setAnswersByIndex((previous) => ({ ...previous, [questionIndex]: newAnswers }));
+  }
+
   function submitAnswers(): void {
     setIsSubmitted(true);
     const unansweredCount = questions.filter(isUnanswered).length;
@@ -66,9 +79,7 @@ export function QuestionsScreen({
           summary={summary}
           answers={answersByIndex[index]}
           hasError={isSubmitted && isUnanswered(question, index)}
-          onChange={(newAnswers) =>
-            setAnswersByIndex((previous) => ({ ...previous, [index]: newAnswers }))
-          }
+          onChange={(newAnswers) => changeAnswers(index, newAnswers)}
         />
       ))}
     </Screen>
