@@ -1,5 +1,6 @@
 import {
   addExpense,
+  createInviteLink,
   expect,
   getVisibleText,
   pressButton,
@@ -25,14 +26,7 @@ test('two people go from sign-in to a shared balance', async ({ openPhone, creat
   });
 
   await test.step('Leo opens her invite while signed out, signs in and joins', async () => {
-    await pressButton(mira, 'Invite');
-    await pressButton(mira, 'Create link');
-    await pressButton(mira, 'Copy link');
-    await expect(getVisibleText(mira, 'Link copied')).toBeVisible();
-    const inviteUrl = await mira.page.evaluate(() => navigator.clipboard.readText());
-    await pressButton(mira, 'Back');
-
-    await leo.openApp(new URL(inviteUrl).pathname);
+    await leo.openApp(await createInviteLink(mira));
     await signUp(leo, 'Leo');
     await pressButton(leo, 'Join event');
     await expect(getVisibleText(mira, '2 going')).toBeVisible();

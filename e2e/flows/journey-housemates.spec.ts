@@ -3,10 +3,12 @@ import { readFile } from 'node:fs/promises';
 import dayjs from 'dayjs';
 
 import {
+  createInviteLink,
   createTestUser,
   expect,
   getVisibleText,
   pressButton,
+  readCopiedText,
   signUp,
   test,
   type Phone,
@@ -52,12 +54,6 @@ async function payAndConfirm(sender: Phone, recipient: Phone, amount: string) {
 }
 
 /** Waits for the clipboard to hold a link whose path matches `pattern`, and returns that path. */
-async function readCopiedPath({ page }: Phone, pattern: RegExp) {
-  const readClipboard = () => page.evaluate(() => navigator.clipboard.readText());
-  await expect.poll(readClipboard).toMatch(pattern);
-  return pattern.exec(await readClipboard())[0];
-}
-
 test("three housemates share a year's bills", async ({ openPhone }) => {
   test.slow();
   // The ten days keep the number of monthly repeats the same on any date and across midnight.
@@ -81,11 +77,7 @@ test("three housemates share a year's bills", async ({ openPhone }) => {
       await pressButton(mira, 'Create event');
       await expectTexts(mira, "You're the organiser");
 
-      await pressButton(mira, 'Invite');
-      await pressButton(mira, 'Create link');
-      await pressButton(mira, 'Copy link');
-      const token = await readCopiedPath(mira, /[\w-]{16,}$/);
-      await pressButton(mira, 'Back');
+      const token = (await createInviteLink(mira)).replace('/join/', '');
       return jonasUser.api.post(`/invites/${token}/accept`);
     });
 
@@ -195,7 +187,7 @@ test("three housemates share a year's bills", async ({ openPhone }) => {
     await pressButton(mira, 'Back');
     await pressButton(mira, /^Hilde Guest/);
     await pressButton(mira, 'Share link');
-    const hilde = await openPhone({ path: await readCopiedPath(mira, /\/claim\/\S+/) });
+    const hilde = await openPhone({ path: await readCopiedText(mira, /\/claim\/\S+/) });
     await signUp(hilde, 'Hilde Berg');
     await expectTexts(hilde, 'Are you Hilde?');
     await pressButton(hilde, "Yes, that's me");

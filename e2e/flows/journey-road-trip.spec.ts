@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   addExpense,
+  createInviteLink,
   createTestUser,
   expect,
   getVisibleText,
@@ -52,14 +53,7 @@ test('nine people plan a road trip, spend in two currencies on a weak signal and
   await test.step('she uses the draft, and eight people join by her link', async () => {
     await pressButton(mira, 'Use draft');
     await pressButton(mira, 'Create event');
-    await pressButton(mira, 'Invite');
-    await pressButton(mira, 'Create link');
-    await pressButton(mira, 'Copy link');
-    await expect(getVisibleText(mira, 'Link copied')).toBeVisible();
-    const inviteUrl = new URL(await mira.page.evaluate(() => navigator.clipboard.readText()));
-    await pressButton(mira, 'Back');
-
-    await leo.openApp(inviteUrl.pathname);
+    await leo.openApp(await createInviteLink(mira));
     await pressButton(leo, 'Join event');
     await expect(getVisibleText(mira, '2 going')).toBeVisible();
     const token = inviteUrl.pathname.split('/').at(-1);

@@ -3,7 +3,15 @@ import { readFile } from 'node:fs/promises';
 import dayjs from 'dayjs';
 import { XMLParser } from 'fast-xml-parser';
 
-import { expect, getVisibleText, pressButton, signUp, test, type Phone } from '../support';
+import {
+  createInviteLink,
+  expect,
+  getVisibleText,
+  pressButton,
+  signUp,
+  test,
+  type Phone,
+} from '../support';
 import { createApiClient } from '../support/api-client';
 import { buildGeolocationOptions, completeSosHold, toggleSharing } from '../support/location';
 
@@ -60,14 +68,7 @@ test('a weekend trek with an SOS that is raised without a signal', async ({
   });
 
   await test.step('Leo joins by her link', async () => {
-    await pressButton(mira, 'Invite');
-    await pressButton(mira, 'Create link');
-    await pressButton(mira, 'Copy link');
-    await expect(getVisibleText(mira, 'Link copied')).toBeVisible();
-    const inviteUrl = await mira.page.evaluate(() => navigator.clipboard.readText());
-    await pressButton(mira, 'Back');
-
-    await leo.openApp(new URL(inviteUrl).pathname);
+    await leo.openApp(await createInviteLink(mira));
     await signUp(leo, 'Leo');
     await pressButton(leo, 'Join event');
     await expect(getVisibleText(mira, /^2 (of 2 )?going/)).toBeVisible();

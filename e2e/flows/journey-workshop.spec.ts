@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import dayjs from 'dayjs';
 
-import { createTestUser, expect, getVisibleText, pressButton, signUp, test } from '../support';
+import {
+  createInviteLink,
+  createTestUser,
+  expect,
+  getVisibleText,
+  pressButton,
+  signUp,
+  test,
+} from '../support';
 
 /** The Saturdays start in May of next year, so that they share a month and are never in the past. */
 const FIRST_SATURDAY = dayjs().add(1, 'year').month(4).date(1).day(6);
@@ -72,11 +80,7 @@ test('a paid workshop on three Saturdays, with a refund', async ({ openPhone }) 
     await pressButton(sofia, /^Pottery workshop/);
     await pressButton(sofia, 'Publish');
     await expect(getVisibleText(sofia, /^In \d+ days$/)).toBeVisible();
-    await pressButton(sofia, 'Invite');
-    await pressButton(sofia, 'Create link');
-    const url = await getVisibleText(sofia, /\/join\//).innerText();
-    await pressButton(sofia, 'Back');
-    return new URL(url).pathname;
+    return createInviteLink(sofia);
   });
   const leo = await openPhone({ user: leoUser, path: invitePath });
 

@@ -8,4 +8,11 @@ export { test } from './fixtures';
 export type { Phone } from './phone';
 export { createTestEvent, createTestInvite } from './test-event';
 export { createEmailAddress, createTestUser, getSignInCode } from './test-user';
-export { getVisibleText, pressButton, sendMessage, signUp } from './user-actions';
+export {
+  createInviteLink,
+  getVisibleText,
+  pressButton,
+  readCopiedText,
+  sendMessage,
+  signUp,
+} from './user-actions';

@@ -28,6 +28,23 @@ export async function signUp(phone: Phone, displayName: string): Promise<void> {
   await pressButton(phone, 'Save and continue');
 }
 
+/** Waits for the clipboard to match `pattern`, and returns the match. */
+export async function readCopiedText({ page }: Phone, pattern: RegExp): Promise<string> {
+  const readClipboard = () => page.evaluate(() => navigator.clipboard.readText());
+  await expect.poll(readClipboard).toMatch(pattern);
+  return pattern.exec(await readClipboard())[0];
+}
+
+/** Creates and copies a link from Event Detail, goes back, and returns the link's path. */
+export async function createInviteLink(phone: Phone): Promise<string> {
+  await pressButton(phone, 'Invite');
+  await pressButton(phone, 'Create link');
+  await pressButton(phone, 'Copy link');
+  const path = await readCopiedText(phone, /\/join\/\S+/);
+  await pressButton(phone, 'Back');
+  return path;
+}
+
 export async function sendMessage(phone: Phone, body: string): Promise<void> {
   const messageField = phone.page.getByRole('textbox', { name: 'Message' });
   await messageField.fill(body);
