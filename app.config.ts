@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
 const APPLICATION_ID = 'app.wayfolk';
 const BRAND_COLOR = '#0B7A6E';
 const LINK_PATH_PREFIXES = ['/join/', '/claim/'];
@@ -40,7 +42,7 @@ const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : 
 const config: ExpoConfig = {
   name: 'Wayfolk',
   slug: 'wayfolk',
-  version: '1.1.0',
+  version,
   // Google's sign-in page redirects to the second scheme.
   scheme: ['wayfolk', APPLICATION_ID],
   platforms: ['ios', 'android'],

@@ -1,5 +1,6 @@
 import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 
+import packageJson from '../package.json' with { type: 'json' };
 import type { Route } from '../src/http/define-route.ts';
 import { errorBodySchema } from '../src/http/schemas.ts';
 import { serverModules } from '../src/modules/index.ts';
@@ -65,6 +66,6 @@ export function buildOpenApiDocument(): object {
   ]);
   return generator.generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Wayfolk API', version: '1.1.0' },
+    info: { title: 'Wayfolk API', version: packageJson.version },
   });
 }
