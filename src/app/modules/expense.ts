@@ -1,6 +1,6 @@
 import {
   changeExpenseOperation,
-  invalidateLedger,
+  scheduleLedgerRefetch,
   useWaitingSettlements,
 } from '@/entities/expense';
 import { subscribeToEventUpdates } from '@/shared/api';
@@ -77,9 +77,9 @@ export const expenseModule: AppModule = {
   outboxOperations: [changeExpenseOperation],
   subscribe: () =>
     combineSubscriptions(
-      subscribeToEventUpdates('expenses', invalidateLedger),
-      subscribeToEventUpdates('event', invalidateLedger),
-      subscribeToEventUpdates('participants', invalidateLedger),
+      subscribeToEventUpdates('expenses', scheduleLedgerRefetch),
+      subscribeToEventUpdates('event', scheduleLedgerRefetch),
+      subscribeToEventUpdates('participants', scheduleLedgerRefetch),
     ),
   Overlay: LedgerSync,
 };

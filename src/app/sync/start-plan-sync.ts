@@ -13,6 +13,8 @@ import {
 import { combineSubscriptions, type Unsubscribe } from '@/shared/lib/subscriptions';
 
 const MAX_PREFETCH_COUNT = 20;
+/** The event list is refetched after each expense, and a plan only once it is invalidated. */
+const PREFETCH_OPTIONS = { query: { staleTime: Infinity } };
 
 /** The list is ordered by the latest end first, so the last open events are the most urgent. */
 function prefetchPlans({ pages }: InfiniteData<EventPage>): void {
@@ -20,8 +22,8 @@ function prefetchPlans({ pages }: InfiniteData<EventPage>): void {
     .flatMap((page) => page.items)
     .filter(({ status }) => status === 'published' || status === 'draft');
   for (const { id } of openEvents.slice(-MAX_PREFETCH_COUNT).reverse()) {
-    void queryClient.prefetchQuery(getGetPlanQueryOptions(id));
-    void queryClient.prefetchQuery(getGetImportedRouteQueryOptions(id));
+    void queryClient.prefetchQuery(getGetPlanQueryOptions(id, PREFETCH_OPTIONS));
+    void queryClient.prefetchQuery(getGetImportedRouteQueryOptions(id, PREFETCH_OPTIONS));
   }
 }
 

@@ -1,6 +1,7 @@
 export { changeExpenseOperation } from './api/expense-operations';
 export {
   invalidateLedger,
+  scheduleLedgerRefetch,
   useExpensePages,
   useMyBalances,
   useRecurrences,

@@ -12,6 +12,7 @@ export { usePagedQuery } from './paged-query';
 export {
   invalidateQueries,
   queryClient,
+  scheduleInvalidation,
   TRANSIENT_QUERY_OPTIONS,
   useIsOnline,
 } from './query-client';

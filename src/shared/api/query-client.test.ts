@@ -1,6 +1,8 @@
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, QueryObserver } from '@tanstack/react-query';
 
-import './query-client';
+import { invalidateQueries, queryClient } from './query-client';
+
+afterEach(() => queryClient.clear());
 
 it('runs a burst of notifications before the microtask in which React renders', async () => {
   const steps = [];
@@ -14,4 +16,24 @@ it('runs a burst of notifications before the microtask in which React renders', 
   });
 
   expect(steps).toEqual(['first', 'second', 'render']);
+});
+
+it('refetches a mounted query that is invalidated during its first fetch', async () => {
+  const queryFn = jest.fn().mockResolvedValueOnce([]).mockResolvedValue(['Dinner']);
+  const observer = new QueryObserver(queryClient, { queryKey: ['expenses'], queryFn });
+  const unsubscribe = observer.subscribe(() => undefined);
+
+  await invalidateQueries(['expenses']);
+  unsubscribe();
+
+  expect(queryClient.getQueryData(['expenses'])).toEqual(['Dinner']);
+});
+
+it('keeps the mark of a query that is invalidated during its prefetch', async () => {
+  queryClient.setQueryData(['plan'], [], { updatedAt: 1 });
+  const prefetch = queryClient.prefetchQuery({ queryKey: ['plan'], queryFn: async () => [] });
+
+  await Promise.all([prefetch, invalidateQueries(['plan'])]);
+
+  expect(queryClient.getQueryState(['plan']).isInvalidated).toBe(true);
 });

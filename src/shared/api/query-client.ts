@@ -1,12 +1,21 @@
-import { notifyManager, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  notifyManager,
+  onlineManager,
+  QueryClient,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import { isTransientError } from './api-error';
 
 /** Socket events and reconnects invalidate queries, so a screen need not refetch on each mount. */
 const STALE_TIME_MS = 30_000;
+const INVALIDATION_DELAY_MS = 500;
 
 const pendingNotifications: (() => void)[] = [];
+const scheduledKeyHashes = new Set<string>();
 
 // The first timer runs every pending notification, so that a burst of results, such as an album's
 // tiles, causes one render. React throws after 50 consecutive synchronous renders.
@@ -32,9 +41,39 @@ export const queryClient = new QueryClient({
 /** Query options for data that is not stored on the phone, such as search results. */
 export const TRANSIENT_QUERY_OPTIONS = { gcTime: 0, meta: { isTransient: true } };
 
+async function invalidateAfterFetch({ promise, queryKey }: Query): Promise<void> {
+  await Promise.allSettled([promise]);
+  await queryClient.invalidateQueries({ queryKey, exact: true });
+}
+
+async function invalidateKey(queryKey: QueryKey): Promise<void> {
+  // The library restarts neither a first fetch nor a prefetch, whose response can predate the change.
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined || !query.isActive());
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey }),
+    ...loadingQueries.map(invalidateAfterFetch),
+  ]);
+}
+
 /** Refetches the mounted queries whose keys start with one of `queryKeys`, and marks the rest. */
 export async function invalidateQueries(...queryKeys: QueryKey[]): Promise<void> {
-  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  await Promise.all(queryKeys.map(invalidateKey));
+}
+
+/** As `invalidateQueries`, throttled per key, so that a burst of socket events causes one request. */
+export function scheduleInvalidation(...queryKeys: QueryKey[]): void {
+  for (const queryKey of queryKeys) {
+    const keyHash = hashKey(queryKey);
+    if (scheduledKeyHashes.has(keyHash)) continue;
+    scheduledKeyHashes.add(keyHash);
+    setTimeout(() => {
+      scheduledKeyHashes.delete(keyHash);
+      void invalidateKey(queryKey);
+    }, INVALIDATION_DELAY_MS);
+  }
 }
 
 export function useIsOnline(): boolean {

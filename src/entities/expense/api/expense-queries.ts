@@ -1,4 +1,4 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import {
   getGetBalancesQueryKey,
@@ -18,6 +18,7 @@ import {
   listSettlements,
   listWaitingSettlements,
   queryClient,
+  scheduleInvalidation,
   usePagedQuery,
   type Expense,
   type ExpensePage,
@@ -73,9 +74,9 @@ export function useWaitingSettlements(): UseInfiniteQueryResult<Settlement[]> {
   });
 }
 
-/** Refetches everything that shows an amount of the event. */
-export function invalidateLedger(eventId: string): Promise<void> {
-  return invalidateQueries(
+/** The keys of everything that shows an amount of the event. */
+function listLedgerKeys(eventId: string): QueryKey[] {
+  return [
     getListExpensesQueryKey(eventId),
     getGetBalancesQueryKey(eventId),
     getGetSettlementPlanQueryKey(eventId),
@@ -87,7 +88,15 @@ export function invalidateLedger(eventId: string): Promise<void> {
     getListMyBalancesQueryKey(),
     getGetMyBalanceTotalsQueryKey(),
     getListEventsQueryKey(),
-  );
+  ];
+}
+
+export function invalidateLedger(eventId: string): Promise<void> {
+  return invalidateQueries(...listLedgerKeys(eventId));
+}
+
+export function scheduleLedgerRefetch(eventId: string): void {
+  scheduleInvalidation(...listLedgerKeys(eventId));
 }
 
 function upsertExpense(pages: ExpensePage[], expense: Expense): ExpensePage[] {

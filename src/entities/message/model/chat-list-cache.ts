@@ -3,8 +3,8 @@ import { matchQuery, type InfiniteData } from '@tanstack/react-query';
 import { findCachedParticipant } from '@/entities/participant/@x/message';
 import {
   getListChatsQueryKey,
-  invalidateQueries,
   queryClient,
+  scheduleInvalidation,
   type Chat,
   type ChatList,
   type ChatUpdate,
@@ -19,16 +19,9 @@ type ChatPages = InfiniteData<ChatList>;
 type ChatListUpdate = (chats: Chat[]) => Chat[] | undefined;
 
 const CHAT_LIST_FILTER = { queryKey: getListChatsQueryKey() };
-const REFETCH_DELAY_MS = 500;
 
-let refetchTimer: ReturnType<typeof setTimeout> | undefined;
-
-/** Throttled, so that a burst of socket events causes one request. */
 export function scheduleChatListRefetch(): void {
-  refetchTimer ??= setTimeout(() => {
-    refetchTimer = undefined;
-    void invalidateQueries(getListChatsQueryKey());
-  }, REFETCH_DELAY_MS);
+  scheduleInvalidation(getListChatsQueryKey());
 }
 
 function listCachedChats(): Chat[] {
