@@ -42,3 +42,13 @@ it.each([
     ).toBe(expected);
   },
 );
+
+it.each([
+  ['999999999999', 987_654_321_987],
+  ['333333333333', 329_218_107_329],
+])('scales a saved charged amount to the amount %s', (amountText, expected) => {
+  const values = buildValues(amountText, 'JPY', 'EUR', '9876543219.87', 'saved');
+  values.conversion.savedAmountMinor = 999_999_999_999;
+
+  expect(calculateLedgerAmount(values).amountMinor).toBe(expected);
+});

@@ -12,9 +12,13 @@ const RATE_SIGNIFICANT_DIGIT_COUNT = 6;
 export interface ConversionInput {
   isEnabled: boolean;
   targetCurrency: string;
-  /** What `text` is. The other one of the two is derived from it. */
-  source: 'rate' | 'chargedAmount';
+  /**
+   * What `text` is: a typed rate, a typed charged amount, or what the saved expense charged for
+   * `savedAmountMinor`, which scales with an edited amount.
+   */
+  source: 'rate' | 'chargedAmount' | 'saved';
   text: string;
+  savedAmountMinor?: number;
 }
 
 interface AmountValues {
@@ -48,7 +52,7 @@ export function calculateLedgerAmount({
   currency,
   conversion,
 }: AmountValues): LedgerAmount {
-  const { isEnabled, targetCurrency, source, text } = conversion;
+  const { isEnabled, targetCurrency, source, text, savedAmountMinor } = conversion;
   const { amountMinor = 0 } = parseAmount(amountText, currency);
   if (!isEnabled || currency === targetCurrency) return { amountMinor, currency };
 
@@ -64,6 +68,10 @@ export function calculateLedgerAmount({
 
   if (text.trim() === '') return createFailure('conversion_missing');
   if (source === 'chargedAmount') return parseChargedAmount(text);
+  if (source === 'saved' && savedAmountMinor) {
+    const scaledMinor = (parseChargedAmount(text).amountMinor * amountMinor) / savedAmountMinor;
+    return parseChargedAmount(formatAmountInput(Math.round(scaledMinor), targetCurrency));
+  }
 
   const { digits, problem } = parseDecimal(text, RATE_DECIMAL_COUNT);
   if (problem) return createFailure(problem === 'ambiguous' ? 'amount_ambiguous' : 'rate_invalid');

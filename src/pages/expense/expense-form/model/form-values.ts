@@ -110,8 +110,9 @@ export function convertToFormValues(
       ? {
           isEnabled: true,
           targetCurrency: expense.currency,
-          source: 'chargedAmount',
+          source: 'saved',
           text: ledgerAmountText,
+          savedAmountMinor: originalAmountMinor,
         }
       : { isEnabled: false, targetCurrency: eventCurrency, source: 'rate', text: '' },
     title,

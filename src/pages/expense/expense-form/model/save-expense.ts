@@ -49,6 +49,6 @@ export async function saveExpense({
   });
   await outbox.discardEntries(rejectedEntries.map((entry) => entry.id));
 
-  if (expense.originalCurrency)
+  if (expense.originalCurrency && values.conversion.source !== 'saved')
     setLastRate(expense.originalCurrency, expense.currency, getRateText(values));
 }

@@ -127,6 +127,18 @@ it('converts at a typed rate and keeps the original amount', async () => {
   });
 });
 
+it('converts an edited amount at the rate of the saved expense', async () => {
+  const { saveExpense } = await openForm({ amount: '1000' });
+  await convertFromYen();
+  await saveExpense();
+  await pressButton(/^Groceries/);
+  await pressButton('Edit expense');
+
+  fireEvent.changeText(await screen.findByLabelText('Amount'), '10000');
+
+  expect(screen.getByText(/^Adds up to/)).toHaveTextContent('Adds up to €62.00');
+});
+
 it('offers the last rate for the next expense in that currency', async () => {
   const { saveExpense } = await openForm({ amount: '10000' });
   await convertFromYen();
