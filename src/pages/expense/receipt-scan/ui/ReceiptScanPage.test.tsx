@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { navigationRef } from '@/shared/navigation';
 import { createFakeDevice, pressButton, renderApp } from '@test/support';
 import { createTestLedger } from '@test/support/test-expense';
 
@@ -41,6 +42,38 @@ it('offers manual entry when the camera is denied', async () => {
   await pressButton('Enter manually');
 
   expect(await screen.findByLabelText('Amount')).toBeOnTheScreen();
+});
+
+describe('with an expense open for editing', () => {
+  async function openEditForm() {
+    const { event, expense, mira } = await createTestLedger();
+    await renderApp({
+      user: mira,
+      path: `/events/${event.id}/expense-form?expenseId=${expense.id}`,
+    });
+    await screen.findByDisplayValue('Groceries');
+    return event;
+  }
+
+  it('returns to the form that opened the scanner', async () => {
+    await openEditForm();
+    await pressButton('Scan a receipt');
+
+    await pressButton('Enter manually');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Groceries');
+  });
+
+  it('opens a new form if a later screen opened the scanner', async () => {
+    const event = await openEditForm();
+    act(() => navigationRef.navigate('Expenses', { eventId: event.id }));
+    await screen.findByText(/^Group total/);
+    await pressButton('Scan a receipt');
+
+    await pressButton('Enter manually');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  });
 });
 
 it('takes a typed total while offline and uploads the photo after a restart', async () => {

@@ -31,7 +31,9 @@ export function ReceiptScanPage({ route, navigation }: PageProps<'ReceiptScan'>)
 
   /** Returns to the form that opened this screen, or replaces this screen with a new form. */
   function openForm(receipt?: RootStackParamList['ExpenseForm']['receipt']): void {
-    navigation.popTo('ExpenseForm', { eventId, receipt }, { merge: true });
+    const isOpenedByForm = navigation.getState().routes.at(-2)?.name === 'ExpenseForm';
+    if (isOpenedByForm) navigation.popTo('ExpenseForm', { eventId, receipt }, { merge: true });
+    else navigation.replace('ExpenseForm', { eventId, receipt });
   }
 
   const image = photoMutation.data;
