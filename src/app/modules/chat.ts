@@ -1,5 +1,9 @@
 import { readMarkerOperation, useUnreadCount } from '@/entities/message';
-import { changeMessageOperation, sendMessageOperation } from '@/features/send-message';
+import {
+  changeMessageOperation,
+  sendMessageOperation,
+  withdrawMessageOperation,
+} from '@/features/send-message';
 
 import { startChatSync } from '../sync/start-chat-sync';
 import type { AppModule } from './app-module';
@@ -18,6 +22,11 @@ export const chatModule: AppModule = {
       getComponent: () => require('@/pages/chat/conversation').ChatPage,
     },
   ],
-  outboxOperations: [sendMessageOperation, changeMessageOperation, readMarkerOperation],
+  outboxOperations: [
+    sendMessageOperation,
+    changeMessageOperation,
+    withdrawMessageOperation,
+    readMarkerOperation,
+  ],
   subscribe: startChatSync,
 };

@@ -14,3 +14,4 @@ export {
   type MessageContent,
   type MessageEntry,
 } from './model/send-message';
+export { withdrawMessageOperation } from './model/withdraw-message';

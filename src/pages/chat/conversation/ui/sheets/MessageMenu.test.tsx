@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { outbox } from '@/shared/outbox';
 import { pressButton, renderApp } from '@test/support';
 import { createTestChat } from '@test/support/test-chat';
 
@@ -69,6 +70,43 @@ describe('message menu', () => {
 
     await waitForStoredFields({ replyCount: 1 });
     expect(await screen.findByText('1 reply')).toBeOnTheScreen();
+  });
+});
+
+describe('discarding an unsent message', () => {
+  async function openConfirmation() {
+    const chat = await createTestChat();
+    const app = await renderApp({ user: chat.jonas, path: chat.path });
+    await screen.findByText(/joined/);
+    await app.setOnline(false);
+    fireEvent.changeText(screen.getByLabelText('Message'), 'Wrong chat');
+    await pressButton('Send');
+    fireEvent(await screen.findByText('Wrong chat'), 'longPress');
+    await pressButton('Delete');
+    return { ...chat, app };
+  }
+
+  it('sends nothing and leaves no entry', async () => {
+    const { app, listStoredMessages } = await openConfirmation();
+
+    await pressButton('Discard message');
+    await waitFor(() => expect(screen.queryByText('Wrong chat')).not.toBeOnTheScreen());
+    await app.setOnline(true);
+    await outbox.flush();
+
+    expect(await listStoredMessages()).toEqual([]);
+    expect(outbox.state.getState().entries).toEqual([]);
+  });
+
+  it('deletes the message if it has reached the server meanwhile', async () => {
+    const { app, listStoredMessages } = await openConfirmation();
+    await app.setOnline(true);
+    await outbox.flush();
+
+    await pressButton('Discard message');
+
+    expect(await screen.findByText('This message was deleted')).toBeOnTheScreen();
+    expect(await listStoredMessages()).toMatchObject([{ body: '' }]);
   });
 });
 
