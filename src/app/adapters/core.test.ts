@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import * as ExpoSecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 
 import { nativeCoreAdapters } from './core';
+import { mediaCache } from './media/media-cache';
 
 jest.mock('@react-native-clipboard/clipboard', () => ({}));
 jest.mock('@react-native-community/netinfo', () =>
@@ -16,10 +18,9 @@ jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
   setItemAsync: jest.fn(),
 }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: jest.fn((directory, name) => ({ uri: `${directory}/${name}`, create() {}, write() {} })),
-}));
+jest.mock('expo-file-system', () => require('@test/fakes/expo-file-system'));
+
+File.prototype.write = jest.fn();
 
 it('derives the API address from the host that serves the bundle', () => {
   expect(nativeCoreAdapters.apiUrl).toBe('http://laptop.local:4000');
@@ -51,9 +52,17 @@ it('replaces path separators in the name of a shared file', async () => {
 
   await nativeCoreAdapters.sharing.shareTextFile(file);
 
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/..-Alps-2027.gpx', {
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/media/..-Alps-2027.gpx', {
     mimeType: 'application/gpx+xml',
   });
+});
+
+it('writes a shared file to the directory that sign-out deletes', async () => {
+  const file = { fileName: 'Alps.gpx', mimeType: 'application/gpx+xml', content: '' };
+
+  await nativeCoreAdapters.sharing.shareTextFile(file);
+
+  expect(await mediaCache.getFileUri('Alps.gpx')).toBe('file:///cache/media/Alps.gpx');
 });
 
 it('resolves to null when the document picker is cancelled', async () => {

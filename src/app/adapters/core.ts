@@ -1,7 +1,7 @@
 import NativeClipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as ExpoSecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
@@ -16,6 +16,7 @@ import type {
 } from '@/shared/device';
 
 import { getApiUrl } from './api-url';
+import { ensureCacheDirectory } from './media/media-cache';
 
 // The background location task reads the session while the phone is locked.
 const KEYCHAIN_OPTIONS = {
@@ -47,7 +48,11 @@ const sharing: Sharing = {
     await Share.share({ message: text });
   },
   async shareTextFile({ fileName, mimeType, content }) {
-    const file = new File(Paths.cache, fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-'));
+    // Sign-out deletes this directory, and with it the exported tracks and ledgers.
+    const file = new File(
+      ensureCacheDirectory(),
+      fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-'),
+    );
     file.create({ overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType });

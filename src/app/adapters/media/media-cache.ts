@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { MediaCache } from '@/shared/device';
 
 /** The system evicts files from the cache directory when the phone is short of storage. */
-function ensureCacheDirectory(): Directory {
+export function ensureCacheDirectory(): Directory {
   const directory = new Directory(Paths.cache, 'media');
   directory.create({ idempotent: true });
   return directory;
