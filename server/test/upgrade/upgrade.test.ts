@@ -1,14 +1,21 @@
-import { beforeEach, expect, it } from 'vitest';
+import { readFile } from 'node:fs/promises';
+import { gunzipSync } from 'node:zlib';
+
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
 import { runWithClient } from '../../src/db/connection.ts';
 import { migrateDatabase } from '../../src/db/migrate.ts';
-import { createReleasedDatabase } from './released-database.ts';
+import { createReleasedDatabase, RELEASES } from './released-database.ts';
 
 let databaseUrl;
 
-beforeEach(async () => {
-  databaseUrl = await createReleasedDatabase();
-});
+/** A dump holds the release's demo data, with few places and pings. */
+async function loadDump(release) {
+  const dump = gunzipSync(await readFile(new URL(`${release}.sql.gz`, import.meta.url)));
+  const database = await createReleasedDatabase(release, dump.toString());
+  onTestFinished(database.drop);
+  databaseUrl = database.url;
+}
 
 async function runQuery(text) {
   const { rows } = await runWithClient(databaseUrl, (client) => client.query(text));
@@ -26,7 +33,8 @@ async function readRowsByTable() {
   return rowsByTable;
 }
 
-it('keeps every value that release 1.0.0 stored', async () => {
+it.each(RELEASES)('keeps every value that release %s stored', async (release) => {
+  await loadDump(release);
   const { places: _places, ...releasedRowsByTable } = await readRowsByTable();
 
   await migrateDatabase(databaseUrl);
@@ -35,28 +43,31 @@ it('keeps every value that release 1.0.0 stored', async () => {
   expect(await readRowsByTable()).toMatchObject(releasedRowsByTable);
 });
 
-it('keeps the values of the renamed places column', async () => {
-  const releasedScores = await runQuery('select id, fame as score from places order by id');
+describe('from release 1.0.0', () => {
+  beforeEach(() => loadDump('1.0.0'));
 
-  await migrateDatabase(databaseUrl);
+  it('keeps the values of the renamed places column', async () => {
+    const releasedScores = await runQuery('select id, fame as score from places order by id');
 
-  expect(await runQuery('select id, notability as score from places order by id')).toEqual(
-    releasedScores,
-  );
-});
+    await migrateDatabase(databaseUrl);
 
-it('clears the trail segments that were cached in the old format', async () => {
-  await runQuery("update trail_chunks set segments = '[[[47.7, 11.7, 1799000000000]]]'");
+    expect(await runQuery('select id, notability as score from places order by id')).toEqual(
+      releasedScores,
+    );
+  });
 
-  await migrateDatabase(databaseUrl);
+  it('clears the trail segments that were cached in the old format', async () => {
+    await runQuery("update trail_chunks set segments = '[[[47.7, 11.7, 1799000000000]]]'");
 
-  expect(await runQuery('select distinct segments from trail_chunks')).toEqual([
-    { segments: null },
-  ]);
-});
+    await migrateDatabase(databaseUrl);
 
-it('repairs a read marker that counted a cancelled upload', async () => {
-  const [{ chat_id: chatId }] = await runQuery(`
+    expect(await runQuery('select distinct segments from trail_chunks')).toEqual([
+      { segments: null },
+    ]);
+  });
+
+  it('repairs a read marker that counted a cancelled upload', async () => {
+    const [{ chat_id: chatId }] = await runQuery(`
     with event as (select id, owner_id from events limit 1),
     chat as (
       insert into chats (id, event_id, last_sequence, revision, user_message_count)
@@ -69,8 +80,11 @@ it('repairs a read marker that counted a cancelled upload', async () => {
     insert into read_markers (chat_id, user_id, read_sequence, read_count)
     select chat.id, owner_id, 1, 1 from chat, event returning chat_id`);
 
-  await migrateDatabase(databaseUrl);
+    await migrateDatabase(databaseUrl);
 
-  const markers = await runQuery(`select read_count from read_markers where chat_id = '${chatId}'`);
-  expect(markers).toEqual([{ read_count: 0 }]);
+    const markers = await runQuery(
+      `select read_count from read_markers where chat_id = '${chatId}'`,
+    );
+    expect(markers).toEqual([{ read_count: 0 }]);
+  });
 });
