@@ -37,11 +37,14 @@ const getEnqueueQuery = definePreparedQuery((db) =>
     .prepare('enqueue_job'),
 );
 
-/** Inside a transaction, the job is stored only if the transaction commits. */
+/**
+ * Inside a transaction, the job is stored only if the transaction commits. An array is stored as
+ * one batch job, whose payloads run concurrently. Only those that failed are retried.
+ */
 export async function enqueueJob<Payload>(
   context: ServerContext,
   job: Job<Payload>,
-  payload: NoInfer<Payload>,
+  payload: NoInfer<Payload | Payload[]>,
   { priority = 0, runAt }: EnqueueOptions = {},
 ): Promise<void> {
   await getEnqueueQuery(context.db).execute({

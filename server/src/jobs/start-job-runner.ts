@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { Logger as WorkerLogger, runTaskList, type WorkerEvents } from 'graphile-worker';
+import { Logger as WorkerLogger, runTaskList, type Task, type WorkerEvents } from 'graphile-worker';
 
 import type { ServerContext } from '../context.ts';
 import { runWithClient } from '../db/connection.ts';
@@ -35,6 +35,12 @@ async function runJob(context: ServerContext, job: Job, payload: unknown): Promi
   }
 }
 
+/** For a batch job, graphile-worker takes one promise per payload and keeps the rejected ones. */
+function createTask(context: ServerContext, job: Job): Task {
+  const runPayload = (payload: unknown): Promise<void> => runJob(context, job, payload);
+  return (payload) => (Array.isArray(payload) ? payload.map(runPayload) : runPayload(payload));
+}
+
 function startWorkers(context: ServerContext, jobs: Job[]): Workers {
   const ids: string[] = [];
   let hasFailed = false;
@@ -46,9 +52,7 @@ function startWorkers(context: ServerContext, jobs: Job[]): Workers {
   const logger = new WorkerLogger(() => (level, message) => {
     if (level === 'error') context.logger.warn({ source: 'job-runner' }, message);
   });
-  const taskList = Object.fromEntries(
-    jobs.map((job) => [job.name, (payload: unknown) => runJob(context, job, payload)]),
-  );
+  const taskList = Object.fromEntries(jobs.map((job) => [job.name, createTask(context, job)]));
   const options = { concurrency: JOB_CONCURRENCY, noHandleSignals: true, events, logger };
   const workerPool = runTaskList(options, taskList, context.pool);
   return { ids, hasFailed: () => hasFailed, stop: () => workerPool.gracefulShutdown() };

@@ -11,7 +11,7 @@ import {
 
 export { createEventChat } from './chat-service.ts';
 export { eraseMessage } from './edit-message.ts';
-export { postSystemMessage } from './post-message.ts';
+export { postSystemMessage, postSystemMessages } from './post-message.ts';
 export { unpinMessage } from './revise-message.ts';
 export type { SystemPayload } from './system-payload.ts';
 

@@ -1,6 +1,5 @@
-import type { ServerContext } from '../../context.ts';
 import type { Caller } from '../../http/authentication.ts';
-import { createPushService } from '../notifications/index.ts';
+import type { Push } from '../notifications/index.ts';
 import type { ChatAccess } from './chat-repository.ts';
 import type { Message } from './schemas.ts';
 
@@ -23,18 +22,17 @@ function describeMessage(message: Message): string {
   }
 }
 
-/** Notifies `userIds`, except the sender. */
-export async function sendMessagePush(
-  context: ServerContext,
+/** Addresses `userIds`, except the sender. */
+export function buildMessagePush(
   sender: Caller,
   { chat, title }: ChatAccess,
   message: Message,
   userIds: string[],
-): Promise<void> {
-  await createPushService(context).send(
-    userIds.filter((userId) => userId !== sender.userId),
-    chat.parentChatId ? `Side chat · ${title}` : title,
-    `${sender.displayName}: ${describeMessage(message)}`,
-    { type: 'message', path: `/chats/${chat.id}`, senderId: sender.userId },
-  );
+): Push {
+  return {
+    userIds: userIds.filter((userId) => userId !== sender.userId),
+    title: chat.parentChatId ? `Side chat · ${title}` : title,
+    body: `${sender.displayName}: ${describeMessage(message)}`,
+    data: { type: 'message', path: `/chats/${chat.id}`, senderId: sender.userId },
+  };
 }

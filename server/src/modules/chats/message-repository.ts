@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.ts';
@@ -13,7 +13,7 @@ import type { Message } from './schemas.ts';
 
 // A row is cast to `Message` because the column types cannot relate `payload` to `kind`.
 
-export type NewMessage = Pick<MessageRow, 'id' | 'chatId' | 'senderId' | 'kind' | 'body'> &
+export type NewMessage = Pick<MessageRow, 'id' | 'senderId' | 'kind' | 'body'> &
   Partial<Pick<MessageRow, 'payload' | 'media' | 'state' | 'isPinned'>>;
 
 export type MessageChanges = Partial<
@@ -22,62 +22,72 @@ export type MessageChanges = Partial<
 
 const getInsertQuery = definePreparedQuery((db) => {
   const chatId = sql.placeholder('chatId');
-  const senderId = sql.placeholder('senderId');
-  const countIncrement = sql.placeholder('countIncrement');
+  const messageCount = sql.placeholder('messageCount');
 
-  const counters = db.$with('counters').as(
-    db
-      .update(chats)
-      .set({
-        lastSequence: sql`${chats.lastSequence} + 1`,
-        revision: sql`${chats.revision} + 1`,
-        userMessageCount: sql`${chats.userMessageCount} + ${countIncrement}`,
-      })
-      .where(eq(chats.id, chatId))
-      .returning({ lastSequence: chats.lastSequence, revision: chats.revision }),
-  );
-  const senderMarker = db.$with('sender_marker').as(
-    db
-      .insert(readMarkers)
-      .values({ chatId, userId: senderId, readCount: countIncrement })
-      .onConflictDoUpdate({
-        target: [readMarkers.chatId, readMarkers.userId],
-        set: { readCount: sql`${readMarkers.readCount} + ${countIncrement}` },
-      }),
-  );
+  const newMessages = db.$with('new_messages', {}).as(sql`
+    select *, (kind <> 'system' and state = 'sent')::int as count_increment
+    from json_to_recordset(${sql.placeholder('rowsJson')}) as message(
+      ordinal int, id uuid, "senderId" uuid, kind message_kind, body text,
+      payload jsonb, media jsonb, state message_state, "isPinned" boolean
+    )`);
+  // The clock is read after the row lock is acquired, so `sentAt` never decreases along `sequence`.
+  const counters = db.$with('counters', {}).as(sql`
+    update ${chats}
+    set last_sequence = last_sequence + ${messageCount},
+      revision = revision + ${messageCount},
+      user_message_count = user_message_count + (select sum(count_increment) from new_messages)
+    where id = ${chatId}
+    returning last_sequence - ${messageCount} as previous_sequence,
+      revision - ${messageCount} as previous_revision,
+      clock_timestamp() as sent_at`);
+  const senderMarkers = db.$with('sender_markers', {}).as(sql`
+    insert into ${readMarkers} (chat_id, user_id, read_count)
+    select ${chatId}::uuid, "senderId", sum(count_increment) from new_messages group by "senderId"
+    on conflict (chat_id, user_id)
+    do update set read_count = ${readMarkers.readCount} + excluded.read_count`);
+  const insertedMessages = db.$with('inserted_messages', getTableColumns(messages)).as(sql`
+    insert into ${messages} (
+      id, chat_id, sender_id, kind, body, payload, media, state, is_pinned,
+      sequence, revision, sent_at
+    )
+    select id, ${chatId}::uuid, "senderId", kind, body, payload, media, state, "isPinned",
+      previous_sequence + ordinal, previous_revision + ordinal, sent_at
+    from new_messages, counters
+    returning *`);
 
   return db
-    .with(counters, senderMarker)
-    .insert(messages)
-    .values({
-      id: sql.placeholder('id'),
-      chatId,
-      senderId,
-      sequence: sql`(select last_sequence from counters)`,
-      revision: sql`(select revision from counters)`,
-      kind: sql.placeholder('kind'),
-      body: sql.placeholder('body'),
-      payload: sql`${sql.placeholder('payload')}`,
-      media: sql`${sql.placeholder('media')}`,
-      state: sql.placeholder('state'),
-      isPinned: sql.placeholder('isPinned'),
-      // Read after the row lock is acquired, so that `sentAt` never decreases along `sequence`.
-      sentAt: sql`(select clock_timestamp() from counters)`,
-    })
-    .returning()
-    .prepare('insert_message');
+    .with(newMessages, counters, senderMarkers, insertedMessages)
+    .select()
+    .from(insertedMessages)
+    .orderBy(insertedMessages.sequence)
+    .prepare('insert_messages');
 });
 
 /**
- * Takes the chat's next sequence and revision. The chat's row stays locked until the commit, so
- * revisions become visible in order. A duplicate `id` fails the statement and uses up neither.
+ * Gives `newMessages` the chat's next sequences and revisions, in order. The chat's row stays locked
+ * until the commit, so revisions become visible in order. A duplicate `id` fails the statement and
+ * uses up neither.
  */
-export async function insertMessage(db: Database, message: NewMessage): Promise<Message> {
-  const { payload = null, media = null, state = 'sent', isPinned = false } = message;
-  const countIncrement = message.kind !== 'system' && state === 'sent' ? 1 : 0;
-  const values = { ...message, payload, media, state, isPinned, countIncrement };
-  const rows = await getInsertQuery(db).execute(values);
-  return getFirstRow(rows) as Message;
+export async function insertMessages(
+  db: Database,
+  chatId: string,
+  newMessages: NewMessage[],
+): Promise<Message[]> {
+  const rows = newMessages.map((message, index) => ({
+    ordinal: index + 1,
+    ...message,
+    state: message.state ?? 'sent',
+    isPinned: message.isPinned ?? false,
+  }));
+  const values = { chatId, messageCount: rows.length, rowsJson: JSON.stringify(rows) };
+  return (await getInsertQuery(db).execute(values)) as Message[];
+}
+
+export async function insertMessage(
+  db: Database,
+  { chatId, ...message }: NewMessage & { chatId: string },
+): Promise<Message> {
+  return getFirstRow(await insertMessages(db, chatId, [message]));
 }
 
 /** Serialises the changes to a chat's messages until the end of the transaction. */

@@ -11,7 +11,7 @@ import { findMessage, lockChat, updateMessage, type MessageChanges } from './mes
 import type { Message } from './schemas.ts';
 import { messageUpdateSocketEvent } from './socket-events.ts';
 
-type ChatReference = Pick<ChatRow, 'id' | 'eventId'>;
+export type ChatReference = Pick<ChatRow, 'id' | 'eventId'>;
 
 async function lockMessage(
   context: ServerContext,
@@ -51,9 +51,10 @@ export async function incrementReplyCount(
   context: ServerContext,
   chat: ChatReference,
   messageId: string,
+  increment: number,
 ): Promise<void> {
   const message = await lockMessage(context, chat.id, messageId);
-  const replyCount = message.replyCount + 1;
+  const replyCount = message.replyCount + increment;
   const revisedMessage = await updateMessage(context.db, message, { replyCount });
   emitToEvent(context, chat.eventId, messageUpdateSocketEvent, revisedMessage);
 }

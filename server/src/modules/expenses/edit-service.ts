@@ -15,7 +15,7 @@ import { reassignClaimedGuests } from './merge/reassign-claimed-guests.ts';
 import { postLedgerEntries } from './post-ledger-entries.ts';
 import { getStatusesByUserId, lockLedger, updateExpenseRow } from './repository.ts';
 import type { ExpenseUpdate } from './schemas.ts';
-import { findExpenseError } from './validate-expense.ts';
+import { validateExpense } from './validate-expense.ts';
 
 type EditableExpense = Membership & { expense: ExpenseRow };
 
@@ -78,8 +78,7 @@ export function updateExpense(
       requestedUpdate,
       statusesByUserId,
     );
-    const error = findExpenseError(update, statusesByUserId);
-    if (error) throw error;
+    validateExpense(update, statusesByUserId);
 
     const changes = { ...EXPENSE_DEFAULTS, ...update };
     if (isDeepStrictEqual({ ...expense, ...changes }, expense)) return expense;

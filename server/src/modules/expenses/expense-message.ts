@@ -5,13 +5,19 @@ import { postSystemMessage, type SystemPayload } from '../chats/index.ts';
 
 export type ExpenseMessageType = Extract<SystemPayload, { expenseId: string }>['type'];
 
+export function buildExpensePayload(
+  type: ExpenseMessageType,
+  { id, title, amountMinor, currency }: NewExpenseRow,
+): SystemPayload {
+  return { type, expenseId: id, title, amountMinor, currency };
+}
+
 export async function postExpenseMessage(
   context: ServerContext,
   event: EventRow,
   senderId: string,
   type: ExpenseMessageType,
-  { id, title, amountMinor, currency }: NewExpenseRow,
+  expense: NewExpenseRow,
 ): Promise<void> {
-  const payload = { type, expenseId: id, title, amountMinor, currency };
-  await postSystemMessage(context, event, senderId, payload);
+  await postSystemMessage(context, event, senderId, buildExpensePayload(type, expense));
 }

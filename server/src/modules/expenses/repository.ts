@@ -11,8 +11,6 @@ import {
 import { expenses, type ExpenseRow, type NewExpenseRow } from '../../db/tables/expenses.ts';
 import type { ExpenseQuery, ExpenseSortKey } from './schemas.ts';
 
-type NewExpense = Omit<ExpenseRow, 'sequence' | 'createdAt' | 'deletedAt'>;
-
 const getLockQuery = definePreparedQuery((db) =>
   db
     .select()
@@ -43,40 +41,6 @@ export async function getStatusesByUserId(
 ): Promise<Map<string, ParticipantRow['status']>> {
   const rows = await getParticipantsQuery(db).execute({ eventId });
   return new Map(rows.map((row) => [row.userId, row.status]));
-}
-
-const getInsertQuery = definePreparedQuery((db) =>
-  db
-    .insert(expenses)
-    .values({
-      id: sql.placeholder('id'),
-      eventId: sql.placeholder('eventId'),
-      authorId: sql.placeholder('authorId'),
-      payerId: sql.placeholder('payerId'),
-      title: sql.placeholder('title'),
-      category: sql.placeholder('category'),
-      amountMinor: sql.placeholder('amountMinor'),
-      currency: sql.placeholder('currency'),
-      splitMode: sql.placeholder('splitMode'),
-      splits: sql.placeholder('splits'),
-      date: sql.placeholder('date'),
-      originalAmountMinor: sql.placeholder('originalAmountMinor'),
-      originalCurrency: sql.placeholder('originalCurrency'),
-      receiptKey: sql.placeholder('receiptKey'),
-      recurrenceId: sql.placeholder('recurrenceId'),
-    })
-    .onConflictDoNothing()
-    .returning()
-    .prepare('insert_expense'),
-);
-
-/** Returns undefined if the id is already in use. */
-export async function insertExpense(
-  db: Database,
-  expense: NewExpense,
-): Promise<ExpenseRow | undefined> {
-  const [row] = await getInsertQuery(db).execute(expense);
-  return row;
 }
 
 /** Also finds a deleted expense. */

@@ -1,5 +1,6 @@
 import { defineRoute } from '../../http/define-route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
+import { createExpense } from './create-expense.ts';
 import { deleteExpense, restoreExpense, updateExpense } from './edit-service.ts';
 import {
   expenseInputSchema,
@@ -8,7 +9,7 @@ import {
   expenseSchema,
   expenseUpdateSchema,
 } from './schemas.ts';
-import { createExpense, getExpense, listExpenses } from './service.ts';
+import { getExpense, listExpenses } from './service.ts';
 import { spendingSchema } from './spending/schemas.ts';
 import { getSpending } from './spending/service.ts';
 

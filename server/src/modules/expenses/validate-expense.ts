@@ -1,16 +1,16 @@
 import { ValidationError } from '../../http/errors.ts';
 import type { ExpenseUpdate } from './schemas.ts';
 
-/** Returns an error unless the splits sum to the amount and everyone named is in `participantIds`. */
-export function findExpenseError(
+/** Throws 422 unless the splits sum to the amount and everyone named is in `participantIds`. */
+export function validateExpense(
   expense: ExpenseUpdate,
   participantIds: Pick<Set<string>, 'has'>,
-): ValidationError | undefined {
+): void {
   const { payerId, amountMinor, splits } = expense;
 
   const sumMinor = splits.reduce((sum, split) => sum + split.amountMinor, 0);
   if (sumMinor !== amountMinor) {
-    return new ValidationError(
+    throw new ValidationError(
       'splits_sum_mismatch',
       `splits sum to ${sumMinor}, expected amountMinor ${amountMinor}`,
       { sumMinor, amountMinor },
@@ -18,7 +18,7 @@ export function findExpenseError(
   }
 
   if (Boolean(expense.originalAmountMinor) !== Boolean(expense.originalCurrency)) {
-    return new ValidationError(
+    throw new ValidationError(
       'invalid_input',
       'originalAmountMinor and originalCurrency must be set together',
     );
@@ -26,19 +26,18 @@ export function findExpenseError(
 
   const userIds = splits.map((split) => split.userId);
   if (new Set(userIds).size !== userIds.length) {
-    return new ValidationError('split_user_duplicate', 'splits contain a userId more than once');
+    throw new ValidationError('split_user_duplicate', 'splits contain a userId more than once');
   }
 
   if (!participantIds.has(payerId)) {
-    return new ValidationError('payer_not_participant', `payerId ${payerId} is not a participant`);
+    throw new ValidationError('payer_not_participant', `payerId ${payerId} is not a participant`);
   }
 
   const unknownUserId = userIds.find((userId) => !participantIds.has(userId));
   if (unknownUserId) {
-    return new ValidationError(
+    throw new ValidationError(
       'split_user_not_participant',
       `userId ${unknownUserId} in splits is not a participant`,
     );
   }
-  return undefined;
 }

@@ -3,7 +3,7 @@ import { deliverPushJob } from './jobs.ts';
 import { notificationRoutes } from './routes.ts';
 
 export { saveChatMute } from './mutes.ts';
-export { createPushService } from './service.ts';
+export { createPushService, type Push } from './service.ts';
 
 export const notificationsModule: ServerModule = {
   routes: notificationRoutes,

@@ -6,6 +6,8 @@ import { startTestServer, waitForJobs } from '../../../test/support/test-server.
 import { createTestUser } from '../../../test/support/test-user.ts';
 import { blocks } from '../../db/tables/users.ts';
 import { runTransaction } from '../../db/transaction.ts';
+import { enqueueJob } from '../../jobs/define-job.ts';
+import { deliverPushJob } from './jobs.ts';
 import { createPushService } from './service.ts';
 
 const MESSAGE_DATA = { type: 'message', path: '/chats/1' };
@@ -116,6 +118,34 @@ describe('send', () => {
     await expect
       .poll(() => server.pushGateway.listPushes(user.id), { timeout: 20_000 })
       .toHaveLength(1);
+  });
+
+  it('retries only the push of a batch that failed', async () => {
+    deliverPush.mockRejectedValueOnce(new Error('connection refused'));
+    const push = { userIds: [user.id], title: 'Mira', data: MESSAGE_DATA };
+    const listBodies = () => server.pushGateway.listPushes(user.id).map(({ body }) => body);
+
+    await pushService.sendBatch([
+      { ...push, body: 'First' },
+      { ...push, body: 'Second' },
+    ]);
+    await vi.waitUntil(() => listBodies().length > 1, { timeout: 20_000 });
+    await waitForJobs(server);
+
+    expect(listBodies().toSorted()).toEqual(['First', 'Second']);
+  });
+
+  it('delivers a stored job that is not a batch', async () => {
+    const push = { title: 'Mira', body: 'Hello', data: MESSAGE_DATA };
+
+    await enqueueJob(server.context, deliverPushJob, {
+      ...push,
+      userIds: [user.id],
+      queuedAtMs: Date.now(),
+    });
+    await waitForJobs(server);
+
+    expect(server.pushGateway.listPushes(user.id)).toEqual([push]);
   });
 
   it('delivers only an SOS from a blocked sender', async () => {

@@ -5,8 +5,8 @@ import { cancelUpload } from '../../media/index.ts';
 import { requireChatAccess } from '../chat-access.ts';
 import { findChatAccess } from '../chat-repository.ts';
 import { findMessage } from '../message-repository.ts';
-import { appendMessage } from '../post-message.ts';
 import { reviseMessage } from '../revise-message.ts';
+import { appendMessages } from '../write-message.ts';
 import { findAlbumItems } from './repository.ts';
 import { albumCursorSchema, type AlbumItem } from './schemas.ts';
 
@@ -21,12 +21,7 @@ async function markMessageCancelled(context: ServerContext, upload: MediaRow): P
   if (!access) return;
 
   if (!message) {
-    await appendMessage(context, access.chat.eventId, {
-      ...CANCELLED_CONTENT,
-      id,
-      chatId,
-      senderId,
-    });
+    await appendMessages(context, access.chat, [{ ...CANCELLED_CONTENT, id, senderId }]);
   } else if (upload.status === 'attached') {
     await reviseMessage(context, access.chat, id, () => CANCELLED_CONTENT);
   }
