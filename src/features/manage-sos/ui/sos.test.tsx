@@ -28,6 +28,10 @@ async function raiseOfflineSos(arrange) {
   return trip;
 }
 
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
 it('acceptance 11: an offline SOS is queued, sent on reconnect and pushed to the others', async () => {
   const { jonas, priya, setOnline } = await raiseOfflineSos();
   expect(await listOpenSos(jonas)).toEqual([]);
@@ -54,6 +58,17 @@ it('is sent by the background task, which runs until then although sharing is of
   expect(await listOpenSos(jonas)).toHaveLength(1);
   expect((await jonas.api.get(`/events/${event.id}/locations`)).members).toEqual([]);
   expect(device.location.request).toBeNull();
+});
+
+it('is sent from the background when the connection returns without a network event', async () => {
+  const { jonas, device } = await raiseOfflineSos();
+  await waitFor(() => expect(device.location.request).toMatchObject({ activity: 'sos' }));
+  AppState.currentState = 'background';
+  device.network.isOnline = true;
+
+  await device.location.emitPosition();
+
+  expect(await listOpenSos(jonas)).toHaveLength(1);
 });
 
 it('offers a call and a text with the coordinates while it is not sent', async () => {
