@@ -9,7 +9,7 @@ import { getSession } from '@/shared/session';
 function ignoreFailure(): void {}
 
 /** Gives the server this device's token, if notifications are allowed. */
-export async function registerDevice(): Promise<void> {
+export async function syncPushToken(): Promise<void> {
   const { notifications } = getDevice();
   if ((await notifications.getPermission()) !== 'granted') return;
   await notifications
@@ -28,8 +28,8 @@ function revokeTokenIfSignedOut(): void {
 
 export function startPushRegistration(): Unsubscribe {
   return combineSubscriptions(
-    subscribeToSocket('connect', () => void registerDevice()),
-    focusManager.subscribe((isFocused) => isFocused && void registerDevice()),
+    subscribeToSocket('connect', () => void syncPushToken()),
+    focusManager.subscribe((isFocused) => isFocused && void syncPushToken()),
     getDevice().notifications.subscribeToTokens(
       (token) => void registerPushToken(token).catch(ignoreFailure),
     ),

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { queryClient, TRANSIENT_QUERY_OPTIONS } from '@/shared/api';
 import { getDevice, type NotificationPermission } from '@/shared/device';
 
-import { registerDevice } from './push-registration';
+import { syncPushToken } from './push-registration';
 
 const QUERY_KEY = ['notification-permission'];
 
@@ -20,5 +20,5 @@ export function useNotificationPermission(): NotificationPermission | undefined 
 
 export async function requestNotificationPermission(): Promise<void> {
   queryClient.setQueryData(QUERY_KEY, await getDevice().notifications.requestPermission());
-  await registerDevice();
+  await syncPushToken();
 }

@@ -1,5 +1,6 @@
 import { createFakeDevice, createTestEvent, pressButton, renderApp } from '@test/support';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildEventInput } from '@test/support/event-input';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 
 import { removeSession } from '@/shared/session';
@@ -47,6 +48,22 @@ it("opens a tapped chat, and then hides that chat's notifications only", async (
   await screen.findByLabelText(ATTACH_BUTTON_LABEL);
   const [shouldShow] = device.notifications.setForegroundFilter.mock.lastCall;
   expect([shouldShow(chatPath), shouldShow('/chats/other')]).toEqual([false, true]);
+});
+
+it("keeps an unfinished poll while a tapped notification's chat is open", async () => {
+  const otherEvent = await user.api.post('/events', buildEventInput({ title: 'Flat 4' }));
+  await renderApp({ user, path: chatPath, device });
+  await pressButton(ATTACH_BUTTON_LABEL);
+  await pressButton('Poll');
+  fireEvent.changeText(await screen.findByLabelText('Question'), 'Which hut?');
+
+  act(() => device.notifications.tapNotification(`/chats/${otherEvent.chatId}`));
+  await screen.findByText('Flat 4');
+  await pressButton('Back');
+  await pressButton(ATTACH_BUTTON_LABEL);
+  await pressButton('Poll');
+
+  expect(await screen.findByLabelText('Question')).toHaveDisplayValue('Which hut?');
 });
 
 it('revokes the token when the session ends', async () => {
