@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import {
   connectSocket,
-  queryClient,
+  invalidateAllQueries,
   reconnectSocket,
   subscribeToSocket,
   suspendSocket,
@@ -15,7 +15,7 @@ import { appModules } from '../modules';
 /** Sends what is queued, and refetches what may have changed while no socket events arrived. */
 function synchronizeWithServer(): void {
   void outbox.flush();
-  void queryClient.invalidateQueries();
+  void invalidateAllQueries();
 }
 
 /** Keeps the cache current while the user is signed in. */

@@ -63,6 +63,10 @@ export async function invalidateQueries(...queryKeys: QueryKey[]): Promise<void>
   await Promise.all(queryKeys.map(invalidateKey));
 }
 
+export function invalidateAllQueries(): Promise<void> {
+  return invalidateKey([]);
+}
+
 /** As `invalidateQueries`, throttled per key, so that a burst of socket events causes one request. */
 export function scheduleInvalidation(...queryKeys: QueryKey[]): void {
   for (const queryKey of queryKeys) {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import {
   hasErrorCode,
-  queryClient,
+  invalidateAllQueries,
   TRANSIENT_QUERY_OPTIONS,
   useAcceptClaim,
   usePreviewClaim,
@@ -41,7 +41,7 @@ export function ClaimGuestPage({ route, navigation }: PageProps<'ClaimGuest'>): 
   const { mutate, isPending, error } = useAcceptClaim({
     mutation: {
       onSuccess({ eventId, status }) {
-        void queryClient.invalidateQueries();
+        void invalidateAllQueries();
         navigation.replace(status === 'active' ? 'Expenses' : 'SettleUp', { eventId });
       },
     },
