@@ -4,4 +4,3 @@ export { describeFee, getFee, isFeeOutstanding } from './lib/fee';
 export { formatParticipantName, getRoleLabel } from './lib/participant-text';
 export { FeeBadge } from './ui/FeeBadge';
 export { FeeRow } from './ui/FeeRow';
-export { ParticipantAvatar } from './ui/ParticipantAvatar';

@@ -6,4 +6,4 @@ export { getMediaSource } from './media-source';
 export { importImage, pickAssets, pickImage, type LocalImage } from './pick-image';
 export { sendLocalFile } from './send-local-file';
 export { useTransferredBytes } from './transfer-progress';
-export { uploadFile, uploadImage } from './upload';
+export { uploadFile } from './upload';

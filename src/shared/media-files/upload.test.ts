@@ -8,7 +8,7 @@ import { getFailureOutcome } from '../outbox/retry-policy';
 import { saveSession } from '../session';
 import { deleteLocalFile } from './local-files';
 import { importImage, pickImage } from './pick-image';
-import { uploadImage } from './upload';
+import { uploadFile } from './upload';
 
 let user;
 let device;
@@ -30,20 +30,20 @@ beforeEach(async () => {
 
 /** Uploads `file`, and resolves to the changes that its failure makes to an outbox entry. */
 function getOutboxChanges(file) {
-  return uploadImage(file, identity).catch((error) => getFailureOutcome(error, 0, false).changes);
+  return uploadFile(file, identity).catch((error) => getFailureOutcome(error, 0, false).changes);
 }
 
 it('stores the image on the server', async () => {
-  const media = await uploadImage(image, identity);
+  const media = await uploadFile(image, identity);
 
   const content = await user.api.get(`/media/${identity.id}`, { responseType: 'arraybuffer' });
   expect(content.byteLength).toBe(media.bytes);
 });
 
 it('does not send stored content again', async () => {
-  const media = await uploadImage(image, identity);
+  const media = await uploadFile(image, identity);
 
-  const replayedMedia = await uploadImage(image, identity);
+  const replayedMedia = await uploadFile(image, identity);
 
   expect(replayedMedia).toEqual(media);
   expect(device.localFiles.uploadFile).toHaveBeenCalledTimes(1);

@@ -1,10 +1,7 @@
 import { createUpload, type MediaRef, type UploadInput } from '../api';
 import type { LocalFile } from './local-files';
-import type { LocalImage } from './pick-image';
 import { sendLocalFile } from './send-local-file';
 import { trackTransfer } from './transfer-progress';
-
-type UploadIdentity = Pick<UploadInput, 'id' | 'purpose' | 'eventId'>;
 
 /**
  * Uploads `file` under the key `input.id`, and reports to `useTransferredBytes`. A repeated call
@@ -27,12 +24,4 @@ export async function uploadFile(
       continuesInBackground: input.purpose === 'message',
     }),
   );
-}
-
-export function uploadImage(
-  image: LocalImage,
-  identity: UploadIdentity,
-  signal?: AbortSignal,
-): Promise<MediaRef> {
-  return uploadFile(image, identity, signal);
 }

@@ -5,7 +5,7 @@ import {
   updateExpense,
   type ExpenseInput,
 } from '@/shared/api';
-import { uploadImage, type LocalImage } from '@/shared/media-files';
+import { uploadFile, type LocalImage } from '@/shared/media-files';
 import type { OutboxOperation } from '@/shared/outbox';
 
 import { cacheExpense, invalidateLedger, removeCachedExpense } from './expense-queries';
@@ -42,7 +42,7 @@ export const changeExpenseOperation: OutboxOperation<ExpenseChange> = {
   async send(change, signal) {
     const { eventId, expense, receiptImage } = change;
     if (receiptImage && expense.receiptKey) {
-      await uploadImage(
+      await uploadFile(
         receiptImage,
         { id: expense.receiptKey, purpose: 'receipt', eventId },
         signal,

@@ -8,7 +8,7 @@ import {
   updateMe,
   type ProfileInput,
 } from '@/shared/api';
-import { uploadImage, type LocalImage } from '@/shared/media-files';
+import { uploadFile, type LocalImage } from '@/shared/media-files';
 
 export type PhotoChange =
   { kind: 'none' } | { kind: 'remove' } | { kind: 'replace'; image: LocalImage };
@@ -16,7 +16,7 @@ export type PhotoChange =
 async function applyPhotoChange(change: PhotoChange): Promise<void> {
   if (change.kind === 'remove') await removeAvatar();
   if (change.kind === 'replace') {
-    const { key } = await uploadImage(change.image, { id: randomUUID(), purpose: 'avatar' });
+    const { key } = await uploadFile(change.image, { id: randomUUID(), purpose: 'avatar' });
     await setAvatar({ mediaKey: key });
   }
 }

@@ -7,7 +7,7 @@ import {
   queryClient,
   submitVerification,
 } from '@/shared/api';
-import { deleteLocalFile, uploadImage, type LocalImage } from '@/shared/media-files';
+import { deleteLocalFile, uploadFile, type LocalImage } from '@/shared/media-files';
 
 interface VerificationDetails {
   legalName: string;
@@ -20,7 +20,7 @@ export async function sendVerificationRequest(
   id: string,
   { document, ...fields }: VerificationDetails,
 ): Promise<void> {
-  const { key } = await uploadImage(document, { id: randomUUID(), purpose: 'idDocument' });
+  const { key } = await uploadFile(document, { id: randomUUID(), purpose: 'idDocument' });
   const verification = await submitVerification({ ...fields, id, documentKey: key });
   queryClient.setQueryData(getGetVerificationQueryKey(), verification);
   await Promise.all([deleteLocalFile(document), invalidateQueries(getGetMeQueryKey())]);

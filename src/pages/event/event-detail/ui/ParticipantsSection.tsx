@@ -7,11 +7,10 @@ import {
   formatParticipantName,
   getRoleLabel,
   listActiveParticipants,
-  ParticipantAvatar,
   useParticipants,
 } from '@/entities/participant';
 import type { Event } from '@/shared/api';
-import { ListRow, ListSkeleton, QueryState, SectionHeader } from '@/shared/ui';
+import { Avatar, ListRow, ListSkeleton, QueryState, SectionHeader } from '@/shared/ui';
 
 const MAX_ROW_COUNT = 6;
 
@@ -44,7 +43,7 @@ export function ParticipantsSection({ event }: { event: Event }): ReactNode {
                   key={participant.userId}
                   title={formatParticipantName(participant)}
                   subtitle={getRoleLabel(participant.role)}
-                  leading={<ParticipantAvatar participant={participant} />}
+                  leading={<Avatar {...participant} />}
                 />
               ))}
           </View>

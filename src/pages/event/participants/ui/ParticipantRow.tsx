@@ -9,10 +9,9 @@ import {
   getFee,
   getRoleLabel,
   isFeeOutstanding,
-  ParticipantAvatar,
 } from '@/entities/participant';
 import type { Event, Participant } from '@/shared/api';
-import { ListRow, useIsLargeText } from '@/shared/ui';
+import { Avatar, ListRow, useIsLargeText } from '@/shared/ui';
 
 import { listAvailableActions } from '../model/available-actions';
 import { MarkPaidButton } from './MarkPaidButton';
@@ -41,7 +40,7 @@ export function ParticipantRow({ event, participant, onOpenMenu }: ParticipantRo
       <ListRow
         title={formatParticipantName(participant)}
         subtitle={fee ? `${label} · ${describeFee(fee)}` : label}
-        leading={<ParticipantAvatar participant={participant} />}
+        leading={<Avatar {...participant} />}
         detail={fee && !canMarkPaid && <FeeBadge fee={fee} />}
         hasChevron={hasActions && !hasWideDetail}
         onPress={hasActions ? onOpenMenu : undefined}
