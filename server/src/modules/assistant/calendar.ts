@@ -4,6 +4,7 @@ import { DATE_FORMAT, dayjs } from '../../dates.ts';
 
 export const MINUTES_PER_DAY = 24 * 60;
 // Weekdays are numbered from Sunday, as in `Date`.
+export const SUNDAY = 0;
 export const MONDAY = 1;
 export const THURSDAY = 4;
 export const FRIDAY = 5;

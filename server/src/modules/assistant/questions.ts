@@ -87,5 +87,10 @@ export function listScheduleQuestions(
     const options = [14, 21, MAX_DAY_COUNT].map((dayCount) => ({ answers: { dayCount } }));
     questions.push({ field: 'dayCount', reason: 'tooManyDays', options });
   }
+  if (schedule.conflictingDayCounts) {
+    const dayCounts = schedule.conflictingDayCounts.map((count) => Math.min(count, MAX_DAY_COUNT));
+    const options = [...new Set(dayCounts)].map((dayCount) => ({ answers: { dayCount } }));
+    questions.push({ field: 'dayCount', reason: 'ambiguous', options });
+  }
   return questions;
 }

@@ -12,6 +12,8 @@ export interface Schedule {
   dates: Dayjs[];
   /** Undefined if the planner is to propose it. It can exceed MAX_DAY_COUNT. */
   dayCount?: number;
+  /** The lengths of a date range and of a stated duration that disagree. */
+  conflictingDayCounts?: number[];
 }
 
 /** Lists one date more than a plan can have, so that a schedule that is too long is detected. */
@@ -57,8 +59,13 @@ export function buildSchedule(parsed: ParsedRequest, answers: Answers): Schedule
 
   const dates = start ? listDates(start, parsed.recurrence) : [];
   const rangeDayCount = end && Math.abs(end.diff(statedStart, 'day')) + 1;
+  // One day of difference is a way of counting, as in "Friday night to Sunday, 2 days".
+  const isOpen = !answers.dayCount && !parsed.recurrence;
+  if (isOpen && rangeDayCount && parsed.dayCount && Math.abs(rangeDayCount - parsed.dayCount) > 1)
+    return { dates, conflictingDayCounts: [rangeDayCount, parsed.dayCount] };
+
   const statedDayCount = parsed.recurrence
     ? countSessions(parsed, parsed.recurrence, dates)
-    : (parsed.dayCount ?? rangeDayCount ?? impliedDayCount);
+    : (rangeDayCount ?? parsed.dayCount ?? impliedDayCount);
   return { dates, dayCount: answers.dayCount ?? parsed.sessionCount ?? statedDayCount };
 }

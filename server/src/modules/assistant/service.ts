@@ -3,6 +3,7 @@ import { getNearestTown } from '../geo/index.ts';
 import { buildDraft } from './build-draft.ts';
 import { formatDate, formatTime, parseDate } from './calendar.ts';
 import { isJourney, parseRequest, type ParsedRequest } from './parsing/parse-request.ts';
+import { confirmType } from './places/confirm-type.ts';
 import { toPlace } from './places/place-options.ts';
 import { resolveOrigin } from './places/resolve-origin.ts';
 import { resolveTargets, type Targets } from './places/resolve-targets.ts';
@@ -32,6 +33,16 @@ const PLANNERS: Record<PlanType, Planner> = {
   other: (_, input) => planGathering(input),
 };
 
+/** The type decides how hours and weekdays are read, so a change of type repeats the parse. */
+async function readRequest(
+  context: ServerContext,
+  request: AssistantRequest,
+): Promise<ParsedRequest> {
+  const parsed = parseRequest(request);
+  const type = await confirmType(context, parsed, request.timezone);
+  return type === parsed.type ? parsed : parseRequest(request, type);
+}
+
 /** The destination is resolved after the origin, because closeness to it settles most names. */
 async function resolvePlaces(
   context: ServerContext,
@@ -39,15 +50,12 @@ async function resolvePlaces(
   request: AssistantRequest,
   parsed: ParsedRequest,
 ): Promise<{ origin?: PlanInput['origin']; targets: Targets | Question }> {
-  const { result, mention } = await resolveOrigin(context, userId, request, parsed);
+  const { result, otherMentions } = await resolveOrigin(context, userId, request, parsed);
   if (isQuestion(result)) return { targets: result };
 
   const { countryCode, timezone } = await getNearestTown(context, result);
   const origin = { ...toPlace(result), countryCode, timezone };
-  const mentions =
-    isJourney(parsed.type) && !parsed.trek
-      ? parsed.mentions.filter((other) => other !== mention)
-      : [];
+  const mentions = isJourney(parsed.type) && !parsed.trek ? otherMentions : [];
   return { origin, targets: await resolveTargets(context, request, mentions, origin) };
 }
 
@@ -77,7 +85,7 @@ export async function draftPlan(
   request: AssistantRequest,
 ): Promise<AssistantResponse> {
   const { answers = {} } = request;
-  const parsed = parseRequest(request);
+  const parsed = await readRequest(context, request);
   const schedule = buildSchedule(parsed, answers);
   const { origin, targets } = await resolvePlaces(context, userId, request, parsed);
   const understood = summarizeRequest(request, parsed, schedule, origin);

@@ -1,5 +1,13 @@
-import type { Scanner } from './scanner.ts';
-import { NUMBER, parseNumber, buildPattern, WEEKDAY } from './vocabulary.ts';
+import { MASK, type Scanner } from './scanner.ts';
+import {
+  buildGlobalPattern,
+  buildPattern,
+  DAY_OF_MONTH,
+  MONTH,
+  NUMBER,
+  parseNumber,
+  WEEKDAY,
+} from './vocabulary.ts';
 
 const UNIT_DAY_COUNTS: Record<string, number> = { d: 1, n: 1, w: 7, f: 14, m: 30 };
 const METRES_PER_MILE = 1609;
@@ -15,11 +23,17 @@ const IDIOM_DAY_COUNTS: [RegExp, number][] = [
   ],
 ];
 /** The amount is a distance from another date, as in "in 3 days" or "two weeks after Easter". */
-const OFFSET_PREFIX_PATTERN = buildPattern`\b(?:in|within|next|coming|last|past|every|(?:once|twice|times|km|miles)) $`;
-const OFFSET_SUFFIX_PATTERN = buildPattern`^(?:'s?)? (?:time|ago|later|after|before|from (?:now|today|tomm?orr?ow|tmrw?))\b`;
+const OFFSET_PREFIX_PATTERN = buildPattern`\b(?:in|within|next|coming|last|past|every|(?:once|twice|times|kms?|miles)) $`;
+const OFFSET_SUFFIX_PATTERN = buildPattern`^(?:'s?)? (?:time|ago|notice|later|after|before|from (?:now|today|tomm?orr?ow|tmrw?))\b`;
+/** "A night out" and the rate in "3 hours a day", whose hours are already consumed. */
+const NON_DURATION_PATTERN = buildGlobalPattern`\ba night(?= out\b)|(?<=\| )a day\b(?! (?:trip|hike|out))|\ball night\b`;
+const STAY_SUFFIX_PATTERN = buildPattern`^ (?:in|at) (?!total\b|${MONTH}\b)[a-z]`;
 const WEEKDAY_OFFSET_SUFFIX_PATTERN = buildPattern`^ (?:from|on) ${WEEKDAY}\b(?!,? \d)`;
 /** "Chicago to Denver in 5 days" gives the length of the trip. */
 const ROUTE_PREFIX_PATTERN = buildPattern`\bto (?!go|leave|start)[^|;,.]+ in $`;
+/** So does "in 5 days" if the start has a date of its own. */
+const FULL_DATE_PATTERN = buildPattern`\b(?:${DAY_OF_MONTH} ${MONTH}|${MONTH} ${DAY_OF_MONTH})\b`;
+const COUNTED_DAY_PART_PATTERN = buildPattern`(?<!${MONTH} |[\d/-]|\b(?:every|weekly|${WEEKDAY}s) .*)\b(${NUMBER}) (morning|afternoon|evening)s\b(?! (?:a|per) |.*\b(?:every|weekly|${WEEKDAY}s)\b)`;
 const DISTANCE_PATTERN = buildPattern`(?<!within |under |[\d.,])\b(\d{1,4}(?:[.,]\d)?)[ -]?(k|kms?|kilomet(?:re|er)s?|mi|miles?)\b(?! (?:a|per) day| away)`;
 
 function isDateOffset(text: string, match: RegExpExecArray): boolean {
@@ -29,14 +43,22 @@ function isDateOffset(text: string, match: RegExpExecArray): boolean {
   const suffix = text.slice(match.index + phrase.length);
   if (OFFSET_SUFFIX_PATTERN.test(suffix)) return true;
   if (/^w/i.test(unit) && WEEKDAY_OFFSET_SUFFIX_PATTERN.test(suffix)) return true;
-  return (
-    OFFSET_PREFIX_PATTERN.test(prefix) && !(/^d/i.test(unit) && ROUTE_PREFIX_PATTERN.test(prefix))
-  );
+  const isTripLength =
+    /^d/i.test(unit) &&
+    ![prefix, suffix].some((part) => AMOUNT_PATTERN.test(part)) &&
+    (ROUTE_PREFIX_PATTERN.test(prefix) || (/ in $/i.test(prefix) && FULL_DATE_PATTERN.test(text)));
+  return OFFSET_PREFIX_PATTERN.test(prefix) && !isTripLength;
+}
+
+/** Rewrites "3 afternoons" as a duration and a time of day. */
+export function separateCountedDayParts(scanner: Scanner): void {
+  scanner.rewrite(COUNTED_DAY_PART_PATTERN, (_, count, dayPart) => `${count} days ${dayPart}`);
 }
 
 /** Reads "4 days", "3 nights", "a week" or "2N/3D" as a number of days. */
 export function readDayCount(scanner: Scanner): number | undefined {
-  const { text } = scanner;
+  scanner.rewrite(/\b(?:a )?week and a half\b/i, () => '10 days');
+  const text = scanner.text.replace(NON_DURATION_PATTERN, (phrase) => MASK.repeat(phrase.length));
   const amounts = [...text.matchAll(new RegExp(AMOUNT_PATTERN, 'gi'))].filter(
     (match) => !isDateOffset(text, match),
   );
@@ -46,6 +68,16 @@ export function readDayCount(scanner: Scanner): number | undefined {
     const unitLetter = unit.charAt(0).toLowerCase();
     return count * UNIT_DAY_COUNTS[unitLetter]! + (unitLetter === 'n' ? 1 : 0);
   });
+  const isListOfStays =
+    amounts.length > 1 &&
+    amounts.every(({ 0: phrase, index }) =>
+      STAY_SUFFIX_PATTERN.test(text.slice(index + phrase.length)),
+    );
+  if (isListOfStays) {
+    // In "2 nights in Rome, 3 nights in Pisa", the last day of one stay is the first of the next.
+    const nightStayCount = amounts.filter(({ 3: unit = '' }) => /^n/i.test(unit)).length;
+    return dayCounts.reduce((sum, count) => sum + count) - Math.max(0, nightStayCount - 1);
+  }
   // The others are parts of the whole, as in "5 days with 2 nights in Rome".
   if (dayCounts.length > 0) return Math.max(...dayCounts) || undefined;
   return IDIOM_DAY_COUNTS.find(([expression]) => scanner.consume(expression))?.[1];

@@ -1,23 +1,29 @@
 import type { Trek } from '../../geo/index.ts';
-import { parseDate, SATURDAY } from '../calendar.ts';
+import { parseDate } from '../calendar.ts';
 import type { AssistantRequest, PlanType } from '../schemas.ts';
 import { readDates, type DateReading } from './dates/read-dates.ts';
-import { readDayCount, readDistanceM } from './duration.ts';
+import { readDayCount, readDistanceM, separateCountedDayParts } from './duration.ts';
 import { readGroupSize } from './group-size.ts';
+import { applyImpliedLength } from './implied-length.ts';
+import { removeRemarks } from './informal/remarks.ts';
+import { removeRetractions } from './informal/retractions.ts';
+import { expandShorthand } from './informal/shorthand.ts';
+import { countNamedPeople } from './named-people.ts';
 import { readMeetupLabel, readPlaceMentions, type PlaceMention } from './place-mentions.ts';
-import { findStatedType, inferType, readIsRoundTrip } from './plan-type.ts';
+import { readIsRoundTrip, readType, type TypeReading } from './plan-type.ts';
 import { pluralizeWeekdays, readRecurrence, type Recurrence } from './recurrence.ts';
 import { createScanner } from './scanner.ts';
 import { readSubject } from './subject.ts';
-import { readTimes, skipReturnTime, type Times } from './times.ts';
+import { readTimes, type Times } from './times.ts';
 import { findNamedTrek } from './trek-name.ts';
 
-const EVENING_EVENT_PATTERN = /\b(dinner|party|drinks|concert|(game|games|movie|quiz) night)\b/i;
-const PRICE_PATTERN =
-  /(?:[$€£₹¥]|\brs\.?) ?\d+(?:[.,]\d+)*k?|\b\d+(?:[.,]\d+)* ?(?:[$€£₹]|(?:euros?|eur|dollars|usd|pounds|rupees|inr)\b)/i;
+const EVENING_EVENT_PATTERN =
+  /\b(dinner|party|drinks|pub|beers|concert|gig|quiz|karaoke|potluck|housewarming|[a-z]+ night)\b/i;
+const MORNING_EVENT_PATTERN = /\b(breakfast|parkrun|bird ?watching)\b/i;
+const WEEKLY_WORKDAY_PATTERN = /\b((mon|tues|wednes|thurs|fri)days\b|every (mon|tue|wed|thu|fri))/i;
+const MULTI_DAY_WALK_PATTERN = /\b(trek|backpack|tramp|huts?\b|camp|multi|expedition)/i;
 
-export interface ParsedRequest {
-  type: PlanType;
+export interface ParsedRequest extends TypeReading {
   subject: string;
   dates: DateReading;
   times: Times;
@@ -31,6 +37,8 @@ export interface ParsedRequest {
   isRoundTrip?: boolean;
   meetupLabel?: string;
   trek?: Trek;
+  /** The text says "hike" or "walk", and has no word that suggests a night on the trail. */
+  isDayWalk: boolean;
   mentions: PlaceMention[];
 }
 
@@ -38,68 +46,57 @@ export function isJourney(type: PlanType | undefined): boolean {
   return type === 'roadTrip' || type === 'trek';
 }
 
-/** "At 6" is in the morning for a journey, and "at 8" in the evening for a dinner. */
+/** "At 6" is in the morning for a journey, and "at 8" in the evening for a dinner or a weekly class. */
 function getEarliestHour(type: PlanType, text: string): number {
-  if (isJourney(type)) return 4;
-  return EVENING_EVENT_PATTERN.test(text) ? 11 : 8;
+  if (isJourney(type) || MORNING_EVENT_PATTERN.test(text)) return 4;
+  if (EVENING_EVENT_PATTERN.test(text)) return 11;
+  return WEEKLY_WORKDAY_PATTERN.test(text) ? 9 : 8;
 }
 
-/** A weekend has two days. A long one, or one of three days or more, starts on the Friday. */
-function applyWeekend(dates: DateReading, request: AssistantRequest, dayCount = 0): DateReading {
-  if (!/\bweekend\b/i.test(request.text)) return dates;
-  const isLong = /\blong weekend\b/i.test(request.text) || dayCount >= 3;
-  const { start } = dates;
-  const startsOnFriday =
-    isLong &&
-    dates.impliedDayCount === 2 &&
-    start?.day() === SATURDAY &&
-    start.isAfter(parseDate(request.referenceDate));
-  return {
-    ...dates,
-    start: startsOnFriday ? start.subtract(1, 'day') : start,
-    impliedDayCount: Math.max(isLong ? 3 : 2, dates.impliedDayCount ?? 0),
-  };
-}
-
-/** Reads everything that needs no database. Each step consumes its phrases, so the order matters. */
-export function parseRequest(request: AssistantRequest): ParsedRequest {
+/**
+ * Reads everything that needs no database. Each step consumes its phrases, so the order matters.
+ * `confirmedType` replaces the type that the words suggest.
+ */
+export function parseRequest(request: AssistantRequest, confirmedType?: PlanType): ParsedRequest {
   const scanner = createScanner(pluralizeWeekdays(request.text));
-  const { text } = scanner;
-  const namedTrek = findNamedTrek(text);
-  const knownType = findStatedType(text) ?? (namedTrek?.isTrail ? 'trek' : request.typeHint);
-  function resolveType(): PlanType {
-    const inferredType = inferType(scanner.text);
-    return knownType ?? (namedTrek && inferredType !== 'roadTrip' ? 'trek' : inferredType);
-  }
+  expandShorthand(scanner);
+  separateCountedDayParts(scanner);
+  const namedPeopleCount = countNamedPeople(scanner.text);
+  removeRemarks(scanner);
+  removeRetractions(scanner);
 
-  scanner.consume(PRICE_PATTERN);
-  const { groupSize, capacity } = readGroupSize(scanner);
+  const { text } = scanner;
+  const today = parseDate(request.referenceDate);
+  const namedTrek = findNamedTrek(text);
+  const typeReading = readType(text, request.typeHint, namedTrek);
+  const type = confirmedType ?? typeReading.type;
+  const { groupSize = namedPeopleCount, capacity } = readGroupSize(scanner);
   const distanceM = readDistanceM(scanner);
-  const likelyType = resolveType();
-  if (isJourney(likelyType)) skipReturnTime(scanner);
-  const times = readTimes(scanner, getEarliestHour(likelyType, text));
-  const sessions = isJourney(knownType) ? {} : readRecurrence(scanner);
+  const times = readTimes(scanner, getEarliestHour(type, text), isJourney(type));
+  const { recurrence, sessionCount } = isJourney(type) ? {} : readRecurrence(scanner);
   const dayCount = readDayCount(scanner);
   const dates = readDates(scanner, {
-    today: parseDate(request.referenceDate),
+    today,
     locale: request.locale,
+    isRecurring: recurrence !== undefined,
   });
-  // Without the dates, "from March" no longer looks like an origin.
-  const type = resolveType();
 
   return {
+    ...typeReading,
     type,
     times,
-    ...sessions,
+    recurrence,
+    sessionCount,
     dayCount,
     distanceM,
-    dates: applyWeekend(dates, request, dayCount),
+    dates: applyImpliedLength(dates, text, { today, dayCount, isJourney: isJourney(type) }),
     groupSize,
     capacity,
     trek: type === 'trek' ? namedTrek?.trek : undefined,
+    isDayWalk: !MULTI_DAY_WALK_PATTERN.test(text),
     isRoundTrip: readIsRoundTrip(scanner),
     meetupLabel: readMeetupLabel(scanner),
     subject: readSubject(scanner, type),
-    mentions: readPlaceMentions(scanner),
+    mentions: readPlaceMentions(scanner, type === 'trek'),
   };
 }

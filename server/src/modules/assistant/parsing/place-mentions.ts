@@ -1,10 +1,14 @@
 import type { Landscape } from '../../geo/index.ts';
 import { JOURNEY_WORD, ROAD_TRIP_WORD, TREK_WORD, WORKSHOP_WORD } from './plan-type.ts';
 import { MASK, type Scanner } from './scanner.ts';
-import { buildPattern } from './vocabulary.ts';
+import { buildGlobalPattern, buildPattern } from './vocabulary.ts';
 
-/** `location` follows "in" or "around". `bare` has no preposition, as in "Tuscany road trip". */
-type MentionRole = 'origin' | 'destination' | 'via' | 'location' | 'venue' | 'bare';
+/**
+ * `location` follows "in" or "around". `bare` has no preposition, as in "Tuscany road trip". `next`
+ * follows "then" and `stop` precedes "on the way": both are often activities and not places.
+ */
+type MentionRole =
+  'origin' | 'destination' | 'via' | 'next' | 'stop' | 'location' | 'venue' | 'bare';
 
 export interface PlaceMention {
   role: MentionRole;
@@ -14,7 +18,7 @@ export interface PlaceMention {
 const ROLE_WORDS: [MentionRole, string][] = [
   [
     'origin',
-    "from|ex|out of|(?:start(?:s|ing)?|begin(?:s|ning)?|based|live|we're|we are|i'm|i am) (?:in|at)|leav(?:e|ing)(?! for)|departing",
+    "from|ex|out of|(?:start(?:s|ing)?|begin(?:s|ning)?|based|live|land(?:ing)?|we're|we are|i'?m|i am) (?:in|at)|leav(?:e|ing)(?! for| drinks| party| do\\b)|depart(?:s|ing|ure)?|fly(?:ing)? into|pickup|starting",
   ],
   [
     'destination',
@@ -24,6 +28,8 @@ const ROLE_WORDS: [MentionRole, string][] = [
     'via',
     'via|thr(?:ough|u)|(?:stop(?:s|ping|over)?|overnight)(?: off| over)? (?:in|at|by)|passing',
   ],
+  ['next', 'then'],
+  ['stop', 'stop|halt'],
   [
     'location',
     'in|around|near|close to|outside|across|along|up|down|explor(?:e|ing)|visit(?:ing)?|see(?:ing)?|covering|(?<=tour )of',
@@ -35,20 +41,28 @@ const ROLE_PATTERNS = ROLE_WORDS.map(
 );
 
 /** Words that end a place's name. */
-const STOP_WORD = `${TREK_WORD}|${ROAD_TRIP_WORD}|${JOURNEY_WORD}|${WORKSHOP_WORD}|circuit|with|for|on|over|by|then|but|because|so|where|when|hey|hello|(?:can|could|would) (?:you|we)|help (?:me|us)|please|maybe|sometime|starting|start|returning|back|coming|we|we'd|we'll|i|i'd|i'll|let's|lets|plan|planning|organi[sz]e|want|wanna|gonna|go|going|head|heading|(?:long )?weekend|holiday|vacation|camping|between|until|during|every|this|next|only`;
+const STOP_WORD = `${TREK_WORD}|${ROAD_TRIP_WORD}|${JOURNEY_WORD}|${WORKSHOP_WORD}|circuit|with|for|on|over|by|then|but|because|so|where|when|hey|hello|(?:can|could|would) (?:you|we)|help (?:me|us)|please|maybe|sometime|start|returning|back|coming|we|we'd|we'll|i|i'd|i'll|let's|lets|plan|planning|organi[sz]e|want|wanna|gonna|go|going|head|heading|(?:long )?weekend|holiday|vacation|camping|between|until|during|every|this|next|only|thinking(?: of| about)?|how about|what about|reach(?:ing)?|instead|till?|we're`;
 /** A hyphen joins the words of a name, as in "Stow-on-the-Wold". */
 const SEPARATOR_PATTERN = buildPattern`((?<![-'])\b(?:${ROLE_WORDS.map(([, words]) => words).join('|')}|${STOP_WORD})\b(?![-'])|[|;:!?()"]+|(?<!\b(?:st|ste|mt|ft|[a-z]))\.| - )`;
 const INFINITIVE_PATTERN = new RegExp(
   buildPattern`\b(?:want|wants|like|love|need|plan|planning|hoping|looking|have|trying) to\b`,
   'gi',
 );
+/** In "to split the bills", "to" starts a purpose, and Split is not the destination. */
+const PURPOSE_PATTERN = buildGlobalPattern`\b(?:to|and) (?:be|do|get|have|make|take|sort|discuss|decide|celebrate|watch|eat|catch|beat|talk|help|play|buy|bring|grab|pay|chill|relax|say|try|come|join|stay|check|pick|drop|meet|welcome|mark|unwind|recharge|escape|enjoy|swim|surf|ski|shop|camp|find|look|spend|attend|save|keep|show|surprise|return|sleep|rest|drink|(?:split|settle)(?= (?:the|up|bills?|costs?|rent)\b))\b|\bsplit(?:ting)? (?:the |\|+ )?(?:bills?|costs?|rent|fuel|petrol|gas|\d+ ways|equally|evenly)\b`;
+/** The "in" of "we are students in Heidelberg". */
+const HOME_TOWN_PATTERN = buildPattern`(?<=\b(?:we're|we are|i'?m|i am)(?: (?!\w+ing\b|(?:to|at|for|off|based)\b)[\w|]+){0,2} (?:\|+|students?|friends|all|both) )in\b`;
 const EDGE_PATTERN = new RegExp(
-  buildPattern`^(?:[\s,&-]|(?:and|an?|do|doing)\b)+|(?:[\s,&-]|\b(?:and|an?|the|of|or))+$`,
+  buildPattern`^(?:[\s,&-]|(?:and|an?|do|doing)\b)+|(?:[\s,&-]|\b(?:and|an?|the|of|or|cbd|city cent(?:re|er)))+$`,
   'gi',
 );
-const HOME_PATTERN = buildPattern`^(?:(?:the|my|our) )?(?:city|town|home|hometown|home (?:town|city)|here|place|house|office)$`;
-const MEETUP_PATTERN = buildPattern`\b(?:meet(?:ing)?(?:[ -]?up)?(?: point)?|pick[ -]?up)[ |:]+(?:is )?(?:at|outside|in front of|in(?! the (?:morning|evening))) ([^|,;.!]+?)(?= (?:on|at|in|for|with|from|to|and|then)\b| ?[|,;.!]|$)`;
+/** What follows a preposition without naming a town. */
+const NON_NAME_PATTERN = buildPattern`^(?:(?:the|my|our) )?(?:city|town|home|hometown|home (?:town|city)|here|place|house|flat|office|work|ours|mine|yours|campus|college|uni|school|hostel|hotel|station|airport|early|late|earlier|later|asap|time|point|sharp|first thing|north|south|east|west|there|total|person|advance|case|cash|general)$`;
+/** Somebody's home, as in "my sister's" or "Tom's place". */
+const RESIDENCE_PATTERN = buildPattern`^(?:(?:my|our|his|her|their) [\w']+(?: place| house| flat)?|[\w']+s (?:place|house|flat)|(?:m[ou]m|dad|nan|gran|grandma|grandpa|parent|in-?law)'?s?|the (?:cabin|cottage|airbnb|villa|campsite|farm|wedding|game|match|festival))$`;
+const MEETUP_PATTERN = buildPattern`(?:\b(?<!(?:house|flat|team|club|planning|family|annual) )(?:meet(?:ing)?(?:[ -]?up)?(?: point)?|pick[ -]?up)[ |:]+(?:is )?(?:at|outside|in front of|in(?! the (?:morning|evening))) |\b(?:assembl[ey]|reporting|meeting point)[ |:]+(?:at |is )?(?!time\b| ))([^|,;.!]+?)(?= (?:on|at|in|for|with|from|to|and|then)\b| ?[|,;.!]|$)`;
 const TREK_PATTERN = buildPattern`^${TREK_WORD}$`;
+const ON_THE_WAY_PATTERN = buildPattern`^on (?:the|our) way\b`;
 const ALONG_PATTERN = buildPattern`^(?:along|up|down)$`;
 /** Words that describe a trek without naming it. */
 const TREK_ADJECTIVE_PATTERN = new RegExp(
@@ -94,24 +108,44 @@ function markTrekLocation(mentions: PlaceMention[], phrase: string): PlaceMentio
 }
 
 /** Splits what is left of the text into the phrases that can name places. */
-export function readPlaceMentions(scanner: Scanner): PlaceMention[] {
+export function readPlaceMentions(scanner: Scanner, isTrek: boolean): PlaceMention[] {
   // `split` puts each separator between the phrases around it.
-  const parts = scanner.text.replace(INFINITIVE_PATTERN, ';').split(SEPARATOR_PATTERN);
+  const parts = scanner.text
+    .replace(INFINITIVE_PATTERN, ';')
+    .replace(PURPOSE_PATTERN, ';')
+    .replace(HOME_TOWN_PATTERN, 'based in')
+    .split(SEPARATOR_PATTERN);
   const getRole = (separator = ''): MentionRole =>
     ROLE_PATTERNS.find(([, expression]) => expression.test(separator))?.[0] ?? 'bare';
   const getPhrase = (index: number): string => parts[index]?.replace(EDGE_PATTERN, '') ?? '';
 
   const mentions = parts.flatMap((_, index): PlaceMention[] => {
     const text = getPhrase(index);
-    if (index % 2 === 1 || !/\p{L}/u.test(text) || HOME_PATTERN.test(text)) return [];
+    if (index % 2 === 1 || !/\p{L}/u.test(text) || NON_NAME_PATTERN.test(text)) return [];
     const separator = parts[index - 1] ?? '';
-    // "In a camper" names no place.
-    if (/^in an? /i.test(separator + parts[index]) && !findLandscape(text)) return [];
+    // "In a camper" and "to a wedding" name no place.
+    if (/^(?:in|to) an? /i.test(separator + parts[index]) && !findLandscape(text)) return [];
     // "Munich - Venice" is a route.
     if (separator === ' - ' && getPhrase(index - 2) !== '') return [{ role: 'destination', text }];
     if (ALONG_PATTERN.test(separator) && findLandscape(text)) return [{ role: 'via', text }];
-    return [{ role: getRole(separator), text }];
+    const role = getRole(separator);
+    if (role !== 'venue' && RESIDENCE_PATTERN.test(text)) return [];
+    // In "from my place in Pune", the town takes the role of the residence.
+    const previousPhrase = getPhrase(index - 2);
+    const previousRole = getRole(parts[index - 3]);
+    const locatesResidence =
+      /^in$/i.test(separator) &&
+      (previousRole === 'origin' || previousRole === 'destination') &&
+      (RESIDENCE_PATTERN.test(previousPhrase) || NON_NAME_PATTERN.test(previousPhrase));
+    if (locatesResidence) return [{ role: previousRole, text }];
+    const isOnTheWay =
+      role !== 'origin' &&
+      role !== 'destination' &&
+      ON_THE_WAY_PATTERN.test(parts.slice(index + 1).join(''));
+    return [{ role: isOnTheWay ? 'stop' : role, text }];
   });
+  if (!isTrek) return mentions;
+
   const trekWordIndex = parts.findIndex((part) => TREK_PATTERN.test(part));
   // A consumed phrase, as in "Rajgad night trek", can stand between the name and the trek word.
   const hasGap = !getPhrase(trekWordIndex - 1) && parts[trekWordIndex - 2]?.startsWith(MASK);

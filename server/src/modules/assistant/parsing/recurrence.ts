@@ -1,8 +1,7 @@
-import { SATURDAY } from '../calendar.ts';
+import { SATURDAY, SUNDAY } from '../calendar.ts';
 import type { Scanner } from './scanner.ts';
 import { NUMBER, parseNumber, parseWeekday, buildPattern, WEEKDAY } from './vocabulary.ts';
 
-const SUNDAY = 0;
 const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];
 
 const DAY_NAME = `(?:${WEEKDAY}|weekend|weekday)`;
@@ -11,6 +10,8 @@ const COUNTED_PATTERN = buildPattern`(?<!in |[\d/.:-])\b(?:for |over )?(${NUMBER
 const REPEATED_PATTERN = buildPattern`\b(?:(?:every|each) (other |second )?|(alternate) |(?<!${NUMBER} )(?=\w+(?:day|end)s\b))(${DAY_LIST})\b`;
 const INTERVAL_PATTERN = buildPattern`\b(?:(fortnightly|biweekly|every (?:other|two|2) weeks?)|weekly|every week|once a week)\b`;
 const SESSION_COUNT_PATTERN = buildPattern`\b(?:for |over )?(${NUMBER})[ |-]+(?:sessions?|classes|lessons|parts?)\b`;
+/** "Mon-Fri" repeats if the text also counts weeks. */
+const WORKING_WEEK_PATTERN = buildPattern`\bmon(?:day)? ?(?:-|to) ?fri(?:day)?\b(?:(?=.*(?<!in )\b${NUMBER} weeks\b)|(?<=(?<!in )\b${NUMBER}[ -]weeks?\b.*))`;
 const WEEKDAY_PATTERN = new RegExp(WEEKDAY, 'gi');
 
 export interface Recurrence {
@@ -35,6 +36,7 @@ export function readRecurrence(scanner: Scanner): {
   recurrence?: Recurrence;
   sessionCount?: number;
 } {
+  scanner.rewrite(WORKING_WEEK_PATTERN, () => 'weekdays');
   const interval = scanner.consume(INTERVAL_PATTERN);
   const counted = scanner.consume(COUNTED_PATTERN);
   const repeated = scanner.consume(REPEATED_PATTERN);

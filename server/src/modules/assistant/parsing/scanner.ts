@@ -6,7 +6,11 @@ export interface Scanner {
   readonly text: string;
   /** Consumes the first match of `expression`. */
   consume(expression: RegExp): RegExpExecArray | null;
+  /** Consumes every match of `expression`, which must be global. */
+  consumeAll(expression: RegExp): RegExpExecArray[];
   consumeRange(start: number, end: number): void;
+  /** Replaces the matches of `expression`. This invalidates the indexes of earlier matches. */
+  rewrite(expression: RegExp, replacer: (phrase: string, ...groups: string[]) => string): void;
 }
 
 export function createScanner(input: string): Scanner {
@@ -17,6 +21,7 @@ export function createScanner(input: string): Scanner {
     .replace(/→|➡|[-=]*>+/g, ' to ')
     .replace(/\bw\/(?= |my|the|\d)/gi, 'with ')
     .replace(/[\r\n]+|\p{Extended_Pictographic}|\p{Variation_Selector}/gu, ' ; ')
+    .replace(/(?<!\w)@|@(?=\d)/g, ' at ')
     .replace(/\s+/g, ' ');
 
   function consumeRange(start: number, end: number): void {
@@ -32,6 +37,14 @@ export function createScanner(input: string): Scanner {
       if (match) consumeRange(match.index, match.index + match[0].length);
       return match;
     },
+    consumeAll(expression) {
+      const matches = [...text.matchAll(expression)];
+      for (const match of matches) consumeRange(match.index, match.index + match[0].length);
+      return matches;
+    },
     consumeRange,
+    rewrite(expression, replacer) {
+      text = text.replace(expression, replacer);
+    },
   };
 }

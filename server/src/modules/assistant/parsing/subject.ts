@@ -10,7 +10,7 @@ const DEFAULT_SUBJECTS: Record<PlanType, string> = {
   other: 'get-together',
 };
 
-const LEAD_IN_PATTERN = buildPattern`^(?:[\s|,;:-]|(?:hey|hi|so|ok|please|wanna|can you|could you|help me|let'?s|(?:i|we)(?:'d|'m|'re| am| are| would)?|want|like|need|to|plan(?:ning)?|organi[sz](?:e|ing)|host(?:ing)?|run(?:ning)?(?= an?\b)|hav(?:e|ing)|set up|create|schedule|do|on|for|an?|the)\b(?![-']))*`;
+const LEAD_IN_PATTERN = buildPattern`^(?:[\s|,;:-]|(?:hey|hi|so|ok|okay|yo|guys|bro|folks|everyone|thinking(?: of| about)?|pls|plz|please|wanna|can you|could you|help me|let'?s|(?:i|we)(?:'d|'m|'re| am| are| would)?|want|like|need|to|plan(?:ning)?|organi[sz](?:e|ing)|host(?:ing)?|run(?:ning)?(?= an?\b)|hav(?:e|ing)|set up|create|schedule|do|on|for|an?|the)\b(?![-']))*`;
 const SUBJECT_END_PATTERN = buildPattern`[|,;:!?(]|\.(?: |$)| - |\b(?<!-)(?:in|at|from|near|with|starting|beginning|every|between|over)\b(?!-)`;
 const TRAILING_WORDS_PATTERN = buildPattern`(?:\s|\b(?:on|for|the|this|next|of|and|an?))+$`;
 

@@ -1,10 +1,13 @@
 import { MINUTES_PER_DAY } from '../calendar.ts';
+import { normalizeClocks } from './informal/clock-forms.ts';
 import type { Scanner } from './scanner.ts';
+import { selectStartTime } from './time-cues.ts';
 import {
   DAY_OF_MONTH,
   MONTH,
   NUMBER,
   parseNumber,
+  buildGlobalPattern,
   buildPattern,
   RANGE_WORD,
   WEEKDAY,
@@ -17,10 +20,15 @@ const DAY_PART_HOURS: Record<string, number> = {
   sunrise: 5,
   'early morning': 6,
   morning: 9,
+  'after breakfast': 9,
   noon: 12,
   midday: 12,
   afternoon: 14,
+  'after lunch': 14,
+  'after school': 16,
+  sunset: 16,
   'after work': 18,
+  'after office': 18,
   evening: 18,
   night: 20,
   tonight: 20,
@@ -34,12 +42,11 @@ const NOT_A_TIME = String.raw`(?![\w/]|[.:-]\d|(?<!m\.?|:\d\d)[ -](?:(?:of |in )
 /** "March 10 to 14" and "on 4-22" are dates, but "6 March 10 to 4" and "May 10am-2pm" end in times. */
 const NOT_AFTER_DATE_WORD = String.raw`(?:(?=\d+(?::\d\d|${MERIDIEM}))|(?<!\b(?:on|the) |(?<!${DAY_OF_MONTH} (?:of )?)\b${MONTH}[. -]+))`;
 
-const RANGE_PATTERN = buildPattern`(?:\b(?:from|between) )?${NOT_IN_NUMBER}${NOT_AFTER_DATE_WORD}(${CLOCK}) ?(?:${RANGE_WORD}|(?<=between \S+ )and) ?(${CLOCK})${NOT_A_TIME}`;
-const TIME_PATTERN = buildPattern`(?:(?:\b(?:at|around|by|from)|@) ?)?${NOT_IN_NUMBER}((?=\d+(?:[:h]\d\d|(?:\.\d\d)?${MERIDIEM}| o'?clock))${CLOCK}|(?<=\bat |@ ?)${CLOCK})${NOT_A_TIME}(?: o'?clock)?`;
-const END_TIME_PATTERN = buildPattern`\b(?:till?|until|(?:back|home|end\w*|finish\w*) (?:by|at)) ((?=\d+(?::|${MERIDIEM})|noon|midnight)${CLOCK})`;
+const RANGE_PATTERN = buildGlobalPattern`(?:\b(?:from|between) )?${NOT_IN_NUMBER}${NOT_AFTER_DATE_WORD}(${CLOCK}) ?(?:${RANGE_WORD}|(?<=between \S+ )and) ?(${CLOCK})${NOT_A_TIME}`;
+const TIME_PATTERN = buildGlobalPattern`(?:\b(?:at|around|by|from) ?)?${NOT_IN_NUMBER}((?=\d+(?:[:h]\d\d|(?:\.\d\d)?${MERIDIEM}| o'?clock))${CLOCK}|(?<=\bat )${CLOCK})${NOT_A_TIME}(?: o'?clock)?`;
+const END_TIME_PATTERN = buildPattern`\b(?:till?|until|(?<=\b(?:back|home|end\w*|finish\w*) )(?:by|at)) ((?=\d+(?::|${MERIDIEM})|noon|midnight)${CLOCK})`;
 const LENGTH_PATTERN = buildPattern`(?<!within |under |than |\d\.)\b(?:for )?(\d+\.\d+|${NUMBER}|an)[ -]?(?:hours?|hrs?)\b(?! (?:drive|away))|\bhalf[ -](?:a )?day\b`;
-const DAY_PART_PATTERN = buildPattern`\b(?:in the |at )?(dawn|sunrise|(?:early )?morning|noon|midday|afternoon|after work|evening|(?<=(?:${WEEKDAY}s?|tomorrow|at) )night|night(?= (?:trek|hike|walk|ride|drive)\b)(?<!${NUMBER}[ -]night))s?\b`;
-const RETURN_TIME_PATTERN = buildPattern`(?<=\b(?:back|home|return\w*)(?: on| by)?(?: the)? (?:${WEEKDAY}|tomorrow|(?:next|same) day) )(?:morning|afternoon|evening|night|(?:at |by |around )?(?=\d+(?::|${MERIDIEM}))${CLOCK})|(?<=(?:${RANGE_WORD} ?${WEEKDAY}|\b(?:back|home) (?:by|in the|at)) )(?:afternoon|evening|night)`;
+const DAY_PART_PATTERN = buildGlobalPattern`(?<!good )\b(?!(?<=^)(?:morning|evening)(?:[,!]| all| guys| everyone| team| folks))(?:in the |at )?(dawn|sunrise|(?:early )?morning|noon|midday|afternoon|after (?:work|office|school|lunch|breakfast)|evening|(?<=(?:${WEEKDAY}s?|${MONTH}|${MONTH} \d\d|\d(?:st|nd|rd|th)|tomorrow|at) )night|(?:night|sunset)(?= (?:trek|hike|walk|ride|drive)\b)(?<!${NUMBER}[ -]night))s?\b`;
 
 /** Minutes after midnight. An end on the next day is above MINUTES_PER_DAY. */
 export interface Times {
@@ -85,22 +92,21 @@ function readLengthMinutes(scanner: Scanner): number | undefined {
   return minutes > 0 && minutes < MINUTES_PER_DAY ? minutes : undefined;
 }
 
-/** Consumes the time in "back on Sunday night", which is not the start of the journey. */
-export function skipReturnTime(scanner: Scanner): void {
-  scanner.consume(RETURN_TIME_PATTERN);
-}
-
 /** An hour without am or pm is read as the first one from `earliestHour` on. */
-export function readTimes(scanner: Scanner, earliestHour: number): Times {
-  const dayPart = scanner.consume(DAY_PART_PATTERN)?.[1] ?? /\btonight\b/i.exec(scanner.text)?.[0];
+export function readTimes(scanner: Scanner, earliestHour: number, isJourney: boolean): Times {
+  normalizeClocks(scanner);
+  const readStart = (expression: RegExp): RegExpExecArray | undefined =>
+    selectStartTime(scanner.consumeAll(expression), isJourney);
+
+  const dayPart = readStart(DAY_PART_PATTERN)?.[1] ?? /\btonight\b/i.exec(scanner.text)?.[0];
   const dayPartHour = DAY_PART_HOURS[dayPart?.toLowerCase() ?? ''];
   const minStartMinutes = (dayPartHour === undefined ? earliestHour : dayPartHour - 6) * 60;
 
-  const range = scanner.consume(RANGE_PATTERN);
+  const range = readStart(RANGE_PATTERN);
   if (range) return parseRange(range[1]!, range[2]!, minStartMinutes);
 
   const endClock = scanner.consume(END_TIME_PATTERN)?.[1];
-  const startClock = scanner.consume(TIME_PATTERN)?.[1];
+  const startClock = readStart(TIME_PATTERN)?.[1];
   if (startClock && endClock) return parseRange(startClock, endClock, minStartMinutes);
 
   return {

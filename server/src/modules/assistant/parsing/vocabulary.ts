@@ -23,6 +23,10 @@ export function buildPattern(strings: TemplateStringsArray, ...sources: string[]
   return new RegExp(String.raw(strings, ...sources).replaceAll(String.raw`\b`, boundary), 'i');
 }
 
+export function buildGlobalPattern(strings: TemplateStringsArray, ...sources: string[]): RegExp {
+  return new RegExp(buildPattern(strings, ...sources), 'gi');
+}
+
 /** Also reads the articles "a" and "an" as 1. */
 export function parseNumber(text: string): number {
   if (/^\d/.test(text)) return parseInt(text);

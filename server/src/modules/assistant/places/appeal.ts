@@ -7,6 +7,7 @@ const MAX_IMPORTANCE = 7.5;
 const TOP_HIGHLIGHT_APPEAL = 9;
 const HIGHLIGHT_RANK_PENALTY = 0.3;
 const SHORE_DISTANCE_KM = 3;
+const MIN_OVERNIGHT_IMPORTANCE = 6.8;
 const MIN_CITY_POPULATION = 200_000;
 
 /** A town that a plan can include. */
@@ -18,6 +19,11 @@ export interface Candidate extends Town {
 
 export function isCity({ population }: Town): boolean {
   return population >= MIN_CITY_POPULATION;
+}
+
+/** Whether a traveller would choose to spend a night there. */
+export function isOvernightTown(candidate: Candidate): boolean {
+  return candidate.highlight !== undefined || candidate.importance >= MIN_OVERNIGHT_IMPORTANCE;
 }
 
 function calculateAppeal(town: Town): number {

@@ -5,6 +5,7 @@ import { MAX_SUBJECT_LENGTH, type Option, type Question } from '../schemas.ts';
 import {
   assertNameCount,
   isRemoteSmallTown,
+  isWellKnown,
   resolveNames,
   type ResolvedName,
   type ResolveOptions,
@@ -14,12 +15,12 @@ const MAX_OPTION_COUNT = 5;
 const MAX_STOP_WORD_COUNT = 3;
 /** Marks a purpose, as in "to clear our heads". */
 const PURPOSE_PATTERN = / (?:an?|the|my|our|some|it|off|away|out|together)\b/;
-const MAX_BARE_MENTION_COUNT = 4;
-/** A smaller town needs a capital letter and a preposition to be told from an ordinary word. */
-const MIN_UNMARKED_IMPORTANCE = 6.3;
+const MAX_BARE_MENTION_COUNT = 6;
 
 export interface ResolvedMention extends ResolvedName, ResolveOptions {
   mention: PlaceMention;
+  /** The departure shares its mention with the later stops. */
+  isListStart?: boolean;
 }
 
 /** Whether a phrase that matches no place is still meant as one, and needs a question. */
@@ -29,17 +30,16 @@ function isUnknownName({ mention: { role }, text, near }: ResolvedMention): bool
   return /\p{Lu}/u.test(text) || text.split(' ').length <= (isStop ? MAX_STOP_WORD_COUNT : 1);
 }
 
+export function hasPreposition({ role }: PlaceMention): boolean {
+  return ['origin', 'destination', 'via', 'location'].includes(role);
+}
+
 function isPlaceName(resolved: ResolvedMention): boolean {
   const { mention, resolution } = resolved;
-  const hasPreposition = mention.role !== 'bare' && mention.role !== 'venue';
-  if (!resolution) return hasPreposition && isUnknownName(resolved);
-  if (resolution.kind === 'landscape' || hasPreposition) return true;
-  if (resolution.kind === 'region') return resolution.region.isWellKnown;
-  const town = resolution.kind === 'town' ? resolution.town : resolution.towns[0]!;
-  return (
-    town.importance >= MIN_UNMARKED_IMPORTANCE ||
-    (resolution.kind === 'town' && resolution.isHighlight)
-  );
+  if (!resolution) return hasPreposition(mention) && isUnknownName(resolved);
+  if (hasPreposition(mention) || isWellKnown(resolution)) return true;
+  const isStop = mention.role === 'next' || mention.role === 'stop';
+  return isStop && resolution.kind === 'town' && resolved.near !== undefined;
 }
 
 /** In a long description, the later phrases without a preposition are remarks and not places. */
@@ -57,10 +57,11 @@ export async function resolveMentions(
   assertNameCount(limitMentions(mentions).length);
   const resolved: ResolvedMention[] = [];
   for (const mention of limitMentions(mentions)) {
-    const isWellKnownOnly = mention.role === 'bare' || mention.role === 'venue';
-    const names = await resolveNames(context, mention.text.slice(0, MAX_SUBJECT_LENGTH), {
+    // After a preposition, "nice" alone is the town.
+    const text = hasPreposition(mention) ? mention.text.replace(/^nice$/, 'Nice') : mention.text;
+    const names = await resolveNames(context, text.slice(0, MAX_SUBJECT_LENGTH), {
       ...options,
-      isWellKnownOnly,
+      isWellKnownOnly: !hasPreposition(mention),
     });
     resolved.push(...names.map((name) => ({ ...name, ...options, mention })));
     assertNameCount(resolved.length);
@@ -72,7 +73,7 @@ export async function resolveMentions(
 export async function buildPlaceQuestion(
   context: ServerContext,
   field: Question['field'],
-  { text, resolution, near }: ResolvedMention,
+  { text, resolution, near, timezone }: ResolvedMention,
   toOption: (town: Town) => Option,
 ): Promise<Question> {
   let towns: Town[];
@@ -80,7 +81,7 @@ export async function buildPlaceQuestion(
   else if (resolution?.kind === 'region') towns = resolution.region.towns;
   else {
     towns = (await searchPlaces(context, text, near)).filter(
-      (town) => !isRemoteSmallTown(town, near),
+      (town) => !isRemoteSmallTown(town, { near, timezone }),
     );
   }
 

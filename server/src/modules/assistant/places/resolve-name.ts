@@ -4,6 +4,7 @@ import {
   calculateDistanceM,
   findNaturalOrAdminRegion,
   findTouringRegion,
+  foldText,
   getAdminRegion,
   listHighlights,
   listNamedPlaces,
@@ -13,6 +14,8 @@ import {
   type Town,
 } from '../../geo/index.ts';
 import { findLandscape } from '../parsing/place-mentions.ts';
+import { getRemainder, listEndings, listNameVariants } from './name-variants.ts';
+import { expandNickname } from './nicknames.ts';
 
 /** The best match must lead by this score, or the user is asked. 1 is a tenfold population. */
 const MIN_SCORE_LEAD = 1.3;
@@ -22,18 +25,16 @@ const USER_TIMEZONE_BONUS = 0.8;
 const SAME_PLACE_DISTANCE_M = 40_000;
 /** A less important town yields its name to a region, as Andes in Colombia does. */
 const MIN_DOMINANT_IMPORTANCE = 6;
+/** A smaller town needs a preposition to be told from an ordinary word. */
+const MIN_UNMARKED_IMPORTANCE = 6.3;
 const MAX_SMALL_TOWN_DISTANCE_M = 1_500_000;
 const MAX_OPTION_COUNT = 5;
 const MAX_NAME_COUNT = 30;
-const MAX_NAME_WORD_COUNT = 6;
-/** Everyday words that are also the names of towns. */
-const COMMON_WORD_PATTERN =
-  /^(the|my|our|some|a|an|me|us|it|be|get|have|make|take|meet|stay|relax|enjoy|celebrate|fun|new|old|big|small|short|long|easy|hard|good|great|scenic|quick|family|friends?|group|team|boys|girls|day|car|bike|hotel|park|summit|top|early|late|budget|north|south|east|west|nice|best|lake|mount)$/i;
 
 export interface ResolveOptions {
   near?: Coordinates;
   timezone: string;
-  /** Skips the slow look-up of natural regions and counties. */
+  /** For a phrase without a preposition. Skips the slow look-up of natural regions and counties. */
   isWellKnownOnly?: boolean;
 }
 
@@ -43,20 +44,46 @@ export type Resolution =
   | { kind: 'landscape'; landscape: Landscape }
   | { kind: 'ambiguous'; towns: Town[] };
 
-/** A small town far from `near` is more likely a namesake of a spot that the data lacks. */
-export function isRemoteSmallTown(town: Town, near: Coordinates | undefined): boolean {
-  return (
-    near !== undefined &&
-    town.importance < MIN_DOMINANT_IMPORTANCE &&
-    calculateDistanceM(near, town) > MAX_SMALL_TOWN_DISTANCE_M
-  );
+/** Whether `town` is far from `near`, or without one on another continent than the user. */
+export function isRemoteTown(town: Town, { near, timezone }: ResolveOptions): boolean {
+  if (near) return calculateDistanceM(near, town) > MAX_SMALL_TOWN_DISTANCE_M;
+  const [continent, city] = timezone.split('/');
+  return city !== undefined && !town.timezone.startsWith(`${continent}/`);
+}
+
+/** A remote small town is more likely a namesake of a spot that the data lacks. */
+export function isRemoteSmallTown(town: Town, options: ResolveOptions): boolean {
+  return town.importance < MIN_DOMINANT_IMPORTANCE && isRemoteTown(town, options);
+}
+
+/** Returns the town that best represents `resolution`. A landscape has none. */
+export function getLeadingTown(resolution: Resolution | undefined): Town | undefined {
+  switch (resolution?.kind) {
+    case 'town':
+      return resolution.town;
+    case 'region':
+      return resolution.region.targetTown ?? resolution.region.towns[0];
+    case 'ambiguous':
+      return resolution.towns[0];
+    default:
+      return undefined;
+  }
+}
+
+/** The alternate names include airport codes, by which "dad" would be Da Nang. */
+function isCodeMatch(
+  name: string,
+  { label, isAreaMatch }: Town & { isAreaMatch: boolean },
+): boolean {
+  return /^[A-Za-z][a-z]{0,2}$/.test(name) && !isAreaMatch && foldText(label) !== foldText(name);
 }
 
 async function resolveCompleteName(
   context: ServerContext,
-  name: string,
+  typedName: string,
   options: ResolveOptions,
 ): Promise<Resolution | undefined> {
+  const name = expandNickname(typedName);
   const landscape = findLandscape(name);
   if (landscape) return { kind: 'landscape', landscape };
   const touringRegion = await findTouringRegion(context, name);
@@ -64,6 +91,7 @@ async function resolveCompleteName(
 
   const highlights = await listHighlights(context);
   const matches = (await listNamedPlaces(context, name, options.near))
+    .filter((match) => !isCodeMatch(name, match))
     .map((match) => {
       const highlight = highlights.find(({ town }) => town.id === match.id);
       const bonus =
@@ -97,54 +125,90 @@ async function resolveCompleteName(
   const distantMatches = matches.filter(
     (match) => !match.isAreaMatch && calculateDistanceM(best, match) > SAME_PLACE_DISTANCE_M,
   );
-  const isLeading = distantMatches.every(({ score }) => best.score - score >= MIN_SCORE_LEAD);
-  const isPlausible =
-    best.highlight || name.includes(',') || !isRemoteSmallTown(best, options.near);
+  const isLocal = best.timezone === options.timezone && !isRemoteTown(best, options);
+  const isLeading = distantMatches.every(
+    (match) =>
+      best.score - match.score >= MIN_SCORE_LEAD || (isLocal && isRemoteTown(match, options)),
+  );
+  const isPlausible = best.highlight || name.includes(',') || !isRemoteSmallTown(best, options);
   if (isLeading && isPlausible)
     return { kind: 'town', town: best, isHighlight: best.highlight !== undefined };
   return { kind: 'ambiguous', towns: [best, ...distantMatches].slice(0, MAX_OPTION_COUNT) };
 }
 
-/**
- * Lists `phrase`, then shorter forms of it. Words are dropped only if they are in lower case, so
- * "sunny Lisbon" is Lisbon but "Venice Beach" is not Venice.
- */
-function listNameVariants(phrase: string): string[] {
-  const words = phrase.split(' ').slice(0, MAX_NAME_WORD_COUNT);
-  const isCapitalized = (word: string): boolean =>
-    /^\p{Lu}/u.test(word) && !COMMON_WORD_PATTERN.test(word);
-  const startIndex = words.findIndex(
-    words.some(isCapitalized) ? isCapitalized : (word) => !COMMON_WORD_PATTERN.test(word),
-  );
-  if (startIndex < 0) return /^\p{Lu}/u.test(phrase) || words.length > 1 ? [phrase] : [];
-
-  const variants = [phrase];
-  for (
-    let endIndex = words.length;
-    endIndex > Math.max(startIndex, words.findLastIndex(isCapitalized));
-    endIndex--
-  ) {
-    variants.push(words.slice(0, endIndex).join(' '), words.slice(startIndex, endIndex).join(' '));
-  }
-  return [...new Set(variants)];
-}
-
-/** Returns undefined if nothing has this name. A misspelling is never corrected silently. */
+/** Resolves the first variant of `phrase` that is a name, which it returns as `text`. A misspelling is never corrected silently. */
 async function resolveName(
   context: ServerContext,
   phrase: string,
   options: ResolveOptions,
-): Promise<Resolution | undefined> {
-  for (const name of listNameVariants(phrase)) {
+): Promise<Required<ResolvedName> | undefined> {
+  const variants = listNameVariants(phrase);
+  const endings = options.isWellKnownOnly ? listEndings(phrase) : [];
+  for (const name of new Set([...variants, ...endings])) {
     const resolution = await resolveCompleteName(context, name, options);
+    const town = getLeadingTown(resolution);
     // The "har" of "har ki dun" matches several villages abroad.
     const isCoincidence =
       name !== phrase &&
-      resolution?.kind === 'ambiguous' &&
-      resolution.towns.every((town) => isRemoteSmallTown(town, options.near));
-    if (resolution && !isCoincidence) return resolution;
+      town !== undefined &&
+      (options.isWellKnownOnly
+        ? !isWellKnown(resolution!) || isRemoteTown(town, options)
+        : isRemoteSmallTown(town, options) && !isWellKnown(resolution!));
+    if (resolution && !isCoincidence) return { text: name, resolution };
   }
   return undefined;
+}
+
+/** Whether the name can be told from an ordinary word without a preposition before it. */
+export function isWellKnown(resolution: Resolution): boolean {
+  if (resolution.kind === 'landscape') return true;
+  if (resolution.kind === 'region') return resolution.region.isWellKnown;
+  if (resolution.kind === 'town' && resolution.isHighlight) return true;
+  return getLeadingTown(resolution)!.importance >= MIN_UNMARKED_IMPORTANCE;
+}
+
+/** "Goa or Gokarna" leaves the choice open, so it is ambiguous. */
+async function resolveAlternatives(
+  context: ServerContext,
+  phrase: string,
+  options: ResolveOptions,
+): Promise<Resolution | undefined> {
+  const names = phrase.split(/ or | ?\/ ?/i).slice(0, MAX_OPTION_COUNT);
+  if (names.length < 2) return undefined;
+  const towns: Town[] = [];
+  for (const name of names) {
+    const town = getLeadingTown((await resolveName(context, name, options))?.resolution);
+    if (town && !isRemoteSmallTown(town, options)) towns.push(town);
+  }
+  return towns.length > 1 ? { kind: 'ambiguous', towns } : undefined;
+}
+
+/** Resolves "jaipur udaipur jodhpur", a list typed without separators, name by name. */
+async function resolveSequence(
+  context: ServerContext,
+  phrase: string,
+  options: ResolveOptions,
+): Promise<ResolvedName[]> {
+  const alternatives = await resolveAlternatives(context, phrase, options);
+  if (alternatives) return [{ text: phrase, resolution: alternatives }];
+  const first = await resolveName(context, phrase, options);
+  if (!first) return [{ text: phrase }];
+
+  const near = getLeadingTown(first.resolution);
+  const remainder = getRemainder(phrase, first.text);
+  if (!near || !remainder) return [first];
+  const laterNames = await resolveSequence(context, remainder, {
+    ...options,
+    near,
+    isWellKnownOnly: true,
+  });
+  function isFurtherStop({ resolution }: ResolvedName): boolean {
+    const town = resolution?.kind === 'region' ? undefined : getLeadingTown(resolution);
+    if (!town || !isWellKnown(resolution!)) return false;
+    const distanceM = calculateDistanceM(near!, town);
+    return distanceM > SAME_PLACE_DISTANCE_M && distanceM <= MAX_SMALL_TOWN_DISTANCE_M;
+  }
+  return [first, ...laterNames.filter(isFurtherStop)];
 }
 
 /** Each name costs several queries. */
@@ -182,11 +246,14 @@ export async function resolveNames(
       parts.length > 2 && phrase.includes(qualifiedText)
         ? await resolveCompleteName(context, qualifiedText, options)
         : undefined;
-    names.push({
-      text: qualified ? qualifiedText : parts[index]!,
-      resolution: qualified ?? (await resolveName(context, parts[index]!, options)),
-    });
-    if (qualified) index += 1;
+    if (qualified) {
+      names.push({ text: qualifiedText, resolution: qualified });
+      index += 1;
+    } else names.push(...(await resolveSequence(context, parts[index]!, options)));
   }
-  return names;
+  // In "to bremen, anna drives", the word after the comma is not the distant village of that name.
+  return names.filter(({ text, resolution }, index) => {
+    const town = resolution?.kind === 'ambiguous' ? resolution.towns[0] : undefined;
+    return index === 0 || !town || /\p{Lu}/u.test(text) || !isRemoteSmallTown(town, options);
+  });
 }

@@ -1,7 +1,12 @@
 import type { ServerContext } from '../../../context.ts';
 import { ValidationError } from '../../../http/errors.ts';
 import type { Place } from '../../../http/schemas.ts';
-import type { Landscape, Region } from '../../geo/index.ts';
+import {
+  calculateDistanceM,
+  isWithinDistance,
+  type Landscape,
+  type Region,
+} from '../../geo/index.ts';
 import type { PlaceMention } from '../parsing/place-mentions.ts';
 import { isQuestion } from '../questions.ts';
 import {
@@ -13,6 +18,11 @@ import {
 } from '../schemas.ts';
 import { formatArea, toPlace, toPlaceOption } from './place-options.ts';
 import { buildPlaceQuestion, resolveMentions, type ResolvedMention } from './resolve-mentions.ts';
+import { getLeadingTown } from './resolve-name.ts';
+
+const ORIGIN_RADIUS_M = 2000;
+const MIN_STOP_DISTANCE_M = 10_000;
+const MAX_DETOUR_RATIO = 3;
 
 /** A stop that the user asked for: one of `places`, of which a region has several. */
 export interface Via {
@@ -40,11 +50,13 @@ async function resolveVia(
   context: ServerContext,
   mention: ResolvedMention,
   answers: Answers,
+  needsConfirmation: boolean,
 ): Promise<Place[] | Question> {
   const { text, resolution } = mention;
   const answer = answers.via?.findLast(({ subject }) => subject === text);
   if (answer) return answer.place ? [answer.place] : [];
-  if (resolution?.kind === 'town') return [resolution.town];
+  // A name without a preposition can be a person or a remark, so it is confirmed.
+  if (resolution?.kind === 'town' && !needsConfirmation) return [resolution.town];
   if (resolution?.kind === 'region') {
     const { targetTown, towns } = resolution.region;
     return targetTown ? [targetTown] : towns;
@@ -55,6 +67,28 @@ async function resolveVia(
     area: formatArea(town),
   }));
   return { ...question, options: [...question.options, toViaOption(answers, text)] };
+}
+
+function isKnownTarget({ resolution, mention }: ResolvedMention): boolean {
+  return resolution !== undefined && mention.role !== 'via';
+}
+
+function findLastByRole(
+  resolved: ResolvedMention[],
+  roles: PlaceMention['role'][],
+): ResolvedMention | undefined {
+  return resolved.findLast(({ mention }) => roles.includes(mention.role));
+}
+
+/** Whether a stop there would multiply the length of the trip, or only repeats one of its ends. */
+function isImplausibleStop({ resolution }: ResolvedMention, origin: Place, end?: Place): boolean {
+  const town = getLeadingTown(resolution);
+  if (!town || !end) return false;
+  const legsM = [calculateDistanceM(origin, town), calculateDistanceM(town, end)] as const;
+  return (
+    Math.min(...legsM) < MIN_STOP_DISTANCE_M ||
+    legsM[0] + legsM[1] > MAX_DETOUR_RATIO * calculateDistanceM(origin, end)
+  );
 }
 
 export async function resolveTargets(
@@ -71,14 +105,19 @@ export async function resolveTargets(
   const [landscape] = resolved.flatMap(({ resolution }) =>
     resolution?.kind === 'landscape' ? resolution.landscape : [],
   );
-  // Once a place is known, an unknown word in lower case is a verb, as in "to unwind".
-  const hasKnownPlace = resolved.some(
-    ({ resolution, mention }) => resolution && mention.role !== 'via',
+  const hasKnownDestination = resolved.some(
+    ({ resolution, mention }) => resolution && mention.role === 'destination',
   );
-  const named = resolved.filter(({ resolution, text, mention }) =>
-    resolution
-      ? resolution.kind !== 'landscape'
-      : !hasKnownPlace || mention.role === 'via' || /\p{Lu}/u.test(text),
+  // Beside a known destination, an unknown word in lower case is a remark, unless "and" lists it.
+  const isUnknownWord = ({ resolution, text, mention }: ResolvedMention): boolean =>
+    !resolution &&
+    mention.role !== 'via' &&
+    !/\p{Lu}/u.test(text) &&
+    (mention.role === 'destination' ? hasKnownDestination : resolved.some(isKnownTarget));
+  const named = resolved.filter(
+    (name) =>
+      name.resolution?.kind !== 'landscape' &&
+      (!isUnknownWord(name) || name.mention.text.endsWith(` and ${name.text}`)),
   );
   if (named.length > MAX_VIA_COUNT + 1) {
     throw new ValidationError(
@@ -88,10 +127,12 @@ export async function resolveTargets(
     );
   }
 
+  const ends = named.filter((name) => !isUnknownWord(name));
   const destination =
-    named.findLast(({ mention }) => mention.role === 'destination') ??
-    named.findLast(({ mention }) => mention.role !== 'via') ??
-    (landscape ? undefined : named.at(-1));
+    findLastByRole(ends, ['destination', 'next']) ??
+    findLastByRole(ends, ['location']) ??
+    findLastByRole(ends, ['bare', 'venue']) ??
+    (landscape ? undefined : ends.at(-1));
 
   const resolution = destination?.resolution;
   const region = resolution?.kind === 'region' ? resolution.region : undefined;
@@ -111,9 +152,16 @@ export async function resolveTargets(
       ['location', 'bare'].includes(mention.mention.role) &&
       mention.mention !== destination?.mention;
     if (mention === destination || isDescription) continue;
-    const places = await resolveVia(context, mention, answers);
+    const isRemark =
+      ['bare', 'venue'].includes(mention.mention.role) &&
+      destination !== undefined &&
+      destination.mention.role !== 'next' &&
+      mention.mention !== destination.mention;
+    if (isRemark && isImplausibleStop(mention, origin, place ?? region?.towns[0])) continue;
+    const places = await resolveVia(context, mention, answers, isRemark);
     if (isQuestion(places)) return places;
-    if (places.length > 0) vias.push({ subject: mention.text, places });
+    const isOrigin = places.length === 1 && isWithinDistance(origin, places[0]!, ORIGIN_RADIUS_M);
+    if (places.length > 0 && !isOrigin) vias.push({ subject: mention.text, places });
   }
   const isRouteLandscape =
     destination !== undefined &&

@@ -94,5 +94,8 @@ export function getReach(
     MAX_DAILY_DRIVE_HOURS,
     Math.floor((dayCount - 1) / 2) * PLANNED_DAILY_DRIVE_HOURS,
   );
-  return { idealHours: Math.min(1 + 0.65 * dayCount, 14), maxHours: Math.min(maxHours, 30) };
+  return {
+    idealHours: Math.min(1 + 0.65 * dayCount, RELAXED_ROUND_TRIP_HOURS),
+    maxHours: Math.min(maxHours, 30),
+  };
 }

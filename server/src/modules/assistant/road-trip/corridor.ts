@@ -7,7 +7,7 @@ import {
   projectOntoLine,
   type Route,
 } from '../../geo/index.ts';
-import { buildCandidates } from '../places/appeal.ts';
+import { buildCandidates, isOvernightTown } from '../places/appeal.ts';
 
 const SAMPLE_SPACING_M = 18_000;
 const MAX_SAMPLE_COUNT = 150;
@@ -19,6 +19,7 @@ export interface CorridorStop extends Place {
   appeal: number;
   /** Worth a visit of its own, and not only a break. */
   isSight: boolean;
+  isOvernightTown?: boolean;
   /** The driving time from the start of the route to the point nearest to the place. */
   routeHours: number;
   offsetM: number;
@@ -49,6 +50,7 @@ export async function listCorridorStops(
     return {
       ...candidate,
       isSight: candidate.highlight !== undefined,
+      isOvernightTown: isOvernightTown(candidate),
       routeHours,
       offsetM: distanceM,
     };

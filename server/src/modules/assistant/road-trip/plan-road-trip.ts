@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../../context.ts';
 import type { Place } from '../../../http/schemas.ts';
 import { calculateDistanceM, createRouteFinder, listHighlights } from '../../geo/index.ts';
+import { SUNDAY } from '../calendar.ts';
 import { sortByScore } from '../places/appeal.ts';
 import { toPlace } from '../places/place-options.ts';
 import type { Targets } from '../places/resolve-targets.ts';
@@ -51,7 +52,8 @@ async function planDays(
   waypoints: Place[],
   allocation: DayAllocation,
 ): Promise<DriveDay[]> {
-  const { outboundDayCount, stayDayCount, returnDayCount } = allocation;
+  const { outboundDayCount, stayDayCount } = allocation;
+  const dayCount = outboundDayCount + stayDayCount + allocation.returnDayCount;
   const days = await planTravelDays(context, waypoints, outboundDayCount, []);
   const listVisitedPlaces = (): Place[] => days.flatMap(({ stops }) => stops);
 
@@ -59,20 +61,19 @@ async function planDays(
   const findRouteFromOrigin = createRouteFinder(origin);
   const stay = {
     base: waypoints.at(-1)!,
-    home: returnDayCount > 0 ? origin : undefined,
+    home: allocation.returnDayCount > 0 ? origin : undefined,
     dayCount: stayDayCount + outboundDayCount - days.length,
     targets,
     isTour: hasAreaTarget(targets) || stayDayCount > MAX_SINGLE_BASE_DAY_COUNT,
-    canReturnFrom(place: Place) {
-      if (returnDayCount === 0) return true;
+    countSpareReturnDays(place: Place) {
+      if (allocation.returnDayCount === 0) return 0;
       const route = findRouteFromOrigin(place);
-      return (
-        route !== undefined &&
-        countDriveDays(sumHours([route]) + RETURN_MARGIN_HOURS) <= returnDayCount
-      );
+      const hours = route ? sumHours([route]) + RETURN_MARGIN_HOURS : Infinity;
+      return allocation.returnDayCount - countDriveDays(hours);
     },
   };
   days.push(...(await planStayDays(context, stay, listVisitedPlaces())));
+  const returnDayCount = dayCount - days.length;
   if (returnDayCount === 0) return days;
 
   const lastBase = listVisitedPlaces().at(-1)!;
@@ -140,8 +141,10 @@ export async function planRoadTrip(
     returnHours: sumHours(returnRoutes),
     viaCount: viaPlaces.length,
   };
-  const dayCount =
-    input.dayCount ?? Math.min(MAX_DAY_COUNT, proposeDayCount(journey, hasAreaTarget(targets)));
+  // A trip on a Sunday ends before the working week, if the drive allows it.
+  const isSundayTrip = parsed.dates.start?.day() === SUNDAY && getMinDayCount(journey) === 1;
+  const proposedDayCount = isSundayTrip ? 1 : proposeDayCount(journey, hasAreaTarget(targets));
+  const dayCount = input.dayCount ?? Math.min(MAX_DAY_COUNT, proposedDayCount);
   if (dayCount < getMinDayCount(journey))
     return buildTooFewDaysQuestion(context, input, journey, destination);
 

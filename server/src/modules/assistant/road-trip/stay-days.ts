@@ -3,7 +3,7 @@ import type { Place } from '../../../http/schemas.ts';
 import { calculateDistanceM, findRoute, getNearestTown, type Route } from '../../geo/index.ts';
 import { isCity, sortByScore, type Candidate } from '../places/appeal.ts';
 import { createRestDay, findRoutes, isVisited, sumHours, type DriveDay } from './drive-day.ts';
-import { listStayCandidates, MAX_STAY_DAY_HOURS, type Stay } from './stay.ts';
+import { listStayCandidates, LONG_TOUR_DAY_COUNT, MAX_STAY_DAY_HOURS, type Stay } from './stay.ts';
 import { selectTourBases } from './tour-bases.ts';
 
 const ROUTED_CANDIDATE_COUNT = 5;
@@ -96,11 +96,15 @@ export async function planStayDays(
   function removeCandidates(places: Place[]): void {
     candidates = candidates.filter((candidate) => !isVisited(candidate, places));
   }
-  removeCandidates(visitedPlaces);
+  // A long tour can return for a stay to a town that the way out only passed.
+  if (stay.dayCount < LONG_TOUR_DAY_COUNT) removeCandidates(visitedPlaces);
   const laterBases = stay.isTour ? selectTourBases(stay, candidates) : [];
-  removeCandidates(laterBases);
+  removeCandidates([...visitedPlaces, ...laterBases]);
 
-  const spareDayCount = stay.dayCount - laterBases.length;
+  // A tour that ends near home spends the unused return days at its bases.
+  const lastBase = laterBases.at(-1);
+  const spareDayCount =
+    stay.dayCount - laterBases.length + (lastBase ? stay.countSpareReturnDays(lastBase) : 0);
   // A group that drives to a city wants a whole day in it.
   const hasCityDay = stay.targets.place && isCity(baseTown) && spareDayCount > 0;
   const days = hasCityDay ? [createRestDay(stay.base)] : [];

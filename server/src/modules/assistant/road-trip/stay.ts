@@ -1,6 +1,12 @@
 import type { ServerContext } from '../../../context.ts';
 import type { Place } from '../../../http/schemas.ts';
-import { getBoundingBox, isWithinDistance, listTowns, type Town } from '../../geo/index.ts';
+import {
+  getBoundingBox,
+  isWithinDistance,
+  listTowns,
+  listTownsAround,
+  type Town,
+} from '../../geo/index.ts';
 import { buildCandidates, isCity, type Candidate } from '../places/appeal.ts';
 import {
   calculateBorderPenalty,
@@ -10,10 +16,14 @@ import {
 import type { Targets } from '../places/resolve-targets.ts';
 
 export const MAX_STAY_DAY_HOURS = 5;
+export const LONG_TOUR_DAY_COUNT = 8;
 
 const NEARBY_RADIUS_M = 110_000;
 const TOUR_RADIUS_M_PER_DAY = 25_000;
-const MAX_TOUR_RADIUS_M = 300_000;
+const MAX_TOUR_RADIUS_M = 450_000;
+/** Further away, only highlights and the region's towns are candidates. */
+const MAX_QUERY_RADIUS_M = 210_000;
+const TOUR_CITY_COUNT = 10;
 const NEARBY_TOWN_COUNT = 80;
 const REGION_BONUS = 2.5;
 const TOURING_REGION_BONUS = 1;
@@ -29,8 +39,8 @@ export interface Stay {
   targets: Targets;
   /** Whether the nights move from town to town. */
   isTour: boolean;
-  /** Whether the days that are left for the way home suffice from `place`. */
-  canReturnFrom(place: Place): boolean;
+  /** How many of the days for the way home are not needed from `place`. Negative if too few. */
+  countSpareReturnDays(place: Place): number;
 }
 
 /** `baseTown` is the town nearest to the stay's `base`. */
@@ -44,13 +54,20 @@ export async function listStayCandidates(
     NEARBY_RADIUS_M + (isTour ? TOUR_RADIUS_M_PER_DAY * dayCount : 0),
   );
   const regionTowns = targets.region?.towns ?? [];
+  const queryRadiusM = Math.min(MAX_QUERY_RADIUS_M, 0.7 * radiusM);
+  const cities =
+    dayCount >= LONG_TOUR_DAY_COUNT
+      ? await listTownsAround(context.db, [base], queryRadiusM, TOUR_CITY_COUNT)
+      : [];
   const towns = await listTowns(
     context.db,
-    { box: getBoundingBox(base, 0.7 * radiusM) },
+    { box: getBoundingBox(base, queryRadiusM) },
     NEARBY_TOWN_COUNT,
   );
-  const candidates = await buildCandidates(context, [...towns, ...regionTowns], ({ town }) =>
-    isWithinDistance(base, town, radiusM),
+  const candidates = await buildCandidates(
+    context,
+    [...towns, ...cities, ...regionTowns],
+    ({ town }) => isWithinDistance(base, town, radiusM),
   );
   const baseRegion = candidates.find(({ id }) => id === baseTown.id)?.highlight?.region;
   const isCommuterTown = (town: Candidate): boolean =>

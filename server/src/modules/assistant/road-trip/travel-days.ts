@@ -7,6 +7,8 @@ import { listCorridorStops, type CorridorStop } from './corridor.ts';
 import { findRoutes, isVisited, sumHours, type DriveDay } from './drive-day.ts';
 
 const VIA_APPEAL = 20;
+/** Outweighs an hour or two of difference between the lengths of the days. */
+const OVERNIGHT_TOWN_BONUS = 3;
 const BREAK_INTERVAL_HOURS = 2.4;
 const MIN_HOURS_FOR_BREAK = 1.25;
 const MAX_BREAK_DETOUR_HOURS = 0.4;
@@ -34,7 +36,7 @@ function selectDayEnds(
         stop.routeHours < end.routeHours &&
         !isVisited(stop, [start]),
     ),
-    ({ appeal, routeHours, offsetM }) => {
+    ({ appeal, isOvernightTown, routeHours, offsetM }) => {
       const hours = routeHours - start.routeHours;
       const detourHours = (start.offsetM + offsetM) / 1000 / DETOUR_SPEED_KMH;
       const excessHours = Math.max(
@@ -43,7 +45,8 @@ function selectDayEnds(
         minHours - hours,
       );
       return (
-        appeal -
+        appeal +
+        (isOvernightTown ? OVERNIGHT_TOWN_BONUS : 0) -
         (8 * Math.abs(hours - idealHours)) / idealHours -
         3 * detourHours -
         100 * excessHours

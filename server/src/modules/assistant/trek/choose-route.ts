@@ -218,5 +218,7 @@ export async function chooseTrekRoute(
     targets.place && hasMention(parsed, 'destination')
       ? await findTraverse(context, input, targets.place)
       : undefined;
-  return traverse ?? chooseRouteInArea(context, await moveSearchOutOfCity(context, input));
+  if (traverse) return traverse;
+  const dayCount = input.dayCount ?? (parsed.isDayWalk ? 1 : undefined);
+  return chooseRouteInArea(context, await moveSearchOutOfCity(context, { ...input, dayCount }));
 }

@@ -9,6 +9,8 @@ const SEARCH_YEAR_COUNT = 5;
 export interface DateContext {
   today: Dayjs;
   locale: string;
+  /** A month after the start is then the end of the sessions. */
+  isRecurring: boolean;
 }
 
 export interface DateValue {
@@ -18,13 +20,14 @@ export interface DateValue {
   impliedDayCount?: number;
   /** The phrase names only a weekday, or only a day of the month. */
   repeatUnit?: 'week' | 'month';
+  isHoliday?: boolean;
+  /** A second reading of the phrase. */
+  otherStart?: Dayjs;
 }
 
 export interface DateMatch extends DateValue {
   startIndex: number;
   endIndex: number;
-  /** A second reading of the phrase. */
-  otherStart?: Dayjs;
 }
 
 export interface DateRule {

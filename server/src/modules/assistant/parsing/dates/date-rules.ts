@@ -24,6 +24,8 @@ import { HOLIDAY_RULES } from './holidays.ts';
 const ORDINALS = ['first|1st', 'second|2nd', 'third|3rd', 'fourth|4th'];
 /** Long enough to reach any weekday on any day of the month. */
 const SEARCH_MONTH_COUNT = 24;
+/** A person names the month of a date that is further ahead. */
+const MAX_UNNAMED_MONTH_OFFSET = 3;
 
 function isMonthFirst(locale: string): boolean {
   const partTypes = new Intl.DateTimeFormat(locale).formatToParts().map(({ type }) => type);
@@ -125,7 +127,7 @@ const restOfPeriodRule: DateRule = {
 };
 
 const casualDayRule: DateRule = {
-  expression: buildPattern`\b(?:(day after )?(tomm?orr?ow|tmrw?)|today|tonight|(?<=from )now|this(?= \|{7}))\b`,
+  expression: buildPattern`\b(?:(day after )?(tomorrow)|today|tonight|(?<=from )now|this(?= \|{7}))\b`,
   resolve: ([dayAfter, tomorrow], { today }) => ({
     start: today.add((tomorrow ? 1 : 0) + (dayAfter ? 1 : 0), 'day'),
   }),
@@ -133,7 +135,7 @@ const casualDayRule: DateRule = {
 
 /** "Next Friday" is the Friday of next week; "Friday" and "this Friday" are the first to come. */
 const weekdayRule: DateRule = {
-  expression: buildPattern`\b(?:(next week,? (?:on )?|next |last )|(?:this )?(?:up)?coming |this (?:week,? (?:on )?)?)?((?!(?<=(?:the|some|of) )sun\b|sun (?:valley|city|and))${WEEKDAY}|(?<=(?:next|last|this|coming|the) (?:long )?)weekend|(?<=(?:next|this|coming) )long weekend)\b( after next|,? (?:of )?next week\b)?(?: (?:of )?this week\b)?`,
+  expression: buildPattern`\b(?:(next week,? (?:on )?|next |last )|(?:this )?(?:up)?coming |this (?:week,? (?:on )?)?)?((?!(?<=(?:the|some|of) )sun\b|sun (?:valley|city|and))${WEEKDAY}|(?<=(?:next|last|this|coming|the) (?:long )?)weekend|(?<=(?:next|this|coming) )long weekend|weekend(?= after next))\b( after next|,? (?:of )?next week\b)?(?: (?:of )?this week\b)?`,
   resolve([prefix = '', dayName = '', suffix = ''], { today }) {
     const isWeekend = /weekend/i.test(dayName);
     const weekday = isWeekend ? SATURDAY : parseWeekday(dayName);
@@ -150,15 +152,16 @@ const weekdayRule: DateRule = {
 const dayOfMonthRule: DateRule = {
   expression: buildPattern`\b(?:(${WEEKDAY}),? (?:the )?)?(\d\d?(?:st|nd|rd|th)(?! (?:birthday|bday|anniversary|annual|edition|street|avenue|floor))|(?<=\b(?:on|${WEEKDAY}) (?:the )?)\d\d?(?![/.-]\d| (?!at|for|from|in|to|with)[a-z]))\b(?<!(?:\b(?:my|her|his|${MONTH})|'s) \w+)(?! (?:of )?${MONTH}\b)`,
   resolve([weekday, day = ''], { today }) {
-    const start = Array.from({ length: SEARCH_MONTH_COUNT }, (_, offset) =>
+    const dates = Array.from({ length: SEARCH_MONTH_COUNT }, (_, offset) =>
       today.add(offset, 'month'),
     )
-      .map((month) => createDate(month.year(), month.month() + 1, parseInt(day)))
-      .find(
-        (date) =>
-          date && !date.isBefore(today) && (!weekday || date.day() === parseWeekday(weekday)),
-      );
-    return start && { start, repeatUnit: 'month' };
+      .flatMap((month) => createDate(month.year(), month.month() + 1, parseInt(day)) ?? [])
+      .filter((date) => !date.isBefore(today));
+    const index = dates.findIndex((date) => !weekday || date.day() === parseWeekday(weekday));
+    const start = dates[index];
+    // If the weekday fits only months from now, the day is a mistake, or the hour of "Friday 7".
+    const isDoubtful = index > (/\d$/.test(day) ? 1 : MAX_UNNAMED_MONTH_OFFSET);
+    return start && { start, repeatUnit: 'month', otherStart: isDoubtful ? dates[0] : undefined };
   },
 };
 

@@ -32,6 +32,11 @@ const HOLIDAYS: Record<string, (year: number, locale: string) => Dayjs | undefin
   'good friday': (year) => getEasterSunday(year).subtract(2, 'day'),
   'easter monday': (year) => getEasterSunday(year).add(1, 'day'),
   'easter(?: sunday| day)?': getEasterSunday,
+  'mlk(?: day)?|martin luther king day': (year) => getWeekdayFrom(year, 1, 15, MONDAY),
+  "president'?s'? day": (year) => getWeekdayFrom(year, 2, 15, MONDAY),
+  'australia day': (year) => createDate(year, 1, 26),
+  'anzac day': (year) => createDate(year, 4, 25),
+  'canada day': (year) => createDate(year, 7, 1),
   'memorial day': (year) => getWeekdayFrom(year, 5, 25, MONDAY),
   'labor day': (year) => getWeekdayFrom(year, 9, 1, MONDAY),
   'black friday': (year) => getWeekdayFrom(year, 11, 22, THURSDAY).add(1, 'day'),
@@ -46,7 +51,7 @@ const easterWeekendRule: DateRule = {
   expression: buildPattern`\b(?:(?:over|for) easter(?! [sm][uo]nday| week| holiday| break| 20)|easter(?= (?:long )?weekend))\b`,
   resolve(_, { today }) {
     const start = findYearlyDate((year) => getEasterSunday(year).subtract(2, 'day'), today);
-    return start && { start, impliedDayCount: 4 };
+    return start && { start, impliedDayCount: 4, isHoliday: true };
   },
 };
 
@@ -55,7 +60,7 @@ const SINGLE_DAY_RULES = Object.entries(HOLIDAYS).map(([name, getDate]): DateRul
   expression: buildPattern`\b(?:next |this )?(?:${name})\b(?! (?:party|market|island|holiday|break))(?: (20\d\d))?`,
   resolve([year], { today, locale }) {
     const start = findYearlyDate((candidateYear) => getDate(candidateYear, locale), today, year);
-    return start && { start };
+    return start && { start, isHoliday: true };
   },
 }));
 

@@ -1,19 +1,23 @@
 import type { Dayjs } from 'dayjs';
 
-import { createDate, getWeekdayInWeek, getWeekdayOnOrAfter } from '../../calendar.ts';
+import { createDate, getWeekdayOnOrAfter } from '../../calendar.ts';
 import type { Scanner } from '../scanner.ts';
-import { buildPattern, RANGE_WORD } from '../vocabulary.ts';
+import { buildGlobalPattern, buildPattern, DAY_OF_MONTH, MONTH } from '../vocabulary.ts';
 import type { DateContext, DateMatch, DateValue } from './date-match.ts';
 import { applyDateModifiers } from './date-modifiers.ts';
 import { findDates } from './find-dates.ts';
+import { mergeMatches, RANGE_GAP_PATTERN } from './merge-matches.ts';
+import { hasUnreadDateWords, isOutsidePeriod } from './unread-evidence.ts';
 import { readVaguePeriod, type VaguePeriod } from './vague-dates.ts';
 
-const RANGE_GAP_PATTERN = buildPattern`(?:^[ |.]*${RANGE_WORD}|\b(?:till?|until|back|home|return\w*|end\w*|finish\w*))(?: (?:on|by))?(?: the)? ?$`;
-const LIST_GAP_PATTERN = buildPattern`^(?:,|,? and| ?&)(?: on)?(?: the)? ?$`;
-const ADJACENT_GAP_PATTERN = buildPattern`^[ ,|(]*(?:on |the )?$`;
-const NEGATION_PATTERN = buildPattern`\b(?:not|except|can'?t do)(?: on)?(?: the)? $`;
+const LIST_GAP_PATTERN = buildPattern`^[ |]*(?:,|,? ?and|&|\+)(?: on)?(?: the)? ?$`;
 /** In "to Goa, back on Sunday", the only date is not the start. */
-const RETURN_PATTERN = buildPattern`[,;] (?:back|home|return(?:ing)?) (?:on|by)(?: the)? $`;
+const RETURN_PATTERN = buildPattern`(?:[,;] home|(?<!\b(?:and|come|go|going|drive|driving) )\b(?:back|return(?:ing)?))(?:[ |]|\b(?:on|by|the)\b)*$`;
+/** "16-17/1", whose first day has no month. */
+const SHORT_RANGE_PATTERN = /(?<![\d/.-])(\d\d?)-(\d\d?)(\/\d\d?)\b(?!-)/;
+/** "16 17 Jan" and "Sat Sun", typed without a separator. */
+const DAY_PAIR_PATTERN = buildPattern`(?<![\d/:.-])\b(${DAY_OF_MONTH}) (${DAY_OF_MONTH})(?= ${MONTH}\b)`;
+const WEEKDAY_RUN_PATTERN = buildGlobalPattern`\b(?:fri(?:day)?(?= sat(?:urday)?\b)|sat(?:urday)?(?= sun(?:day)?\b))`;
 
 export interface DateReading extends Partial<DateValue> {
   /** Every day of a list such as "6, 13 and 20 March". */
@@ -25,30 +29,6 @@ export interface DateReading extends Partial<DateValue> {
   weekday?: number;
 }
 
-/** Joins a weekday and the date beside it, as in "Friday 5 March" or "Saturday in two weeks". */
-function mergeWeekday(first: DateMatch, second: DateMatch, text: string): DateMatch | undefined {
-  const [weekday, date] = first.repeatUnit === 'week' ? [first, second] : [second, first];
-  const isAdjacent = ADJACENT_GAP_PATTERN.test(text.slice(first.endIndex, second.startIndex));
-  if (!isAdjacent || weekday.repeatUnit !== 'week' || date.repeatUnit === 'week') return undefined;
-
-  const start = getWeekdayInWeek(date.start, weekday.start.day());
-  const namesWeek = /^in .*week/i.test(text.slice(date.startIndex, date.endIndex));
-  if (!namesWeek && !start.isSame(date.start)) return undefined;
-  return { start, end: date.end, startIndex: first.startIndex, endIndex: second.endIndex };
-}
-
-function mergeMatches(matches: DateMatch[], text: string): DateMatch[] {
-  const merged: DateMatch[] = [];
-  for (const match of matches) {
-    const previous = merged.at(-1);
-    const isModifier = previous && previous.startIndex >= match.startIndex;
-    const replacement = isModifier ? match : previous && mergeWeekday(previous, match, text);
-    if (replacement) merged.pop();
-    merged.push(replacement ?? match);
-  }
-  return merged;
-}
-
 /** In "next Friday to Sunday", the Sunday is the one after that Friday. */
 function resolveRangeEnd(start: Dayjs, { start: end, repeatUnit }: DateMatch): Dayjs {
   if (repeatUnit === 'week') return getWeekdayOnOrAfter(start.add(1, 'day'), end.day());
@@ -56,15 +36,46 @@ function resolveRangeEnd(start: Dayjs, { start: end, repeatUnit }: DateMatch): D
   return end.isBefore(start) ? end.add(Math.ceil(start.diff(end, unit, true)), unit) : end;
 }
 
-export function readDates(scanner: Scanner, context: DateContext): DateReading {
-  const { text } = scanner;
-  const matches = mergeMatches(
-    findDates(scanner, context)
-      .filter(({ startIndex }) => !NEGATION_PATTERN.test(text.slice(0, startIndex)))
-      .map((match) => applyDateModifiers(match, text, scanner)),
-    text,
+function insertSeparators(scanner: Scanner): void {
+  scanner.rewrite(
+    SHORT_RANGE_PATTERN,
+    (_, first, last, month) => `${first}${month}-${last}${month}`,
   );
+  scanner.rewrite(DAY_PAIR_PATTERN, (phrase, first, last) =>
+    parseInt(last) === parseInt(first) + 1 ? `${first}-${last}` : phrase,
+  );
+  scanner.rewrite(WEEKDAY_RUN_PATTERN, (weekday) => `${weekday},`);
+}
+
+export function readDates(scanner: Scanner, context: DateContext): DateReading {
+  insertSeparators(scanner);
+  const { text } = scanner;
+  const modifiedMatches = findDates(scanner, context).map((match) =>
+    applyDateModifiers(match, text, scanner),
+  );
+  const matches = mergeMatches(modifiedMatches, text);
+  const unreadText = scanner.text;
   const vaguePeriod = readVaguePeriod(scanner, context.today);
+  const reading = relateMatches(matches, vaguePeriod, text);
+
+  const { start, end, impliedDayCount } = reading;
+  if (!start) return reading;
+  const isDoubtful =
+    hasUnreadDateWords(unreadText, matches[0]!) ||
+    (!context.isRecurring && isOutsidePeriod(start, vaguePeriod));
+  if (!isDoubtful) return reading;
+  return {
+    conflictingDates: [start],
+    impliedDayCount: end ? Math.abs(end.diff(start, 'day')) + 1 : impliedDayCount,
+  };
+}
+
+/** Reads `matches` as one date, a range, a list or a conflict. */
+function relateMatches(
+  matches: DateMatch[],
+  vaguePeriod: VaguePeriod | undefined,
+  text: string,
+): DateReading {
   const [first, second] = matches;
   if (!first || (!second && RETURN_PATTERN.test(text.slice(0, first.startIndex))))
     return { vaguePeriod };
