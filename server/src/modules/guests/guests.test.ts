@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
 
+import { createTestEvent } from '../../../test/support/test-event.ts';
 import {
   buildExpenseInput,
   createTestExpense,
@@ -59,6 +60,16 @@ describe('guests', () => {
     const { ben, linkPath } = await createGuestLedger();
 
     expect((await ben.api.get(linkPath)).status).toBe(403);
+  });
+
+  it('returns 409 for the claim link of a draft event', async () => {
+    const { event, organiser } = await createTestEvent(server, { memberCount: 0, status: 'draft' });
+    const guest = { id: randomUUID(), displayName: 'Oma' };
+    await organiser.api.post(`/events/${event.id}/guests`).send(guest).expect(204);
+
+    const response = await organiser.api.get(`/events/${event.id}/guests/${guest.id}/claim-link`);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'event_not_published' } });
   });
 
   it.each([

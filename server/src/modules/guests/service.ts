@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context.ts';
 import type { EventRow } from '../../db/tables/events.ts';
 import { IdConflictError, NotFoundError } from '../../http/errors.ts';
 import { requireOrganiser } from '../access/index.ts';
-import { addParticipant, runWithEventLock } from '../participants/index.ts';
+import { addParticipant, requireNotDraft, runWithEventLock } from '../participants/index.ts';
 import { findGuest, insertGuest } from './repository.ts';
 import type { GuestInput } from './schemas.ts';
 
@@ -41,7 +41,8 @@ export async function getClaimLink(
   eventId: string,
   guestId: string,
 ): Promise<{ url: string }> {
-  await requireOrganiser(context, eventId, callerId, 'manageParticipants');
+  const { event } = await requireOrganiser(context, eventId, callerId, 'manageParticipants');
+  requireNotDraft(event);
   const guest = await findGuest(context.db, eventId, guestId);
   if (!guest || guest.claimedById) throw new NotFoundError('guest', guestId);
   return { url: new URL(`/claim/${guest.claimToken}`, context.config.PUBLIC_URL).href };

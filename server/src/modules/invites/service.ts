@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import type { ServerContext } from '../../context.ts';
 import type { EventRow } from '../../db/tables/events.ts';
 import type { Caller } from '../../http/authentication.ts';
-import { ConflictError, IdConflictError, NotFoundError } from '../../http/errors.ts';
+import { IdConflictError, NotFoundError } from '../../http/errors.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import {
   emitEventUpdate,
@@ -12,7 +12,7 @@ import {
   requireParticipant,
 } from '../access/index.ts';
 import { requireGroupMember } from '../groups/index.ts';
-import { requireNotCancelled, runWithEventLock } from '../participants/index.ts';
+import { requireNotCancelled, requireNotDraft, runWithEventLock } from '../participants/index.ts';
 import { notifyGroup } from './group-invites.ts';
 import {
   findInvite,
@@ -41,10 +41,7 @@ export function createInvite(
     const { event } = await requireOrganiser(context, eventId, authorId, 'manageInvites');
     const group = targetGroupId ? await requireGroupMember(context, targetGroupId, authorId) : null;
     requireNotCancelled(event);
-    // A joinable draft would be a paid event that runs without a verified owner.
-    if (event.status === 'draft') {
-      throw new ConflictError('event_not_published', 'an event with status draft has no invites');
-    }
+    requireNotDraft(event);
 
     const fields = { id, eventId, authorId, targetGroupId: group?.id ?? null };
     const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');

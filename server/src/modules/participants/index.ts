@@ -18,6 +18,7 @@ export {
   getParticipantLimit,
   MAX_PARTICIPANT_COUNT,
   requireNotCancelled,
+  requireNotDraft,
 } from './rules.ts';
 export {
   participantPreviewSchema,

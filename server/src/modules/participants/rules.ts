@@ -16,3 +16,10 @@ export function requireNotCancelled(event: EventRow): void {
     throw new ConflictError('event_cancelled', `event ${event.id} is cancelled`);
   }
 }
+
+/** A joinable draft could be a paid event that runs without a verified owner. */
+export function requireNotDraft(event: EventRow): void {
+  if (event.status === 'draft') {
+    throw new ConflictError('event_not_published', `event ${event.id} has status draft`);
+  }
+}
