@@ -6,6 +6,7 @@ import {
   inArray,
   isNull,
   lt,
+  ne,
   or,
   sql,
   type SQL,
@@ -17,6 +18,7 @@ import { events, participants } from '../../db/tables/events.ts';
 import { locationPings } from '../../db/tables/locations.ts';
 import { sosAlerts, sosResponses, type SosRow } from '../../db/tables/sos.ts';
 import { users } from '../../db/tables/users.ts';
+import { limitToNow } from './rules.ts';
 import type { Sos, SosPosition } from './schemas.ts';
 
 export type StoredSos = Sos & SosRow;
@@ -119,19 +121,21 @@ export async function insertResponse(
   return rowCount === 1;
 }
 
+/** Skips a ping at 0,0, which comes from a GPS without a fix. */
 export async function findLastSharedPosition(
   db: Database,
   eventId: string,
   userId: string,
 ): Promise<SosPosition | undefined> {
   const { lat, lng, accuracyM, at } = locationPings;
+  const hasFix = or(ne(lat, 0), ne(lng, 0));
   const [position] = await db
     .select({ lat, lng, accuracyM, positionAt: at })
     .from(locationPings)
-    .where(and(eq(locationPings.eventId, eventId), eq(locationPings.userId, userId)))
+    .where(and(eq(locationPings.eventId, eventId), eq(locationPings.userId, userId), hasFix))
     .orderBy(desc(at))
     .limit(1);
-  return position;
+  return position && { ...position, positionAt: limitToNow(position.positionAt) };
 }
 
 /** Erases the positions of the user's alerts. The alerts stay, so that an organiser can resolve them. */

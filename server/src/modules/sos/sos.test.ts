@@ -121,6 +121,17 @@ describe('raising an SOS', () => {
     expect(sos).toMatchObject({ lat: 47, lng: 11, positionAt: getPastInstant(40) });
   });
 
+  it('does not fall back to a ping at 0,0', async () => {
+    const { event, organiser } = await createTestEvent(server, { memberCount: 0 });
+    await setSharing(organiser, event, true, getPastInstant(60)).expect(204);
+    const pings = [buildPing(40, 0), buildPing(30, 0, { lat: 0, lng: 0 })];
+    await postPings(organiser, event, pings).expect(204);
+
+    const { body: sos } = await postSos(organiser, event, { lat: null, lng: null }).expect(200);
+
+    expect(sos).toMatchObject({ lat: 47, lng: 11 });
+  });
+
   it('is accepted when the general allowance is used up', async () => {
     const { event, organiser } = await createTestEvent(server, { memberCount: 0 });
     await Promise.all(Array.from({ length: REQUEST_LIMIT }, () => organiser.api.get('/me')));
@@ -140,6 +151,19 @@ describe('an open SOS', () => {
 
     await putPosition(47.6, 1).expect(200);
     const { body } = await putPosition(47.7, 2).expect(200);
+
+    expect(body.lat).toBe(47.6);
+  });
+
+  it('replaces a fallback position whose ping has a future time', async () => {
+    const { event, organiser } = await createTestEvent(server, { memberCount: 0 });
+    await setSharing(organiser, event, true, getPastInstant(60)).expect(204);
+    await postPings(organiser, event, [buildPing(-60, 0)]).expect(204);
+    const { body: sos } = await postSos(organiser, event, { lat: null, lng: null }).expect(200);
+
+    const { body } = await organiser.api
+      .put(`/sos/${sos.id}/position`)
+      .send({ lat: 47.6, lng: 11, accuracyM: 5, positionAt: getPastInstant(-61) });
 
     expect(body.lat).toBe(47.6);
   });
