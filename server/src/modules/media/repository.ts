@@ -144,7 +144,7 @@ export async function markAttached(
 async function markDeleted(db: Database, condition: SQL): Promise<string[]> {
   const rows = await db
     .update(media)
-    .set({ status: 'deleted', metadata: null, updatedAt: NOW })
+    .set({ status: 'deleted', metadata: null, declaredProperties: null, updatedAt: NOW })
     .where(and(condition, ne(media.status, 'deleted')))
     .returning({ objectKey: media.objectKey });
   return listObjectKeys(rows);
