@@ -4,7 +4,13 @@ import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
 
 import { getMessagePage, postTestMessage } from '../../../test/support/chat-messages.ts';
-import { trackStoredObjects, uploadTestImage } from '../../../test/support/media.ts';
+import {
+  createTestImage,
+  createTestUpload,
+  createTestVideo,
+  trackStoredObjects,
+  uploadTestImage,
+} from '../../../test/support/media.ts';
 import { createSocialCredential, signIn } from '../../../test/support/sign-in.ts';
 import { createTestEvent } from '../../../test/support/test-event.ts';
 import {
@@ -91,6 +97,25 @@ describe('personal data', () => {
     await deleteAccount(ben);
 
     expect(listObjectSizes()).toEqual([]);
+  });
+
+  it("erases a video's thumbnail", async () => {
+    const {
+      event,
+      members: [member],
+    } = await createTestEvent(server);
+    const frameBase64 = (await createTestImage().toBuffer()).toString('base64');
+    const { target } = await createTestUpload(member, {
+      purpose: 'message',
+      eventId: event.id,
+      mime: 'video/mp4',
+      video: { width: 640, height: 480, durationMs: 1000, frameBase64 },
+    });
+    const { body: media } = await member.api.put(target).send(createTestVideo()).expect(200);
+
+    await deleteAccount(member);
+
+    expect(await findStoredValues([media.thumbBase64])).toEqual([]);
   });
 
   it('keeps text messages, and deletes photo messages with their thumbnails', async () => {
@@ -183,6 +208,19 @@ describe('events', () => {
     });
     await putPayment(organiser, event, members[0], 5000).expect(204);
     await organiser.api.patch(`/events/${event.id}`).send({ status: 'cancelled' }).expect(200);
+
+    const response = await organiser.api.delete('/me');
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'handover_required' } });
+  });
+
+  it('refuses the organiser of a running event who holds the fee of someone who left', async () => {
+    const { event, organiser, members } = await createTestEvent(server, {
+      isPaid: true,
+      priceMinor: 5000,
+    });
+    await putPayment(organiser, event, members[0], 5000).expect(204);
+    await members[0].api.delete(`/events/${event.id}/participants/${members[0].id}`).expect(204);
 
     const response = await organiser.api.delete('/me');
 

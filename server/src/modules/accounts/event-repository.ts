@@ -9,6 +9,7 @@ export interface OwnedEvent {
   /** Removed participants and placeholders count too. */
   hasOtherParticipant: boolean;
   hasSuccessor: boolean;
+  hasPaidFee: boolean;
   hasPendingRefund: boolean;
 }
 
@@ -37,6 +38,7 @@ export async function lockOwnedEvents(db: Database, userId: string): Promise<Own
       event: events,
       hasOtherParticipant: matchAnyOtherParticipant(),
       hasSuccessor: matchAnyOtherParticipant(isSuccessorCandidate),
+      hasPaidFee: matchAnyOtherParticipant(eq(participants.paymentStatus, 'paid')),
       hasPendingRefund: matchAnyOtherParticipant(eq(participants.paymentStatus, 'refundPending')),
     })
     .from(events)

@@ -18,9 +18,14 @@ import {
 
 const MAX_LISTED_EVENT_COUNT = 50;
 
-function isOrganiserNeeded({ event, hasSuccessor, hasPendingRefund }: OwnedEvent): boolean {
+function isOrganiserNeeded({
+  event,
+  hasSuccessor,
+  hasPaidFee,
+  hasPendingRefund,
+}: OwnedEvent): boolean {
   const isOver = ['ended', 'cancelled'].includes(getEventStatus(event));
-  return hasPendingRefund || (!isOver && hasSuccessor);
+  return hasPendingRefund || (!isOver && (hasSuccessor || hasPaidFee));
 }
 
 function getEventIds(ownedEvents: OwnedEvent[]): string[] {
