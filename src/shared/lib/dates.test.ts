@@ -86,3 +86,29 @@ it.each([
 ])('formats the age of %s as %s', (localTime, expectedText) => {
   expect(formatAge(convertToInstant(localTime))).toBe(expectedText);
 });
+
+describe('with the formatToParts of Hermes on iOS', () => {
+  const { formatToParts } = Intl.DateTimeFormat.prototype;
+
+  /** Hermes gives the 1 of "GMT+1" the type `minute`. */
+  function splitZoneName(part) {
+    const offsetHours = part.type === 'timeZoneName' && /\d+/.exec(part.value)?.[0];
+    return offsetHours ? [part, { type: 'minute', value: offsetHours }] : part;
+  }
+
+  beforeEach(() => {
+    jest.useRealTimers();
+    jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockImplementation(function (date) {
+      return formatToParts.call(this, date).flatMap(splitZoneName);
+    });
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    ['Europe/Berlin', '09:30'],
+    ['Asia/Kolkata', '14:00'],
+    ['America/Sao_Paulo', '05:30'],
+  ])('formats 08:30 UTC in %s as %s', (timezone, expectedText) => {
+    expect(formatTime('2027-01-15T08:30:00Z', timezone)).toBe(expectedText);
+  });
+});

@@ -1,12 +1,11 @@
 import dayjs, { type Dayjs } from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone';
 import utcPlugin from 'dayjs/plugin/utc';
 import { getCalendars } from 'expo-localization';
 
 import { i18n } from '../i18n';
+import { getUtcOffsetMinutes } from './timezones';
 
 dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
 
 export { dayjs };
 
@@ -19,7 +18,7 @@ const TIME_FORMAT = getCalendars()[0].uses24hourClock === false ? 'h:mm a' : 'HH
 /** An older phone lacks the newest zone names, such as Europe/Kyiv. */
 export function isTimezoneSupported(timezone: string): boolean {
   try {
-    return dayjs().tz(timezone).isValid();
+    return Number.isFinite(getUtcOffsetMinutes(Date.now(), timezone));
   } catch {
     return false;
   }
@@ -27,10 +26,12 @@ export function isTimezoneSupported(timezone: string): boolean {
 
 /** Uses the device's zone if it does not support `timezone`. */
 export function parseInstant(instant: string, timezone?: string): Dayjs {
+  const deviceTime = dayjs(instant);
+  if (!timezone) return deviceTime;
   try {
-    return timezone ? dayjs(instant).tz(timezone) : dayjs(instant);
+    return deviceTime.utcOffset(getUtcOffsetMinutes(deviceTime.valueOf(), timezone));
   } catch {
-    return dayjs(instant);
+    return deviceTime;
   }
 }
 
@@ -44,7 +45,7 @@ function getYearFormat(day: Dayjs): string {
 }
 
 export function getDeviceTimezone(): string {
-  return dayjs.tz.guess();
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 export function getCalendarDate(date: string, timezone?: string): string {

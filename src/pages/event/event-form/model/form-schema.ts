@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { requestSchemas, type EventInput, type Place, type PlanInput } from '@/shared/api';
 import { getErrorMessage, i18n } from '@/shared/i18n';
-import { dayjs, isTimezoneSupported } from '@/shared/lib/dates';
+import { isTimezoneSupported } from '@/shared/lib/dates';
 import { parseAmount } from '@/shared/lib/money';
+import { convertToInstant } from '@/shared/lib/timezones';
 
 export type EventFields = Omit<EventInput, 'id' | 'status'>;
 
@@ -59,8 +60,8 @@ function convertToEventFields(values: EventFormValues): EventFields {
   return {
     ...fields,
     origin,
-    startAt: dayjs.tz(`${startDate}T${startTime}`, fields.timezone).toISOString(),
-    endAt: dayjs.tz(`${endDate}T${endTime}`, fields.timezone).toISOString(),
+    startAt: convertToInstant(startDate, startTime, fields.timezone),
+    endAt: convertToInstant(endDate, endTime, fields.timezone),
     capacity: capacity === '' ? null : Number(capacity),
     priceMinor: fields.isPaid ? (parseAmount(price, fields.currency).amountMinor ?? 0) : 0,
   };
