@@ -76,6 +76,19 @@ describe('parseImportFile', () => {
     expect(file.rows[0].netAmountsMinor).toEqual([251, -251]);
   });
 
+  it('refuses an unrounded share, which would exceed the cost if read as thousands', async () => {
+    await expect(parseRows('2026-03-14,Tea,,12.75,EUR,6.375,-6.375')).rejects.toMatchObject({
+      code: 'import_amount_invalid',
+      details: { rowNumber: 2, value: '6.375' },
+    });
+  });
+
+  it('reads a share with a thousands separator that is within the cost', async () => {
+    const file = await parseRows('2026-03-14,Van,,12.750,EUR,6.375,-6.375');
+
+    expect(file.rows[0].netAmountsMinor).toEqual([637_500, -637_500]);
+  });
+
   it.each([
     ['2026-03-14,Hut,,10,EUR,5,-4', 'import_row_unbalanced'],
     ['2026-03-14,Hut,,ten,EUR,5,-5', 'import_amount_invalid'],

@@ -53,21 +53,22 @@ export function parseRow({ rowNumber, cells }: CsvRecord, memberCount: number): 
   const unitsPerMinor = 10 ** (scale - getDecimalCount(currency));
   const isFooter = costText === '';
 
-  function parseAmount(cell = ''): number {
-    const amount = parseDecimal(cell, scale);
+  function parseAmount(cell = '', maxExpectedAmount?: number): number {
+    const amount = parseDecimal(cell, scale, maxExpectedAmount);
     if (
       amount === undefined ||
       (!isFooter && Math.abs(amount) > MAX_AMOUNT_MINOR * unitsPerMinor)
     ) {
-      const reason = `expected a ${currency} amount of at most ${MAX_AMOUNT_MINOR} minor units`;
+      const reason = `expected a ${currency} amount with at most ${scale} decimals and ${MAX_AMOUNT_MINOR} minor units`;
       throw createRowError('import_amount_invalid', rowNumber, reason, cell);
     }
     return amount;
   }
 
-  const costMinor = isFooter ? undefined : Math.round(parseAmount(costText) / unitsPerMinor);
+  const cost = parseAmount(costText);
+  const costMinor = isFooter ? undefined : Math.round(cost / unitsPerMinor);
   const netAmounts = Array.from({ length: memberCount }, (_, index) =>
-    parseAmount(cells[FIXED_COLUMN_COUNT + index]),
+    parseAmount(cells[FIXED_COLUMN_COUNT + index], isFooter ? undefined : Math.abs(cost)),
   );
   if (netAmounts.reduce((sum, amount) => sum + amount) !== 0) {
     throw createRowError(
