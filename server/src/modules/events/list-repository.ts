@@ -24,30 +24,27 @@ interface ParticipantPreviewRow {
 
 export interface EventListRow extends EventRow {
   role: ParticipantRow['role'];
-  activeParticipants: { count: number; previews: ParticipantPreviewRow[] };
+  participantCount: number;
+  participantPreviews: ParticipantPreviewRow[];
   balances: CurrencyBalance[];
   distanceM: number | null;
 }
 
-/** `limit 1` forces a nested loop, where the planner would build a hash table per event. */
-const activeParticipantsColumn = sql<EventListRow['activeParticipants']>`(
-  select json_build_object(
-    'count', max(member.count),
-    'previews', json_agg(preview order by member.join_index)
-  )
+const isActiveInEvent = sql`event_id = ${events.id} and status = 'active'`;
+
+const participantCountColumn = sql<number>`(
+  select count(*)::int from ${participants} where ${isActiveInEvent}
+)`;
+
+const participantPreviewsColumn = sql<ParticipantPreviewRow[]>`(
+  select json_agg(preview order by "joinIndex")
   from (
-    select user_id, join_index, count(*) over () as count
-    from ${participants}
-    where event_id = ${events.id} and status = 'active'
+    select user_id as "userId", display_name as "displayName", avatar_key as "avatarKey",
+      join_index as "joinIndex"
+    from ${participants} join ${users} on ${users.id} = user_id
+    where ${isActiveInEvent}
     order by join_index
     limit ${sql.raw(String(PARTICIPANT_PREVIEW_COUNT))}
-  ) member,
-  lateral (
-    select id as "userId", display_name as "displayName", avatar_key as "avatarKey",
-      member.join_index as "joinIndex"
-    from ${users}
-    where id = member.user_id
-    limit 1
   ) preview
 )`;
 
@@ -56,7 +53,8 @@ const getListQuery = definePreparedQuery((db) =>
     .select({
       ...getTableColumns(events),
       role: participants.role,
-      activeParticipants: activeParticipantsColumn,
+      participantCount: participantCountColumn,
+      participantPreviews: participantPreviewsColumn,
       balances: participantBalancesColumn,
       distanceM: planDistanceColumn,
     })

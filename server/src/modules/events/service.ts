@@ -39,17 +39,18 @@ export function serializeEvent(event: EventRow, role: ParticipantRow['role']): E
 }
 
 function serializeListItem(row: EventListRow): EventListItem {
-  const { count, previews } = row.activeParticipants;
   return Object.assign(serializeEvent(row, row.role), {
     balances: row.balances,
     distanceM: row.distanceM,
-    participantCount: count,
-    participantPreviews: previews.map(({ userId, displayName, avatarKey, joinIndex }) => ({
-      userId,
-      displayName,
-      avatarUrl: getAvatarUrl(avatarKey),
-      joinIndex,
-    })),
+    participantCount: row.participantCount,
+    participantPreviews: row.participantPreviews.map(
+      ({ userId, displayName, avatarKey, joinIndex }) => ({
+        userId,
+        displayName,
+        avatarUrl: getAvatarUrl(avatarKey),
+        joinIndex,
+      }),
+    ),
   });
 }
 
