@@ -2,7 +2,7 @@ import type { ServerContext } from '../../../context.ts';
 import { applyPayments, calculateTransfers } from '../balances/calculate-transfers.ts';
 import { getLedgerState } from '../balances/repository.ts';
 import type { Transfer } from '../balances/schemas.ts';
-import { listProposals, replaceProposalAmounts } from './repository.ts';
+import { listUnpaidSettlements, replaceProposalAmounts } from './repository.ts';
 
 function hasSameParties(first: Transfer, second: Transfer): boolean {
   return (
@@ -34,15 +34,20 @@ export async function listOpenTransfers(
   return calculateTransfers(applyPayments(balances, payments));
 }
 
-/** Gives each unpaid proposal the amount of its current transfer, or withdraws it if it has none. */
+/** Gives each proposal the part of its transfer that no other settlement covers, or withdraws it. */
 export async function refreshProposals(context: ServerContext, eventId: string): Promise<void> {
-  const proposals = await listProposals(context.db, eventId);
+  const unpaidSettlements = await listUnpaidSettlements(context.db, eventId);
+  const proposals = unpaidSettlements.filter(({ status }) => status === 'proposed');
   if (proposals.length === 0) return;
 
   const transfers = await listOpenTransfers(context, eventId);
-  const replacements = proposals.map((proposal) => ({
-    id: proposal.id,
-    amountMinor: findMatchingTransfer(transfers, proposal)?.amountMinor,
-  }));
+  const disputedSettlements = unpaidSettlements.filter(({ status }) => status === 'disputed');
+  const replacements = proposals.map((proposal) => {
+    // A claim can leave two proposals with the same parties.
+    const isDuplicate = findMatchingTransfer(proposals, proposal) !== proposal;
+    const transfer = isDuplicate ? undefined : findMatchingTransfer(transfers, proposal);
+    const amountMinor = transfer ? getUncoveredAmount(transfer, disputedSettlements) : 0;
+    return { id: proposal.id, amountMinor: amountMinor > 0 ? amountMinor : undefined };
+  });
   await replaceProposalAmounts(context.db, replacements);
 }
