@@ -43,6 +43,22 @@ it.each(RELEASES)('keeps every value that release %s stored', async (release) =>
   expect(await readRowsByTable()).toMatchObject(releasedRowsByTable);
 });
 
+it.each(RELEASES)(
+  'erases the thumbnails that release %s kept of deleted media',
+  async (release) => {
+    await loadDump(release);
+    await runQuery(`
+    update media set declared_properties = '{"thumbBase64": "AAAA"}';
+    update media set status = 'deleted' where key = (select key from media limit 1)`);
+
+    await migrateDatabase(databaseUrl);
+
+    expect(
+      await runQuery('select distinct status from media where declared_properties is not null'),
+    ).toEqual([{ status: 'attached' }]);
+  },
+);
+
 describe('from release 1.0.0', () => {
   beforeEach(() => loadDump('1.0.0'));
 
