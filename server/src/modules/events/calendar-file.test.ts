@@ -48,6 +48,25 @@ describe('GET /events/{id}/calendar-file', () => {
     ]);
   });
 
+  it("keeps a session on its day when an agenda item precedes the day's start time", async () => {
+    const { lines } = await getCalendarFile({
+      type: 'workshop',
+      startAt: '2030-03-02T10:00:00+01:00',
+      endAt: '2030-03-09T16:00:00+01:00',
+      plan: {
+        days: [0, 7].map((dayOffset) => ({ dayOffset, startTime: '10:00', stops: [], notes: '' })),
+        agenda: [
+          { dayIndex: 0, start: '09:15', end: '09:45', title: 'Registration' },
+          { dayIndex: 0, start: '10:00', end: '12:00', title: 'Clay basics' },
+        ],
+      },
+    });
+
+    expect(lines).toEqual(
+      expect.arrayContaining(['DTSTART:20300302T081500Z', 'DTEND:20300302T110000Z']),
+    );
+  });
+
   it('keeps separators and line breaks in the title as text', async () => {
     const { lines } = await getCalendarFile({ title: 'Tea, cake; more\r\nEND:VEVENT\rX' });
 

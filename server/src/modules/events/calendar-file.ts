@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context.ts';
 import { dayjs } from '../../dates.ts';
 import type { EventRow } from '../../db/tables/events.ts';
 import { requireParticipant } from '../access/index.ts';
-import { loadPlan } from '../plans/index.ts';
+import { addDays, loadPlan } from '../plans/index.ts';
 import type { CalendarFile } from './schemas.ts';
 
 /** Keeps a name of 4-byte characters within the 255 bytes that file systems allow. */
@@ -28,17 +28,15 @@ async function listPeriods(context: ServerContext, event: EventRow): Promise<Per
 
   const defaultEndTime = dayjs(event.endAt).tz(event.timezone).format('HH:mm');
   return plan.days.map(({ dayIndex, date, startTime }) => {
-    const start = dayjs.tz(`${date}T${startTime}`, event.timezone);
-    const endTimes = plan.agenda
-      .filter((item) => item.dayIndex === dayIndex)
-      .map((item) => item.end);
-    const endsMs = (endTimes.length > 0 ? endTimes : [defaultEndTime]).map((endTime) =>
-      dayjs
-        .tz(`${date}T${endTime}`, event.timezone)
-        .add(endTime < startTime ? 1 : 0, 'day')
-        .valueOf(),
+    const dayItems = plan.agenda.filter((item) => item.dayIndex === dayIndex);
+    const items = dayItems.length > 0 ? dayItems : [{ start: startTime, end: defaultEndTime }];
+    const startsMs = [startTime, ...items.map((item) => item.start)].map((time) =>
+      dayjs.tz(`${date}T${time}`, event.timezone).valueOf(),
     );
-    return { start: start.toDate(), end: new Date(Math.max(...endsMs)) };
+    const endsMs = items.map(({ start, end }) =>
+      dayjs.tz(`${addDays(date, end < start ? 1 : 0)}T${end}`, event.timezone).valueOf(),
+    );
+    return { start: new Date(Math.min(...startsMs)), end: new Date(Math.max(...endsMs)) };
   });
 }
 
