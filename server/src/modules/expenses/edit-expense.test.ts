@@ -163,6 +163,21 @@ describe('receipts', () => {
     expect((await ana.api.get(`/media/${receiptKey}`)).status).toBe(404);
   });
 
+  it('keeps the newer receipt when a late edit names the replaced one', async () => {
+    const { event, ana, ben } = await createTestLedger(server);
+    const [oldKey, newKey] = [await uploadReceipt(event, ben), await uploadReceipt(event, ana)];
+    const expense = await createTestExpense(event, ben, { [ana.id]: 100 }, { receiptKey: oldKey });
+    const path = `/expenses/${expense.id}`;
+    await ana.api
+      .put(path)
+      .send({ ...expense, receiptKey: newKey })
+      .expect(200);
+
+    const { body } = await ben.api.put(path).send({ ...expense, title: 'Dinner' });
+
+    expect(body).toMatchObject({ title: 'Dinner', receiptKey: newKey });
+  });
+
   it("returns 422 for another user's upload", async () => {
     const { event, ana, ben, expense, path } = await createExpense();
     const receiptKey = await uploadReceipt(event, ben);

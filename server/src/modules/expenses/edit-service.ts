@@ -5,15 +5,15 @@ import type { ParticipantRow } from '../../db/tables/events.ts';
 import type { ExpenseRow, NewExpenseRow } from '../../db/tables/expenses.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ConflictError, ForbiddenError } from '../../http/errors.ts';
-import { hasPermission, type Membership } from '../access/index.ts';
-import { attachMedia, deleteMedia } from '../media/index.ts';
+import { hasPermission, lockEvent, type Membership } from '../access/index.ts';
+import { attachMedia, deleteMedia, isMediaDeleted } from '../media/index.ts';
 import { listExpenseEntries, reverseEntries } from './balances/ledger-entries.ts';
 import { EXPENSE_DEFAULTS } from './expense-defaults.ts';
 import { postExpenseMessage, type ExpenseMessageType } from './expense-message.ts';
 import { requireVisibleExpense } from './ledger-access.ts';
 import { reassignClaimedGuests } from './merge/reassign-claimed-guests.ts';
 import { postLedgerEntries } from './post-ledger-entries.ts';
-import { getStatusesByUserId, lockLedger, updateExpenseRow } from './repository.ts';
+import { getStatusesByUserId, updateExpenseRow } from './repository.ts';
 import type { ExpenseUpdate } from './schemas.ts';
 import { validateExpense } from './validate-expense.ts';
 
@@ -36,7 +36,7 @@ async function lockEditableExpense(
   userId: string,
 ): Promise<EditableExpense> {
   const { event } = await requireVisibleExpense(context, expenseId, userId);
-  await lockLedger(context.db, event.id);
+  await lockEvent(context.db, event.id);
   const target = await requireVisibleExpense(context, expenseId, userId);
   requireEditPermission(target.participant, target.expense);
   return target;
@@ -81,6 +81,10 @@ export function updateExpense(
     validateExpense(update, statusesByUserId);
 
     const changes = { ...EXPENSE_DEFAULTS, ...update };
+    // A late edit can name a receipt that another edit has since replaced or removed.
+    if (changes.receiptKey && (await isMediaDeleted(context.db, changes.receiptKey, eventId))) {
+      changes.receiptKey = expense.receiptKey;
+    }
     if (isDeepStrictEqual({ ...expense, ...changes }, expense)) return expense;
 
     const key = changes.receiptKey;

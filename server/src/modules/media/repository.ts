@@ -141,6 +141,15 @@ export async function markAttached(
   return row?.metadata ?? undefined;
 }
 
+export async function isMediaDeleted(db: Database, key: string, eventId: string): Promise<boolean> {
+  const condition = and(
+    eq(media.key, key),
+    eq(media.eventId, eventId),
+    eq(media.status, 'deleted'),
+  );
+  return (await db.$count(media, condition)) > 0;
+}
+
 async function markDeleted(db: Database, condition: SQL): Promise<string[]> {
   const rows = await db
     .update(media)
