@@ -54,11 +54,20 @@ export async function listActiveUserIds(db: Database, eventId: string): Promise<
   return rows.map((row) => row.userId);
 }
 
+const getLockQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(events)
+    .where(eq(events.id, sql.placeholder('eventId')))
+    .for('no key update')
+    .prepare('lock_event'),
+);
+
 /**
- * Serialises changes to an event, its participants and its call. `no key update` does not block
- * inserts that reference the event, such as expenses.
+ * Serialises changes to an event, its participants, its ledger and its call, until the transaction
+ * ends. `no key update` does not block inserts that reference the event, such as pings.
  */
 export async function lockEvent(db: Database, eventId: string): Promise<EventRow | undefined> {
-  const [event] = await db.select().from(events).where(eq(events.id, eventId)).for('no key update');
+  const [event] = await getLockQuery(db).execute({ eventId });
   return event;
 }

@@ -2,7 +2,7 @@ import type { ServerContext } from '../../context.ts';
 import { defineBatchedTransaction } from '../../db/batched-transaction.ts';
 import type { ExpenseRow, NewExpenseRow } from '../../db/tables/expenses.ts';
 import { IdConflictError, NotFoundError, ValidationError } from '../../http/errors.ts';
-import { requireParticipant } from '../access/index.ts';
+import { lockEvent, requireParticipant } from '../access/index.ts';
 import { postSystemMessages } from '../chats/index.ts';
 import { attachMedia } from '../media/index.ts';
 import { listExpenseEntries, sumEntries } from './balances/ledger-entries.ts';
@@ -12,7 +12,7 @@ import { buildExpensePayload } from './expense-message.ts';
 import { reassignClaimedGuests } from './merge/reassign-claimed-guests.ts';
 import { postLedgerEntries } from './post-ledger-entries.ts';
 import { startRecurrence } from './recurrences/service.ts';
-import { findExpense, getStatusesByUserId, lockLedger } from './repository.ts';
+import { findExpense, getStatusesByUserId } from './repository.ts';
 import type { ExpenseInput } from './schemas.ts';
 import { validateExpense } from './validate-expense.ts';
 
@@ -27,7 +27,7 @@ async function writeExpenses(
   eventId: string,
   requests: ExpenseRequest[],
 ): Promise<ExpenseRow[]> {
-  const event = await lockLedger(context.db, eventId);
+  const event = await lockEvent(context.db, eventId);
   // The validation needs every participant, so the access check uses the same query.
   const statusesByUserId = await getStatusesByUserId(context.db, eventId);
   if (!event || requests.some(({ authorId }) => statusesByUserId.get(authorId) !== 'active')) {

@@ -2,29 +2,9 @@ import { and, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.ts';
-import {
-  events,
-  participants,
-  type EventRow,
-  type ParticipantRow,
-} from '../../db/tables/events.ts';
+import { participants, type ParticipantRow } from '../../db/tables/events.ts';
 import { expenses, type ExpenseRow, type NewExpenseRow } from '../../db/tables/expenses.ts';
 import type { ExpenseQuery, ExpenseSortKey } from './schemas.ts';
-
-const getLockQuery = definePreparedQuery((db) =>
-  db
-    .select()
-    .from(events)
-    .where(eq(events.id, sql.placeholder('eventId')))
-    .for('no key update')
-    .prepare('lock_ledger'),
-);
-
-/** Locks the event's row until the transaction ends. Every change to a ledger starts with this. */
-export async function lockLedger(db: Database, eventId: string): Promise<EventRow | undefined> {
-  const [event] = await getLockQuery(db).execute({ eventId });
-  return event;
-}
 
 const getParticipantsQuery = definePreparedQuery((db) =>
   db

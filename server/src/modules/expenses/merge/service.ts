@@ -13,7 +13,7 @@ import {
   updateAssignments,
 } from './repository.ts';
 
-/** Moves every expense and settlement of `sourceId` to `targetId`. Call it under `lockLedger`. */
+/** Moves every expense and settlement of `sourceId` to `targetId`. Call it under `lockEvent`. */
 export async function mergeLedgerMembers(
   context: ServerContext,
   eventId: string,

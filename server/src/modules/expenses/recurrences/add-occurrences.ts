@@ -4,10 +4,9 @@ import type { ServerContext } from '../../../context.ts';
 import { getCalendarDate } from '../../../dates.ts';
 import type { ExpenseRow, NewExpenseRow } from '../../../db/tables/expenses.ts';
 import { runTransaction } from '../../../db/transaction.ts';
-import { listActiveUserIds } from '../../access/index.ts';
+import { listActiveUserIds, lockEvent } from '../../access/index.ts';
 import { addLedgerRecords } from '../add-ledger-records.ts';
 import { postExpenseMessage } from '../expense-message.ts';
-import { lockLedger } from '../repository.ts';
 import { endRecurrence } from './end-recurrence.ts';
 import { deleteRecurrence, findRecurrence, saveRecurrence } from './repository.ts';
 import { getNextDate, listDueDates } from './schedule.ts';
@@ -27,7 +26,7 @@ export function addDueOccurrences(
   now: Date,
 ): Promise<void> {
   return runTransaction(context, async (context) => {
-    const event = await lockLedger(context.db, eventId);
+    const event = await lockEvent(context.db, eventId);
     const recurrence = await findRecurrence(context.db, id);
     if (!event || !recurrence) return;
 

@@ -7,9 +7,8 @@ import { ValidationError } from '../../../http/errors.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../../http/pagination.ts';
 import { idSchema } from '../../../http/schemas.ts';
 import { enqueueJob } from '../../../jobs/define-job.ts';
-import { listActiveUserIds, requireParticipant } from '../../access/index.ts';
+import { listActiveUserIds, lockEvent, requireParticipant } from '../../access/index.ts';
 import { requireEditPermission } from '../edit-service.ts';
-import { lockLedger } from '../repository.ts';
 import { endRecurrence } from './end-recurrence.ts';
 import { repeatExpenseJob } from './jobs.ts';
 import {
@@ -67,7 +66,7 @@ export function stopRecurrence(
 ): Promise<void> {
   return runTransaction(context, async (context) => {
     const { event, participant } = await requireParticipant(context, eventId, userId);
-    await lockLedger(context.db, eventId);
+    await lockEvent(context.db, eventId);
     const latestExpense = (await findRecurrence(context.db, recurrenceId))?.latestExpense;
     if (latestExpense?.eventId !== eventId) return;
 

@@ -7,11 +7,11 @@ import {
   IdConflictError,
   NotFoundError,
 } from '../../../http/errors.ts';
+import { lockEvent } from '../../access/index.ts';
 import type { Membership } from '../../access/index.ts';
 import { listSettlementEntries, reverseEntries } from '../balances/ledger-entries.ts';
 import { findLedgerMember, requireLedgerMember } from '../ledger-access.ts';
 import { postLedgerEntries } from '../post-ledger-entries.ts';
-import { lockLedger } from '../repository.ts';
 import { notifyParties } from './notify-parties.ts';
 import { loadParties, serializeSettlement, type Parties } from './parties.ts';
 import { findMatchingTransfer, listOpenTransfers } from './proposals.ts';
@@ -53,7 +53,7 @@ async function lockSettlement(
   const membership = eventId && (await findLedgerMember(context, eventId, userId));
   if (!membership) throw new NotFoundError('settlement', settlementId);
 
-  await lockLedger(context.db, eventId);
+  await lockEvent(context.db, eventId);
   const settlement = await findSettlement(context.db, settlementId);
   if (!settlement) throw new NotFoundError('settlement', settlementId);
   return { settlement, access: await requireParty(context, membership, settlement) };
@@ -103,7 +103,7 @@ export function createSettlement(
 ): Promise<Settlement> {
   return runTransaction(context, async (context) => {
     const membership = await requireLedgerMember(context, eventId, authorId);
-    await lockLedger(context.db, eventId);
+    await lockEvent(context.db, eventId);
 
     const storedSettlement = await findSettlement(context.db, input.id);
     if (storedSettlement?.authorId === authorId && storedSettlement.eventId === eventId) {
