@@ -66,7 +66,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ru
   });
   if (redis) attachRedisAdapter(socketServer, redis);
   const db = getDatabase(pool);
-  const context = { config, logger, adapters, socketServer, pool, db, writeQueuesByKey: new Map() };
+  const context = { config, logger, adapters, socketServer, pool, db };
 
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);

@@ -9,7 +9,7 @@ import { chats, messages } from '../../src/db/tables/chats.ts';
 import { expenses } from '../../src/db/tables/expenses.ts';
 import { listActiveUserIds } from '../../src/modules/access/index.ts';
 import { insertChat } from '../../src/modules/chats/chat-repository.ts';
-import { insertMessage, type NewMessage } from '../../src/modules/chats/message-repository.ts';
+import { insertMessages, type NewMessage } from '../../src/modules/chats/message-repository.ts';
 import { advanceReadMarker } from '../../src/modules/chats/read-marker-repository.ts';
 import { DEMO_CONVERSATIONS, type DemoContent, type DemoLine } from './conversations.ts';
 import { uploadDemoMedia } from './media.ts';
@@ -92,7 +92,7 @@ async function seedLines(
     const replies =
       typeof demoContent === 'object' && 'replies' in demoContent ? demoContent.replies : [];
 
-    await insertMessage(db, { id, chatId, senderId, ...content });
+    await insertMessages(db, chatId, [{ id, senderId, ...content }]);
     await db
       .update(messages)
       .set({ sentAt, reactions, replyCount: replies.length })

@@ -10,7 +10,7 @@ import type { ServerContext } from '../../src/context.ts';
 import { getFirstRow } from '../../src/db/queries.ts';
 import { messages } from '../../src/db/tables/chats.ts';
 import { listActiveUserIds } from '../../src/modules/access/index.ts';
-import { insertMessage } from '../../src/modules/chats/message-repository.ts';
+import { insertMessages } from '../../src/modules/chats/message-repository.ts';
 import { advanceReadMarker } from '../../src/modules/chats/read-marker-repository.ts';
 import type { MediaRef } from '../../src/modules/media/index.ts';
 import { attachMedia, createUpload } from '../../src/modules/media/service.ts';
@@ -78,14 +78,9 @@ export async function seedMedia(context: ServerContext): Promise<void> {
     const id = randomUUID();
     const senderId = getFirstRow(userIds.slice(Math.floor(index / 2) % userIds.length));
     const media = await uploadDemoMedia(context, { id, eventId, senderId }, scene);
-    const { sequence } = await insertMessage(db, {
-      id,
-      chatId,
-      senderId,
-      kind: 'media',
-      body,
-      media,
-    });
+    const { sequence } = getFirstRow(
+      await insertMessages(db, chatId, [{ id, senderId, kind: 'media', body, media }]),
+    );
 
     const sentAt = dayjs().subtract(ageDays, 'day').hour(18).minute(index).toISOString();
     await db.update(messages).set({ sentAt }).where(eq(messages.id, id));

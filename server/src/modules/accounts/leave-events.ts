@@ -66,7 +66,7 @@ export async function leaveAllEvents(context: ServerContext, userId: string): Pr
   if (blockingEvents.length > 0) {
     throw new ConflictError(
       'handover_required',
-      'the caller organises events that are not over or have a pending refund',
+      'the caller organises events that are not over or have a fee to refund',
       { events: blockingEvents.map(({ event: { id, title } }) => ({ id, title })) },
     );
   }

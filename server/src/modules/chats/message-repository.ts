@@ -83,13 +83,6 @@ export async function insertMessages(
   return (await getInsertQuery(db).execute(values)) as Message[];
 }
 
-export async function insertMessage(
-  db: Database,
-  { chatId, ...message }: NewMessage & { chatId: string },
-): Promise<Message> {
-  return getFirstRow(await insertMessages(db, chatId, [message]));
-}
-
 /** Serialises the changes to a chat's messages until the end of the transaction. */
 export async function lockChat(db: Database, chatId: string): Promise<void> {
   await db.select({ id: chats.id }).from(chats).where(eq(chats.id, chatId)).for('no key update');
