@@ -57,6 +57,10 @@ export function separateCountedDayParts(scanner: Scanner): void {
 
 /** Reads "4 days", "3 nights", "a week" or "2N/3D" as a number of days. */
 export function readDayCount(scanner: Scanner): number | undefined {
+  scanner.rewrite(
+    /(?<!in )\b(48|72)[ -]?(?:h|hrs?|hours?)\b/i,
+    (_, hours) => `${Number(hours) / 24} days`,
+  );
   scanner.rewrite(/\b(?:a )?week and a half\b/i, () => '10 days');
   const text = scanner.text.replace(NON_DURATION_PATTERN, (phrase) => MASK.repeat(phrase.length));
   const amounts = [...text.matchAll(new RegExp(AMOUNT_PATTERN, 'gi'))].filter(

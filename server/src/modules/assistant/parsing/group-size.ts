@@ -1,19 +1,29 @@
 import { MAX_GROUP_SIZE } from '../schemas.ts';
 import type { Scanner } from './scanner.ts';
-import { buildGlobalPattern, buildPattern, MONTH, NUMBER, parseNumber } from './vocabulary.ts';
+import {
+  buildGlobalPattern,
+  buildPattern,
+  DAY_OF_MONTH,
+  MONTH,
+  NUMBER,
+  parseNumber,
+  WEEKDAY,
+} from './vocabulary.ts';
 
 const COMPANIONS =
   '(?:friends?|frnds?|(?:house|flat|room|class)?mates?|roomies|buddies|others?|colleagues?|co-?workers?|cousins?|kids?|toddlers?|bab(?:y|ies)|teen(?:ager)?s?|child(?:ren)?)';
 const SEATS = '(?:seats|spots|slots|spaces|tickets|places(?! to))';
-const PEOPLE = `(?:${COMPANIONS}|people|persons?|ppl|pax|folks|adults?|guests?|guys|girls|boys|lads|members|participants|attendees|delegates|students|beginners|riders|bikers|hikers|trekkers|travell?ers|engineers|developers|devs|staff|employees|volunteers|teachers|learners|trainees|players|ladies|women|men|seniors|writers|designers|artists|runners|cyclists|walkers|interns|personas|log|heads|of us)`;
+const PEOPLE = `(?:${COMPANIONS}|people|persons?|ppl|pax|folks|adults?|guests?|guys|girls|boys|lads|members|participants|attendees|delegates|students|beginners|riders|bikers|hikers|trekkers|travell?ers|engineers|developers|devs|staff|employees|volunteers|teachers|learners|trainees|players|ladies|women|men|seniors|writers|designers|artists|runners|cyclists|walkers|climbers|dancers|interns|personas|log|heads|of us)`;
 const PARTNER = '(?:wife|husband|partner|girlfriend|boyfriend|missus|fianc[eé]e?)';
 const LIMIT_WORD = String.raw`(?:max(?:imum)?\.?(?: of)?|up ?to|at most|no more than|limit(?:ed)?(?: to| of)?|cap(?:ped)?(?: at| of)?|capacity(?: of| is)?|room for)`;
 /** A number without a noun counts people only where its clause ends. */
-const CLAUSE_END = String.raw`(?= ?(?:$|[,;!|)]|\.(?!\d))| (?:from|on|in|at|next|this|starting|to \D))`;
+const CLAUSE_END = String.raw`(?= ?(?:$|[,;!|)]|\.(?!\d))| (?:from|on|in|at|for|next|this|start|tomorrow|${WEEKDAY}\b|to \D|(?<!for \S+ )\d))`;
+/** The 30 of "Jan 30 kids tournament" is a day, unless the month needs none. */
+const NOT_IN_DATE = String.raw`(?<![/:]|\d\.|(?<!\b(?:${DAY_OF_MONTH}|in|of|mid|early|late|end|next|this)[ -]?)\b${MONTH} \d?)`;
 
 const CAPACITY_PATTERN = buildPattern`\b${LIMIT_WORD}:? (${NUMBER})(?: (?:${PEOPLE}|${SEATS})\b|${CLAUSE_END})|(?<!(?:visit|see|cover)\w* )\b(?:only )?(${NUMBER}) (?:${SEATS}|(?:${PEOPLE} )?max(?:imum)?(?! \d))\b`;
 const GROUP_PATTERN = buildPattern`\b(?:group|party|team|family|class|cohort|crew|batch|gang|squad) of (?:about |around )?(${NUMBER})\b(?: ${PEOPLE}\b)?`;
-const COUNT_PATTERN = buildGlobalPattern`\b(with (?:my )?|(?:me|myself)(?: and| \+| plus|,)? (?:my )?)?(${PARTNER}(?: and|,) (?:our |my )?)?(?:about |around )?(?:(?<![\d/:.-]|${MONTH} )(?:\d+ ?-|${NUMBER} (?:to|or)) ?)?(?<![/:]|\d\.)(${NUMBER})(?: ?ish|\+| or so)?[ -]?(?:of my |college |school |old |close |new |more )?(${PEOPLE}|couples)\b`;
+const COUNT_PATTERN = buildGlobalPattern`\b(with (?:my )?|(?:me|myself)(?: and| \+| plus|,)? (?:my )?)?(${PARTNER}(?: and|,) (?:our |my )?)?(?:about |around )?(?:(?<![\d/:.-]|${MONTH} )(?:\d+ ?-|${NUMBER} (?:to|or)) ?)?${NOT_IN_DATE}(${NUMBER})(?: ?ish|\+| or so)?[ -]?(?:of my |college |school |old |close |new |more )?(${PEOPLE}|couples)\b`;
 const BARE_COUNT_PATTERN = buildPattern`\b(?:(?:for|we are|we're|we'll be) |(me ?(?:\+|plus|and) ?))(${NUMBER})${CLAUSE_END}`;
 const TOTAL_PATTERN = buildPattern`\b(?:(?:we are|we're|we'll be|we will be|total(?: of)?|head ?count(?: is)?):? (?:about |around )?(${NUMBER})\b(?![:/.-]\d| ?(?:[ap]m|days?|nights?|weeks?|hours?|hrs|kms?|miles|sessions|${MONTH}|${PEOPLE}|couples|families)\b)|(?<![\d/:.-]|${MONTH} )(\d\d?) (?:in )?(?:total|altogether|in all|confirmed|coming|going)\b(?!:? \d))`;
 /** These count the whole group, whereas "adults" and "kids" count a part. */

@@ -5,6 +5,7 @@ import { readDates, type DateReading } from './dates/read-dates.ts';
 import { readDayCount, readDistanceM, separateCountedDayParts } from './duration.ts';
 import { readGroupSize } from './group-size.ts';
 import { applyImpliedLength } from './implied-length.ts';
+import { insertMissingCommas } from './informal/missing-commas.ts';
 import { removeRemarks } from './informal/remarks.ts';
 import { removeRetractions } from './informal/retractions.ts';
 import { expandShorthand } from './informal/shorthand.ts';
@@ -60,6 +61,7 @@ function getEarliestHour(type: PlanType, text: string): number {
 export function parseRequest(request: AssistantRequest, confirmedType?: PlanType): ParsedRequest {
   const scanner = createScanner(pluralizeWeekdays(request.text));
   expandShorthand(scanner);
+  insertMissingCommas(scanner);
   separateCountedDayParts(scanner);
   const namedPeopleCount = countNamedPeople(scanner.text);
   removeRemarks(scanner);

@@ -19,7 +19,7 @@ const TYPE_PATTERNS: [PlanType, RegExp][] = [
   ['workshop', buildPattern`\b(?:${TREK_WORD} |${ROAD_TRIP_WORD} )?${WORKSHOP_WORD}\b`],
   [
     'trek',
-    buildPattern`\b(?:${TREK_WORD}|on foot|trail ?head|scramble|munros?|stroll|\d+[ -]miler|[12]?\d[ -]?(?:mile|km?) (?:circular|loop))\b(?! tour)`,
+    buildPattern`\b(?:${TREK_WORD}|on foot|trail ?head|scramble|munros?|hikers|trekkers|climbers|stroll|\d+[ -]miler|[12]?\d[ -]?(?:mile|km?) (?:circular|loop))\b(?! tour)`,
   ],
   ['roadTrip', buildPattern`\b${ROAD_TRIP_WORD}\b`],
   [
@@ -45,7 +45,7 @@ const JOURNEY_PATTERN = buildPattern`\b(?:${JOURNEY_WORD}(?! room)|one[ -]way|an
 const NOT_A_DATE = String.raw`(?!(?:${MONTH}|${WEEKDAY}|next|this|today|tomorrow|now|noon|the \d+\w*)\b)`;
 /** The shape of a route, which other phrases have too, as in "something to eat". */
 const ROUTE_PATTERN = buildPattern`\b(?:via|from ${NOT_A_DATE}[a-z]+)\b|^[^\d]{2,30} to ${NOT_A_DATE}[a-z]|^(?:[^\d\s|]+(?: [^\d\s|]+)? - ){2}[a-z]`;
-const LESSON_PATTERN = buildPattern`\b(?:beginners?|intro(?:duction)? to|learn(?:ing)?|teach(?:ing)?|cohort|(?<!(?:jam|gaming|gym|drinking|cleaning|planning) )sessions?|webinar|intensive|certification|atelier|lectures?|life drawing|101)\b`;
+const LESSON_PATTERN = buildPattern`\b(?:beginners?|intro(?:duction)? to|learn(?:ing)?|teach(?:ing)?|cohort|(?<!(?:jam|gaming|gym|drinking|cleaning|planning) )sessions?|webinar|taster|intensive|certification|atelier|lectures?|life drawing|101)\b`;
 const FAMILY_PATTERN = buildPattern`\b(?:family(?![ -]friendly)|(?:mum|mom|dad|nan|nana|nani|dadi|gran|granny|grandma|grandpa|grandad|abuel[ao]|nonn[ao]|oma|opa|amma|appa|papa|mama|mother|father|grandmother|grandfather|aunt|auntie|aunty|uncle)(?:'?s)?|(?:grand)?parents|in[ -]?laws|relatives)\b`;
 const ONE_WAY_PATTERN = buildPattern`\b(?:one[ -]?way|no return|not coming back|fly(?:ing)? (?:back|home))\b`;
 const ROUND_TRIP_PATTERN = buildPattern`\b(?:round[ -]?trip|return trip|(?:there )?and (?:back|return)|loop)\b`;

@@ -22,6 +22,7 @@ export function createScanner(input: string): Scanner {
     .replace(/\bw\/(?= |my|the|\d)/gi, 'with ')
     .replace(/[\r\n]+|\p{Extended_Pictographic}|\p{Variation_Selector}/gu, ' ; ')
     .replace(/(?<!\w)@|@(?=\d)/g, ' at ')
+    .replace(/\b(\d\d?)\.-(\d\d?)\.(?= [a-z])/gi, '$1-$2')
     .replace(/\s+/g, ' ');
 
   function consumeRange(start: number, end: number): void {

@@ -2,7 +2,7 @@
 import { buildGlobalPattern, buildPattern, RANGE_WORD, WEEKDAY } from './vocabulary.ts';
 
 const START_CUE = String.raw`leav(?:es?|ing)|come(?! back| home)|depart\w*|start(?:ing)?|meet\w*|set(?:ting)? off|head(?:ing)? (?:out|off)|pick ?up|flag off|on the road|out the door|assembl\w+|report(?:ing)?`;
-const END_CUE = String.raw`back|(?<!at |from |leave |leaving |my |our )home|return\w*|end(?:s|ing)?|finish\w*|done|closes?|lands?|(?:sunrise|sunset) (?:is|at)|get off|check[ -]?out`;
+const END_CUE = String.raw`back|(?<!at |from |leave |leaving |my |our )home|return\w*|end(?:s|ing)?|finish\w*|done|know by|lmk|confirm|reply|rsvp|closes?|lands?|(?:sunrise|sunset) (?:is|at)|get off|check[ -]?out`;
 const SHOW_WORD = 'game|match|gig|show|concert';
 /** What a journey arrives for. For another event, these words give the start. */
 const ARRIVAL_CUE = String.raw`reach\w*|arriv\w+|(?:be|get) (?:there|in|to)|there by|(?<=\bget .*)by|check[ -]?in|opens?|${SHOW_WORD}|kick ?off|flight|ferry|(?<!after )(?:breakfast|brunch|lunch|dinner|pub)(?=(?: in \w+)?(?: is| booked)? (?:at |by |around |for )?\d)|table|booking|reservation|wedding|ceremony|summit by|${RANGE_WORD} ?${WEEKDAY}(?= (?:afternoon|evening|night))`;

@@ -38,15 +38,15 @@ const MERIDIEM = String.raw`(?: ?[ap]\.?m\b\.?)`;
 const CLOCK = String.raw`(?:(?:[01]?\d|2[0-3])(?:[:.h][0-5]\d)?${MERIDIEM}?|noon|midnight)`;
 const NOT_IN_NUMBER = String.raw`(?<![\w/:$€£₹]|\d[.-])`;
 /** What follows a number that is part of a date, a duration or a distance. */
-const NOT_A_TIME = String.raw`(?![\w/]|[.:-]\d|(?<!m\.?|:\d\d)[ -](?:(?:of |in )?(?:${MONTH}(?! ${DAY_OF_MONTH}\b)|(?:this|next) month)|days?|nights?|weeks?|hours?|km|miles)\b)`;
+const NOT_A_TIME = String.raw`(?![\w/]|[.:-]\d|(?<!m\.?|:\d\d)[ -](?:(?:of |in )?(?:${MONTH}(?! ${DAY_OF_MONTH}\b(?! ?${RANGE_WORD} ?\d))|(?:this|next) month)|days?|nights?|weeks?|hours?|km|miles)\b)`;
 /** "March 10 to 14" and "on 4-22" are dates, but "6 March 10 to 4" and "May 10am-2pm" end in times. */
-const NOT_AFTER_DATE_WORD = String.raw`(?:(?=\d+(?::\d\d|${MERIDIEM}))|(?<!\b(?:on|the) |(?<!${DAY_OF_MONTH} (?:of )?)\b${MONTH}[. -]+))`;
+const NOT_AFTER_DATE_WORD = String.raw`(?:(?=noon|\d+(?::\d\d|${MERIDIEM}))|(?<!\b(?:on|the) |(?<!${DAY_OF_MONTH} (?:of )?)\b${MONTH}[. -]+))`;
 
 const RANGE_PATTERN = buildGlobalPattern`(?:\b(?:from|between) )?${NOT_IN_NUMBER}${NOT_AFTER_DATE_WORD}(${CLOCK}) ?(?:${RANGE_WORD}|(?<=between \S+ )and) ?(${CLOCK})${NOT_A_TIME}`;
 const TIME_PATTERN = buildGlobalPattern`(?:\b(?:at|around|by|from) ?)?${NOT_IN_NUMBER}((?=\d+(?:[:h]\d\d|(?:\.\d\d)?${MERIDIEM}| o'?clock))${CLOCK}|(?<=\bat )${CLOCK})${NOT_A_TIME}(?: o'?clock)?`;
 const END_TIME_PATTERN = buildPattern`\b(?:till?|until|(?<=\b(?:back|home|end\w*|finish\w*) )(?:by|at)) ((?=\d+(?::|${MERIDIEM})|noon|midnight)${CLOCK})`;
 const LENGTH_PATTERN = buildPattern`(?<!within |under |than |\d\.)\b(?:for )?(\d+\.\d+|${NUMBER}|an)[ -]?(?:hours?|hrs?)\b(?! (?:drive|away))|\bhalf[ -](?:a )?day\b`;
-const DAY_PART_PATTERN = buildGlobalPattern`(?<!good )\b(?!(?<=^)(?:morning|evening)(?:[,!]| all| guys| everyone| team| folks))(?:in the |at )?(dawn|sunrise|(?:early )?morning|noon|midday|afternoon|after (?:work|office|school|lunch|breakfast)|evening|(?<=(?:${WEEKDAY}s?|${MONTH}|${MONTH} \d\d|\d(?:st|nd|rd|th)|tomorrow|at) )night|(?:night|sunset)(?= (?:trek|hike|walk|ride|drive)\b)(?<!${NUMBER}[ -]night))s?\b`;
+const DAY_PART_PATTERN = buildGlobalPattern`(?<!good )\b(?!(?<=^)(?:morning|evening)(?:[,!]| all| guys| everyone| team| folks))(?:in the |at )?(dawn|sunrise|(?:early )?morning|(?<!${RANGE_WORD} ?)noon(?! ?${RANGE_WORD} ?\d)|midday|afternoon|after (?:work|office|school|lunch|breakfast)|evening|(?<=(?:${WEEKDAY}s?|${MONTH}|${MONTH} \d\d|\d(?:st|nd|rd|th)|tomorrow|at) )night|(?:night|sunset)(?= (?:trek|hike|walk|ride|drive)\b)(?<!${NUMBER}[ -]night))s?\b`;
 
 /** Minutes after midnight. An end on the next day is above MINUTES_PER_DAY. */
 export interface Times {

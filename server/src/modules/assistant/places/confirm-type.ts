@@ -28,8 +28,15 @@ export async function confirmType(
   const places = (
     await resolveMentions(context, otherMentions, { timezone, near: departureTown })
   ).filter(({ resolution }) => resolution);
-  if (places.some(({ mention }) => mention.role === 'destination')) return 'roadTrip';
-  if (hasOccasion) return typeWithoutRoute;
+  const destinations = places.filter(({ mention }) => mention.role === 'destination');
+  if (hasOccasion) {
+    // "My turn to cook" matches a county, which is too weak to outweigh the occasion.
+    const isRoute = destinations.some(
+      ({ resolution }) => resolution!.kind === 'town' || isWellKnown(resolution!),
+    );
+    return isRoute ? 'roadTrip' : typeWithoutRoute;
+  }
+  if (destinations.length > 0) return 'roadTrip';
   // A trek's name is a destination for a drive only if it is also a region, as Grand Canyon is.
   if (
     typeWithoutRoute === 'trek' &&

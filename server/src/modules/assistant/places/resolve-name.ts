@@ -14,6 +14,7 @@ import {
   type Town,
 } from '../../geo/index.ts';
 import { findLandscape } from '../parsing/place-mentions.ts';
+import { isCity } from './appeal.ts';
 import { getRemainder, listEndings, listNameVariants } from './name-variants.ts';
 import { expandNickname } from './nicknames.ts';
 
@@ -204,7 +205,7 @@ async function resolveSequence(
   });
   function isFurtherStop({ resolution }: ResolvedName): boolean {
     const town = resolution?.kind === 'region' ? undefined : getLeadingTown(resolution);
-    if (!town || !isWellKnown(resolution!)) return false;
+    if (!town || !(isWellKnown(resolution!) || isCity(town))) return false;
     const distanceM = calculateDistanceM(near!, town);
     return distanceM > SAME_PLACE_DISTANCE_M && distanceM <= MAX_SMALL_TOWN_DISTANCE_M;
   }

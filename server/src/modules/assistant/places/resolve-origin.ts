@@ -117,6 +117,15 @@ function isPerson({ mention, text, resolution, timezone }: ResolvedMention): boo
   );
 }
 
+/** A county or a remote village, which an ordinary word often matches, yields to any other name. */
+function isLikelyVenue(venue: ResolvedMention): boolean {
+  const { resolution, mention } = venue;
+  if (resolution?.kind === 'region')
+    return resolution.region.isWellKnown || mention.role === 'location';
+  if (resolution?.kind === 'ambiguous') return !isRemoteSmallTown(resolution.towns[0]!, venue);
+  return resolution?.kind === 'town';
+}
+
 /** Any other event is at the place of the first role in VENUE_ROLES that has one. */
 async function findVenue(
   context: ServerContext,
@@ -128,9 +137,7 @@ async function findVenue(
     const candidates = mentions.filter(({ role }) => roles.includes(role));
     const resolved = await resolveMentions(context, candidates, options);
     const venue = mergeCandidates(resolved.filter((candidate) => !isPerson(candidate)));
-    const town = getLeadingTown(venue?.resolution);
-    const isDoubtful = venue?.resolution?.kind === 'ambiguous' && isRemoteSmallTown(town!, options);
-    if (town && !isDoubtful) return venue;
+    if (venue && isLikelyVenue(venue)) return venue;
     unknownName ??= venue;
   }
   return unknownName;

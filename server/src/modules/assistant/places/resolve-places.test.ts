@@ -20,6 +20,7 @@ describe('type', () => {
     ['a departure and a bare town', 'thinking edinburgh, leaving leeds', 'roadTrip'],
     ['a "to" without a place', 'something to nibble in leeds', 'other'],
     ['a "from" without a town', 'moving day in glasgow, van from enterprise', 'other'],
+    ['a verb that is also a county', 'dinner, bristol, my turn to cook', 'other'],
     ['a drive to a named trek', 'snowdon, driving from leeds', 'trek'],
   ])('reads %s ("%s") as %s', async (_, text, expectedType) => {
     const { draft } = await requestPlan(text, 'Europe/London');

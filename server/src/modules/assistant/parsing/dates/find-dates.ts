@@ -16,7 +16,7 @@ const HIDDEN_PATTERN = new RegExp(
 const ACCEPTED_PATTERN = buildPattern`\b${MONTH}(?![a-z])|\d${MONTH}|^in (?!a few|several).*(?:day|week|month|year)`;
 const SPELLED_DAY_PATTERN = buildPattern`(?<=\b${MONTH} )(?![\da])${NUMBER}\b(?![ -]\w+(?:st|nd|rd|th)\b)`;
 /** chrono-node would read the 10 of "6 April, 10 bikes" as a year. */
-const COUNT_AFTER_DATE_PATTERN = buildPattern`(?<=(?:${DAY_OF_MONTH} ${MONTH}|${MONTH} ${DAY_OF_MONTH}), )\d\d(?= (?!${MONTH}\b)[a-z])`;
+const COUNT_AFTER_DATE_PATTERN = buildPattern`(?<=(?:${DAY_OF_MONTH} ${MONTH}|${MONTH} ${DAY_OF_MONTH}), )\d\d?(?= (?!${MONTH}\b)[a-z])`;
 const LIST_SEPARATOR = '(?:,? and |, ?| ?& ?)(?:the )?';
 const DAYS_BEFORE_PATTERN = buildPattern`(?<!${MONTH} )\b(?:${DAY_OF_MONTH}${LIST_SEPARATOR})+$`;
 const DAYS_AFTER_PATTERN = buildPattern`(?<=\b${MONTH} ${DAY_OF_MONTH})(?:${LIST_SEPARATOR}${DAY_OF_MONTH}\b(?! (?:(?:of )?${MONTH}|(?!this\b)[a-z]{3,}s\b)))+`;

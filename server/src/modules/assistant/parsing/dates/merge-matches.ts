@@ -63,17 +63,24 @@ function removeOccasions(matches: DateMatch[], text: string): DateMatch[] {
   );
 }
 
-/** In "22-24 Jan, leaving Friday", the weekday repeats an end of the range. */
-function removeRepeatedWeekdays(matches: DateMatch[]): DateMatch[] {
-  const range = matches.find(({ end }) => end);
-  const rangeWeekdays = [range?.start.day(), range?.end?.day()];
+/** In "Sunday lunch on the 17th" and "22-24 Jan, back on Sunday", the weekday repeats a date. */
+function removeRepeatedWeekdays(matches: DateMatch[], text: string): DateMatch[] {
+  const dates = matches.filter(({ repeatUnit }) => repeatUnit !== 'week');
+  const repeatsDate = (weekday: DateMatch, date: DateMatch): boolean => {
+    if (date.end?.day() === weekday.start.day()) return true;
+    const [first, second] =
+      weekday.startIndex < date.startIndex ? [weekday, date] : [date, weekday];
+    const gap = text.slice(first.endIndex, second.startIndex);
+    const isSeparateDay = RANGE_GAP_PATTERN.test(gap) || /\b(?:or|and)\b/i.test(gap);
+    return date.start.day() === weekday.start.day() && (!isSeparateDay || date.end !== undefined);
+  };
   return matches.filter(
-    ({ start, repeatUnit }) => repeatUnit !== 'week' || !rangeWeekdays.includes(start.day()),
+    (match) => dates.includes(match) || !dates.some((date) => repeatsDate(match, date)),
   );
 }
 
 /** Reduces the phrases that describe the same day to one match. */
 export function mergeMatches(matches: DateMatch[], text: string): DateMatch[] {
   const distinctMatches = removeOccasions(mergeAdjacentMatches(matches, text), text);
-  return removeRepeatedWeekdays(absorbWeekend(distinctMatches, text));
+  return removeRepeatedWeekdays(absorbWeekend(distinctMatches, text), text);
 }

@@ -1,13 +1,13 @@
 import type { Scanner } from '../scanner.ts';
-import { buildGlobalPattern, parseNumber, RANGE_WORD, WEEKDAY } from '../vocabulary.ts';
+import { buildGlobalPattern, MONTH, parseNumber, RANGE_WORD, WEEKDAY } from '../vocabulary.ts';
 
 const HOUR_WORD = 'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve';
 const HOUR = `(?:1[0-2]|0?[1-9]|${HOUR_WORD})`;
 /** These cannot be a month or another hour. */
 const MINUTE = '(?:00|15|[2-5][05])';
-const START_WORD = String.raw`(?:leav(?:es?|ing)|start(?:s|ing)?|meet(?:ing)?|depart\w*|set(?:ting)? off|head(?:ing)? (?:out|off)|kick ?off|doors?|(?:out|off|road|go)(?= by)|assemble|pick ?up)`;
+const START_WORD = String.raw`(?:leav(?:es?|ing)|start(?:s|ing)?|meet(?:ing)?|depart\w*|set(?:ting)? off|head(?:ing)? (?:out|off)|kick ?off|doors?|assemble|pick ?up)`;
 /** What follows a number that is an hour, and neither a count nor the start of a date. */
-const HOUR_END = String.raw`(?= ?(?:$|[;!?|)]|[,.](?! ?\d))| (?:${WEEKDAY}|tomorrow|tonight|today|on|in|at|from|for|with|next|this|so|then|sharp|prompt|onwards?|back|latest|max|(?:to|and) (?!the \d)[a-z]+)\b)`;
+const HOUR_END = String.raw`(?= ?(?:$|[;!?|)]|\.(?!\d)|,(?! ?\d+(?:,| and| ${MONTH})))| (?:${WEEKDAY}|tomorrow|tonight|today|on|in|at|from|for|with|next|this|so|then|sharp|prompt|baje|onwards?|back|latest|max|(?:to|and) (?!the \d)[a-z]+)\b)`;
 
 /** Each entry rewrites one way of typing a time to a form that `readTimes` knows. */
 const CLOCK_FORMS: [RegExp, (...groups: string[]) => string][] = [
@@ -47,11 +47,15 @@ const CLOCK_FORMS: [RegExp, (...groups: string[]) => string][] = [
     buildGlobalPattern`(?<![/.]|\bon )\b([01]?\d|2[0-3])\.(${MINUTE})\b(?![./]\d)`,
     (hour, minute) => `${hour}:${minute}`,
   ],
+  // "Friday midnight" is the end of that day.
+  [buildGlobalPattern`(?<!${RANGE_WORD} ?)\bmidnight\b`, () => '11:59pm'],
+  // "7 for 7:30"
+  [buildGlobalPattern`(?<![:./]|${MONTH} )\b(${HOUR}) for \1:30`, (hour) => `${hour}:00`],
   // "7:30p", "at 7a"
   [buildGlobalPattern`(?<=:\d|\b(?:at|${WEEKDAY}) \d?)(\d[ap])\b(?!\.m)`, (clock) => `${clock}m`],
   // "leave by 5", "around 2", "from 6", "7 sharp"
   [
-    buildGlobalPattern`(?:(?<=\b${START_WORD} )(?:by |about |before |around )?|\b(?:around|from) |(?<=\b(?:morning|afternoon|evening|night|tonight|tomorrow) )|(?<!at |[:.\d])(?=\d+ (?:sharp|prompt|onwards?|in the (?:morning|afternoon|evening))))(1[0-2]|[1-9])${HOUR_END}(?! ${RANGE_WORD} \d)`,
+    buildGlobalPattern`(?:(?<=\b${START_WORD} )(?:by |about |before |around )?|\b(?:around|from|say) |(?<=\b(?:by|morning|afternoon|evening|night|tonight|tomorrow) )|(?<!at |[:.\d])(?=\d+ (?:sharp|prompt|baje|onwards?|in the (?:morning|afternoon|evening))))(1[0-2]|[1-9])${HOUR_END}(?! ${RANGE_WORD} \d)`,
     (hour) => `at ${hour}`,
   ],
 ];

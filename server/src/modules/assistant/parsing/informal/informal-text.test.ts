@@ -28,6 +28,9 @@ describe('shorthand', () => {
     ['workshop 11 n 12 feb', { dayCount: 2 }],
     ['hike 16 17 jan', { startDate: '2027-01-16' }],
     ['hike 16-17/1', { startDate: '2027-01-16' }],
+    ['workshop 6-7 feb 9.30am', { startDate: '2027-02-06' }],
+    ['workshop at 9 feb 6', { startDate: '2027-02-06' }],
+    ['drive jan 30 kids tournament', { startDate: '2027-01-30' }],
     ['kolkata 2 digha', { mentionTexts: ['kolkata', 'digha'] }],
   ])('reads "%s" as %o', (text, expected) => {
     expect(readText(text)).toMatchObject(expected);
@@ -79,6 +82,8 @@ describe('type words', () => {
 
 describe('clock forms', () => {
   it.each([
+    ['workshop jan 27 noon to 1:30', { startTime: '12:00' }],
+    ['drive fri midnight', { startTime: '23:59' }],
     ['hike half 8', { startTime: '08:30' }],
     ['dinner 7ish', { startTime: '19:00' }],
     ['ride 6 30 am', { startTime: '06:30' }],
@@ -107,6 +112,7 @@ describe('several dates', () => {
   it.each([
     ['trip next weekend, leaving friday', { startDate: '2027-01-15' }],
     ['trip 22-24 jan, leaving friday', { startDate: '2027-01-22' }],
+    ['sunday lunch in bari 17 jan', { startDate: '2027-01-17' }],
     ['trip for valentines, 13 feb', { startDate: '2027-02-13' }],
   ])('reads "%s" as %o', (text, expected) => {
     expect(readText(text)).toMatchObject(expected);

@@ -5,7 +5,7 @@ import { DATE_PHRASE } from './value-phrases.ts';
 
 const AMOUNT = String.raw`\d+(?:[.,]\d+)*k?(?:-\d+k?)?`;
 const CURRENCY = 'rs|inr|usd|eur|gbp|aud|nzd|cad|chf|kshs?|kes|zar|ngn';
-const RATE = String.raw`(?:each(?! (?:day|week|${WEEKDAY}))|ea|pp|(?:per|a|/) ?(?:head|person|night|day|session|class))\b`;
+const RATE = String.raw`(?:each(?! (?:day|week)|(?<=(?:\bat|\bto|-) ?\d+ each) ${WEEKDAY})|ea|pp|(?:per|a|/) ?(?:head|person|night|day|session|class))\b`;
 const NOT_A_QUANTITY = String.raw`\b(?![:/]|\.\d| ?(?:[ap]m|${MONTH}|days?|nights?|people|ppl|pax|of us|adults|kids)\b)`;
 const AGES = String.raw`\d\d?${NOT_A_QUANTITY}(?:(?:,? and | ?[&-] ?| to |,? (?=\d\d?,? and ))\d\d?${NOT_A_QUANTITY})*`;
 const FEW_WORDS = String.raw`(?: [a-z']+){0,3}?`;
@@ -22,7 +22,7 @@ const REMARK_PATTERNS = [
   buildGlobalPattern`(?<![:/])\b${AMOUNT} ?(?:(?:[$€£₹]|/-|(?:${CURRENCY}|euros?|dollars|bucks|pounds|quid|rupees|yen|baht|rand|naira|pesos|bob)\b)(?: ?${RATE})?|${RATE})`,
   buildGlobalPattern`(?:[$€£₹¥₦]|\b(?:budget|fees?|costs?|price|deposit|rent|entry|contributions?|advance|charges)(?: is| of| about| around| max|:)*) ${AMOUNT}${NOT_A_QUANTITY}`,
   // Ages: "ages 12-16", "the kids are 6 and 9", "a 5 year old", "Jake's 30th"
-  buildGlobalPattern`\b(?:age[ds]?|turn(?:s|ing)|s?he'?s|(?<=\b(?:kids?|son|daughter|twins|youngest|oldest|eldest|baby|she|he|mum|mom|dad|grandma|grandpa) )(?:is|are)) ${AGES}`,
+  buildGlobalPattern`\b(?:age[ds]?|turn(?:s|ing)|s?he'?s|(?:kids?|son|daughter|twins|youngest|oldest|eldest|baby|she|he|mum|mom|dad|grandma|grandpa) (?:is|are)) ${AGES}`,
   buildGlobalPattern`\b(?:\d\d?(?: and | ?[&-] ?| to ))?\d\d?[ -]?(?:(?:years?|yrs?|months?|weeks?)[ -]olds?|y/?o|yrs)\b`,
   buildGlobalPattern`(?<=(?:\b(?:my|her|his|their|our)|[a-z]'s|\b(?!(?:${WEEKDAY}|[a-z]*days|nights|weeks|this|its|starts|begins|ends|leaves) )(?<=^|for )[a-z]{3,}s) )(?<!it's )(?:18th|21st|[1-9][05]th)\b(?! (?:of )?${MONTH}\b(?! \d)| (?:birthday|bday|anniversary))`,
   // Numbered things: "room 12", "highway 1", "I-5", "3rd floor"

@@ -17,7 +17,7 @@ const NUMBER_CORRECTION_PATTERN = buildGlobalPattern`\b\d+( ?(?:[ap]m|days|night
 /** "From Pune, sorry Mumbai" keeps its preposition. */
 const NAME_CORRECTION_PATTERN = buildGlobalPattern`\b(from|to|in|near|via) (?!${VALUE}\b)${NAME}(?:[ ,.-]+${CORRECTION_WORD})+[ ,]+(?:\1 )?(?!(?:on |for )?${VALUE}\b|${CORRECTION_WORD}|(?:from|to|in) )(?=[a-z])`;
 
-const NEGATION_WORD = String.raw`(?<!why |if |or )not(?! coming back| this \w+,? (?:but )?(?:the (?:one after|next|following)|next(?! ${DATE_PHRASE})))|no(?! (?:more|later|return|\d))|except|instead of|rather than|other than|avoid(?:ing)?|skip(?:ping)?|(?<!n'?t )forget|bypass(?:ing)?|without|any(?:where| ?day) but|(?:sick|bored|tired) of|(?:done|did|been to)(?= ${NAME} (?:already|before|last|twice))|already (?:done|did|been)|(?:do ?n'?t|do not) (?:want|wanna|fancy)|(?:can'?t|cannot|can not) (?:do|make)(?: it)?|(?:was|were) (?:going to|gonna|meant to|supposed to)(?= [^;]*\b(?:but|now)\b)|originally`;
+const NEGATION_WORD = String.raw`(?<!why |if |or )not(?! coming back| this \w+,? (?:but )?(?:the (?:one after|next|following)|next(?! ${DATE_PHRASE})))|no(?! (?:more|later|return|\d))|except|instead of|rather than|other than|avoid(?:ing)?|skip(?:ping)?|(?<!n'?t )forget|scrap|cancel|bypass(?:ing)?|without|any(?:where| ?day) but|(?:sick|bored|tired) of|(?:done|did|been to)(?= ${NAME} (?:already|before|last|twice))|already (?:done|did|been)|(?:do ?n'?t|do not) (?:want|wanna|fancy)|(?:can'?t|cannot|can not) (?:do|make)(?: it)?|(?:was|were) (?:going to|gonna|meant to|supposed to)(?= [^;]*\b(?:but|now)\b)|originally`;
 const NEGATION_FILLER =
   '(?:to|be|do|go|going|drive|driving|stop|stopping|through|thru|via|on|in|from)';
 const NEGATED_PATTERNS = [

@@ -10,6 +10,8 @@ const SPELLINGS: Record<string, string> = {
   with: '(?<!the |paine |[0-9])w(?= (?!trek|circuit)[a-z0-9])|wth|wiv',
   and: '(?<=[a-z0-9] )n(?= [a-z0-9])|(?<=[a-z] )nd(?= [a-z0-9])',
   about: String.raw`abt|approx(?:imately|\.)?|roughly|like(?= \d)`,
+  after: 'aftr|aft',
+  before: 'b4|bfr',
   around: 'arnd|arond',
   back: 'bk|bck|bak',
   leaving: 'lvg?|leavin|leavng|dep',
