@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 
 import { readMarkerOperation } from '@/entities/message';
 import { outbox } from '@/shared/outbox';
@@ -59,4 +60,17 @@ it('flushes the outbox when the app leaves the foreground', async () => {
   act(() => focusManager.setFocused(false));
 
   expect(flush).toHaveBeenCalled();
+});
+
+it('records a return to the foreground while the UI is unmounted', async () => {
+  AppState.addEventListener.mockImplementation((type, listener) =>
+    DeviceEventEmitter.addListener(type, listener),
+  );
+  await renderApp({ user: await createTestUser('Mira') });
+  act(() => DeviceEventEmitter.emit('change', 'background'));
+  screen.unmount();
+
+  DeviceEventEmitter.emit('change', 'active');
+
+  expect(focusManager.isFocused()).toBe(true);
 });

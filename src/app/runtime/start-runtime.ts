@@ -31,10 +31,14 @@ async function loadRuntime(): Promise<Runtime> {
   const session = getSession();
   if (session) await storeOwnerId(session.userId);
   const unsubscribeFromNetwork = onlineManager.subscribe(() => void outbox.flush());
+  // Without a subscriber, `focusManager` removes its AppState listener and keeps its last state.
+  // Android unmounts the UI when the app is swiped away, while a service keeps the process alive.
+  const unsubscribeFromFocus = focusManager.subscribe(() => undefined);
 
   return {
     async stop() {
       unsubscribeFromNetwork();
+      unsubscribeFromFocus();
       outbox.stop();
       await stopPersistence();
       queryClient.clear();
