@@ -52,7 +52,7 @@ it('sends an Android notification without a topic, which FCM would broadcast to'
       android: { priority: 'high', notification: { channel_id: 'default', tag: DATA.path } },
       title: 'Mira',
       message: 'Hello',
-      data: { body: JSON.stringify(DATA) },
+      data: { body: JSON.stringify(DATA), tag: DATA.path },
       priority: 'high',
       sound: 'default',
     },
@@ -66,6 +66,12 @@ it('makes an urgent push time-sensitive on iOS and uses the sos channel on Andro
     { interruption_level: 'time-sensitive' },
     { android: { notification: { channel_id: 'sos' } } },
   ]);
+});
+
+it('gives an urgent Android push no tag, so that no other replaces it', async () => {
+  const [{ data, android }] = await deliverToRelay({ devices: [ANDROID_DEVICE], isUrgent: true });
+
+  expect([data.tag, android.notification.tag]).toEqual([undefined, undefined]);
 });
 
 it('splits the tokens into batches of 500', async () => {

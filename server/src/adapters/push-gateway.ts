@@ -51,11 +51,12 @@ function buildNotifications(delivery: PushDelivery, iosBundleId: string): object
   };
   // A notification replaces the one with the same tag. Without tags, a busy chat would reach
   // Android's limit of 50 notifications per app, after which an SOS is not shown.
-  const notification = isUrgent ? { channel_id: 'sos' } : { channel_id: 'default', tag: data.path };
+  const tag = isUrgent ? undefined : data.path;
+  const notification = { channel_id: isUrgent ? 'sos' : 'default', tag };
   const androidFields = {
     ...commonFields,
-    // FCM accepts only strings as data values.
-    data: { body: JSON.stringify(data) },
+    // FCM accepts only strings here. In the foreground, expo-notifications reads this `tag`.
+    data: { body: JSON.stringify(data), tag },
     platform: GORUSH_PLATFORM_CODES.android,
     android: { priority: 'high', notification },
   };
