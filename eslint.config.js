@@ -71,8 +71,22 @@ module.exports = defineConfig([
               allowTypeImports: true,
               message: 'The index bundles every icon. Import lucide-react-native/icons/<name>.',
             },
+            {
+              name: 'dayjs/plugin/timezone',
+              message: 'It returns wrong times on iOS. Use src/shared/lib/timezones.ts.',
+            },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes does not have it.' },
+        { property: 'groupBy', message: 'Hermes does not have it.' },
       ],
     },
   },
