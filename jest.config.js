@@ -15,9 +15,12 @@ function createProject(platform) {
     ...preset,
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    testMatch: ['<rootDir>/{src,test/upgrade}/**/*.test.{ts,tsx}'],
     setupFiles: [...preset.setupFiles, '<rootDir>/test/support/mock-native-libraries.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/reset-storage.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/reset-storage.ts',
+      '<rootDir>/test/support/collect-garbage.ts',
+    ],
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',

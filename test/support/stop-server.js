@@ -1,5 +1,5 @@
-const { once } = require('node:events');
+const { stopServerProcess } = require('./server-process');
 
-module.exports = async function stopServer() {
-  if (globalThis.serverProcess.kill('SIGTERM')) await once(globalThis.serverProcess, 'exit');
+module.exports = function stopServer() {
+  return stopServerProcess(globalThis.serverProcess);
 };
