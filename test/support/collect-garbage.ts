@@ -1,9 +1,10 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 
-// Without a collection per test file, the modules of finished files grow a worker's heap past 1 GB.
-// Freeing that at exit exceeds the 500 ms after which Jest kills the worker and reports a leak.
+// The modules and recorded mock calls of finished test files otherwise grow a worker's heap past
+// 1 GB. Freeing that at exit exceeds the 500 ms after which Jest kills a worker and reports a leak.
 afterAll(() => {
+  jest.clearAllMocks();
   setFlagsFromString('--expose-gc');
   runInNewContext('gc()');
 });
