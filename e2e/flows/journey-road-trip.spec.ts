@@ -53,10 +53,12 @@ test('nine people plan a road trip, spend in two currencies on a weak signal and
   await test.step('she uses the draft, and eight people join by her link', async () => {
     await pressButton(mira, 'Use draft');
     await pressButton(mira, 'Create event');
-    await leo.openApp(await createInviteLink(mira));
+    const invitePath = await createInviteLink(mira);
+
+    await leo.openApp(invitePath);
     await pressButton(leo, 'Join event');
     await expect(getVisibleText(mira, '2 going')).toBeVisible();
-    const token = inviteUrl.pathname.split('/').at(-1);
+    const token = invitePath.replace('/join/', '');
     for (const member of apiMembers) await member.api.post(`/invites/${token}/accept`);
     await expect(getVisibleText(leo, '9 going')).toBeVisible();
     [event] = (await leoUser.api.get('/events')).items;
