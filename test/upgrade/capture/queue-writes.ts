@@ -95,6 +95,10 @@ export async function queueChatWrites(app, { event, mira }) {
   const { input } = await sendText('Losing signal');
   await mira.api.post(`/chats/${event.chatId}/messages`, input);
   await sendText('No signal up here');
+  await sendText('Never mind');
+  await openMessageMenu('Never mind');
+  await pressButton('Delete');
+  await queueEntry(() => pressButton('Discard message'));
 
   await queueEntry(() => pressLabel('Pizza, 0 votes'));
   await queueEntry(() => pressLabel('Tent'));
