@@ -12,6 +12,8 @@ import {
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { connectTestSocket } from '../../../test/support/test-socket.ts';
 import { createTestUser } from '../../../test/support/test-user.ts';
+import { sessions } from '../../db/tables/users.ts';
+import { hashToken } from '../../http/authentication.ts';
 
 const server = await startTestServer();
 
@@ -151,6 +153,36 @@ describe('the sharing switch', () => {
     await trip.member.api.post('/auth/sign-out').expect(204);
 
     expect(await trip.getLocation()).toMatchObject({ isSharing: false, position: null });
+  });
+});
+
+describe('sharing again after a sign-out', () => {
+  async function restartSharing() {
+    const trip = await createSharingEvent();
+    const { id: userId, token, api } = trip.member;
+    await trip.sendPings(buildPing(60, 0));
+    await api.post('/auth/sign-out').expect(204);
+    await server.context.db.insert(sessions).values({ userId, tokenHash: hashToken(token) });
+    await trip.switchSharing(true, 1);
+    return trip;
+  }
+
+  it('starts a new period without the old pin', async () => {
+    const trip = await restartSharing();
+
+    expect(await trip.getLocation()).toMatchObject({
+      isSharing: true,
+      position: null,
+      sharingEndTimes: [expect.any(String)],
+    });
+  });
+
+  it("still stores the old period's backlog", async () => {
+    const trip = await restartSharing();
+
+    await trip.sendPings(buildPing(59, 40));
+
+    expect(await trip.listStoredTimes()).toHaveLength(2);
   });
 });
 

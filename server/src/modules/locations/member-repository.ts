@@ -15,6 +15,11 @@ const isMember = and(
   eq(memberLocations.userId, sql.placeholder('userId')),
 );
 
+const memberSessionColumns = {
+  ...getTableColumns(memberLocations),
+  isSignedOut: sql<boolean>`session_id is not null and not exists (select from ${sessions} where id = session_id)`,
+};
+
 const getLockQuery = definePreparedQuery((db) =>
   db
     .select()
@@ -33,14 +38,17 @@ export async function lockMember(
   return member;
 }
 
-export async function lockOrInsertMember(db: Database, key: MemberKey): Promise<MemberLocationRow> {
+export async function lockOrInsertMember(
+  db: Database,
+  key: MemberKey,
+): Promise<MemberLocationRow & { isSignedOut: boolean }> {
   const target = [memberLocations.eventId, memberLocations.userId];
   return getFirstRow(
     await db
       .insert(memberLocations)
       .values(key)
       .onConflictDoUpdate({ target, set: key })
-      .returning(),
+      .returning(memberSessionColumns),
   );
 }
 
@@ -94,10 +102,7 @@ export async function appendSwitchOff(
 
 const getActiveMembersQuery = definePreparedQuery((db) =>
   db
-    .select({
-      ...getTableColumns(memberLocations),
-      isSignedOut: sql<boolean>`${memberLocations.sessionId} is not null and ${sessions.id} is null`,
-    })
+    .select(memberSessionColumns)
     .from(memberLocations)
     .innerJoin(
       participants,
@@ -106,7 +111,6 @@ const getActiveMembersQuery = definePreparedQuery((db) =>
         eq(participants.userId, memberLocations.userId),
       ),
     )
-    .leftJoin(sessions, eq(sessions.id, memberLocations.sessionId))
     .where(
       and(
         eq(memberLocations.eventId, sql.placeholder('eventId')),

@@ -21,6 +21,12 @@ export function addSharingChange(changes: SharingChange[], change: SharingChange
   ].slice(-MAX_STORED_CHANGE_COUNT);
 }
 
+/** Ends an open interval just before `at`, so that its whole backlog of pings stays valid. */
+export function addSwitchOffBefore(changes: SharingChange[], at: string): SharingChange[] {
+  const switchOffAt = new Date(Date.parse(at) - 1).toISOString();
+  return addSharingChange(changes, { at: switchOffAt, isSharing: false });
+}
+
 export interface SharingInterval {
   startAt: string;
   /** Null while the switch is on. */

@@ -12,7 +12,7 @@ import {
 import { buildMemberLocation } from './pin-rules.ts';
 import { deletePingsBetween } from './ping-repository.ts';
 import type { EventLocations, SharingInput } from './schemas.ts';
-import { addSharingChange, isInFuture } from './sharing-rules.ts';
+import { addSharingChange, addSwitchOffBefore, isInFuture } from './sharing-rules.ts';
 
 export async function setLocationSharing(
   context: ServerContext,
@@ -31,7 +31,11 @@ export async function setLocationSharing(
 
   await runTransaction(context, async (context) => {
     const member = await lockOrInsertMember(context.db, { eventId, userId });
-    const sharingChanges = addSharingChange(member.sharingChanges, { at, isSharing });
+    // A sign-out ends the sharing without storing a change.
+    const previousChanges = member.isSignedOut
+      ? addSwitchOffBefore(member.sharingChanges, at)
+      : member.sharingChanges;
+    const sharingChanges = addSharingChange(previousChanges, { at, isSharing });
     const nextChange = sharingChanges.find((change) => change.at > at);
     await updateMember(
       context.db,
