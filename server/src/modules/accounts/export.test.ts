@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { postTestMessage } from '../../../test/support/chat-messages.ts';
 import { createTestExpense, createTestLedger } from '../../../test/support/test-expense.ts';
@@ -59,4 +59,38 @@ it('holds each row once when a kind spans several batches', async () => {
   expect(response.body.records.locationPings.map(({ at }) => at)).toEqual(
     pings.map(({ at }) => at),
   );
+});
+
+describe('after a removal', () => {
+  it("holds no later edit of the caller's expense", async () => {
+    const { event, ana, ben } = await createTestLedger(server);
+    const expense = await createTestExpense(event, ben, { [ana.id]: 3000 });
+    await ana.api.delete(`/events/${event.id}/participants/${ben.id}`).expect(204);
+    await ana.api
+      .put(`/expenses/${expense.id}`)
+      .send({ ...expense, title: 'Edited later' })
+      .expect(200);
+
+    const response = await ben.api.get('/me/export').expect(200);
+
+    expect(response.text).not.toContain('Edited later');
+  });
+
+  it("holds the caller's text messages, and no later vote in the caller's poll", async () => {
+    const { event, ana, ben } = await createTestLedger(server);
+    const options = ['Pizza', 'Sushi'].map((text) => ({ id: text, text }));
+    const payload = { question: 'Lunch?', options, multi: false };
+    const poll = await postTestMessage(ben, event.chatId, '', { kind: 'poll', payload });
+    await postTestMessage(ben, event.chatId, 'From Ben');
+    await ana.api.delete(`/events/${event.id}/participants/${ben.id}`).expect(204);
+    await ana.api
+      .put(`/messages/${poll.id}/vote`)
+      .send({ optionIds: ['Pizza'] })
+      .expect(200);
+
+    const response = await ben.api.get('/me/export').expect(200);
+
+    expect(response.text).toContain('From Ben');
+    expect(response.text).not.toContain(ana.id);
+  });
 });

@@ -1,10 +1,10 @@
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { socialIdentities } from '../../db/tables/auth.ts';
 import { callMembers } from '../../db/tables/calls.ts';
 import { chatMutes } from '../../db/tables/chat-mutes.ts';
-import { messages, readMarkers } from '../../db/tables/chats.ts';
+import { chats, messages, readMarkers } from '../../db/tables/chats.ts';
 import { events, participants } from '../../db/tables/events.ts';
 import { expenses, ledgerTotals, settlements } from '../../db/tables/expenses.ts';
 import { groupMembers, groups } from '../../db/tables/groups.ts';
@@ -39,9 +39,18 @@ function matchActiveEvent(eventIdColumn: PgColumn, userId: string): SQL {
 
 function matchOwnExpense(userId: string): SQL | undefined {
   const hasShare = sql`${expenses.splits} @> ${JSON.stringify([{ userId }])}::jsonb`;
-  return or(
-    eq(expenses.authorId, userId),
-    and(matchActiveEvent(expenses.eventId, userId), or(eq(expenses.payerId, userId), hasShare)),
+  return and(
+    matchActiveEvent(expenses.eventId, userId),
+    or(eq(expenses.authorId, userId), eq(expenses.payerId, userId), hasShare),
+  );
+}
+
+/** A poll, checklist or system message can show what others did after its sender's removal. */
+function matchOwnMessage(userId: string): SQL | undefined {
+  const isInActiveEvent = sql`${messages.chatId} in (select id from ${chats} where ${matchActiveEvent(chats.eventId, userId)})`;
+  return and(
+    eq(messages.senderId, userId),
+    or(notInArray(messages.kind, ['poll', 'checklist', 'system']), isInActiveEvent),
   );
 }
 
@@ -78,7 +87,12 @@ export const USER_DATA_RULES: UserDataRule[] = [
   },
   { column: participants.userId, exportName: 'participations' },
   { column: invites.authorId, exportName: 'invites', omittedColumns: [invites.token] },
-  { column: messages.senderId, exportName: 'messages', omittedColumns: [messages.reactions] },
+  {
+    column: messages.senderId,
+    exportName: 'messages',
+    omittedColumns: [messages.reactions],
+    getCondition: matchOwnMessage,
+  },
   { column: readMarkers.userId, isErased: true, exportName: 'readMarkers' },
   { column: chatMutes.userId, isErased: true, exportName: 'mutedChats' },
   {
