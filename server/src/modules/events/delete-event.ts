@@ -6,6 +6,7 @@ import { leaveEventRoom } from '../../realtime/rooms.ts';
 import { emitEventUpdate, listActiveUserIds, requireOrganiser } from '../access/index.ts';
 import { hasOpenBalance } from '../expenses/index.ts';
 import { listPaymentStatuses } from '../participants/index.ts';
+import { anonymizeGuests } from '../users/index.ts';
 import { deleteEventRow, lockEventForDeletion } from './repository.ts';
 import { getEventStatus } from './rules.ts';
 
@@ -34,6 +35,7 @@ export function deleteEvent(
     }
 
     const userIds = await listActiveUserIds(context.db, eventId);
+    await anonymizeGuests(context.db, eventId);
     await deleteEventRow(context.db, eventId);
     emitEventUpdate(context, eventId, 'event');
     emitEventUpdate(context, eventId, 'participants');

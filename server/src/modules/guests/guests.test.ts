@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import dayjs from 'dayjs';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 import { createTestEvent } from '../../../test/support/test-event.ts';
@@ -14,6 +15,7 @@ import {
 } from '../../../test/support/test-expense.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestUser } from '../../../test/support/test-user.ts';
+import { users } from '../../db/tables/users.ts';
 
 const server = await startTestServer();
 
@@ -54,6 +56,26 @@ describe('guests', () => {
       .send({ id, displayName: 'Oma' });
 
     expect(response.status).toBe(409);
+  });
+
+  it("erases a guest's name when the event is deleted", async () => {
+    const { event, ana, guest, expense } = await createGuestLedger();
+    await ana.api.delete(`/expenses/${expense.id}`).expect(204);
+
+    await ana.api.delete(`/events/${event.id}`).expect(204);
+
+    const rows = await server.context.db.select().from(users).where(eq(users.id, guest.id));
+    expect(rows).toMatchObject([{ displayName: '' }]);
+  });
+
+  it('keeps the name of a claimant when the event is deleted', async () => {
+    const { event, ana, ben, expense, acceptClaim } = await createGuestLedger();
+    await ana.api.delete(`/expenses/${expense.id}`).expect(204);
+    await acceptClaim(ben).expect(200);
+
+    await ana.api.delete(`/events/${event.id}`).expect(204);
+
+    expect((await ben.api.get('/me')).body.displayName).toBe(ben.displayName);
   });
 
   it('does not show the claim link to a member', async () => {

@@ -17,7 +17,7 @@ export { emitAccountUpdate } from './account-updates.ts';
 export { getAvatarUrl } from './avatar-url.ts';
 export { notificationSettingsSchema, type PushCategory } from './notification-settings/schemas.ts';
 export { filterPushRecipients, getNotificationSettings } from './notification-settings/service.ts';
-export { listActiveEventIds } from './repository.ts';
+export { anonymizeGuests, listActiveEventIds } from './repository.ts';
 export { displayNameSchema, userSchema, verificationStatusSchema, type User } from './schemas.ts';
 export { getUser, replaceAvatarKey } from './service.ts';
 

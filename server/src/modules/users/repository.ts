@@ -1,8 +1,10 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 
+import { NOW } from '../../db/columns.ts';
 import type { Database } from '../../db/connection.ts';
 import { getFirstRow } from '../../db/queries.ts';
 import { participants } from '../../db/tables/events.ts';
+import { guests } from '../../db/tables/guests.ts';
 import { users } from '../../db/tables/users.ts';
 import { NotFoundError } from '../../http/errors.ts';
 
@@ -62,6 +64,15 @@ export async function upsertUserByAddress(
     .onConflictDoUpdate({ target: users[field], set: { [field]: address } })
     .returning();
   return getFirstRow(rows);
+}
+
+/** The rows stay, because deleting one scans each table that refers to users without an index. */
+export async function anonymizeGuests(db: Database, eventId: string): Promise<void> {
+  const guestIds = db.select({ id: guests.userId }).from(guests).where(eq(guests.eventId, eventId));
+  await db
+    .update(users)
+    .set({ displayName: '', deletedAt: NOW })
+    .where(inArray(users.id, guestIds));
 }
 
 export async function listActiveEventIds(db: Database, userId: string): Promise<string[]> {
