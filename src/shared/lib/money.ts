@@ -63,6 +63,13 @@ export function formatSignedMoney(amountMinor: number, currency: string): string
   return (amountMinor > 0 ? '+' : '') + formatMoney(amountMinor, currency);
 }
 
+/** Keeps an `affix` in the middle, so that "12€50" is not read as 1250. */
+function removeAffix(text: string, affix: string): string {
+  const trimmedText = text.trim();
+  if (trimmedText.startsWith(affix)) return trimmedText.slice(affix.length);
+  return trimmedText.endsWith(affix) ? trimmedText.slice(0, -affix.length) : trimmedText;
+}
+
 /** As `parseDecimal`, and ignores the currency's own code or symbol. Zero is a valid result. */
 export function parseAmount(
   text: string,
@@ -70,10 +77,10 @@ export function parseAmount(
   deviceDecimalSeparator = DEVICE_DECIMAL_SEPARATOR,
 ): ParsedAmount {
   const decimalCount = getDecimalCount(currency);
-  const numberText = text
-    .toUpperCase()
-    .replace(currency, '')
-    .replace(getCurrencySymbol(currency), '');
+  const numberText = removeAffix(
+    removeAffix(text.toUpperCase(), currency),
+    getCurrencySymbol(currency),
+  );
   const { digits, problem } = parseDecimal(numberText, decimalCount, deviceDecimalSeparator);
   if (!problem && Number(digits) <= MAX_AMOUNT_MINOR) return { amountMinor: Number(digits) };
 
