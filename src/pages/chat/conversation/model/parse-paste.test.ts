@@ -11,6 +11,7 @@ describe('parsePastedList', () => {
     ['dashes and asterisks', 'Lunch?\n- Pizza\n* Sushi\n-'],
     ['word processor bullets', 'Lunch?\n•\tPizza\u2028•\u2060  \u2060Sushi'],
     ['numbers', 'Lunch?\n1. Pizza\n2. Sushi'],
+    ['numbers without a space', 'Lunch?\n1.Pizza\n2.Sushi'],
     ['numbers with parentheses', 'Lunch?\n1)Pizza\n(2) Sushi'],
     ['repeated Markdown numbers', 'Lunch?\n1. Pizza\n1. Sushi'],
     ['letters', 'Lunch?\na) Pizza\nB. Sushi'],
@@ -25,6 +26,7 @@ describe('parsePastedList', () => {
 
   it.each([
     [['15. Jan', '16. Jan']],
+    [['1. May', '2. May']],
     [['1.5 km', '2.5 km']],
     [['-5 degrees', '+5 degrees']],
     [['1', '2']],

@@ -6,7 +6,8 @@ const LINE_BREAK_PATTERN = /[\r\n\u2028\u2029]/;
 const INVISIBLE_PATTERN = /[\u200B\u2060]/g;
 /** A dash needs a following space, so that "-5 degrees" keeps its sign. */
 const BULLET_PATTERN = /^(?:[-–—*+](?:\s+|$)|[•◦▪‣●·]\s*)/;
-const ORDINAL_PATTERN = /^\(?(\d{1,3}|[a-z])(?:\)\s*|\.\s+)(?=\S)/i;
+/** Matches the number of "1.Pizza", and nothing in "1.5 km" or "a.m.". */
+const ORDINAL_PATTERN = /^\(?(\d{1,3}|[a-z](?!\.\S))(?:\)\s*|\.(?!\d)\s*)(?=\S)/i;
 const CHECKBOX_PATTERN = /^(?:[-*+]|\d{1,3}[.)]\s*)?(?:\[\s?\]|☐|(\[x\]|[☑☒✅]\uFE0F?))\s*/i;
 
 export interface Insertion {
@@ -44,7 +45,10 @@ function removeNumbering(lines: string[]): string[] {
   const isNumbered =
     values.length > 1 &&
     values.every((value, index) => value === 1 || value - 1 === values[index - 1]);
-  return isNumbered ? lines.map((line) => line.replace(ORDINAL_PATTERN, '')) : lines;
+  const texts = lines.map((line) => line.replace(ORDINAL_PATTERN, ''));
+  // "1. May" and "2. May" differ only in their numbers.
+  const areTextsDistinct = new Set(texts).size === new Set(lines).size;
+  return isNumbered && areTextsDistinct ? texts : lines;
 }
 
 function parseChecklist(lines: string[]): ListDraft {
