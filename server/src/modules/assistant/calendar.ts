@@ -19,6 +19,11 @@ export function formatDate(date: Dayjs): string {
   return date.format(DATE_FORMAT);
 }
 
+export function isMonthFirst(locale: string): boolean {
+  const partTypes = new Intl.DateTimeFormat(locale).formatToParts().map(({ type }) => type);
+  return partTypes.indexOf('month') < partTypes.indexOf('day');
+}
+
 /** `month` is from 1 to 12. Returns undefined for a date that does not exist. */
 export function createDate(year: number, month: number, day: number): Dayjs | undefined {
   const date = dayjs.utc(Date.UTC(year, month - 1, day));

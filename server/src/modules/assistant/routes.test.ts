@@ -42,10 +42,10 @@ describe('validation', () => {
   );
 
   it('returns 200 for any sequence of its own keywords and other text', async () => {
-    const keywords =
-      "hike,drive,workshop,from,to,via,in,at,for,and,Munich,the Alps,the coast,0,3,31,9999,days,km,Saturdays,March,weekend,10-4,',&,🙂".split(
-        ',',
-      );
+    const keywords = [
+      ...'hike,drive,workshop,from,to,via,in,at,for,and,Munich,the Alps,the coast'.split(','),
+      ..."0,3,31,9999,days,km,Saturdays,March,weekend,10-4,',&,🙂".split(','),
+    ];
     const wordArbitrary = fc.oneof(
       { arbitrary: fc.constantFrom(...keywords), weight: 9 },
       { arbitrary: fc.string(), weight: 1 },

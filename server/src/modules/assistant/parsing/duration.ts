@@ -1,26 +1,29 @@
-import { MASK, type Scanner } from './scanner.ts';
 import {
   buildGlobalPattern,
   buildPattern,
-  DAY_OF_MONTH,
-  MONTH,
-  NUMBER,
-  parseNumber,
-  WEEKDAY,
-} from './vocabulary.ts';
+  buildWordPattern,
+  joinAlternatives,
+  joinWords,
+  restrictPhrase,
+} from './patterns.ts';
+import { MASK, type Scanner } from './scanner.ts';
+import { DAY_OF_MONTH, MONTH, NUMBER, parseNumber, WEEKDAY } from './vocabulary.ts';
 
 const UNIT_DAY_COUNTS: Record<string, number> = { d: 1, n: 1, w: 7, f: 14, m: 30 };
 const METRES_PER_MILE = 1609;
 
 const UNIT = String.raw`(?:(?:day|night|week|wk|fortnight|month)s?|(?<=\d)[dnw])`;
-const AMOUNT_PATTERN = buildPattern`\b(for |over )?(?:about |around )?(?:${NUMBER} ?(?:-|to|or) ?(?=\d))?(${NUMBER}|a few|an?|all|whole|full(?= week))[ -]?(?:full |whole |nice )?(${UNIT})(?:[ -]long)?(?![a-z])`;
+/** The "about 3-" of "about 3-4 days". */
+const ESTIMATE = String.raw`(?:about |around )?(?:${NUMBER} ?(?:-|to|or) ?(?=\d))?`;
+const COUNT = joinAlternatives(NUMBER, joinWords('a few, a, an, all, whole'), 'full(?= week)');
+const AMOUNT = `(${COUNT})[ -]?(?:full |whole |nice )?(${UNIT})(?:[ -]long)?`;
+/** "For about 3-4 full days". A digit can follow, as in "3d2n". */
+const AMOUNT_PATTERN = buildPattern`\b(for |over )?${ESTIMATE}${AMOUNT}(?![a-z])`;
 const IDIOM_DAY_COUNTS: [RegExp, number][] = [
-  [buildPattern`\bweek-? ?long\b`, 7],
+  [buildWordPattern('week-long'), 7],
   [buildPattern`\bovernight(?:er)?\b(?! (?:in|at|stop))`, 2],
-  [
-    buildPattern`\b(?:day(?=[ -](?:trip|hike|trek|walk|ride|tour|out))|(?:full|same|single)[ -]day|for the day)\b`,
-    1,
-  ],
+  [buildWordPattern('full-day, same-day, single-day, for the day'), 1],
+  [buildPattern`\bday(?=[ -](?:trip|hike|trek|walk|ride|tour|out))`, 1],
 ];
 /** The amount is a distance from another date, as in "in 3 days" or "two weeks after Easter". */
 const OFFSET_PREFIX_PATTERN = buildPattern`\b(?:in|within|next|coming|last|past|every|(?:once|twice|times|kms?|miles)) $`;
@@ -33,8 +36,18 @@ const WEEKDAY_OFFSET_SUFFIX_PATTERN = buildPattern`^ (?:from|on) ${WEEKDAY}\b(?!
 const ROUTE_PREFIX_PATTERN = buildPattern`\bto (?!go|leave|start)[^|;,.]+ in $`;
 /** So does "in 5 days" if the start has a date of its own. */
 const FULL_DATE_PATTERN = buildPattern`\b(?:${DAY_OF_MONTH} ${MONTH}|${MONTH} ${DAY_OF_MONTH})\b`;
-const COUNTED_DAY_PART_PATTERN = buildPattern`(?<!${MONTH} |[\d/-]|\b(?:every|weekly|${WEEKDAY}s) .*)\b(${NUMBER}) (morning|afternoon|evening)s\b(?! (?:a|per) |.*\b(?:every|weekly|${WEEKDAY}s)\b)`;
-const DISTANCE_PATTERN = buildPattern`(?<!within |under |[\d.,])\b(\d{1,4}(?:[.,]\d)?)[ -]?(k|kms?|kilomet(?:re|er)s?|mi|miles?)\b(?! (?:a|per) day| away)`;
+/** "3 afternoons", but not "2 evenings a week". */
+const COUNTED_DAY_PART_PATTERN = buildPattern`(?<!${MONTH} |[\d/-])\b(${NUMBER}) (morning|afternoon|evening)s\b(?! a | per )`;
+const REPETITION_PATTERN = buildPattern`\b(?:every|weekly|${WEEKDAY}s)\b`;
+const DISTANCE_UNIT = joinWords(
+  'k, km, kms, kilometre, kilometres, kilometer, kilometers, mi, mile, miles',
+);
+/** "15 km", but not "within 50 km" or "20 km a day". */
+const DISTANCE = restrictPhrase(String.raw`(\d{1,4}(?:[.,]\d)?)[ -]?(${DISTANCE_UNIT})`, {
+  notAfter: 'within|under',
+  notBefore: 'a day|per day|away',
+});
+const DISTANCE_PATTERN = buildPattern`(?<![.,])\b${DISTANCE}\b`;
 
 function isDateOffset(text: string, match: RegExpExecArray): boolean {
   const [phrase, preposition, , unit = ''] = match;
@@ -50,8 +63,9 @@ function isDateOffset(text: string, match: RegExpExecArray): boolean {
   return OFFSET_PREFIX_PATTERN.test(prefix) && !isTripLength;
 }
 
-/** Rewrites "3 afternoons" as a duration and a time of day. */
+/** Rewrites "3 afternoons" as a duration and a time of day, unless the sessions repeat. */
 export function separateCountedDayParts(scanner: Scanner): void {
+  if (REPETITION_PATTERN.test(scanner.text)) return;
   scanner.rewrite(COUNTED_DAY_PART_PATTERN, (_, count, dayPart) => `${count} days ${dayPart}`);
 }
 

@@ -3,14 +3,33 @@ import type { Dayjs } from 'dayjs';
 
 import { FRIDAY, SATURDAY } from '../calendar.ts';
 import type { DateReading } from './dates/read-dates.ts';
-import { buildPattern } from './vocabulary.ts';
+import {
+  buildPattern,
+  buildWordPattern,
+  joinAlternatives,
+  joinWords,
+  restrictPhrase,
+} from './patterns.ts';
 
-const RETURN_WORD = String.raw`\b(?:back|(?<!(?:at|from|leave|leaving) )home|return(?:ing)?)`;
-const NEXT_DAY_RETURN_PATTERN = buildPattern`${RETURN_WORD} (?:the )?(?:next|following) (?:day|morning|afternoon|evening)\b|\bstay(?:ing)? (?:the night|over)\b`;
-const SAME_DAY_RETURN_PATTERN = buildPattern`${RETURN_WORD} (?:by|before|for|in the|at|around|that|(?:the )?same) (?:evening|night|dark|dinner|lunch|tea|sunset|afternoon|noon|\d\d?(?:[:.]\d\d)?(?: ?[ap]m)?)\b`;
+const RETURN_WORD = joinAlternatives(
+  joinWords('back, return, returning'),
+  restrictPhrase('home', { notAfter: 'at|from|leave|leaving' }),
+);
+const NEXT_DAY = `(?:the )?(?:next|following) (?:day|morning|afternoon|evening)`;
+/** "Back the next day" or "staying over". */
+const NEXT_DAY_RETURN_PATTERN = buildPattern`\b(?:${RETURN_WORD} ${NEXT_DAY}|stay(?:ing)? (?:the night|over))\b`;
+const TIME_PREFIX = joinWords('by, before, for, in the, at, around, that, same, the same');
+const TIME_OF_DAY = joinAlternatives(
+  joinWords('evening, night, dark, dinner, lunch, tea, sunset, afternoon, noon'),
+  String.raw`\d\d?(?:[:.]\d\d)?(?: ?[ap]m)?`,
+);
+/** "Home before dark" or "back by 6". */
+const SAME_DAY_RETURN_PATTERN = buildPattern`\b${RETURN_WORD} ${TIME_PREFIX} ${TIME_OF_DAY}\b`;
 /** "This weekend" only dates an event, whereas "for the weekend" also gives its length. */
 const WEEKEND_LENGTH_PATTERN = buildPattern`(?<!\b(?:this|next|coming|last) )\bweekend\b`;
-const SHORT_EVENT_PATTERN = buildPattern`\b(?:dinner|lunch|brunch|drinks|bbq|barbecue|braai|picnic|potluck|meeting|(?:games?|movie|quiz) night)\b`;
+const SHORT_EVENT_PATTERN = buildWordPattern(`
+  dinner, lunch, brunch, drinks, bbq, barbecue, braai, picnic, potluck, meeting, game night,
+  games night, movie night, quiz night`);
 
 /** A weekend has two days. A long one, or one of three days or more, starts on the Friday. */
 function applyWeekend(dates: DateReading, text: string, today: Dayjs, dayCount = 0): DateReading {

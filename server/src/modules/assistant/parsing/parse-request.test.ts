@@ -46,6 +46,12 @@ describe('type', () => {
   });
 });
 
+describe('subject', () => {
+  it('keeps the ordinal of a birthday', () => {
+    expect(parseText('mums 70th in York').subject).toBe('mums 70th');
+  });
+});
+
 describe('start date', () => {
   it.each([
     ['tmrw', '2027-01-07'],
@@ -68,6 +74,7 @@ describe('start date', () => {
     ['next week, maybe on Tuesday', '2027-01-12'],
     ['1/5-7/5/2028', '2028-05-01'],
     ['the third week of March', '2027-03-15'],
+    ['Fri 12th to Sun 14th Feb', '2027-02-12'],
     ['Good Friday', '2027-03-26'],
     ['the Friday after Easter', '2027-04-02'],
     ['6 April, 10 bikes', '2027-04-06'],
@@ -96,7 +103,7 @@ describe('start date', () => {
     },
   );
 
-  it.each(['Friday 6 March', 'Friday or Saturday', 'w/c 9 March'])(
+  it.each(['Friday 6 March', 'Friday or Saturday', 'w/c 9 March', 'sat 17th'])(
     'reads "%s" as two conflicting dates',
     (phrase) => {
       expect(parseText(`hike ${phrase}`).dates.conflictingDates).toHaveLength(2);
@@ -145,6 +152,7 @@ describe('session dates', () => {
     ['Tuesdays and Thursdays for 2 weeks from 1 March', ['2 Mar', '4 Mar', '9 Mar', '11 Mar']],
     ['every other Monday, 3 sessions, from 1 March', ['1 Mar', '15 Mar', '29 Mar']],
     ['weekly from 1 March until 15 March', ['1 Mar', '8 Mar', '15 Mar']],
+    ['every Sunday in May', ['2 May', '9 May', '16 May', '23 May', '30 May']],
     ['two Monday evenings from 1 March', ['1 Mar', '8 Mar']],
     ['Monday evenings from 1 March for 2 weeks', ['1 Mar', '8 Mar']],
   ])('reads "%s"', (phrase, expectedDates) => {

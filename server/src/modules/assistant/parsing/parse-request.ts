@@ -1,16 +1,19 @@
 import type { Trek } from '../../geo/index.ts';
-import { parseDate } from '../calendar.ts';
+import { isMonthFirst, parseDate } from '../calendar.ts';
 import type { AssistantRequest, PlanType } from '../schemas.ts';
 import { readDates, type DateReading } from './dates/read-dates.ts';
 import { readDayCount, readDistanceM, separateCountedDayParts } from './duration.ts';
 import { readGroupSize } from './group-size.ts';
 import { applyImpliedLength } from './implied-length.ts';
+import { readMilestone, restoreMilestone } from './informal/milestones.ts';
 import { insertMissingCommas } from './informal/missing-commas.ts';
 import { removeRemarks } from './informal/remarks.ts';
 import { removeRetractions } from './informal/retractions.ts';
 import { expandShorthand } from './informal/shorthand.ts';
+import { readMeetupLabel } from './meetup.ts';
 import { countNamedPeople } from './named-people.ts';
-import { readMeetupLabel, readPlaceMentions, type PlaceMention } from './place-mentions.ts';
+import { buildPattern, joinWords } from './patterns.ts';
+import { readPlaceMentions, type PlaceMention } from './place-mentions.ts';
 import { readIsRoundTrip, readType, type TypeReading } from './plan-type.ts';
 import { pluralizeWeekdays, readRecurrence, type Recurrence } from './recurrence.ts';
 import { createScanner } from './scanner.ts';
@@ -18,8 +21,10 @@ import { readSubject } from './subject.ts';
 import { readTimes, type Times } from './times.ts';
 import { findNamedTrek } from './trek-name.ts';
 
-const EVENING_EVENT_PATTERN =
-  /\b(dinner|party|drinks|pub|beers|concert|gig|quiz|karaoke|potluck|housewarming|[a-z]+ night)\b/i;
+const EVENING_EVENT = joinWords(
+  'dinner, party, drinks, pub, beers, concert, gig, quiz, karaoke, potluck, housewarming',
+);
+const EVENING_EVENT_PATTERN = buildPattern`\b(?:${EVENING_EVENT}|[a-z]+ night)\b`;
 const MORNING_EVENT_PATTERN = /\b(breakfast|parkrun|bird ?watching)\b/i;
 const WEEKLY_WORKDAY_PATTERN = /\b((mon|tues|wednes|thurs|fri)days\b|every (mon|tue|wed|thu|fri))/i;
 const MULTI_DAY_WALK_PATTERN = /\b(trek|backpack|tramp|huts?\b|camp|multi|expedition)/i;
@@ -64,6 +69,7 @@ export function parseRequest(request: AssistantRequest, confirmedType?: PlanType
   insertMissingCommas(scanner);
   separateCountedDayParts(scanner);
   const namedPeopleCount = countNamedPeople(scanner.text);
+  const milestone = readMilestone(scanner);
   removeRemarks(scanner);
   removeRetractions(scanner);
 
@@ -80,7 +86,13 @@ export function parseRequest(request: AssistantRequest, confirmedType?: PlanType
   const dates = readDates(scanner, {
     today,
     locale: request.locale,
+    isMonthFirst: isMonthFirst(request.locale),
     isRecurring: recurrence !== undefined,
+    isEveryWeek:
+      recurrence?.intervalWeeks === 1 &&
+      recurrence.weekdays.length > 0 &&
+      !sessionCount &&
+      !dayCount,
   });
 
   return {
@@ -98,7 +110,7 @@ export function parseRequest(request: AssistantRequest, confirmedType?: PlanType
     isDayWalk: !MULTI_DAY_WALK_PATTERN.test(text),
     isRoundTrip: readIsRoundTrip(scanner),
     meetupLabel: readMeetupLabel(scanner),
-    subject: readSubject(scanner, type),
+    subject: readSubject(restoreMilestone(scanner.text, milestone), type),
     mentions: readPlaceMentions(scanner, type === 'trek'),
   };
 }

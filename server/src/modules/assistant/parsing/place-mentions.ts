@@ -1,97 +1,48 @@
-import type { Landscape } from '../../geo/index.ts';
-import { JOURNEY_WORD, ROAD_TRIP_WORD, TREK_WORD, WORKSHOP_WORD } from './plan-type.ts';
+import { findLandscape } from './landscape.ts';
+import { buildGlobalPattern, buildPattern, joinAlternatives, joinWords } from './patterns.ts';
+import { getRole, splitPhrases, type MentionRole } from './place-separators.ts';
+import { TREK_WORD } from './plan-type.ts';
 import { MASK, type Scanner } from './scanner.ts';
-import { buildGlobalPattern, buildPattern } from './vocabulary.ts';
-
-/**
- * `location` follows "in" or "around". `bare` has no preposition, as in "Tuscany road trip". `next`
- * follows "then" and `stop` precedes "on the way": both are often activities and not places.
- */
-type MentionRole =
-  'origin' | 'destination' | 'via' | 'next' | 'stop' | 'location' | 'venue' | 'bare';
 
 export interface PlaceMention {
   role: MentionRole;
   text: string;
 }
 
-const ROLE_WORDS: [MentionRole, string][] = [
-  [
-    'origin',
-    "from|ex|out of|(?:start(?:s|ing)?|begin(?:s|ning)?|based|live|land(?:ing)?|we're|we are|i'?m|i am) (?:in|at)|leav(?:e|ing)(?! for| drinks| party| do\\b)|depart(?:s|ing|ure)?|fly(?:ing)? into|pickup|starting",
-  ],
-  [
-    'destination',
-    'to|towards?|into|(?:end|finish)(?:s|ing)? (?:in|at)|(?:leav(?:e|ing)|head(?:ing)?) for',
-  ],
-  [
-    'via',
-    'via|thr(?:ough|u)|(?:stop(?:s|ping|over)?|overnight)(?: off| over)? (?:in|at|by)|passing',
-  ],
-  ['next', 'then'],
-  ['stop', 'stop|halt'],
-  [
-    'location',
-    'in|around|near|close to|outside|across|along|up|down|explor(?:e|ing)|visit(?:ing)?|see(?:ing)?|covering|(?<=tour )of',
-  ],
-  ['venue', 'at'],
-];
-const ROLE_PATTERNS = ROLE_WORDS.map(
-  ([role, words]) => [role, buildPattern`^(?:${words})$`] as const,
-);
+const LEADING_FILLER_PATTERN = buildPattern`^(?:[\s,&-]|(?:and|an?|do|doing)\b)+`;
+const TRAILING_FILLER = joinWords('and, a, an, the, of, or, about, cbd, city centre, city center');
+const TRAILING_FILLER_PATTERN = buildPattern`(?:[\s,&-]|\b${TRAILING_FILLER}){1,20}$`;
 
-/** Words that end a place's name. */
-const STOP_WORD = `${TREK_WORD}|${ROAD_TRIP_WORD}|${JOURNEY_WORD}|${WORKSHOP_WORD}|circuit|with|for|on|over|by|then|but|because|so|where|when|hey|hello|(?:can|could|would) (?:you|we)|help (?:me|us)|please|maybe|sometime|start|returning|back|coming|we|we'd|we'll|i|i'd|i'll|let's|lets|plan|planning|organi[sz]e|want|wanna|gonna|go|going|head|heading|(?:long )?weekend|holiday|vacation|camping|between|until|during|every|this|next|only|thinking(?: of| about)?|how about|what about|reach(?:ing)?|instead|till?|we're`;
-/** A hyphen joins the words of a name, as in "Stow-on-the-Wold". */
-const SEPARATOR_PATTERN = buildPattern`((?<![-'])\b(?:${ROLE_WORDS.map(([, words]) => words).join('|')}|${STOP_WORD})\b(?![-'])|[|;:!?()"]+|(?<!\b(?:st|ste|mt|ft|[a-z]))\.| - )`;
-const INFINITIVE_PATTERN = new RegExp(
-  buildPattern`\b(?:want|wants|like|love|need|plan|planning|hoping|looking|have|trying) to\b`,
-  'gi',
-);
-/** In "to split the bills", "to" starts a purpose, and Split is not the destination. */
-const PURPOSE_PATTERN = buildGlobalPattern`\b(?:to|and) (?:be|do|get|have|make|take|sort|discuss|decide|celebrate|watch|eat|catch|beat|talk|help|play|buy|bring|grab|pay|chill|relax|say|try|come|join|stay|check|pick|drop|meet|welcome|mark|unwind|recharge|escape|enjoy|swim|surf|ski|shop|camp|find|look|spend|attend|save|keep|show|surprise|return|sleep|rest|drink|(?:split|settle)(?= (?:the|up|bills?|costs?|rent)\b))\b|\bsplit(?:ting)? (?:the |\|+ )?(?:bills?|costs?|rent|fuel|petrol|gas|\d+ ways|equally|evenly)\b`;
-/** The "in" of "we are students in Heidelberg". */
-const HOME_TOWN_PATTERN = buildPattern`(?<=\b(?:we're|we are|i'?m|i am)(?: (?!\w+ing\b|(?:to|at|for|off|based)\b)[\w|]+){0,2} (?:\|+|students?|friends|all|both) )in\b`;
-const EDGE_PATTERN = new RegExp(
-  buildPattern`^(?:[\s,&-]|(?:and|an?|do|doing)\b)+|(?:[\s,&-]|\b(?:and|an?|the|of|or|cbd|city cent(?:re|er)))+$`,
-  'gi',
-);
+const NON_NAME = joinWords(`
+  city, town, home, home-town, home city, here, there, place, house, flat, office, work, ours,
+  mine, yours, campus, college, uni, school, hostel, hotel, station, airport, early, late, earlier,
+  later, asap, time, point, sharp, first thing, north, south, east, west, total, person, advance,
+  case, cash, general`);
 /** What follows a preposition without naming a town. */
-const NON_NAME_PATTERN = buildPattern`^(?:(?:the|my|our) )?(?:city|town|home|hometown|home (?:town|city)|here|place|house|flat|office|work|ours|mine|yours|campus|college|uni|school|hostel|hotel|station|airport|early|late|earlier|later|asap|time|point|sharp|first thing|north|south|east|west|there|total|person|advance|case|cash|general)$`;
-/** Somebody's home, as in "my sister's" or "Tom's place". */
-const RESIDENCE_PATTERN = buildPattern`^(?:(?:my|our|his|her|their) [\w']+(?: place| house| flat)?|[\w']+s (?:place|house|flat)|(?:m[ou]m|dad|nan|gran|grandma|grandpa|parent|in-?law)'?s?|the (?:cabin|cottage|airbnb|villa|campsite|farm|wedding|game|match|festival))$`;
-const MEETUP_PATTERN = buildPattern`(?:\b(?<!(?:house|flat|team|club|planning|family|annual) )(?:meet(?:ing)?(?:[ -]?up)?(?: point)?|pick[ -]?up)[ |:]+(?:is )?(?:at|outside|in front of|in(?! the (?:morning|evening))) |\b(?:assembl[ey]|reporting|meeting point)[ |:]+(?:at |is )?(?!time\b| ))([^|,;.!]+?)(?= (?:on|at|in|for|with|from|to|and|then)\b| ?[|,;.!]|$)`;
+const NON_NAME_PATTERN = buildPattern`^(?:the |my |our )?${NON_NAME}$`;
+const RESIDENCE = joinAlternatives(
+  String.raw`(?:my|our|his|her|their) [\w']+(?: place| house| flat)?`, // "my sister's"
+  String.raw`[\w']+s (?:place|house|flat)`, // "Tom's place"
+  `${joinWords('mum, mom, dad, nan, gran, grandma, grandpa, parent, in-law')}'?s?`,
+  `the ${joinWords('cabin, cottage, airbnb, villa, campsite, farm, wedding, game, match, festival')}`,
+);
+const RESIDENCE_PATTERN = buildPattern`^${RESIDENCE}$`;
 const TREK_PATTERN = buildPattern`^${TREK_WORD}$`;
 const ON_THE_WAY_PATTERN = buildPattern`^on (?:the|our) way\b`;
 const ALONG_PATTERN = buildPattern`^(?:along|up|down)$`;
+const TREK_DESCRIPTION = joinWords(`
+  a, an, the, my, our, some, to, me, us, and, is, are, like, love, need, take, any, first, one,
+  multi, day, week, night, nights, overnight, sunset, easy, moderate, hard, tough, gentle, short,
+  long, quick, big, small, little, light, nice, good, fun, chill, casual, local, nearby, annual,
+  beginner, beginners, kid, kids, dog, girls, boys, lads, friends, couples, group, team, office,
+  company, work, club, school, college, charity, birthday, photo, photography, waterfall, river,
+  ridge, summit, wild, wildlife, wildflower, wilderness`);
+const ADJECTIVE = String.raw`\w+(?:ly|ing|ful|ous|ive|ic|ed|est)`;
 /** Words that describe a trek without naming it. */
-const TREK_ADJECTIVE_PATTERN = new RegExp(
-  buildPattern`\b(?:an?|the|my|our|some|to|me|us|and|is|are|like|need|take|any|first|one|multi|day|week|nights?|overnight|sunset|easy|moderate|hard|tough|gentle|short|long|quick|big|small|little|light|nice|good|fun|chill|casual|local|nearby|annual|beginners?|kids?|dog|girls|boys|lads|friends|couples|group|team|office|company|work|club|school|college|charity|birthday|photo\w*|waterfall|river|ridge|summit|wild\w*|love|\w+(?:ly|ing|ful|ous|ive|ic|ed|est))\b(?:'s?)?`,
-  'gi',
-);
+const TREK_ADJECTIVE_PATTERN = buildGlobalPattern`\b(?:${TREK_DESCRIPTION}|${ADJECTIVE})\b(?:'s?)?`;
 
-const LANDSCAPE_WORDS: Record<Landscape, string> = {
-  mountains: 'mountains?|mtns|peaks|snow|alpine',
-  hills: 'hills?(?: stations?)?|countryside|nature|forests?|woods',
-  coast: 'coast(?:al|line)?|beach(?:es)?|sea(?:side)?|ocean|shore',
-  lakes: 'lakes?(?:side)?',
-  desert: 'deserts?|dunes',
-};
-const LANDSCAPE_PATTERNS = Object.entries(LANDSCAPE_WORDS).map(
-  ([landscape, words]) =>
-    [
-      landscape as Landscape,
-      buildPattern`^(?:(?:the|some|nearby|nearest|closest|nice|quiet|scenic|easy|short|quick|relaxing|snowy) )*(?:${words})(?: nearby| somewhere)?$`,
-    ] as const,
-);
-
-/** Returns the landscape that `phrase` consists of. "The Blue Mountains" is a name instead. */
-export function findLandscape(phrase: string): Landscape | undefined {
-  return LANDSCAPE_PATTERNS.find(([, expression]) => expression.test(phrase))?.[0];
-}
-
-export function readMeetupLabel(scanner: Scanner): string | undefined {
-  return scanner.consume(MEETUP_PATTERN)?.[1];
+function trimFillers(phrase: string): string {
+  return phrase.replace(LEADING_FILLER_PATTERN, '').replace(TRAILING_FILLER_PATTERN, '');
 }
 
 /**
@@ -99,7 +50,7 @@ export function readMeetupLabel(scanner: Scanner): string | undefined {
  * then gets a question, instead of a trek somewhere else.
  */
 function markTrekLocation(mentions: PlaceMention[], phrase: string): PlaceMention[] {
-  const text = phrase.replace(TREK_ADJECTIVE_PATTERN, '').replace(EDGE_PATTERN, '');
+  const text = trimFillers(phrase.replace(TREK_ADJECTIVE_PATTERN, ''));
   if (!text || mentions.some(({ role }) => role === 'location' || role === 'destination'))
     return mentions;
   return mentions.map((mention) =>
@@ -109,15 +60,8 @@ function markTrekLocation(mentions: PlaceMention[], phrase: string): PlaceMentio
 
 /** Splits what is left of the text into the phrases that can name places. */
 export function readPlaceMentions(scanner: Scanner, isTrek: boolean): PlaceMention[] {
-  // `split` puts each separator between the phrases around it.
-  const parts = scanner.text
-    .replace(INFINITIVE_PATTERN, ';')
-    .replace(PURPOSE_PATTERN, ';')
-    .replace(HOME_TOWN_PATTERN, 'based in')
-    .split(SEPARATOR_PATTERN);
-  const getRole = (separator = ''): MentionRole =>
-    ROLE_PATTERNS.find(([, expression]) => expression.test(separator))?.[0] ?? 'bare';
-  const getPhrase = (index: number): string => parts[index]?.replace(EDGE_PATTERN, '') ?? '';
+  const parts = splitPhrases(scanner.text);
+  const getPhrase = (index: number): string => trimFillers(parts[index] ?? '');
 
   const mentions = parts.flatMap((_, index): PlaceMention[] => {
     const text = getPhrase(index);

@@ -1,17 +1,25 @@
 import { SATURDAY, SUNDAY } from '../calendar.ts';
+import { buildPattern } from './patterns.ts';
 import type { Scanner } from './scanner.ts';
-import { NUMBER, parseNumber, parseWeekday, buildPattern, WEEKDAY } from './vocabulary.ts';
+import { NUMBER, parseNumber, parseWeekday, WEEKDAY } from './vocabulary.ts';
 
 const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];
 
 const DAY_NAME = `(?:${WEEKDAY}|weekend|weekday)`;
 const DAY_LIST = String.raw`${DAY_NAME}s?(?:(?:,? and |, ?| ?[&/] ?)${DAY_NAME}s?)*`;
-const COUNTED_PATTERN = buildPattern`(?<!in |[\d/.:-])\b(?:for |over )?(${NUMBER}) (?:consecutive |(alternate) )?((?=\w+(?:day|end)s)${DAY_LIST})\b(?! from now)`;
-const REPEATED_PATTERN = buildPattern`\b(?:(?:every|each) (other |second )?|(alternate) |(?<!${NUMBER} )(?=\w+(?:day|end)s\b))(${DAY_LIST})\b`;
+/** A list that starts with a plural, as in "Tuesdays and Thursdays". */
+const PLURAL_DAY_LIST = String.raw`(?=\w+(?:day|end)s\b)${DAY_LIST}`;
+/** Not the number of "in 2 weekends" or the end of a date or a time. */
+const COUNT = String.raw`(?<!in |[\d/.:-])\b(?:for |over )?(${NUMBER})`;
+/** "Three consecutive Saturdays" */
+const COUNTED_PATTERN = buildPattern`${COUNT} (?:consecutive |(alternate) )?(${PLURAL_DAY_LIST})\b(?! from now)`;
+const BEFORE_UNCOUNTED_PLURAL = `(?=${PLURAL_DAY_LIST})(?<!${NUMBER} )`;
+/** "Every other Tuesday", "alternate Fridays" or "Mondays". */
+const REPEATED_PATTERN = buildPattern`\b(?:(?:every|each) (other |second )?|(alternate) |${BEFORE_UNCOUNTED_PLURAL})(${DAY_LIST})\b`;
 const INTERVAL_PATTERN = buildPattern`\b(?:(fortnightly|biweekly|every (?:other|two|2) weeks?)|weekly|every week|once a week)\b`;
 const SESSION_COUNT_PATTERN = buildPattern`\b(?:for |over )?(${NUMBER})[ |-]+(?:sessions?|classes|lessons|parts?)\b`;
-/** "Mon-Fri" repeats if the text also counts weeks. */
-const WORKING_WEEK_PATTERN = buildPattern`\bmon(?:day)? ?(?:-|to) ?fri(?:day)?\b(?:(?=.*(?<!in )\b${NUMBER} weeks\b)|(?<=(?<!in )\b${NUMBER}[ -]weeks?\b.*))`;
+const WORKING_WEEK_PATTERN = buildPattern`\bmon(?:day)? ?(?:-|to) ?fri(?:day)?\b`;
+const WEEK_COUNT_PATTERN = buildPattern`(?<!in )\b${NUMBER}[ -]weeks?\b`;
 const WEEKDAY_PATTERN = new RegExp(WEEKDAY, 'gi');
 
 export interface Recurrence {
@@ -36,7 +44,9 @@ export function readRecurrence(scanner: Scanner): {
   recurrence?: Recurrence;
   sessionCount?: number;
 } {
-  scanner.rewrite(WORKING_WEEK_PATTERN, () => 'weekdays');
+  // "Mon-Fri" repeats if the text also counts weeks.
+  if (WEEK_COUNT_PATTERN.test(scanner.text))
+    scanner.rewrite(WORKING_WEEK_PATTERN, () => 'weekdays');
   const interval = scanner.consume(INTERVAL_PATTERN);
   const counted = scanner.consume(COUNTED_PATTERN);
   const repeated = scanner.consume(REPEATED_PATTERN);

@@ -1,15 +1,46 @@
 // Tells the start of an event from the other times in its text, by the words before each time.
-import { buildGlobalPattern, buildPattern, RANGE_WORD, WEEKDAY } from './vocabulary.ts';
+import {
+  buildGlobalPattern,
+  buildPattern,
+  joinAlternatives,
+  joinWords,
+  restrictPhrase,
+} from './patterns.ts';
+import { DEPARTURE_WORD, RANGE_WORD, WEEKDAY } from './vocabulary.ts';
 
-const START_CUE = String.raw`leav(?:es?|ing)|come(?! back| home)|depart\w*|start(?:ing)?|meet\w*|set(?:ting)? off|head(?:ing)? (?:out|off)|pick ?up|flag off|on the road|out the door|assembl\w+|report(?:ing)?`;
-const END_CUE = String.raw`back|(?<!at |from |leave |leaving |my |our )home|return\w*|end(?:s|ing)?|finish\w*|done|know by|lmk|confirm|reply|rsvp|closes?|lands?|(?:sunrise|sunset) (?:is|at)|get off|check[ -]?out`;
-const SHOW_WORD = 'game|match|gig|show|concert';
+const START_CUE = joinAlternatives(
+  DEPARTURE_WORD,
+  joinWords(
+    'meets, meetup, flag off, on the road, out the door, assembly, assembling, report, reporting',
+  ),
+  restrictPhrase('come', { notBefore: 'back|home' }),
+);
+const END_CUE = joinAlternatives(
+  joinWords(`
+    back, return, returns, returning, end, ends, ending, finish, finishes, finished, finishing,
+    done, know by, lmk, confirm, reply, rsvp, close, closes, land, lands, get off, check-out,
+    sunrise is, sunrise at, sunset is, sunset at`),
+  restrictPhrase('home', { notAfter: 'at|from|leave|leaving|my|y?our' }),
+);
+const SHOW_WORD = joinWords('game, match, gig, show, concert');
+/** What follows the meal in "lunch in York at 1". */
+const MEAL_TIME = String.raw`(?:in \w+ )?(?:is |booked )?(?:at |by |around |for )?\d\w*`;
 /** What a journey arrives for. For another event, these words give the start. */
-const ARRIVAL_CUE = String.raw`reach\w*|arriv\w+|(?:be|get) (?:there|in|to)|there by|(?<=\bget .*)by|check[ -]?in|opens?|${SHOW_WORD}|kick ?off|flight|ferry|(?<!after )(?:breakfast|brunch|lunch|dinner|pub)(?=(?: in \w+)?(?: is| booked)? (?:at |by |around |for )?\d)|table|booking|reservation|wedding|ceremony|summit by|${RANGE_WORD} ?${WEEKDAY}(?= (?:afternoon|evening|night))`;
+const ARRIVAL_CUE = joinAlternatives(
+  SHOW_WORD,
+  joinWords(`
+    reach, reaches, reaching, arrive, arrives, arriving, arrival, be there, be in, get there,
+    get in, get to, there by, check-in, open, opens, kick-off, flight, ferry, table, booking,
+    reservation, wedding, ceremony, summit by`),
+  restrictPhrase('by', { after: 'get .*' }), // "get us to York by 6"
+  restrictPhrase('breakfast|brunch|lunch|dinner|pub', { notAfter: 'after', before: MEAL_TIME }),
+  restrictPhrase(`${RANGE_WORD} ?${WEEKDAY}`, { before: 'afternoon|evening|night' }), // "to Sunday night"
+);
 
 const EVENT_CUE_PATTERN = buildGlobalPattern`\b(?:(${START_CUE})|${END_CUE})\b`;
-const JOURNEY_CUE_PATTERN = buildGlobalPattern`\b(?:(${START_CUE})|(?<!and )(?:${END_CUE})|${ARRIVAL_CUE})\b`;
-const SHOW_PATTERN = buildPattern`\b(?:${SHOW_WORD})\b`;
+/** The "back" of "to York and back" is no cue. */
+const JOURNEY_CUE_PATTERN = buildGlobalPattern`\b(?:(${START_CUE})|(?<!and )${END_CUE}|${ARRIVAL_CUE})\b`;
+const SHOW_PATTERN = buildPattern`\b${SHOW_WORD}\b`;
 /** A cue does not reach past the end of a clause or another time. */
 const CUE_LIMIT_PATTERN = /[,;!?]|\. |\d ?[ap]m\b|:\d\d|(?<=back |home |ends |finish )\|{4,}/i;
 const MAX_CUE_WORD_COUNT = 5;

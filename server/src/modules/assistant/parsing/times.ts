@@ -1,14 +1,20 @@
 import { MINUTES_PER_DAY } from '../calendar.ts';
 import { normalizeClocks } from './informal/clock-forms.ts';
+import {
+  buildGlobalPattern,
+  buildPattern,
+  joinAlternatives,
+  joinWords,
+  restrictPhrase,
+} from './patterns.ts';
 import type { Scanner } from './scanner.ts';
 import { selectStartTime } from './time-cues.ts';
 import {
   DAY_OF_MONTH,
   MONTH,
   NUMBER,
+  ORDINAL_SUFFIX,
   parseNumber,
-  buildGlobalPattern,
-  buildPattern,
   RANGE_WORD,
   WEEKDAY,
 } from './vocabulary.ts';
@@ -37,16 +43,57 @@ const DAY_PART_HOURS: Record<string, number> = {
 const MERIDIEM = String.raw`(?: ?[ap]\.?m\b\.?)`;
 const CLOCK = String.raw`(?:(?:[01]?\d|2[0-3])(?:[:.h][0-5]\d)?${MERIDIEM}?|noon|midnight)`;
 const NOT_IN_NUMBER = String.raw`(?<![\w/:$€£₹]|\d[.-])`;
-/** What follows a number that is part of a date, a duration or a distance. */
-const NOT_A_TIME = String.raw`(?![\w/]|[.:-]\d|(?<!m\.?|:\d\d)[ -](?:(?:of |in )?(?:${MONTH}(?! ${DAY_OF_MONTH}\b(?! ?${RANGE_WORD} ?\d))|(?:this|next) month)|days?|nights?|weeks?|hours?|km|miles)\b)`;
-/** "March 10 to 14" and "on 4-22" are dates, but "6 March 10 to 4" and "May 10am-2pm" end in times. */
-const NOT_AFTER_DATE_WORD = String.raw`(?:(?=noon|\d+(?::\d\d|${MERIDIEM}))|(?<!\b(?:on|the) |(?<!${DAY_OF_MONTH} (?:of )?)\b${MONTH}[. -]+))`;
+/** The month of "10-4 March", but not that of "10-4 March 6", which has a day of its own. */
+const OWN_MONTH = String.raw`${MONTH}(?! ${DAY_OF_MONTH}\b(?! ?${RANGE_WORD} ?\d))`;
+const OTHER_UNIT = joinAlternatives(
+  `(?:of |in )?(?:${OWN_MONTH}|this month|next month)`,
+  joinWords('day, days, night, nights, week, weeks, hour, hours, km, miles'),
+);
+const AFTER_EXPLICIT_CLOCK = String.raw`(?<=m\.?|:\d\d)`;
+/** Ends a clock. A bare number must not be part of a date, a duration or a distance. */
+const CLOCK_END = String.raw`(?![\w/]|[.:-]\d)(?:${AFTER_EXPLICIT_CLOCK}|(?![ -]${OTHER_UNIT}\b))`;
+const BEFORE_EXPLICIT_CLOCK = String.raw`(?=noon|midnight|\d+(?::\d\d|${MERIDIEM}))`;
+/** "March 10 to 14" and "on 4-22" are dates, but "6 March 10 to 4" ends in times. */
+const NOT_AFTER_DATE_WORD = String.raw`(?<!\b(?:on|the) |(?<!${DAY_OF_MONTH} (?:of )?)\b${MONTH}[. -]{1,3})`;
 
-const RANGE_PATTERN = buildGlobalPattern`(?:\b(?:from|between) )?${NOT_IN_NUMBER}${NOT_AFTER_DATE_WORD}(${CLOCK}) ?(?:${RANGE_WORD}|(?<=between \S+ )and) ?(${CLOCK})${NOT_A_TIME}`;
-const TIME_PATTERN = buildGlobalPattern`(?:\b(?:at|around|by|from) ?)?${NOT_IN_NUMBER}((?=\d+(?:[:h]\d\d|(?:\.\d\d)?${MERIDIEM}| o'?clock))${CLOCK}|(?<=\bat )${CLOCK})${NOT_A_TIME}(?: o'?clock)?`;
-const END_TIME_PATTERN = buildPattern`\b(?:till?|until|(?<=\b(?:back|home|end\w*|finish\w*) )(?:by|at)) ((?=\d+(?::|${MERIDIEM})|noon|midnight)${CLOCK})`;
-const LENGTH_PATTERN = buildPattern`(?<!within |under |than |\d\.)\b(?:for )?(\d+\.\d+|${NUMBER}|an)[ -]?(?:hours?|hrs?)\b(?! (?:drive|away))|\bhalf[ -](?:a )?day\b`;
-const DAY_PART_PATTERN = buildGlobalPattern`(?<!good )\b(?!(?<=^)(?:morning|evening)(?:[,!]| all| guys| everyone| team| folks))(?:in the |at )?(dawn|sunrise|(?:early )?morning|(?<!${RANGE_WORD} ?)noon(?! ?${RANGE_WORD} ?\d)|midday|afternoon|after (?:work|office|school|lunch|breakfast)|evening|(?<=(?:${WEEKDAY}s?|${MONTH}|${MONTH} \d\d|\d(?:st|nd|rd|th)|tomorrow|at) )night|(?:night|sunset)(?= (?:trek|hike|walk|ride|drive)\b)(?<!${NUMBER}[ -]night))s?\b`;
+const RANGE_START = `${NOT_IN_NUMBER}(?:${BEFORE_EXPLICIT_CLOCK}|${NOT_AFTER_DATE_WORD})${CLOCK}`;
+const RANGE_SEPARATOR = String.raw` ?(?:${RANGE_WORD}|(?<=between \S+ )and) ?`;
+/** "10 to 4" or "between 2 and 5pm". */
+const RANGE_PATTERN = buildGlobalPattern`(?:\b(?:from|between) )?(${RANGE_START})${RANGE_SEPARATOR}(${CLOCK})${CLOCK_END}`;
+const SINGLE_CLOCK = joinAlternatives(
+  String.raw`(?=\d+(?:[:h]\d\d|(?:\.\d\d)?${MERIDIEM}| o'?clock))${CLOCK}`, // "19:30", "7.30pm", "7 o'clock"
+  restrictPhrase(CLOCK, { after: 'at' }), // "at 7"
+);
+const TIME_PREFIX = joinWords('at, around, about, by, from');
+const TIME_PATTERN = buildGlobalPattern`(?:\b${TIME_PREFIX} ?)?${NOT_IN_NUMBER}(${SINGLE_CLOCK})${CLOCK_END}(?: o'?clock)?`;
+const END_PREFIX = joinAlternatives(
+  joinWords('til, till, until'),
+  restrictPhrase('by|at', { after: 'back|home|end[a-z]*|finish[a-z]*' }),
+);
+/** "Until 5pm" or "back by noon". */
+const END_TIME_PATTERN = buildPattern`\b${END_PREFIX} ${BEFORE_EXPLICIT_CLOCK}(${CLOCK})`;
+/** "For 2.5 hours", but not the travel time of "within 2 hours" or "a 3 hour drive". */
+const HOUR_COUNT = restrictPhrase(
+  String.raw`(?:for )?(\d+\.\d+|${NUMBER}|an)[ -]?(?:hours?|hrs?)`,
+  {
+    notAfter: 'within|under|than',
+    notBefore: 'drives?|away',
+  },
+);
+const LENGTH_PATTERN = buildPattern`(?<!\d\.)\b(?:${HOUR_COUNT}|half[ -](?:a )?day)\b`;
+
+const DAY_BEFORE_NIGHT = String.raw`${WEEKDAY}s?|\d*${MONTH}|${MONTH} \d\d|\d+${ORDINAL_SUFFIX}|tomorrow|at`;
+const OUTING = joinWords('trek, hike, walk, ride, drive');
+const DAY_PART_PHRASE = joinAlternatives(
+  joinWords(`
+    dawn, sunrise, early morning, morning, midday, afternoon, evening,
+    after work, after office, after school, after lunch, after breakfast`),
+  String.raw`(?<!${RANGE_WORD} ?)noon(?! ?${RANGE_WORD} ?\d)`, // Not an end of "noon to 3"
+  restrictPhrase('night', { after: DAY_BEFORE_NIGHT }), // "Friday night"
+  restrictPhrase(`(?<!${NUMBER}[ -])night|sunset`, { before: OUTING }), // "night trek", but not "2 night trek"
+);
+const GREETING = '^(?:morning|evening)(?:[,!]| all| guys| everyone| team| folks)';
+const DAY_PART_PATTERN = buildGlobalPattern`(?<!good )\b(?!${GREETING})(?:in the |at )?(${DAY_PART_PHRASE})s?\b`;
 
 /** Minutes after midnight. An end on the next day is above MINUTES_PER_DAY. */
 export interface Times {

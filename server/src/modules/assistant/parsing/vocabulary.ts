@@ -1,31 +1,39 @@
 // Sources of regular expressions, with the functions that read what they match.
+import { joinAlternatives, joinWords } from './patterns.ts';
 
-const NUMBER_WORDS =
-  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
-    ' ',
-  );
+const DIGIT_WORDS = 'one two three four five six seven eight nine'.split(' ');
+const TEEN_WORDS = 'thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' ');
+const NUMBER_WORDS = ['zero', ...DIGIT_WORDS, 'ten', 'eleven', 'twelve', ...TEEN_WORDS];
 const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 const WEEKDAY_PREFIXES = 'sun mon tue wed thu fri sat'.split(' ');
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
-export const NUMBER = String.raw`(?:\d{1,4}|(?:${TENS_WORDS.join('|')})(?:[ -](?:${NUMBER_WORDS.slice(1, 10).join('|')}))?|${NUMBER_WORDS.toReversed().join('|')}|(?:a )?couple(?: of)?|a dozen)`;
-export const WEEKDAY =
-  '(?:(?:sun|mon|tues|wednes|thurs|fri|satur)day|sun|mon|tues?|weds?|thu(?:rs?)?|fri|sat)';
-export const MONTH =
-  '(?:january|february|march|april|may|june|july|august|september|october|november|december|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)';
-export const DAY_OF_MONTH = String.raw`\d{1,2}(?:st|nd|rd|th)?`;
-export const RANGE_WORD = '(?:-|to|till?|until|through|thru)';
-
-/** A template tag for a case-insensitive expression. Its `\b` also treats "ü" as a letter. */
-export function buildPattern(strings: TemplateStringsArray, ...sources: string[]): RegExp {
-  const wordCharacter = String.raw`[\w\u00c0-\u024f]`;
-  const boundary = `(?:(?<!${wordCharacter})|(?!${wordCharacter}))`;
-  return new RegExp(String.raw(strings, ...sources).replaceAll(String.raw`\b`, boundary), 'i');
-}
-
-export function buildGlobalPattern(strings: TemplateStringsArray, ...sources: string[]): RegExp {
-  return new RegExp(buildPattern(strings, ...sources), 'gi');
-}
+export const NUMBER = joinAlternatives(
+  String.raw`\d{1,4}`,
+  `${joinAlternatives(...TENS_WORDS)}(?:[ -]${joinAlternatives(...DIGIT_WORDS)})?`,
+  ...NUMBER_WORDS.toReversed(),
+  '(?:a )?couple(?: of)?',
+  'a dozen',
+);
+export const WEEKDAY = joinWords(`
+  sunday, monday, tuesday, wednesday, thursday, friday, saturday,
+  sun, mon, tue, tues, wed, weds, thu, thur, thurs, fri, sat`);
+export const MONTH = joinWords(`
+  january, february, march, april, may, june, july, august, september, october, november, december,
+  jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec`);
+export const ORDINAL_SUFFIX = joinWords('st, nd, rd, th');
+export const DAY_OF_MONTH = String.raw`\d{1,2}${ORDINAL_SUFFIX}?`;
+export const DAY_PART = joinWords('morning, afternoon, evening, night');
+export const RANGE_WORD = joinAlternatives('-', joinWords('to, til, till, until, through, thru'));
+export const HEAD_COUNT_UNIT = joinWords('people, ppl, pax, of us');
+/** A word that shows the number before it to be a time, a duration or a head count. */
+export const QUANTITY_UNIT = joinAlternatives('[ap]m', 'days?', 'nights?', HEAD_COUNT_UNIT);
+/** The end of the text, punctuation other than a decimal point, or a consumed phrase. */
+export const CLAUSE_END = String.raw` ?(?:$|[,;!?|)]|\.(?!\d))`;
+/** A word before the time at which the group meets or leaves. */
+export const DEPARTURE_WORD = joinWords(`
+  leave, leaves, leaving, depart, departs, departing, departure, start, starting, meet, meeting,
+  set off, setting off, head out, heading out, head off, heading off, assemble, pick-up`);
 
 /** Also reads the articles "a" and "an" as 1. */
 export function parseNumber(text: string): number {

@@ -1,12 +1,24 @@
+import { buildPattern, joinWords } from '../parsing/patterns.ts';
+
 const MAX_NAME_WORD_COUNT = 6;
 /** Everyday words that are also the names of towns. */
-const COMMON_WORD_PATTERN =
-  /^(the|my|our|some|a|an|me|us|it|is|are|was|be|get|have|make|take|meet|stay|relax|enjoy|celebrate|fun|new|old|big|small|short|long|easy|hard|good|great|scenic|quick|family|friends?|group|team|boys|girls|day|car|van|bike|hotel|park|summit|top|early|late|budget|north|south|east|west|nice|best|lake|mount|man|mum|mom|dad|nan|nana|gran|mama|papa|all|as|of|no|bar|pub|tea|club|town|city|way)$/i;
+const COMMON_WORD = joinWords(`
+  the, my, our, some, a, an, me, us, it, is, are, was, be, get, have, make, take, meet, stay,
+  relax, enjoy, celebrate, fun, new, old, big, small, short, long, easy, hard, good, great, scenic,
+  quick, family, friend, friends, group, team, boys, girls, day, car, van, bike, hotel, park,
+  summit, top, early, late, budget, north, south, east, west, nice, best, lake, mount, man, mum,
+  mom, dad, nan, nana, gran, mama, papa, all, as, of, no, bar, pub, tea, club, town, city, way`);
+const COMMON_WORD_PATTERN = buildPattern`^${COMMON_WORD}$`;
 /** "Oxford Street" and "Lincoln Park" are not in the towns that they are named after. */
 const NAMESAKE_SPOT_PATTERN = /^(street|st|road|rd|avenue|ave|lane|square|park|gardens?|arms)$/i;
 
 function isCapitalized(word: string): boolean {
   return /^\p{Lu}/u.test(word) && !COMMON_WORD_PATTERN.test(word);
+}
+
+/** Whether `text` is one word that is neither short nor an everyday one. */
+export function isPossibleName(text: string): boolean {
+  return /^\p{L}{4,}$/u.test(text) && !COMMON_WORD_PATTERN.test(text);
 }
 
 /**

@@ -36,6 +36,7 @@ export function hasPreposition({ role }: PlaceMention): boolean {
 
 function isPlaceName(resolved: ResolvedMention): boolean {
   const { mention, resolution } = resolved;
+  if (resolved.isListed) return true;
   if (!resolution) return hasPreposition(mention) && isUnknownName(resolved);
   if (hasPreposition(mention) || isWellKnown(resolution)) return true;
   const isStop = mention.role === 'next' || mention.role === 'stop';

@@ -13,9 +13,9 @@ import {
   type Region,
   type Town,
 } from '../../geo/index.ts';
-import { findLandscape } from '../parsing/place-mentions.ts';
+import { findLandscape } from '../parsing/landscape.ts';
 import { isCity } from './appeal.ts';
-import { getRemainder, listEndings, listNameVariants } from './name-variants.ts';
+import { getRemainder, isPossibleName, listEndings, listNameVariants } from './name-variants.ts';
 import { expandNickname } from './nicknames.ts';
 
 /** The best match must lead by this score, or the user is asked. 1 is a tenfold population. */
@@ -29,6 +29,8 @@ const MIN_DOMINANT_IMPORTANCE = 6;
 /** A smaller town needs a preposition to be told from an ordinary word. */
 const MIN_UNMARKED_IMPORTANCE = 6.3;
 const MAX_SMALL_TOWN_DISTANCE_M = 1_500_000;
+/** In a list, a name closer than this to the one before it is a district of that town. */
+const MIN_LISTED_STOP_DISTANCE_M = 25_000;
 const MAX_OPTION_COUNT = 5;
 const MAX_NAME_COUNT = 30;
 
@@ -46,7 +48,7 @@ export type Resolution =
   | { kind: 'ambiguous'; towns: Town[] };
 
 /** Whether `town` is far from `near`, or without one on another continent than the user. */
-export function isRemoteTown(town: Town, { near, timezone }: ResolveOptions): boolean {
+function isRemoteTown(town: Town, { near, timezone }: ResolveOptions): boolean {
   if (near) return calculateDistanceM(near, town) > MAX_SMALL_TOWN_DISTANCE_M;
   const [continent, city] = timezone.split('/');
   return city !== undefined && !town.timezone.startsWith(`${continent}/`);
@@ -126,7 +128,8 @@ async function resolveCompleteName(
   const distantMatches = matches.filter(
     (match) => !match.isAreaMatch && calculateDistanceM(best, match) > SAME_PLACE_DISTANCE_M,
   );
-  const isLocal = best.timezone === options.timezone && !isRemoteTown(best, options);
+  const isLocal =
+    (isDominant || best.timezone === options.timezone) && !isRemoteTown(best, options);
   const isLeading = distantMatches.every(
     (match) =>
       best.score - match.score >= MIN_SCORE_LEAD || (isLocal && isRemoteTown(match, options)),
@@ -142,7 +145,7 @@ async function resolveName(
   context: ServerContext,
   phrase: string,
   options: ResolveOptions,
-): Promise<Required<ResolvedName> | undefined> {
+): Promise<{ text: string; resolution: Resolution } | undefined> {
   const variants = listNameVariants(phrase);
   const endings = options.isWellKnownOnly ? listEndings(phrase) : [];
   for (const name of new Set([...variants, ...endings])) {
@@ -184,6 +187,16 @@ async function resolveAlternatives(
   return towns.length > 1 ? { kind: 'ambiguous', towns } : undefined;
 }
 
+/** The "rajasthan" of "jaipur udaipur rajasthan" only describes the towns. */
+async function isAreaName(
+  context: ServerContext,
+  name: string,
+  options: ResolveOptions,
+): Promise<boolean> {
+  const resolution = await resolveCompleteName(context, name, options);
+  return resolution?.kind === 'region' || resolution?.kind === 'landscape';
+}
+
 /** Resolves "jaipur udaipur jodhpur", a list typed without separators, name by name. */
 async function resolveSequence(
   context: ServerContext,
@@ -207,9 +220,15 @@ async function resolveSequence(
     const town = resolution?.kind === 'region' ? undefined : getLeadingTown(resolution);
     if (!town || !(isWellKnown(resolution!) || isCity(town))) return false;
     const distanceM = calculateDistanceM(near!, town);
-    return distanceM > SAME_PLACE_DISTANCE_M && distanceM <= MAX_SMALL_TOWN_DISTANCE_M;
+    return distanceM > MIN_LISTED_STOP_DISTANCE_M && distanceM <= MAX_SMALL_TOWN_DISTANCE_M;
   }
-  return [first, ...laterNames.filter(isFurtherStop)];
+  const laterStops = laterNames.filter(isFurtherStop);
+
+  // One more word after two or more towns is probably a town that the data lacks or ranks low.
+  const lastStop = laterStops.at(-1);
+  const ending = lastStop ? getRemainder(phrase, lastStop.text) : '';
+  const isUnknownStop = isPossibleName(ending) && !(await isAreaName(context, ending, options));
+  return [first, ...laterStops, ...(isUnknownStop ? [{ text: ending, isListed: true }] : [])];
 }
 
 /** Each name costs several queries. */
@@ -226,6 +245,8 @@ export function assertNameCount(nameCount: number): void {
 export interface ResolvedName {
   text: string;
   resolution?: Resolution;
+  /** `text` is unresolved, but ends a list of towns. */
+  isListed?: boolean;
 }
 
 /** Resolves "Paris, Texas" as one name, and "Siena, Pisa and Lucca" as three. */

@@ -1,8 +1,8 @@
 import type { ServerContext } from '../../../context.ts';
 import type { Place } from '../../../http/schemas.ts';
-import { isWithinDistance, type Town } from '../../geo/index.ts';
+import { calculateDistanceM, isWithinDistance, type Town } from '../../geo/index.ts';
 import { getUser } from '../../users/index.ts';
-import { isGivenName } from '../parsing/informal/remarks.ts';
+import { isGivenName } from '../parsing/informal/given-names.ts';
 import { isJourney, type ParsedRequest } from '../parsing/parse-request.ts';
 import type { PlaceMention } from '../parsing/place-mentions.ts';
 import type { AssistantRequest, Question } from '../schemas.ts';
@@ -21,6 +21,10 @@ const VENUE_ROLES = [['location'], ['destination'], ['venue', 'bare', 'next'], [
 /** Two names this close, such as a district and its city, do not conflict. */
 const SAME_AREA_DISTANCE_M = 40_000;
 const MAX_MEETUP_DISTANCE_M = 500_000;
+/** How many times further from the destination the other namesakes of a departure must be. */
+const MIN_NAMESAKE_DISTANCE_RATIO = 3;
+/** 1 is a tenfold population. */
+const MAX_NAMESAKE_IMPORTANCE_GAP = 1;
 
 function findTown(resolved: ResolvedMention[]): Town | undefined {
   return resolved.flatMap(({ resolution }) =>
@@ -168,6 +172,32 @@ async function findTrekStart(
   return trek?.waypoints[0] ?? findTown(await resolveMentions(context, locations, options));
 }
 
+/** In "Ladakh ride from Manali", the departure is the Manali that is by far the closest to Ladakh. */
+async function findClosestNamesake(
+  context: ServerContext,
+  { resolution }: ResolvedMention,
+  otherMentions: PlaceMention[],
+  options: ResolveOptions,
+): Promise<Town | undefined> {
+  const towns = resolution?.kind === 'ambiguous' ? resolution.towns : [];
+  // "Pune or Mumbai" is ambiguous too, but only the user can settle it.
+  if (towns.length < 2 || towns[0]!.label !== towns[1]!.label) return undefined;
+
+  const others = await resolveMentions(context, otherMentions, options);
+  const [target] = others
+    .filter((other) => other.resolution?.kind !== 'ambiguous')
+    .flatMap((other) => getLeadingTown(other.resolution) ?? []);
+  if (!target) return undefined;
+  // A minor namesake does not count: "Portland to Nashville" is not from Portland, Tennessee.
+  const candidates = towns.filter(
+    ({ importance }) => towns[0]!.importance - importance < MAX_NAMESAKE_IMPORTANCE_GAP,
+  );
+  return candidates.find((town) => {
+    const radiusM = MIN_NAMESAKE_DISTANCE_RATIO * calculateDistanceM(town, target);
+    return towns.every((other) => other === town || !isWithinDistance(other, target, radiusM));
+  });
+}
+
 /** Returns the mentions without the origin. In "from Perth, maybe Albany", one phrase has both. */
 function listOtherMentions(mentions: PlaceMention[], origin?: ResolvedMention): PlaceMention[] {
   return mentions.flatMap((mention): PlaceMention[] => {
@@ -195,6 +225,9 @@ export async function resolveOrigin(
   if (resolved?.resolution?.kind === 'town')
     return { result: resolved.resolution.town, otherMentions };
   if (resolved && resolved.resolution?.kind !== 'landscape') {
+    const namesake =
+      isJourney(type) && (await findClosestNamesake(context, resolved, otherMentions, options));
+    if (namesake) return { result: namesake, otherMentions };
     const result = await buildPlaceQuestion(context, 'origin', resolved, (town) =>
       toPlaceOption('origin', town),
     );

@@ -35,6 +35,14 @@ describe('origin', () => {
     ['the end of a phrase', 'product design cohort lagos', 'Africa/Lagos', 'Lagos'],
     ['the start of a list', 'delhi-agra-jaipur', 'Asia/Kolkata', 'Delhi'],
     ['a residence', 'drive from my place in pune to mumbai', 'Asia/Kolkata', 'Pune'],
+    ['a text with "round"', 'hike round keswick, leaving about half 8', 'Europe/London', 'Keswick'],
+    [
+      "a city on the user's continent",
+      'barcelona to valencia by car',
+      'Europe/Berlin',
+      'Barcelona',
+    ],
+    ['a given name after the event', 'dev conference austin', 'America/New_York', 'Austin'],
     ['a name with a namesake overseas', 'dinner in reading', 'Europe/London', 'Reading'],
     [
       'a text with a guest from elsewhere',
@@ -46,6 +54,12 @@ describe('origin', () => {
     const { draft } = await requestPlan(text, timezone);
 
     expect(draft.origin.label).toBe(expectedLabel);
+  });
+
+  it('selects the namesake that is closest to the destination', async () => {
+    const { draft } = await requestPlan('ladakh ride from manali', 'Asia/Kolkata');
+
+    expect(draft.origin.lat).toBeCloseTo(32.26, 1);
   });
 
   it.each([
@@ -62,6 +76,7 @@ describe('origin', () => {
 describe('destination', () => {
   it.each([
     ['a list without separators', 'trip from delhi to agra jaipur udaipur', 'Udaipur'],
+    ['a last town near the one before', 'guwahati shillong cherrapunji', 'Cherrapunji'],
     ['"then"', 'delhi to agra then jaipur', 'Jaipur'],
     ['a correction', 'drive from delhi to agra no wait jaipur', 'Jaipur'],
     ['a rejected place', 'drive from delhi, jaipur instead of agra', 'Jaipur'],
@@ -71,6 +86,12 @@ describe('destination', () => {
     const { draft } = await requestPlan(text, 'Asia/Kolkata');
 
     expect(draft.destination.label).toBe(expectedLabel);
+  });
+
+  it('asks about an unknown last town in a list without separators', async () => {
+    const { questions } = await requestPlan('guwahati shillong xyzzpur', 'Asia/Kolkata');
+
+    expect(questions).toMatchObject([{ field: 'via', subject: 'xyzzpur' }]);
   });
 
   it('asks about an unknown destination although its region is known', async () => {

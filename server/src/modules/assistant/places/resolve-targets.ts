@@ -108,7 +108,7 @@ export async function resolveTargets(
   const hasKnownDestination = resolved.some(
     ({ resolution, mention }) => resolution && mention.role === 'destination',
   );
-  // Beside a known destination, an unknown word in lower case is a remark, unless "and" lists it.
+  // Beside a known destination, an unknown word in lower case is a remark, unless it ends a list.
   const isUnknownWord = ({ resolution, text, mention }: ResolvedMention): boolean =>
     !resolution &&
     mention.role !== 'via' &&
@@ -117,7 +117,7 @@ export async function resolveTargets(
   const named = resolved.filter(
     (name) =>
       name.resolution?.kind !== 'landscape' &&
-      (!isUnknownWord(name) || name.mention.text.endsWith(` and ${name.text}`)),
+      (!isUnknownWord(name) || name.isListed || name.mention.text.endsWith(` and ${name.text}`)),
   );
   if (named.length > MAX_VIA_COUNT + 1) {
     throw new ValidationError(

@@ -1,3 +1,5 @@
+import { buildGlobalPattern, joinWords } from '../parsing/patterns.ts';
+
 interface Topic {
   keywords: RegExp;
   /** In teaching order. */
@@ -217,8 +219,12 @@ const TOPICS: Topic[] = [
   },
 ];
 
-const FORMAT_WORD_PATTERN =
-  /\b(work ?shops?|course|(master)?class(es)?|seminar|training|boot ?camp|lessons?|tutorial|conference|summit|symposium|convention|congress|series|intro(duction)? to|beginners?'?|advanced|annual|weekend|our|my|on|about|for .*)(?!\w)/gi;
+const FORMAT_WORD = joinWords(`
+  work-shop, work-shops, course, class, classes, masterclass, masterclasses, seminar, training,
+  boot-camp, lesson, lessons, tutorial, conference, summit, symposium, convention, congress,
+  series, intro to, introduction to, beginner, beginners, beginner's, beginners', advanced, annual,
+  weekend, our, my, on, about`);
+const FORMAT_WORD_PATTERN = buildGlobalPattern`\b(?:${FORMAT_WORD}|for .*)\b`;
 
 /** Returns "beekeeping" for "beekeeping workshop for beginners". */
 export function extractTopicName(subject: string): string {

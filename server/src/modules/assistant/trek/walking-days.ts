@@ -25,7 +25,8 @@ function describeStage(stage: Stage, walk: { distanceM: number; durationS: numbe
     start === end
       ? `From ${start} to ${waypoints} and back`
       : `From ${start} to ${end}${waypoints && ` by way of ${waypoints}`}`;
-  return `${route}. About ${Math.round(walk.distanceM / 1000)} km and ${formatDuration(walk.durationS)} of walking, longer where it is steep.`;
+  const distanceKm = Math.round(walk.distanceM / 1000);
+  return `${route}. About ${distanceKm} km and ${formatDuration(walk.durationS)} of walking, longer where it is steep.`;
 }
 
 export function scheduleStage(stage: Stage, startMinutes: number, isLastDay: boolean): PlannedDay {

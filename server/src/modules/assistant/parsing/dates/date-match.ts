@@ -9,8 +9,12 @@ const SEARCH_YEAR_COUNT = 5;
 export interface DateContext {
   today: Dayjs;
   locale: string;
+  /** `locale` writes 4 March as 3/4. */
+  isMonthFirst: boolean;
   /** A month after the start is then the end of the sessions. */
   isRecurring: boolean;
+  /** The sessions are on named weekdays of each week, with no limit on their number. */
+  isEveryWeek: boolean;
 }
 
 export interface DateValue {

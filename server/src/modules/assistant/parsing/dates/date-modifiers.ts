@@ -1,13 +1,16 @@
 import type { ManipulateType } from 'dayjs';
 
 import { FRIDAY, getWeekdayInWeek, getWeekdayOnOrAfter, MONDAY, SATURDAY } from '../../calendar.ts';
+import { buildPattern } from '../patterns.ts';
 import type { Scanner } from '../scanner.ts';
-import { NUMBER, parseNumber, parseWeekday, buildPattern, WEEKDAY } from '../vocabulary.ts';
+import { NUMBER, parseNumber, parseWeekday, WEEKDAY } from '../vocabulary.ts';
 import type { DateMatch } from './date-match.ts';
 
 const OFFSET_PATTERN = buildPattern`\b(${NUMBER}|an?|the) (day|week|month)s? (from|after|before|(?<!\bin \S+ \S+ )on) (?:the )?$`;
 const ADJACENT_DAY_PATTERN = buildPattern`\b(${WEEKDAY}|weekend) (after|before) (?:the )?$`;
-const PERIOD_BEFORE_PATTERN = buildPattern`\b(?:(weekend) (?:of|starting|beginning)|week (of)|week (?:starting|beginning|commencing)|w/c) (?:on )?(?:the )?$`;
+const PERIOD =
+  '(?:(weekend) (?:of|starting|beginning)|week (of)|week (?:starting|beginning|commencing)|w/c)';
+const PERIOD_BEFORE_PATTERN = buildPattern`\b${PERIOD} (?:on )?(?:the )?$`;
 const PERIOD_AFTER_PATTERN = buildPattern`^ (?:long )?weekend\b(?! (?:trip|getaway|road|trek|hike))`;
 
 function moveToWeekend(match: DateMatch): DateMatch {

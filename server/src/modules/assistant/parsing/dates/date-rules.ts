@@ -1,4 +1,6 @@
 // The forms that chrono-node does not read, or reads differently from a person who plans ahead.
+import type { Dayjs } from 'dayjs';
+
 import {
   createDate,
   getWeekdayInWeek,
@@ -7,29 +9,37 @@ import {
   SATURDAY,
   THURSDAY,
 } from '../../calendar.ts';
+import { buildPattern, joinAlternatives, joinWords, restrictPhrase } from '../patterns.ts';
 import {
+  DAY_OF_MONTH,
   MONTH,
   NUMBER,
+  ORDINAL_SUFFIX,
   parseMonth,
   parseNumber,
   parseWeekday,
-  buildPattern,
   RANGE_WORD,
   WEEKDAY,
-  DAY_OF_MONTH,
 } from '../vocabulary.ts';
 import { findYearlyDate, MONTH_PHRASE, resolveMonth, type DateRule } from './date-match.ts';
 import { HOLIDAY_RULES } from './holidays.ts';
 
+const DAY_NAME = joinAlternatives(WEEKDAY, 'weekend');
 const ORDINALS = ['first|1st', 'second|2nd', 'third|3rd', 'fourth|4th'];
 /** Long enough to reach any weekday on any day of the month. */
 const SEARCH_MONTH_COUNT = 24;
 /** A person names the month of a date that is further ahead. */
-const MAX_UNNAMED_MONTH_OFFSET = 3;
+const MAX_UNNAMED_MONTH_OFFSET = 2;
 
-function isMonthFirst(locale: string): boolean {
-  const partTypes = new Intl.DateTimeFormat(locale).formatToParts().map(({ type }) => type);
-  return partTypes.indexOf('month') < partTypes.indexOf('day');
+/** Returns the first date from `today` on that has this `day` of the month and, if given, `weekday`. */
+function findDayOfMonth(today: Dayjs, day: number, weekday?: number): Dayjs | undefined {
+  for (let offset = 0; offset < SEARCH_MONTH_COUNT; offset++) {
+    const month = today.add(offset, 'month');
+    const date = createDate(month.year(), month.month() + 1, day);
+    if (date && !date.isBefore(today) && (weekday === undefined || date.day() === weekday))
+      return date;
+  }
+  return undefined;
 }
 
 const yearFirstRule: DateRule = {
@@ -40,11 +50,16 @@ const yearFirstRule: DateRule = {
   },
 };
 
+/** Not inside a price or a longer date, such as "2027-03-06" or "March 6-8". */
+const NUMERIC_DATE_START = String.raw`(?<![\w/$€£₹]|\d\.|\d{4}-(?=\d\d?-)|${MONTH}[. ]{1,3})`;
+/** Not before a further number, or the month of "6-8 March". */
+const NUMERIC_DATE_END = String.raw`\b(?![/.]\d|,? (?:of |in )?${MONTH_PHRASE}\b)`;
+
 /** "22/04", "4.22" or "3/4/27". The locale decides only if both orders are dates. */
 const numericRule: DateRule = {
-  expression: buildPattern`(?<![\w/$€£₹]|\d\.|\d{4}-(?=\d\d?-)|${MONTH}[. ]+)(\d\d?)([/.-])(\d\d?)(?:\2(\d{4}|\d\d))?\b(?![/.]\d|,? (?:of |in )?${MONTH_PHRASE}\b)`,
-  resolve([first, , second, year], { today, locale }) {
-    const [preferredMonth, preferredDay] = isMonthFirst(locale) ? [first, second] : [second, first];
+  expression: buildPattern`${NUMERIC_DATE_START}(\d\d?)([/.-])(\d\d?)(?:\2(\d{4}|\d\d))?${NUMERIC_DATE_END}`,
+  resolve([first, , second, year], { today, isMonthFirst }) {
+    const [preferredMonth, preferredDay] = isMonthFirst ? [first, second] : [second, first];
     const [month, day] =
       Number(preferredMonth) <= 12
         ? [preferredMonth, preferredDay]
@@ -77,9 +92,11 @@ const ordinalWeekdayRule: DateRule = {
   },
 };
 
+const DAY_RANGE = `(${DAY_OF_MONTH})(?: ?(?:${RANGE_WORD}|and) ?(?:the )?(${DAY_OF_MONTH}))?`;
+
 /** "The 20th of next month" or "4 to 23 next month". */
 const relativeMonthRule: DateRule = {
-  expression: buildPattern`\b(${DAY_OF_MONTH})(?: ?(?:${RANGE_WORD}|and) ?(?:the )?(${DAY_OF_MONTH}))? (?:day )?(?:of |in )?((?:this|next|the) month)\b`,
+  expression: buildPattern`\b${DAY_RANGE} (?:day )?(?:of |in )?((?:this|next|the) month)\b`,
   resolve([firstDay = '', lastDay, monthPhrase = ''], { today }) {
     const month = resolveMonth(monthPhrase, today);
     const [start, end] = [firstDay, lastDay].map((day) =>
@@ -89,9 +106,14 @@ const relativeMonthRule: DateRule = {
   },
 };
 
+const NEXT_ONE = joinAlternatives(
+  joinWords('the one after, the next, the next one, the following, the following one, next one'),
+  restrictPhrase('next', { notBefore: DAY_NAME }),
+);
+
 /** "Not this weekend but the one after". */
 const secondOccurrenceRule: DateRule = {
-  expression: buildPattern`\b(?:not this (${WEEKDAY}|weekend),? (?:but )?(?:the (?:one after|next(?: one)?|following(?: one)?)|next(?: one)?(?! \1))|(${WEEKDAY}|weekend) after this(?: one)?)\b`,
+  expression: buildPattern`\b(?:not this (${DAY_NAME}),? (?:but )?${NEXT_ONE}|(${DAY_NAME}) after this(?: one)?)\b`,
   resolve([negatedName, dayName = negatedName ?? ''], { today }) {
     const isWeekend = /weekend/i.test(dayName);
     const firstDate = getWeekdayOnOrAfter(today, isWeekend ? SATURDAY : parseWeekday(dayName));
@@ -133,9 +155,23 @@ const casualDayRule: DateRule = {
   }),
 };
 
+const OTHER_WEEK_PREFIX = 'next week,? (?:on )?|next |last ';
+const THIS_WEEK_PREFIX = '(?:this )?(?:up)?coming |this (?:week,? (?:on )?)?';
+const WEEK_PREFIX = `(?:(${OTHER_WEEK_PREFIX})|${THIS_WEEK_PREFIX})?`;
+const WEEK_SUFFIX = String.raw`( after next|,? (?:of )?next week\b)?(?: (?:of )?this week\b)?`;
+/** "Some sun" and "Sun Valley" are not Sunday. */
+const SUN_AS_NOUN = String.raw`(?<=the |some |of )sun\b|sun (?:valley|city|and)`;
+/** "Weekend" alone is a length, as in "a weekend in York". */
+const DATED_DAY = joinAlternatives(
+  `(?!${SUN_AS_NOUN})${WEEKDAY}`,
+  restrictPhrase('weekend', { after: '(?:next|last|this|(?:up)?coming|the)(?: long)?' }),
+  restrictPhrase('long weekend', { after: 'next|this|(?:up)?coming' }),
+  restrictPhrase('weekend', { before: 'after next' }),
+);
+
 /** "Next Friday" is the Friday of next week; "Friday" and "this Friday" are the first to come. */
 const weekdayRule: DateRule = {
-  expression: buildPattern`\b(?:(next week,? (?:on )?|next |last )|(?:this )?(?:up)?coming |this (?:week,? (?:on )?)?)?((?!(?<=(?:the|some|of) )sun\b|sun (?:valley|city|and))${WEEKDAY}|(?<=(?:next|last|this|coming|the) (?:long )?)weekend|(?<=(?:next|this|coming) )long weekend|weekend(?= after next))\b( after next|,? (?:of )?next week\b)?(?: (?:of )?this week\b)?`,
+  expression: buildPattern`\b${WEEK_PREFIX}(${DATED_DAY})\b${WEEK_SUFFIX}`,
   resolve([prefix = '', dayName = '', suffix = ''], { today }) {
     const isWeekend = /weekend/i.test(dayName);
     const weekday = isWeekend ? SATURDAY : parseWeekday(dayName);
@@ -148,20 +184,28 @@ const weekdayRule: DateRule = {
   },
 };
 
+/** "15th", but not "my 15th", "March 15th" or "15th birthday". */
+const ORDINAL_DAY = restrictPhrase(String.raw`\d\d?${ORDINAL_SUFFIX}`, {
+  notAfter: `my|her|his|'s|${MONTH}`,
+  notBefore: joinWords('birthday, bday, anniversary, annual, edition, street, avenue, floor'),
+});
+/** Ends a number that starts neither a numeric date nor a count, as in "on 4 bikes". */
+const NO_UNIT = String.raw`(?![/.-]\d| (?!at|for|from|in|to|with)[a-z])`;
+const CARDINAL_DAY = restrictPhrase(String.raw`\d\d?${NO_UNIT}`, {
+  after: `(?:on|${WEEKDAY})(?: the)?`,
+});
+
 /** "On the 15th" or "Mon 13th". */
 const dayOfMonthRule: DateRule = {
-  expression: buildPattern`\b(?:(${WEEKDAY}),? (?:the )?)?(\d\d?(?:st|nd|rd|th)(?! (?:birthday|bday|anniversary|annual|edition|street|avenue|floor))|(?<=\b(?:on|${WEEKDAY}) (?:the )?)\d\d?(?![/.-]\d| (?!at|for|from|in|to|with)[a-z]))\b(?<!(?:\b(?:my|her|his|${MONTH})|'s) \w+)(?! (?:of )?${MONTH}\b)`,
+  expression: buildPattern`\b(?:(${WEEKDAY}),? (?:the )?)?(${ORDINAL_DAY}|${CARDINAL_DAY})\b(?! (?:of )?${MONTH}\b)`,
   resolve([weekday, day = ''], { today }) {
-    const dates = Array.from({ length: SEARCH_MONTH_COUNT }, (_, offset) =>
-      today.add(offset, 'month'),
-    )
-      .flatMap((month) => createDate(month.year(), month.month() + 1, parseInt(day)) ?? [])
-      .filter((date) => !date.isBefore(today));
-    const index = dates.findIndex((date) => !weekday || date.day() === parseWeekday(weekday));
-    const start = dates[index];
+    const firstDate = findDayOfMonth(today, parseInt(day));
+    const start = weekday ? findDayOfMonth(today, parseInt(day), parseWeekday(weekday)) : firstDate;
+    if (!start) return undefined;
     // If the weekday fits only months from now, the day is a mistake, or the hour of "Friday 7".
-    const isDoubtful = index > (/\d$/.test(day) ? 1 : MAX_UNNAMED_MONTH_OFFSET);
-    return start && { start, repeatUnit: 'month', otherStart: isDoubtful ? dates[0] : undefined };
+    const maxMonthOffset = /\d$/.test(day) ? 1 : MAX_UNNAMED_MONTH_OFFSET;
+    const isDoubtful = start.diff(firstDate, 'month') > maxMonthOffset;
+    return { start, repeatUnit: 'month', otherStart: isDoubtful ? firstDate : undefined };
   },
 };
 

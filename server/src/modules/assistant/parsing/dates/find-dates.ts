@@ -3,23 +3,25 @@ import { casual as chrono } from 'chrono-node/en';
 import type { Dayjs } from 'dayjs';
 
 import { createDate } from '../../calendar.ts';
+import { buildGlobalPattern, buildPattern, restrictPhrase } from '../patterns.ts';
 import { MASK, type Scanner } from '../scanner.ts';
-import { DAY_OF_MONTH, MONTH, NUMBER, parseNumber, buildPattern, WEEKDAY } from '../vocabulary.ts';
+import { DAY_OF_MONTH, MONTH, NUMBER, parseNumber, WEEKDAY } from '../vocabulary.ts';
 import type { DateContext, DateMatch, DateRule } from './date-match.ts';
 import { RULES_AFTER_CHRONO, RULES_BEFORE_CHRONO } from './date-rules.ts';
 
 /** Hidden from chrono-node, which would merge them into a date without checking that they agree. */
-const HIDDEN_PATTERN = new RegExp(
-  buildPattern`\b(?:${WEEKDAY}|after|before|from|next|this)\b`,
-  'gi',
-);
+const HIDDEN_PATTERN = buildGlobalPattern`\b(?:${WEEKDAY}|after|before|from|next|this)\b`;
 const ACCEPTED_PATTERN = buildPattern`\b${MONTH}(?![a-z])|\d${MONTH}|^in (?!a few|several).*(?:day|week|month|year)`;
 const SPELLED_DAY_PATTERN = buildPattern`(?<=\b${MONTH} )(?![\da])${NUMBER}\b(?![ -]\w+(?:st|nd|rd|th)\b)`;
 /** chrono-node would read the 10 of "6 April, 10 bikes" as a year. */
 const COUNT_AFTER_DATE_PATTERN = buildPattern`(?<=(?:${DAY_OF_MONTH} ${MONTH}|${MONTH} ${DAY_OF_MONTH}), )\d\d?(?= (?!${MONTH}\b)[a-z])`;
 const LIST_SEPARATOR = '(?:,? and |, ?| ?& ?)(?:the )?';
-const DAYS_BEFORE_PATTERN = buildPattern`(?<!${MONTH} )\b(?:${DAY_OF_MONTH}${LIST_SEPARATOR})+$`;
-const DAYS_AFTER_PATTERN = buildPattern`(?<=\b${MONTH} ${DAY_OF_MONTH})(?:${LIST_SEPARATOR}${DAY_OF_MONTH}\b(?! (?:(?:of )?${MONTH}|(?!this\b)[a-z]{3,}s\b)))+`;
+/** The "6, 13 and " of "6, 13 and 20 March". */
+const DAYS_BEFORE_PATTERN = buildPattern`(?<!${MONTH} )\b(?:${DAY_OF_MONTH}${LIST_SEPARATOR}){1,30}$`;
+const PLURAL_NOUN = '(?!this)[a-z]{3,}s';
+const LISTED_DAY = restrictPhrase(DAY_OF_MONTH, { notBefore: `(?:of )?${MONTH}|${PLURAL_NOUN}` });
+/** The ", 13 and 20" of "March 6, 13 and 20", but not the count of "March 6, 10 bikes". */
+const DAYS_AFTER_PATTERN = buildPattern`(?<=\b${MONTH} ${DAY_OF_MONTH})(?:${LIST_SEPARATOR}${LISTED_DAY}\b)+`;
 
 function applyRule(scanner: Scanner, rule: DateRule, context: DateContext): DateMatch[] {
   return [...scanner.text.matchAll(new RegExp(rule.expression, 'gi'))].flatMap((match) => {

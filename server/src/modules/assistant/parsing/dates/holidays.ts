@@ -1,7 +1,7 @@
 import type { Dayjs } from 'dayjs';
 
 import { createDate, getWeekdayOnOrAfter, MONDAY, THURSDAY } from '../../calendar.ts';
-import { buildPattern } from '../vocabulary.ts';
+import { buildPattern } from '../patterns.ts';
 import { findYearlyDate, type DateRule } from './date-match.ts';
 
 /** Western Easter Sunday: the first Sunday after the ecclesiastical full moon. */

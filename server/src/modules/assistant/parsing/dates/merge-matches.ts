@@ -1,8 +1,12 @@
 import { getWeekdayInWeek } from '../../calendar.ts';
-import { buildPattern, RANGE_WORD } from '../vocabulary.ts';
+import { buildPattern } from '../patterns.ts';
+import { RANGE_WORD } from '../vocabulary.ts';
 import type { DateMatch } from './date-match.ts';
 
-export const RANGE_GAP_PATTERN = buildPattern`(?:^[ |.]*${RANGE_WORD}|\b(?:till?|until|back|home|return\w*|end\w*|finish\w*))(?:[ |]|\b(?:on|by|the|late|early|in [a-z]+)\b)*$`;
+const END_WORD = String.raw`\b(?:till?|until|back|home|return\w*|end\w*|finish\w*)`;
+const FILLER = String.raw`[ |]*\b(?:on|by|the|late|early|in [a-z]+)\b`;
+/** The text between the dates of "Friday to Sunday" or "Friday, back late on Sunday". */
+export const RANGE_GAP_PATTERN = buildPattern`(?:^[ |.]*${RANGE_WORD}|${END_WORD})(?:${FILLER})*[ |]*$`;
 const ADJACENT_GAP_PATTERN = buildPattern`^[ ,|(]*(?:on |the )?$`;
 
 /** Joins a weekday and the date beside it, as in "Friday 5 March" or "Saturday in two weeks". */

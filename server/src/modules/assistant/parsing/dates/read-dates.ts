@@ -1,8 +1,9 @@
 import type { Dayjs } from 'dayjs';
 
 import { createDate, getWeekdayOnOrAfter } from '../../calendar.ts';
+import { buildGlobalPattern, buildPattern, restrictPhrase } from '../patterns.ts';
 import type { Scanner } from '../scanner.ts';
-import { buildGlobalPattern, buildPattern, DAY_OF_MONTH, MONTH } from '../vocabulary.ts';
+import { DAY_OF_MONTH, MONTH, RANGE_WORD } from '../vocabulary.ts';
 import type { DateContext, DateMatch, DateValue } from './date-match.ts';
 import { applyDateModifiers } from './date-modifiers.ts';
 import { findDates } from './find-dates.ts';
@@ -11,8 +12,17 @@ import { hasUnreadDateWords, isOutsidePeriod } from './unread-evidence.ts';
 import { readVaguePeriod, type VaguePeriod } from './vague-dates.ts';
 
 const LIST_GAP_PATTERN = buildPattern`^[ |]*(?:,|,? ?and|&|\+)(?: on)?(?: the)? ?$`;
+const RETURN_WORD = restrictPhrase('back|return|returning', {
+  notAfter: 'and|come|go|going|drive|driving',
+});
 /** In "to Goa, back on Sunday", the only date is not the start. */
-const RETURN_PATTERN = buildPattern`(?:[,;] home|(?<!\b(?:and|come|go|going|drive|driving) )\b(?:back|return(?:ing)?))(?:[ |]|\b(?:on|by|the)\b)*$`;
+const RETURN_PATTERN = buildPattern`(?:[,;] home|\b${RETURN_WORD})(?:[ |]+(?:on|by|the))*[ |]*$`;
+/** "In April", but not "starting in April" or "in April and May". */
+const WHOLE_MONTH = restrictPhrase(`(?:in|during|throughout) ${MONTH}|(?:this|next) month`, {
+  notAfter: `from|${RANGE_WORD}|(?:start|begin|end|finish)[a-z]*|of|early|mid|late`,
+  notBefore: `(?:and|or|&|${RANGE_WORD}) (?:in )?${MONTH}`,
+});
+const WHOLE_MONTH_PATTERN = buildPattern`\b${WHOLE_MONTH}\b(?![,/-] ?${MONTH}\b)`;
 /** "16-17/1", whose first day has no month. */
 const SHORT_RANGE_PATTERN = /(?<![\d/.-])(\d\d?)-(\d\d?)(\/\d\d?)\b(?!-)/;
 /** "16 17 Jan" and "Sat Sun", typed without a separator. */
@@ -56,6 +66,13 @@ export function readDates(scanner: Scanner, context: DateContext): DateReading {
   const matches = mergeMatches(modifiedMatches, text);
   const unreadText = scanner.text;
   const vaguePeriod = readVaguePeriod(scanner, context.today);
+  const isWholeMonth =
+    context.isEveryWeek && matches.length === 0 && WHOLE_MONTH_PATTERN.test(text);
+  if (isWholeMonth && vaguePeriod?.start) {
+    // "Every Sunday in April" covers what is left of that month.
+    const hasBegun = vaguePeriod.start.isSame(context.today, 'month');
+    return { start: hasBegun ? context.today : vaguePeriod.start, vaguePeriod };
+  }
   const reading = relateMatches(matches, vaguePeriod, text);
 
   const { start, end, impliedDayCount } = reading;
@@ -82,7 +99,10 @@ function relateMatches(
   if (/within $/i.test(text.slice(0, first.startIndex))) {
     return { vaguePeriod: { phrase: `within ${text.slice(first.startIndex, first.endIndex)}` } };
   }
-  if (first.otherStart) {
+  // In "Fri 12th to Sun 14th Feb", the month of the end confirms that of the start.
+  const namedMonth = second && !second.repeatUnit ? second.start : vaguePeriod?.start;
+  const isConfirmed = first.repeatUnit === 'month' && namedMonth?.isSame(first.start, 'month');
+  if (first.otherStart && !isConfirmed) {
     return {
       conflictingDates: [first.otherStart, first.start],
       impliedDayCount: first.impliedDayCount,

@@ -1,53 +1,113 @@
 // Removes the numbers, dates and names that are about something other than the event itself.
+import { buildGlobalPattern, joinAlternatives, joinWords, restrictPhrase } from '../patterns.ts';
 import type { Scanner } from '../scanner.ts';
-import { buildGlobalPattern, buildPattern, MONTH, NUMBER, WEEKDAY } from '../vocabulary.ts';
+import { MONTH, NUMBER, ORDINAL_SUFFIX, QUANTITY_UNIT, WEEKDAY } from '../vocabulary.ts';
+import { PERSON_PHRASES } from './given-names.ts';
 import { DATE_PHRASE } from './value-phrases.ts';
 
-const AMOUNT = String.raw`\d+(?:[.,]\d+)*k?(?:-\d+k?)?`;
-const CURRENCY = 'rs|inr|usd|eur|gbp|aud|nzd|cad|chf|kshs?|kes|zar|ngn';
-const RATE = String.raw`(?:each(?! (?:day|week)|(?<=(?:\bat|\bto|-) ?\d+ each) ${WEEKDAY})|ea|pp|(?:per|a|/) ?(?:head|person|night|day|session|class))\b`;
-const NOT_A_QUANTITY = String.raw`\b(?![:/]|\.\d| ?(?:[ap]m|${MONTH}|days?|nights?|people|ppl|pax|of us|adults|kids)\b)`;
-const AGES = String.raw`\d\d?${NOT_A_QUANTITY}(?:(?:,? and | ?[&-] ?| to |,? (?=\d\d?,? and ))\d\d?${NOT_A_QUANTITY})*`;
-const FEW_WORDS = String.raw`(?: [a-z']+){0,3}?`;
+/** Ends a number that is not the start of a time, a date, a duration or a head count. */
+const NO_UNIT = String.raw`\b(?![:/]|\.\d| ?(?:${QUANTITY_UNIT}|${MONTH}|adults|kids)\b)`;
+const FEW_WORDS = "(?: [a-z']+){0,3}?";
 
-/** Given names that are also large towns or regions. */
-const GIVEN_NAME =
-  '(?:adelaide|alexandria|anand|augusta|aurora|austin|brooklyn|carolina|chad|charlotte|chelsea|cody|dakota|dallas|david|denver|devon|elizabeth|eugene|florence|gary|george|georgia|hamilton|helena|india|jackson|jasper|jordan|kent|kobe|lincoln|logan|lorraine|madison|mercedes|milan|nancy|nelson|orlando|paris|phoenix|preston|regina|sagar|salvador|santiago|savannah|siena|sofia|sydney|troy|tyler|valencia|victoria|virginia|warren)';
-const GIVEN_NAME_PATTERN = buildPattern`^${GIVEN_NAME}$`;
-const PREPOSITION = '(?:to|from|in|at|via|near|around|through|then|leaving)';
-
-const REMARK_PATTERNS = [
-  // Prices: "€12", "60 eur", "240 a night", "budget 8000"
-  buildGlobalPattern`(?:[$€£₹¥₦]${AMOUNT}|\b(?:${CURRENCY})\.? ?${AMOUNT}${NOT_A_QUANTITY})(?: ?${RATE})?`,
-  buildGlobalPattern`(?<![:/])\b${AMOUNT} ?(?:(?:[$€£₹]|/-|(?:${CURRENCY}|euros?|dollars|bucks|pounds|quid|rupees|yen|baht|rand|naira|pesos|bob)\b)(?: ?${RATE})?|${RATE})`,
-  buildGlobalPattern`(?:[$€£₹¥₦]|\b(?:budget|fees?|costs?|price|deposit|rent|entry|contributions?|advance|charges)(?: is| of| about| around| max|:)*) ${AMOUNT}${NOT_A_QUANTITY}`,
-  // Ages: "ages 12-16", "the kids are 6 and 9", "a 5 year old", "Jake's 30th"
-  buildGlobalPattern`\b(?:age[ds]?|turn(?:s|ing)|s?he'?s|(?:kids?|son|daughter|twins|youngest|oldest|eldest|baby|she|he|mum|mom|dad|grandma|grandpa) (?:is|are)) ${AGES}`,
-  buildGlobalPattern`\b(?:\d\d?(?: and | ?[&-] ?| to ))?\d\d?[ -]?(?:(?:years?|yrs?|months?|weeks?)[ -]olds?|y/?o|yrs)\b`,
-  buildGlobalPattern`(?<=(?:\b(?:my|her|his|their|our)|[a-z]'s|\b(?!(?:${WEEKDAY}|[a-z]*days|nights|weeks|this|its|starts|begins|ends|leaves) )(?<=^|for )[a-z]{3,}s) )(?<!it's )(?:18th|21st|[1-9][05]th)\b(?! (?:of )?${MONTH}\b(?! \d)| (?:birthday|bday|anniversary))`,
-  // Numbered things: "room 12", "highway 1", "I-5", "3rd floor"
-  buildGlobalPattern`\b(?:(?:room|gate|platform|terminal|exit|sector|level|grade|route|highway|hwy|nh) ?\d{1,3}${NOT_A_QUANTITY}|i-\d+|\d+(?:st|nd|rd|th) (?:floor|time|year|grade|attempt))\b`,
-  // Travel times: "a 10 min walk from ours", "it's a 6 hour drive"
-  buildGlobalPattern`\b(?:${NUMBER}[ -]?min(?:ute)?s? (?:walk|drive|ride)|(?:walking|driving) distance)(?: (?:from|to|of) (?:the )?[a-z]+)?\b`,
-  // Leave from work: "taking 2 days off", "Monday is a holiday"
-  buildGlobalPattern`\b(?:(?:tak(?:e|ing)|took|need) (?:${NUMBER}|an?) days? (?:off|leave)|${WEEKDAY}(?:'?s| is) an? (?:bank |public )?holiday)\b`,
-  // Deadlines: "rsvp by 2/10", "registration closes Friday"
-  buildGlobalPattern`\b(?:(?:rsvp|reply|confirm|pay|payment|deposit|book|register|apply|sign ?up|let (?:me|us) know|lmk|tell me|dm me|text me|vote|numbers|names|answers?|money|contributions?|advance)${FEW_WORDS}[ |]+(?:by|before)|deadline(?: is)?|due(?: by)?|last date(?: is| to [a-z]+)?|(?:registrations?|sign ?ups?|bookings?|entries|applications) (?:close|open|end)s?)(?: on|:)? ${DATE_PHRASE}\b`,
-  // Other dates: "backup day 14 Feb", "booked it on the 2nd", "last time we went in March"
-  buildGlobalPattern`\b(?:back-?up(?: day| date)?|rain (?:date|day)|fallback|as (?:discussed|agreed|mentioned|i said)(?= last)|(?:booked|bought|paid for) (?:it|them|this)|(?:will|'ll|ill) (?:book|confirm|pay|call|send|share|decide)${FEW_WORDS})(?: is| on|:)* ${DATE_PHRASE}\b`,
-  buildGlobalPattern`\blast (?:time|year|month|trip) (?:we |it )?(?:went|did|was|were|drove|stayed)(?: (?:to|in|on|for))? (?:${DATE_PHRASE}|(?:${NUMBER} )?[a-z]+(?: us)?)\b`,
-  // Where a guest lives: "Anna from Berlin is joining", "Raj is flying in from Dubai"
-  buildGlobalPattern`\bfrom [a-z]+(?: [a-z]+)? (?:(?:is|are|will be) (?:also )?(?:joining|visiting|in town|here)|(?:is|are) coming|will join|joins)\b`,
-  buildGlobalPattern`\b(?:join(?:s|ing)?(?: us)?|fl(?:ies|ying) (?:in|over)|visiting|(?<!and |drive |driving )back|(?:is|are|'s) (?:coming|over|home)(?: over| down| up| in)?) from (?!${DATE_PHRASE}\b)[a-z]+\b`,
-  // People: "with Sofia and Max", "Florence and I", "see Charlotte in Denver"
-  buildGlobalPattern`(?<=\b(?:with|me|pick(?:ing)? up|friend|cousin|sister|brother|aunt|uncle|(?:led|hosted|taught|run) by|(?<!(?:leave|leaving|head|heading|${PREPOSITION} [a-z]+) )for),?(?: (?!(?:${PREPOSITION}|the|my)\b)[a-z&]+(?<!s),?){0,3} )${GIVEN_NAME}\b(?!'| to )`,
-  buildGlobalPattern`(?<!\b${PREPOSITION} )\b${GIVEN_NAME}(?=,? (?:(?:[a-z]+ )?(?:and|&) (?:i|me)|is (?:[a-z]+ing|in|out)|said|says|wants|will|can|can'?t|has|birthday|bday)\b)`,
-  buildGlobalPattern`(?<=\b(?:see|seeing|visit|visiting|meet|meeting) )${GIVEN_NAME}(?= in (?!${MONTH}\b))`,
+/** "1,200.50", "5k" or "20-30". */
+const AMOUNT = String.raw`\d+(?:[.,]\d+){0,3}k?(?:-\d+k?)?`;
+const CURRENCY_SIGN = '[$€£₹¥₦]';
+const CURRENCY_CODE = joinWords(
+  'rs, inr, usd, eur, gbp, aud, nzd, cad, chf, ksh, kshs, kes, zar, ngn',
+);
+const CURRENCY_NAME = joinWords(
+  'euro, euros, dollars, bucks, pounds, quid, rupees, yen, baht, rand, naira, pesos, bob',
+);
+const PRICE_WORD = joinWords(`
+  budget, fee, fees, cost, costs, price, deposit, rent, entry, contribution, contributions,
+  advance, charges`);
+const RATE = joinAlternatives(
+  restrictPhrase('each', { notBefore: `day|week|weekday|weekend|${WEEKDAY}s?` }),
+  // "20 each Saturday" is a price, but "at 7 each Saturday" is not.
+  restrictPhrase('each', { before: WEEKDAY, notAfter: String.raw`(?:at|to|-) ?\d+` }),
+  joinWords('ea, pp'),
+  `(?:per|a|/) ?${joinWords('head, person, night, day, session, class')}`,
+);
+const OPTIONAL_RATE = String.raw`(?: ?${RATE}\b)?`;
+const PRICES = [
+  `${CURRENCY_SIGN}${AMOUNT}${OPTIONAL_RATE}`, // "€12 each"
+  String.raw`${CURRENCY_CODE}\.? ?${AMOUNT}${NO_UNIT}${OPTIONAL_RATE}`, // "Rs. 500"
+  `(?<![:/])${AMOUNT} ?(?:${CURRENCY_SIGN}|/-|${CURRENCY_CODE}|${CURRENCY_NAME})${OPTIONAL_RATE}`, // "60 eur"
+  `(?<![:/])${AMOUNT} ?${RATE}`, // "240 a night"
+  `${CURRENCY_SIGN} ${AMOUNT}${NO_UNIT}`, // "€ 12"
+  `${PRICE_WORD}(?: is| of| about| around| max|:)* ${AMOUNT}${NO_UNIT}`, // "budget is 8000"
 ];
 
-export function isGivenName(text: string): boolean {
-  return GIVEN_NAME_PATTERN.test(text);
-}
+const AGE = String.raw`\d\d?${NO_UNIT}`;
+/** "12-16", "6 and 9" or "4, 6 and 9". */
+const AGE_LIST = joinAlternatives(
+  `${AGE},? ${AGE},? and ${AGE}`,
+  `${AGE}(?:(?:,? and | ?[&-] ?| to )${AGE})*`,
+);
+const AGE_WORD = joinWords("age, aged, ages, turns, turning, he's, hes, she's, shes");
+const RELATIVE = joinWords(`
+  kid, kids, son, daughter, twins, youngest, oldest, eldest, baby, she, he, mum, mom, dad,
+  grandma, grandpa`);
+const AGE_UNIT = joinAlternatives('(?:year|yr|month|week)s?[ -]olds?', 'y/?o', 'yrs');
+const AGES = [
+  `(?:${AGE_WORD}|${RELATIVE} (?:is|are)) ${AGE_LIST}`, // "ages 12-16", "the kids are 6 and 9"
+  String.raw`(?:\d\d?(?: and | ?[&-] ?| to ))?\d\d?[ -]?${AGE_UNIT}`, // "5 and 7 year olds"
+];
+
+const NUMBERED_NOUN = joinWords(
+  'room, gate, platform, terminal, exit, sector, level, grade, route, highway, hwy, nh',
+);
+const TRAVEL_TIME = `(?:${NUMBER}[ -]?min(?:ute)?s? (?:walk|drive|ride)|(?:walking|driving) distance)`;
+const OTHER_NUMBERS = [
+  String.raw`${NUMBERED_NOUN} ?\d{1,3}${NO_UNIT}`, // "room 12"
+  String.raw`i-\d+`, // "I-5"
+  String.raw`\d+${ORDINAL_SUFFIX} (?:floor|time|year|grade|attempt)`, // "3rd floor"
+  `${TRAVEL_TIME}(?: (?:from|to|of) (?:the )?[a-z]+)?`, // "a 10 min walk from ours"
+  `(?:take|taking|took|need) (?:${NUMBER}|an?) days? (?:off|leave)`, // "taking 2 days off"
+];
+
+const REQUEST_WORD = joinWords(`
+  rsvp, reply, confirm, pay, payment, deposit, book, register, apply, sign-up, let me know,
+  let us know, lmk, tell me, dm me, text me, vote, numbers, names, answer, answers, money,
+  contribution, contributions, advance`);
+const DEADLINE = joinAlternatives(
+  `${REQUEST_WORD}${FEW_WORDS}[ |]+(?:by|before)`, // "pay the deposit by"
+  '(?:registrations?|sign ?ups?|bookings?|entries|applications) (?:close|open|end)s?',
+  joinWords('deadline, deadline is, due, due by, last date, last date is'),
+  'last date to [a-z]+',
+);
+const OTHER_DATE_LABEL = joinAlternatives(
+  'back-?up(?: day| date)?',
+  joinWords('rain date, rain day, fallback'),
+  '(?:booked|bought|paid for) (?:it|them|this)',
+  `(?:will|'ll|ill) (?:book|confirm|pay|call|send|share|decide)${FEW_WORDS}`,
+);
+const PAST_TRIP = 'last (?:time|year|month|trip) (?:we |it )?(?:went|did|was|were|drove|stayed)';
+const OTHER_DATES = [
+  `${WEEKDAY}(?:'?s| is) an? (?:bank |public )?holiday`, // "Monday is a holiday"
+  `${DEADLINE}(?: on|:)? ${DATE_PHRASE}`, // "rsvp by 2/10"
+  `${OTHER_DATE_LABEL}(?: is| on|:)* ${DATE_PHRASE}`, // "backup day 14 Feb"
+  `${PAST_TRIP}(?: to| in| on| for)? (?:${DATE_PHRASE}|(?:${NUMBER} )?[a-z]+(?: us)?)`, // "last time we went in March"
+];
+
+const GUEST_SUFFIX = joinAlternatives(
+  '(?:is|are|will be) (?:also )?(?:joining|visiting|in town|here)',
+  joinWords('is coming, are coming, will join, joins'),
+);
+const GUEST_PREFIX = joinAlternatives(
+  'join(?:s|ing)?(?: us)?',
+  joinWords('flies in, flying in, flies over, flying over, visiting'),
+  restrictPhrase('back', { notAfter: 'and|drive|driving' }),
+  "(?:is|are|'s) (?:coming|over|home)(?: over| down| up| in)?",
+);
+const GUEST_HOMES = [
+  `from [a-z]+(?: [a-z]+)? ${GUEST_SUFFIX}`, // "Anna from Berlin is joining"
+  String.raw`${GUEST_PREFIX} from (?!${DATE_PHRASE}\b)[a-z]+`, // "Raj is flying in from Dubai"
+];
+
+const REMARK_PATTERNS = [PRICES, AGES, OTHER_NUMBERS, OTHER_DATES, GUEST_HOMES, PERSON_PHRASES]
+  .flat()
+  .map((remark) => buildGlobalPattern`\b${remark}\b`);
 
 export function removeRemarks(scanner: Scanner): void {
   for (const expression of REMARK_PATTERNS) scanner.consumeAll(expression);

@@ -1,14 +1,36 @@
+import { buildGlobalPattern, joinAlternatives, joinWords, restrictPhrase } from '../patterns.ts';
 import type { Scanner } from '../scanner.ts';
-import { buildGlobalPattern, MONTH, RANGE_WORD, WEEKDAY } from '../vocabulary.ts';
+import { MONTH, RANGE_WORD, WEEKDAY } from '../vocabulary.ts';
 
+const FIRST_WORD = `^(?!${MONTH} |${WEEKDAY} )[a-z]{3,}`;
+const SINGULAR_WORD = '[a-z]{2,}[a-rt-z]';
+const WORD_AFTER_COUNT = joinWords(`
+  day, night, week, hour, people, person, ppl, pax, adult, kid, car, and, from, for, next, this,
+  tomorrow`);
 /** The 2 of "Kolkata 2 Digha" has no noun to count. */
-const DIGIT_AS_TO = String.raw`(?<=(?:^(?!${MONTH} |${WEEKDAY} )[a-z]{3,}|from [a-z]+|going|heading|trip|drive|ride) )2(?= (?!(?:${MONTH}|${WEEKDAY}|${RANGE_WORD}|day|night|week|hour|people|person|ppl|pax|adult|kid|car|and|from|for|next|this|tomorrow)\b)[a-z]{2,}[a-rt-z]\b)`;
+const DIGIT_AS_TO = restrictPhrase('2', {
+  after: `${FIRST_WORD}|from [a-z]+|going|heading|(?:road)?trip|drive|ride`,
+  before: SINGULAR_WORD,
+  notBefore: joinAlternatives(MONTH, WEEKDAY, RANGE_WORD, WORD_AFTER_COUNT),
+});
+const FORM_AS_FROM = restrictPhrase('form', {
+  notAfter: 'the|an?|this|google|to|(?:sign)?up',
+  before: '[a-z]+',
+});
+/** "W friends", but not "the W trek". */
+const W_AS_WITH = restrictPhrase('w', {
+  notAfter: 'the|paine',
+  before: '[a-z0-9]+',
+  notBefore: 'trek|circuit',
+});
+/** "Friday eve", but not "Christmas Eve". */
+const EVE_AS_EVENING = restrictPhrase('eve', { after: `${WEEKDAY}|${MONTH}|tomorrow|[0-9]+th` });
 
 /** Each word that the later steps know, with its abbreviations and usual misspellings. */
 const SPELLINGS: Record<string, string> = {
-  from: 'frm|fom|(?<!(?:the|an?|this|google|to|up) )form(?= [a-z])',
-  with: '(?<!the |paine |[0-9])w(?= (?!trek|circuit)[a-z0-9])|wth|wiv',
-  and: '(?<=[a-z0-9] )n(?= [a-z0-9])|(?<=[a-z] )nd(?= [a-z0-9])',
+  from: `frm|fom|${FORM_AS_FROM}`,
+  with: `wth|wiv|${W_AS_WITH}`,
+  and: restrictPhrase('n|(?<![0-9] )nd', { after: '[a-z0-9]+', before: '[a-z0-9]+' }),
   about: String.raw`abt|approx(?:imately|\.)?|roughly|like(?= \d)`,
   after: 'aftr|aft',
   before: 'b4|bfr',
@@ -29,7 +51,7 @@ const SPELLINGS: Record<string, string> = {
   tonight: 'tonite|2nite|2night',
   morning: 'mrng|morn|mornin|mornng|moring',
   afternoon: 'arvo|aftn',
-  evening: String.raw`evng?|evg|evenin|(?<=(?:${WEEKDAY}|${MONTH}|tomorrow|\dth) )eve`,
+  evening: `evng?|evg|evenin|${EVE_AS_EVENING}`,
   night: 'nite|nyt|nght',
   nights: 'nites|nts|nyts',
   "o'clock": 'o clock|oclock',
