@@ -57,7 +57,7 @@ function applyChrono(scanner: Scanner, { today }: DateContext): DateMatch[] {
     .replace(/(?<=[a-z])[.,/](?= ?\d)/gi, ' ')
     .replace(/\bin(?= 20\d\d\b)/gi, '  ')
     .replace(SPELLED_DAY_PATTERN, (words) => `${parseNumber(words)}`.padStart(words.length))
-    .replace(/\b(?:thru|til)\b/gi, (word) => 'to'.padEnd(word.length))
+    .replace(/\b(?:through|thru|till?|until)\b/gi, (word) => 'to'.padEnd(word.length))
     .replace(/a fortnight/gi, (phrase) => '2 weeks'.padStart(phrase.length));
   const referenceDate = new Date(today.year(), today.month(), today.date());
 

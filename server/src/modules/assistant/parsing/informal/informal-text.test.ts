@@ -26,6 +26,8 @@ describe('shorthand', () => {
     ['hike this wknd', { startDate: '2027-01-09' }],
     ['hike febuary 13', { startDate: '2027-02-13' }],
     ['workshop 11 n 12 feb', { dayCount: 2 }],
+    ['drive march 24 through 29', { dayCount: 6 }],
+    ['drive march 24 until 29', { dayCount: 6 }],
     ['hike 16 17 jan', { startDate: '2027-01-16' }],
     ['hike 16-17/1', { startDate: '2027-01-16' }],
     ['workshop 6-7 feb 9.30am', { startDate: '2027-02-06' }],
