@@ -77,6 +77,7 @@ describe('findInsertion', () => {
   it.each([
     ['a paste into an empty field', '', 'a\nb', 'a\nb', ''],
     ['a paste in the middle', 'xy', 'xa\nby', 'a\nb', 'xy'],
+    ['a paste before text with the same start', 'We', 'Who?\nA\nBWe', 'Who?\nA\nB', 'We'],
     ['a typed line break', 'a\nb\n', 'a\nb\n\n', '\n', 'a\nb\n'],
     ['a deletion', 'a\nb\ncd', 'a\nb\nc', '', 'a\nb\nc'],
   ])('finds %s', (_name, previousText, nextText, insertedText, remainingText) => {

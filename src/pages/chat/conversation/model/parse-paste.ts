@@ -18,6 +18,11 @@ export interface Insertion {
 
 /** Finds what one edit inserted. A TextInput has no paste event, only the resulting text. */
 export function findInsertion(previousText: string, nextText: string): Insertion {
+  // The common prefix of a paste at the start belongs to the paste.
+  if (nextText.endsWith(previousText) && !nextText.startsWith(previousText)) {
+    return { insertedText: nextText.slice(0, -previousText.length), remainingText: previousText };
+  }
+
   let startIndex = 0;
   while (startIndex < previousText.length && previousText[startIndex] === nextText[startIndex]) {
     startIndex += 1;
