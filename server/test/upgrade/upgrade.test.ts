@@ -59,6 +59,22 @@ it.each(RELEASES)(
   },
 );
 
+it.each(RELEASES)(
+  'erases the names that release %s kept of guests without an event',
+  async (release) => {
+    await loadDump(release);
+    const [{ id }] = await runQuery(`
+    insert into users (id, display_name, is_placeholder)
+    values (gen_random_uuid(), 'Oma', true) returning id`);
+
+    await migrateDatabase(databaseUrl);
+
+    expect(await runQuery(`select display_name from users where id = '${id}'`)).toEqual([
+      { display_name: '' },
+    ]);
+  },
+);
+
 describe('from release 1.0.0', () => {
   beforeEach(() => loadDump('1.0.0'));
 
