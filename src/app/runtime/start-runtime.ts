@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import { queryClient, startQueryPersistence } from '@/shared/api';
+import { cancelScheduledInvalidations, queryClient, startQueryPersistence } from '@/shared/api';
 import { getDevice } from '@/shared/device';
 import { outbox } from '@/shared/outbox';
 import { getSession, restoreSession } from '@/shared/session';
@@ -41,6 +41,7 @@ async function loadRuntime(): Promise<Runtime> {
       unsubscribeFromFocus();
       outbox.stop();
       await stopPersistence();
+      cancelScheduledInvalidations();
       queryClient.clear();
     },
   };

@@ -10,6 +10,7 @@ export * from './generated';
 export * as requestSchemas from './generated/request-schemas';
 export { usePagedQuery } from './paged-query';
 export {
+  cancelScheduledInvalidations,
   invalidateAllQueries,
   invalidateQueries,
   queryClient,

@@ -15,7 +15,7 @@ const STALE_TIME_MS = 30_000;
 const INVALIDATION_DELAY_MS = 500;
 
 const pendingNotifications: (() => void)[] = [];
-const scheduledKeyHashes = new Set<string>();
+const invalidationTimersByKeyHash = new Map<string, ReturnType<typeof setTimeout>>();
 
 // The first timer runs every pending notification, so that a burst of results, such as an album's
 // tiles, causes one render. React throws after 50 consecutive synchronous renders.
@@ -71,13 +71,18 @@ export function invalidateAllQueries(): Promise<void> {
 export function scheduleInvalidation(...queryKeys: QueryKey[]): void {
   for (const queryKey of queryKeys) {
     const keyHash = hashKey(queryKey);
-    if (scheduledKeyHashes.has(keyHash)) continue;
-    scheduledKeyHashes.add(keyHash);
-    setTimeout(() => {
-      scheduledKeyHashes.delete(keyHash);
+    if (invalidationTimersByKeyHash.has(keyHash)) continue;
+    const timer = setTimeout(() => {
+      invalidationTimersByKeyHash.delete(keyHash);
       void invalidateKey(queryKey);
     }, INVALIDATION_DELAY_MS);
+    invalidationTimersByKeyHash.set(keyHash, timer);
   }
+}
+
+export function cancelScheduledInvalidations(): void {
+  invalidationTimersByKeyHash.forEach(clearTimeout);
+  invalidationTimersByKeyHash.clear();
 }
 
 export function useIsOnline(): boolean {
