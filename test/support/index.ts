@@ -1,5 +1,5 @@
 export { createFakeDevice } from '../fakes';
-export { pickDate, pressButton } from './actions';
+export { pickDate, pressButton, waitForErrorText } from './actions';
 export { renderApp } from './render-app';
 export {
   createTestEvent,

@@ -19,7 +19,7 @@ async function listRequestsAfterUpdates(updateCount) {
   const [receiveEvent] = onAny.mock.lastCall;
   const request = jest.spyOn(axios, 'request');
   for (const query of queryClient.getQueryCache().getAll())
-    query.setState({ dataUpdatedAt: Date.now() - 60_000 });
+    query.setState({ dataUpdatedAt: Date.now() - 60_000, isInvalidated: false });
 
   for (let index = 0; index < updateCount; index += 1)
     receiveEvent('event:update', { eventId: event.id, resource: 'expenses' });

@@ -7,7 +7,7 @@ import * as Haptics from 'expo-haptics';
 
 import { suspendSocket } from '@/shared/api';
 import { outbox } from '@/shared/outbox';
-import { createTestUser, pressButton, renderApp } from '@test/support';
+import { createTestUser, pressButton, renderApp, waitForErrorText } from '@test/support';
 import { createTestChat } from '@test/support/test-chat';
 
 jest.mock('expo-haptics', () => ({
@@ -163,7 +163,7 @@ describe('reading', () => {
 
     await renderApp({ user: await createTestUser('Noor'), path });
 
-    expect(await screen.findByText("This chat isn't available")).toBeOnTheScreen();
+    await waitForErrorText("This chat isn't available");
     expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
   });
 });

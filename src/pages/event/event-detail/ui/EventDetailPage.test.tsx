@@ -6,6 +6,7 @@ import {
   joinTestEvent,
   pressButton,
   renderApp,
+  waitForErrorText,
 } from '@test/support';
 import { createPaidTestEvent } from '@test/support/paid-event';
 
@@ -36,7 +37,7 @@ it('hides the event as soon as the user is removed', async () => {
 
   await organiser.api.delete(`/events/${event.id}/participants/${members[0].id}`);
 
-  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  await waitForErrorText('No longer available');
 });
 
 it('returns to Home from an event that is not available', async () => {

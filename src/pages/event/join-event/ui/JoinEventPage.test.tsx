@@ -3,7 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
-import { createTestEvent, createTestUser, pressButton, renderApp } from '@test/support';
+import {
+  createTestEvent,
+  createTestUser,
+  pressButton,
+  renderApp,
+  waitForErrorText,
+} from '@test/support';
 
 async function openInvite({ event, organiser }, user) {
   const invite = await organiser.api.post(`/events/${event.id}/invites`, { id: randomUUID() });
@@ -28,7 +34,7 @@ it('acceptance 3: shows "Invite expired" for an event that ended yesterday', asy
 
   await openInvite(testEvent, user);
 
-  expect(await screen.findByText('Invite expired')).toBeOnTheScreen();
+  await waitForErrorText('Invite expired');
   expect((await user.api.get('/events')).items).toEqual([]);
 });
 
@@ -53,5 +59,5 @@ it('tells a removed participant why they cannot join', async () => {
 
   await pressButton('Join event');
 
-  expect(await screen.findByText("You can't rejoin")).toBeOnTheScreen();
+  await waitForErrorText("You can't rejoin");
 });

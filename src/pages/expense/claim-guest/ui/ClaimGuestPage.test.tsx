@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
-import { createTestEvent, createTestUser, pressButton, renderApp } from '@test/support';
+import {
+  createTestEvent,
+  createTestUser,
+  pressButton,
+  renderApp,
+  waitForErrorText,
+} from '@test/support';
 import { createTestExpense } from '@test/support/test-expense';
 
 async function createClaimToken() {
@@ -30,5 +36,5 @@ it('says that a link has been used', async () => {
 
   await renderApp({ user: await createTestUser('Noor'), path: `/claim/${token}` });
 
-  expect(await screen.findByText('This link has been used')).toBeOnTheScreen();
+  await waitForErrorText('This link has been used');
 });

@@ -5,7 +5,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { changeExpenseOperation } from '@/entities/expense';
 import { getGetBalancesQueryKey, queryClient } from '@/shared/api';
 import { outbox } from '@/shared/outbox';
-import { createTestUser, pressButton, renderApp } from '@test/support';
+import { createTestUser, pressButton, renderApp, waitForErrorText } from '@test/support';
 import { createTestExpense, createTestLedger, createTestPayment } from '@test/support/test-expense';
 
 function enqueueInvalidExpense(expense) {
@@ -204,7 +204,7 @@ describe('Expenses', () => {
 
     await renderApp({ user: await createTestUser('Noor'), path });
 
-    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+    await waitForErrorText('No longer available');
     expect(screen.queryByRole('button', { name: 'Add expense' })).toBeNull();
   });
 });
