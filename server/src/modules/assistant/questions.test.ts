@@ -1,23 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
+import {
+  createAssistantClient,
+  MOUNTAIN_TRIP_TEXT,
+  MUNICH,
+} from '../../../test/support/test-assistant.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestUser } from '../../../test/support/test-user.ts';
 
-/** The reference date is a Wednesday. */
-const REQUEST = { referenceDate: '2027-01-06', timezone: 'UTC', locale: 'en-GB' };
-const MUNICH = { label: 'Munich', lat: 48.137, lng: 11.575 };
-const MOUNTAIN_TRIP_TEXT = 'road trip to the mountains next Friday for 4 days from the city';
-
 const server = await startTestServer({ withPlaces: true });
 const user = await createTestUser(server, { homePlace: MUNICH });
-
-function postPlan(text, overrides) {
-  return user.api.post('/assistant/plan').send({ ...REQUEST, text, ...overrides });
-}
-
-async function requestPlan(text, answers = {}) {
-  return (await postPlan(text, { answers }).expect(200)).body;
-}
+const { postPlan, requestPlan } = createAssistantClient(user);
 
 describe('questions', () => {
   it('asks for the date, the origin and the group size together', async () => {

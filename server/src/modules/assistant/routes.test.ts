@@ -1,19 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { createAssistantClient, MUNICH } from '../../../test/support/test-assistant.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestUser } from '../../../test/support/test-user.ts';
 
-/** The reference date is a Wednesday. */
-const REQUEST = { referenceDate: '2027-01-06', timezone: 'UTC', locale: 'en-GB' };
-const MUNICH = { label: 'Munich', lat: 48.137, lng: 11.575 };
-
 const server = await startTestServer({ withPlaces: true });
 const user = await createTestUser(server);
-
-function postPlan(text, overrides) {
-  return user.api.post('/assistant/plan').send({ ...REQUEST, text, ...overrides });
-}
+const { postPlan } = createAssistantClient(user);
 
 describe('validation', () => {
   it.each([

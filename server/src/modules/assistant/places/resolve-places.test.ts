@@ -1,10 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
+import { REQUEST } from '../../../../test/support/test-assistant.ts';
 import { startTestServer } from '../../../../test/support/test-server.ts';
 import { createTestUser } from '../../../../test/support/test-user.ts';
-
-/** The reference date is a Wednesday. */
-const REQUEST = { referenceDate: '2027-01-06', locale: 'en-GB' };
 
 const server = await startTestServer({ withPlaces: true });
 const user = await createTestUser(server);

@@ -1,31 +1,22 @@
 import { describe, expect, it } from 'vitest';
 
+import {
+  createAssistantClient,
+  listLabels,
+  MOUNTAIN_TRIP_TEXT,
+  MUNICH,
+  sumLegs,
+} from '../../../../test/support/test-assistant.ts';
 import { startTestServer } from '../../../../test/support/test-server.ts';
 import { createTestUser } from '../../../../test/support/test-user.ts';
 import { getNearestTown } from '../../geo/index.ts';
 
-/** The reference date is a Wednesday. */
-const REQUEST = { referenceDate: '2027-01-06', timezone: 'UTC', locale: 'en-GB' };
-const MUNICH = { label: 'Munich', lat: 48.137, lng: 11.575 };
-const MOUNTAIN_TRIP_TEXT = 'road trip to the mountains next Friday for 4 days from the city';
-
 const server = await startTestServer({ withPlaces: true });
 const user = await createTestUser(server);
+const { requestPlan } = createAssistantClient(user);
 
-async function requestPlan(text, answers = {}) {
-  return (
-    await user.api
-      .post('/assistant/plan')
-      .send({ ...REQUEST, text, answers })
-      .expect(200)
-  ).body;
-}
-
-const sumLegs = (day, key) => day.legs.reduce((sum, leg) => sum + leg[key], 0);
 const getLongestDriveHours = (draft) =>
   Math.max(...draft.days.map((day) => sumLegs(day, 'durationS') / 3600));
-const listLabels = (draft) =>
-  draft.days.flatMap(({ stops }) => stops.slice(1).map(({ label }) => label));
 
 describe('road trips', () => {
   describe.each([

@@ -1,22 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
+import { createAssistantClient } from '../../../../test/support/test-assistant.ts';
 import { startTestServer } from '../../../../test/support/test-server.ts';
 import { createTestUser } from '../../../../test/support/test-user.ts';
 
-/** The reference date is a Wednesday. */
-const REQUEST = { referenceDate: '2027-01-06', timezone: 'UTC', locale: 'en-GB' };
-
 const server = await startTestServer({ withPlaces: true });
 const user = await createTestUser(server);
-
-async function requestPlan(text, answers = {}) {
-  return (
-    await user.api
-      .post('/assistant/plan')
-      .send({ ...REQUEST, text, answers })
-      .expect(200)
-  ).body;
-}
+const { requestPlan } = createAssistantClient(user);
 
 describe('workshops and other events', () => {
   const WORKSHOP_TEXT = 'pottery workshop in Lisbon, three Saturdays from 6 March, 10 to 4';

@@ -1,27 +1,17 @@
 import { describe, expect, it } from 'vitest';
 
+import {
+  createAssistantClient,
+  listLabels,
+  MUNICH,
+  sumLegs,
+} from '../../../../test/support/test-assistant.ts';
 import { startTestServer } from '../../../../test/support/test-server.ts';
 import { createTestUser } from '../../../../test/support/test-user.ts';
 
-/** The reference date is a Wednesday. */
-const REQUEST = { referenceDate: '2027-01-06', timezone: 'UTC', locale: 'en-GB' };
-const MUNICH = { label: 'Munich', lat: 48.137, lng: 11.575 };
-
 const server = await startTestServer({ withPlaces: true });
 const user = await createTestUser(server);
-
-async function requestPlan(text, answers = {}) {
-  return (
-    await user.api
-      .post('/assistant/plan')
-      .send({ ...REQUEST, text, answers })
-      .expect(200)
-  ).body;
-}
-
-const sumLegs = (day, key) => day.legs.reduce((sum, leg) => sum + leg[key], 0);
-const listLabels = (draft) =>
-  draft.days.flatMap(({ stops }) => stops.slice(1).map(({ label }) => label));
+const { requestPlan } = createAssistantClient(user);
 
 describe('treks', () => {
   it('meets early at the trailhead of a named trek', async () => {
