@@ -105,13 +105,16 @@ it('requires the origin but not the group size', async () => {
   expect(await screen.findAllByText('Choose an answer to continue.')).toHaveLength(1);
 });
 
-it('hides the count of unanswered questions after an answer', async () => {
+it.each([
+  ['an answer', selectHomeCity],
+  ['going back', () => pressButton('Back')],
+])('hides the count of unanswered questions after %s', async (_, runAction) => {
   await openPlanner();
   await submitDescription(ROAD_TRIP_TEXT);
   await pressButton('Continue');
   const toast = await screen.findByText('One question still needs an answer.');
 
-  await selectHomeCity();
+  await runAction();
 
   expect(toast).not.toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssistantAnswers, AssistantQuestion, AssistantSummary } from '@/shared/api';
@@ -42,6 +42,8 @@ export function QuestionsScreen({
   const answers = questions
     .map((_question, index) => answersByIndex[index] ?? {})
     .reduce(mergeAnswers, {});
+
+  useEffect(() => hideToast, []);
 
   function isUnanswered({ field }: AssistantQuestion, questionIndex: number): boolean {
     return field !== 'groupSize' && !answersByIndex[questionIndex];
