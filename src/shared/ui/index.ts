@@ -43,6 +43,7 @@ export { Header } from './layout/Header';
 export { useRefreshControl } from './layout/refresh-control';
 export { Screen } from './layout/Screen';
 export { TopBarLayoutContext } from './layout/top-bar-layout';
+export { VirtualList } from './layout/VirtualList';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { confirmAction } from './overlays/confirmation-store';
 export { ConfirmationHost } from './overlays/ConfirmationHost';

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { SCREEN_MARGIN } from '@/shared/config';
-import { ListSkeleton, useBottomClearance, useRefreshControl } from '@/shared/ui';
+import { ListSkeleton, useBottomClearance, useRefreshControl, VirtualList } from '@/shared/ui';
 
 interface LedgerListProps<Item> extends FlashListProps<Item> {
   /** Its next page is loaded at the end of the list. */
@@ -21,7 +21,7 @@ export function LedgerList<Item>({
   const paddingBottom = useBottomClearance();
 
   return (
-    <FlashList
+    <VirtualList
       {...listProps}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

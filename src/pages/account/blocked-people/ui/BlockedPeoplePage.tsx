@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +16,7 @@ import {
   Screen,
   Text,
   useBottomClearance,
+  VirtualList,
 } from '@/shared/ui';
 
 function BlockedUserRow({ userId, displayName: name, avatarUrl }: BlockedUser): ReactNode {
@@ -52,7 +52,7 @@ export function BlockedPeoplePage(): ReactNode {
         skeleton={<ListSkeleton leadingShape="circle" rowCount={3} className="px-4" />}
       >
         {({ items }) => (
-          <FlashList
+          <VirtualList
             data={items}
             keyExtractor={(user) => user.userId}
             renderItem={({ item }) => <BlockedUserRow {...item} />}

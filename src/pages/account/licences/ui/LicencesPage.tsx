@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import {
   Sheet,
   Text,
   useBottomClearance,
+  VirtualList,
 } from '@/shared/ui';
 
 import { CREDITS } from '../model/credits';
@@ -50,7 +50,7 @@ export function LicencesPage(): ReactNode {
 
   return (
     <Screen header={<Header title={t('licences.title')} />}>
-      <FlashList
+      <VirtualList
         data={packages}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (

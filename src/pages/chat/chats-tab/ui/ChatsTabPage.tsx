@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,7 @@ import {
   Screen,
   useBottomClearance,
   useRefreshControl,
+  VirtualList,
 } from '@/shared/ui';
 
 import { ChatMenu } from './ChatMenu';
@@ -51,7 +52,7 @@ export function ChatsTabPage(): ReactNode {
       <RejectedMessagesBanner />
       <QueryState query={query} skeleton={<ListSkeleton leadingSize={60} className="px-4" />}>
         {() => (
-          <FlashList
+          <VirtualList
             data={chats}
             renderItem={renderChat}
             keyExtractor={getChatKey}

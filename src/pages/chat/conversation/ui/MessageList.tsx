@@ -1,6 +1,8 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View, type NativeScrollEvent } from 'react-native';
+
+import { VirtualList } from '@/shared/ui';
 
 import { ChatContext } from '../model/chat-context';
 import type { MessageRow } from '../model/message-rows';
@@ -62,7 +64,7 @@ export function MessageList({ rows, history }: MessageListProps): ReactNode {
 
   return (
     <View className="flex-1" onLayout={keepEndVisible}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="message-list"
         data={rows}

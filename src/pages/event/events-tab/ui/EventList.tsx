@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -7,7 +6,14 @@ import type { useEvents } from '@/entities/event';
 import { FeeRow } from '@/entities/participant';
 import { useListFormerPayments, useListReceivedInvites, type EventListItem } from '@/shared/api';
 import { useNow } from '@/shared/lib/use-now';
-import { Card, SectionHeader, Spinner, useBottomClearance, useRefreshControl } from '@/shared/ui';
+import {
+  Card,
+  SectionHeader,
+  Spinner,
+  useBottomClearance,
+  useRefreshControl,
+  VirtualList,
+} from '@/shared/ui';
 
 import { buildListRows, type EventListRow } from '../model/list-rows';
 import { AssistantPrompt } from './AssistantPrompt';
@@ -80,7 +86,7 @@ export function EventList({ events, query }: EventListProps): ReactNode {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={getRowKey}
       getItemType={(row) => row.kind}

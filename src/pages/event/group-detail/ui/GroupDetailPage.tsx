@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,6 +25,7 @@ import {
   QueryState,
   Screen,
   useRefreshControl,
+  VirtualList,
 } from '@/shared/ui';
 
 import { GroupSummary } from './GroupSummary';
@@ -73,7 +73,7 @@ export function GroupDetailPage({ route, navigation }: PageProps<'GroupDetail'>)
       <OfflineBanner message={t('offlineMessage')} className="mx-4 mb-2" />
       <QueryState query={query} skeleton={<ListSkeleton leadingShape="circle" className="px-4" />}>
         {(loadedGroup) => (
-          <FlashList
+          <VirtualList
             data={loadedGroup.members}
             keyExtractor={(member) => member.userId}
             renderItem={({ item: member, index }) => (

@@ -1,10 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getListContactsQueryKey, listContacts, usePagedQuery, type Contact } from '@/shared/api';
 import { SCREEN_MARGIN } from '@/shared/config';
-import { Avatar, Checkbox, EmptyState, ListSkeleton, QueryState, Text } from '@/shared/ui';
+import {
+  Avatar,
+  Checkbox,
+  EmptyState,
+  ListSkeleton,
+  QueryState,
+  Text,
+  VirtualList,
+} from '@/shared/ui';
 
 interface MemberPickerProps {
   /** Listed first. They include members who no longer share an event with the user. */
@@ -50,7 +57,7 @@ export function MemberPicker({
       skeleton={<ListSkeleton leadingShape="circle" className="px-4" />}
     >
       {(contacts) => (
-        <FlashList
+        <VirtualList
           data={[...initialMembers, ...contacts.filter(({ userId }) => !initialIds.has(userId))]}
           keyExtractor={(contact) => contact.userId}
           renderItem={({ item, index }) => renderContact(item, index)}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +19,7 @@ import {
   Screen,
   Text,
   useRefreshControl,
+  VirtualList,
 } from '@/shared/ui';
 
 export function GroupsPage({ navigation }: PageProps<'Groups'>): ReactNode {
@@ -66,7 +66,7 @@ export function GroupsPage({ navigation }: PageProps<'Groups'>): ReactNode {
               message={t('groups.description')}
             />
           ) : (
-            <FlashList
+            <VirtualList
               data={groups}
               keyExtractor={(group) => group.id}
               renderItem={({ item }) => renderGroup(item)}

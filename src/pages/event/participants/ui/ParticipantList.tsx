@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Event, Participant } from '@/shared/api';
 import { SCREEN_MARGIN } from '@/shared/config';
-import { SearchField, SectionHeader, Text, useRefreshControl } from '@/shared/ui';
+import { SearchField, SectionHeader, Text, useRefreshControl, VirtualList } from '@/shared/ui';
 
 import { groupByFeeFilter, searchParticipants, type FeeFilter } from '../model/filter-participants';
 import { invalidateParticipants } from '../model/participant-requests';
@@ -87,7 +86,7 @@ export function ParticipantList({ event, participants }: ParticipantListProps): 
           className="mx-4 my-1"
         />
       )}
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.userId)}
         getItemType={(row) => typeof row}

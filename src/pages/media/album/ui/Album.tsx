@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import {
   Spinner,
   useBottomClearance,
   useRefreshControl,
+  VirtualList,
 } from '@/shared/ui';
 
 import { buildAlbumRows } from '../model/album-rows';
@@ -58,7 +58,7 @@ export function Album({ chat }: { chat: Chat }): ReactNode {
               />
             </ScrollView>
           ) : (
-            <FlashList
+            <VirtualList
               data={rows}
               keyExtractor={(row) => row.id}
               renderItem={({ item: row }) => <AlbumGridRow chatId={chat.id} row={row} />}

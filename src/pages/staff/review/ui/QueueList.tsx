@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import {
   Text,
   useBottomClearance,
   useRefreshControl,
+  VirtualList,
 } from '@/shared/ui';
 
 import type { QueueName, QueueQuery } from '../model/queues';
@@ -57,7 +57,7 @@ export function QueueList<Item extends { id: string }>({
       }
     >
       {(items) => (
-        <FlashList
+        <VirtualList
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={({ item, index }) => renderItem(item, index)}
